@@ -1,0 +1,52 @@
+import { boolean, date, index, integer, pgTable, smallint, text } from 'drizzle-orm/pg-core';
+import { timestamptz } from './columns.js';
+import { people } from './people.js';
+import { vehicleKind } from './vehicles.js';
+
+// A bill is a ticket or a fuel fee. Only the authority writes these tables; payments made here are in payment_items.
+const createBillColumns = () => ({
+  ownerRef: text()
+    .notNull()
+    .references(() => people.userRef),
+  amount: integer().notNull(),
+  dueDate: date().notNull(),
+  paidAt: timestamptz(),
+  receiptNo: text(),
+  voidedAt: timestamptz(),
+  updatedAt: timestamptz().notNull().defaultNow(),
+});
+
+export const tickets = pgTable(
+  'tickets',
+  {
+    ticketNo: text().primaryKey(),
+    plate: text(),
+    issuedAt: timestamptz().notNull(),
+    place: text().notNull(),
+    placeEn: text(),
+    offence: text().notNull(),
+    offenceEn: text(),
+    isPayableOnline: boolean().notNull().default(true),
+    ...createBillColumns(),
+  },
+  (table) => [
+    index('tickets_owner_ref_index').on(table.ownerRef),
+    index('tickets_updated_at_index').on(table.updatedAt),
+  ],
+);
+
+export const fuelFees = pgTable(
+  'fuel_fees',
+  {
+    id: text().primaryKey(),
+    kind: vehicleKind().notNull(),
+    plate: text().notNull(),
+    year: smallint().notNull(),
+    quarter: smallint(),
+    ...createBillColumns(),
+  },
+  (table) => [
+    index('fuel_fees_owner_ref_index').on(table.ownerRef),
+    index('fuel_fees_updated_at_index').on(table.updatedAt),
+  ],
+);
