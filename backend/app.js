@@ -1,0 +1,36 @@
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { createAccessMiddleware } from './src/middleware/access.js';
+import { parseJsonBody, parseRecordBatchBody } from './src/middleware/bodyParsers.js';
+import { disableCaching } from './src/middleware/caching.js';
+import { createErrorHandler, rejectUnknownRoute } from './src/middleware/errorHandler.js';
+import { createOpenApiValidator } from './src/middleware/openApiValidator.js';
+import { createRequestLogger } from './src/middleware/requestLogger.js';
+import { createRouter } from './src/routes/index.js';
+import { createServices } from './src/services/index.js';
+
+/** @param {import('./src/services/index.js').Dependencies} dependencies */
+export function createApp(dependencies) {
+  const { config, logger } = dependencies;
+  const services = createServices(dependencies);
+  const access = createAccessMiddleware({ ...dependencies, services });
+
+  const app = express();
+  app.locals.services = services;
+  app.set('etag', false);
+  app.set('trust proxy', config.trustedProxyCount);
+
+  app.use(createRequestLogger(logger));
+  app.use(helmet());
+  app.use(cors({ origin: config.corsOrigin, exposedHeaders: ['Session-Expires-In', 'Retry-After'] }));
+  app.use(disableCaching);
+  // The API key is checked first, so that only the authority can make the server parse a large body.
+  app.use('/authority', access.requireAuthority, parseRecordBatchBody);
+  app.use(parseJsonBody);
+  app.use(createOpenApiValidator(config));
+  app.use(createRouter({ services, access }));
+  app.use(rejectUnknownRoute);
+  app.use(createErrorHandler(logger));
+  return app;
+}

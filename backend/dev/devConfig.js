@@ -1,0 +1,28 @@
+import { readFileSync } from 'node:fs';
+import dotenv from 'dotenv';
+import { loadServerConfig } from '../src/config/settings.js';
+
+export const GATEWAY_PATH = '/dev/gateway';
+
+// Expo Go and the browser preview.
+const DEV_RETURN_URL_PATTERN = /^(exps?:\/\/[^/\s]+\/--|http:\/\/[^/\s]+)\/payment$/;
+
+// `.env` is not read: it may name a production database, which must never receive the test logins.
+export const devEnvironment = { ...dotenv.parse(readFileSync(new URL('dev.env', import.meta.url))), ...process.env };
+
+/** Returns the config of a server that listens on `port` and serves the fake payment gateway itself. */
+export function createDevConfig({ databaseUrl, port }) {
+  const publicUrl = `http://127.0.0.1:${port}`;
+  const config = loadServerConfig({
+    ...devEnvironment,
+    DATABASE_URL: databaseUrl,
+    PORT: String(port),
+    PUBLIC_URL: publicUrl,
+    PAYMENT_GATEWAY_URL: publicUrl + GATEWAY_PATH,
+  });
+  return {
+    ...config,
+    corsOrigin: true,
+    isAllowedReturnUrl: (returnUrl) => config.isAllowedReturnUrl(returnUrl) || DEV_RETURN_URL_PATTERN.test(returnUrl),
+  };
+}

@@ -1,0 +1,50 @@
+import { loadRecordConfig } from '../../src/config/settings.js';
+import { runWithDatabase } from '../../src/db/database.js';
+import { createRecordService } from '../../src/services/recordService.js';
+import { addCalendarDays, getTaipeiDate, systemClock, TAIPEI_OFFSET } from '../../src/utils/time.js';
+import { devEnvironment } from '../devConfig.js';
+import { appliedSeeds } from '../devDatabase.js';
+import { fuelFeeSeed } from './fuelFees.js';
+import { personSeed } from './people.js';
+import { ticketSeed } from './tickets.js';
+
+/**
+ * @typedef {object} Seed
+ * @property {string} recordType
+ * @property {(calendar: ReturnType<typeof createCalendar>) => object[] | Promise<object[]>} createItems
+ * @property {boolean} [isRepeatable] Runs at every start. Other seeds run once, so that a restart shifts no dates.
+ */
+
+/** @type {Seed[]} */
+const SEEDS = [
+  // One for each record type, in import order.
+  personSeed,
+  ticketSeed,
+  fuelFeeSeed,
+];
+
+/** `dayOffset` counts days from today in Taipei. */
+function createCalendar() {
+  const today = getTaipeiDate(systemClock.now());
+  const getDate = (dayOffset) => addCalendarDays(today, dayOffset);
+  return { getDate, getTimestamp: (dayOffset, time = '09:00') => `${getDate(dayOffset)}T${time}:00${TAIPEI_OFFSET}` };
+}
+
+export function seedDatabase(databaseUrl) {
+  return runWithDatabase(databaseUrl, async (database) => {
+    const recordService = createRecordService({
+      database,
+      clock: systemClock,
+      config: loadRecordConfig(devEnvironment),
+    });
+    const appliedNames = (await database.select().from(appliedSeeds)).map((seed) => seed.name);
+    const calendar = createCalendar();
+
+    for (const { recordType, createItems, isRepeatable } of SEEDS) {
+      if (isRepeatable || !appliedNames.includes(recordType)) {
+        await recordService.importItems(recordType, await createItems(calendar));
+        await database.insert(appliedSeeds).values({ name: recordType }).onConflictDoNothing();
+      }
+    }
+  });
+}

@@ -1,0 +1,39 @@
+import cors from 'cors';
+import express from 'express';
+import pretty from 'pino-pretty';
+import { createLogger } from '../src/config/logger.js';
+import { closeDatabase, createDatabase } from '../src/db/database.js';
+import { createPaymentGateway } from '../src/gateways/paymentGateway.js';
+import { createListeningServer, startServer } from '../src/startServer.js';
+import { createDevConfig, GATEWAY_PATH } from './devConfig.js';
+import { createFakePaymentGateway } from './fakePaymentGateway.js';
+import { createFaultInjector } from './faultInjector.js';
+
+/** Starts the production server behind the fault injector, with the fake payment gateway on the same port. */
+export async function startDevServer({ databaseUrl, host, port }) {
+  const httpServer = await createListeningServer({ host, port });
+  const config = createDevConfig({ databaseUrl, port: httpServer.address().port });
+  const logger = createLogger({ level: 'warn', destination: pretty({ sync: true, ignore: 'pid,hostname' }) });
+  const gatewayDatabase = createDatabase(databaseUrl, logger);
+
+  const server = startServer({
+    httpServer,
+    config,
+    logger,
+    paymentGateway: createPaymentGateway(config.paymentGateway),
+    wrapApp: (app) =>
+      express()
+        .use(cors())
+        .use(GATEWAY_PATH, createFakePaymentGateway({ database: gatewayDatabase, config, logger }))
+        .use(createFaultInjector())
+        .use(app),
+  });
+
+  async function shutDown() {
+    await server.stop();
+    await closeDatabase(gatewayDatabase);
+  }
+
+  let shutdownPromise;
+  return { config, stop: () => (shutdownPromise ??= shutDown()) };
+}

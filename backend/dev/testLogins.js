@@ -1,0 +1,38 @@
+export const TEST_PASSWORD = 'luban-dev';
+
+/** The seed's people, by userRef. Those with a `birthDate` sign in as guests, those with a `username` as members. */
+export const TEST_LOGINS = {
+  yijun: {
+    name: '陳怡君',
+    nationalId: 'A223456781',
+    birthDate: '1989-07-02',
+    username: 'yijun',
+    description: 'A typical driver: three tickets, a fuel fee and a history',
+  },
+  zhiming: {
+    name: '林志明',
+    nationalId: 'A123456789',
+    birthDate: '1975-03-15',
+    description: 'Nothing on record: every empty state',
+  },
+  fleet: {
+    name: '瓦歷斯‧尤幹‧馬賴‧達袞‧巴萬',
+    nationalId: 'F131104093',
+    birthDate: '1968-11-23',
+    username: 'fleet',
+    description: 'A fleet owner: 200 tickets, long texts and large amounts',
+  },
+  resident: {
+    name: 'Daniel Miller',
+    nationalId: 'A800000014',
+    birthDate: '1990-05-20',
+    username: 'resident',
+    description: 'A foreign resident: tickets are read-only',
+  },
+  company: {
+    name: '順行物流股份有限公司',
+    nationalId: '12345675',
+    username: 'company',
+    description: 'A company: tickets are read-only',
+  },
+};

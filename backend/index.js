@@ -1,0 +1,15 @@
+import { createLogger } from './src/config/logger.js';
+import { loadServerConfig, readEnvironment } from './src/config/settings.js';
+import { createPaymentGateway } from './src/gateways/paymentGateway.js';
+import { createListeningServer, startServer, stopOnSignals } from './src/startServer.js';
+
+const config = loadServerConfig(readEnvironment());
+const logger = createLogger({ level: config.logLevel });
+
+const server = startServer({
+  httpServer: await createListeningServer(config),
+  paymentGateway: createPaymentGateway(config.paymentGateway),
+  config,
+  logger,
+});
+stopOnSignals(server.stop);

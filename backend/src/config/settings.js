@@ -1,0 +1,68 @@
+import dotenv from 'dotenv';
+import { cleanEnv, host, makeValidator, port, str, url } from 'envalid';
+
+const APP_RETURN_URL = 'luban://payment';
+
+const secret = makeValidator((value) => {
+  if (value.trim() === '') {
+    throw new Error('expected a non-empty secret');
+  }
+  return value;
+});
+
+const count = makeValidator((value) => {
+  if (!/^\d+$/.test(value)) {
+    throw new Error(`expected a non-negative integer; received "${value}"`);
+  }
+  return Number(value);
+});
+
+const DATABASE_SETTINGS = { DATABASE_URL: url() };
+const RECORD_SETTINGS = { ...DATABASE_SETTINGS, NATIONAL_ID_HMAC_KEY: secret() };
+const SERVER_SETTINGS = {
+  ...RECORD_SETTINGS,
+  HOST: host({ default: '127.0.0.1' }),
+  PORT: port({ default: 3000 }),
+  PUBLIC_URL: url(),
+  TRUSTED_PROXY_COUNT: count({ default: 0 }),
+  LOG_LEVEL: str({ choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' }),
+  AUTHORITY_API_KEY: secret(),
+  PAYMENT_GATEWAY_URL: url(),
+  PAYMENT_GATEWAY_API_KEY: secret(),
+  PAYMENT_CALLBACK_SECRET: secret(),
+};
+
+/** Returns the process's environment variables, completed from the `.env` file in the working directory. */
+export function readEnvironment() {
+  dotenv.config({ quiet: true });
+  return process.env;
+}
+
+// Each loader prints the missing or invalid settings and exits the process.
+
+export function loadDatabaseConfig(environment) {
+  return { databaseUrl: cleanEnv(environment, DATABASE_SETTINGS).DATABASE_URL };
+}
+
+export function loadRecordConfig(environment) {
+  const settings = cleanEnv(environment, RECORD_SETTINGS);
+  return { databaseUrl: settings.DATABASE_URL, nationalIdHmacKey: settings.NATIONAL_ID_HMAC_KEY };
+}
+
+export function loadServerConfig(environment) {
+  const settings = cleanEnv(environment, SERVER_SETTINGS);
+  return {
+    ...loadRecordConfig(environment),
+    host: settings.HOST,
+    port: settings.PORT,
+    publicUrl: settings.PUBLIC_URL.replace(/\/$/, ''),
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    logLevel: settings.LOG_LEVEL,
+    authorityApiKey: settings.AUTHORITY_API_KEY,
+    paymentGateway: { url: settings.PAYMENT_GATEWAY_URL, apiKey: settings.PAYMENT_GATEWAY_API_KEY },
+    paymentCallbackSecret: settings.PAYMENT_CALLBACK_SECRET,
+    isAllowedReturnUrl: (returnUrl) => returnUrl === APP_RETURN_URL,
+    corsOrigin: false,
+    shouldValidateResponses: false,
+  };
+}

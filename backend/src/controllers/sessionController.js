@@ -1,0 +1,12 @@
+export function createSessionController({ signInService, sessionService }) {
+  return {
+    async createSession(request, response) {
+      response.status(201).json(await signInService.signIn(request.body));
+    },
+
+    async deleteSession(request, response) {
+      await sessionService.deleteSession(request.session);
+      response.status(204).end();
+    },
+  };
+}

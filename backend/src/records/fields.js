@@ -1,0 +1,90 @@
+import { FieldError } from './errors.js';
+
+/**
+ * @typedef {object} Field
+ * @property {(text: string) => unknown} parse Receives trimmed, non-empty text. Throws a FieldError.
+ * @property {boolean} isRequired
+ * @property {boolean} [isSensitive] Keeps the value out of error messages.
+ */
+
+const MAX_AMOUNT = 100_000_000;
+const INTEGER_PATTERN = /^-?(\d+|\d{1,3}([, ]\d{3})+)(\.00?)?$/;
+const DECIMAL_PATTERN = /^[+-]?\d+(\.\d+)?$/;
+const CURRENCY_PATTERN = /^(NT\$|NTD|TWD|\$|新[臺台]幣)\s*|\s*(元|NTD|TWD)$/gi;
+const TRUE_WORDS = new Set(['true', 't', 'yes', 'y', '1', '是']);
+const FALSE_WORDS = new Set(['false', 'f', 'no', 'n', '0', '否']);
+
+/** @returns {Field} */
+export const defineRequired = (parse, options) => ({ parse, isRequired: true, ...options });
+
+/** An absent optional field keeps the stored value; an empty one resets it to the column's default, or null. */
+export const defineOptional = (parse, options) => ({ parse, isRequired: false, ...options });
+
+/** Free text is not normalized: NFKC would replace Chinese punctuation. */
+export function createTextParser(maxLength) {
+  return (text) => {
+    if (text.length > maxLength) {
+      throw new FieldError(`expected at most ${maxLength} characters`);
+    }
+    return text.replaceAll('\r\n', '\n');
+  };
+}
+
+function createNumberParser(pattern, typeDescription, min, max) {
+  return (text) => {
+    const normalizedText = text.normalize('NFKC');
+    const number = Number(normalizedText.replace(/[, ]/g, ''));
+    if (!pattern.test(normalizedText) || number < min || number > max) {
+      throw new FieldError(`expected ${typeDescription} from ${min} to ${max}`);
+    }
+    return number;
+  };
+}
+
+export const createIntegerParser = (min, max) => createNumberParser(INTEGER_PATTERN, 'an integer', min, max);
+
+export const createDecimalParser = (min, max) => createNumberParser(DECIMAL_PATTERN, 'a number', min, max);
+
+/** @param {string[]} values In lower case, such as a pgEnum's `enumValues`. */
+export function createEnumParser(values) {
+  return (text) => {
+    const value = text.normalize('NFKC').toLowerCase();
+    if (!values.includes(value)) {
+      throw new FieldError(`expected one of ${values.join(', ')}`);
+    }
+    return value;
+  };
+}
+
+export const parseText = createTextParser(500);
+
+const parseKeyText = createTextParser(64);
+
+export function parseKey(text) {
+  return parseKeyText(text.normalize('NFKC'));
+}
+
+const parseWholeDollars = createIntegerParser(1, MAX_AMOUNT);
+
+export function parseAmount(text) {
+  return parseWholeDollars(text.normalize('NFKC').replace(CURRENCY_PATTERN, ''));
+}
+
+export function parseBoolean(text) {
+  const word = text.normalize('NFKC').toLowerCase();
+  if (!TRUE_WORDS.has(word) && !FALSE_WORDS.has(word)) {
+    throw new FieldError('expected true or false');
+  }
+  return TRUE_WORDS.has(word);
+}
+
+export function parsePlate(text) {
+  const plate = text
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[\s\p{Dash}]+/gu, '-');
+  if (!/^[\p{L}\d][\p{L}\d-]{1,11}$/u.test(plate)) {
+    throw new FieldError('expected a plate such as ABC-1234');
+  }
+  return plate;
+}

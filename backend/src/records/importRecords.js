@@ -1,0 +1,47 @@
+import { runTransactionWithClient } from '../db/database.js';
+import { acquireTransactionLock } from '../db/locks.js';
+import { createRowErrorReport } from './errors.js';
+import { parseRows } from './parseRows.js';
+import {
+  copyToStagingTable,
+  createStagingTable,
+  insertNewRows,
+  mergeStoredValues,
+  updateChangedRows,
+} from './staging.js';
+import { checkStagedRows } from './stagingChecks.js';
+
+/**
+ * Inserts or updates all the rows of `source` in one transaction, or throws an InvalidRecordsError and writes nothing.
+ *
+ * @param {object} parameters
+ * @param {import('./types/index.js').RecordType} parameters.recordType
+ * @param {import('./sources.js').RecordSource} parameters.source
+ * @param {object} [parameters.options] Passed to the record type's hooks.
+ * @param {(rowCount: number) => void} [parameters.onProgress]
+ * @returns {Promise<{ rowCount: number, insertedCount: number, updatedCount: number }>}
+ */
+export function importRecords({ database, clock, config, recordType, source, options = {}, onProgress }) {
+  const context = { clock, config, options };
+
+  return runTransactionWithClient(database, async (transaction, client) => {
+    const rowErrors = [];
+    const rows = parseRows({ recordType, source, context, rowErrors });
+    await createStagingTable(transaction, recordType);
+    const rowCount = await copyToStagingTable({ client, recordType, rows, onProgress });
+
+    // The steps below compare with the stored rows, which a concurrent import must not change.
+    await acquireTransactionLock(transaction, `import:${recordType.name}`);
+    await mergeStoredValues(transaction, recordType);
+    rowErrors.push(...(await checkStagedRows(transaction, recordType, source)));
+    if (rowErrors.length > 0) {
+      throw createRowErrorReport(rowErrors, source);
+    }
+
+    await recordType.beforeWrite?.(transaction, context);
+    const updatedCount = await updateChangedRows(transaction, recordType);
+    const insertedCount = await insertNewRows(transaction, recordType);
+    await recordType.afterWrite?.(transaction, context);
+    return { rowCount, insertedCount, updatedCount };
+  });
+}

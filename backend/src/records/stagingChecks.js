@@ -1,0 +1,102 @@
+import { getTableName, sql } from 'drizzle-orm';
+import { getTableConfig } from 'drizzle-orm/pg-core';
+import { areColumnsDistinct, areColumnsEqual, getColumnNames, listColumns } from './columnSql.js';
+import { describeValue, MAX_ROW_ERROR_COUNT } from './errors.js';
+
+// A check is `{ columnNames, query, describe }`. Its query returns the `source_position` of each invalid staged row.
+// Foreign keys and unique constraints are read from the Drizzle schema.
+
+const getNames = (columns) => columns.map((column) => column.name);
+
+/** Selects each value of `columnNames` that several staged rows have, with the position of the first of them. */
+function selectRepeatedValues(columnNames) {
+  const columns = listColumns(columnNames);
+  return sql`select ${columns}, min(source_position) as first_position from incoming
+    group by ${columns} having count(*) > 1`;
+}
+
+/** Also deletes every repetition of a key, since an identical one is valid and must be written only once. */
+function createRepeatedKeyCheck(recordType, positionLabel) {
+  return {
+    columnNames: recordType.key,
+    query: sql`
+      with repetition as (
+        delete from incoming using (${selectRepeatedValues(recordType.key)}) repeated
+        where ${areColumnsEqual(recordType.key, 'incoming', 'repeated')} and source_position > first_position
+        returning incoming.*, first_position
+      )
+      select repetition.source_position, first_position
+      from repetition join incoming original on original.source_position = first_position
+      where ${areColumnsDistinct(getColumnNames(recordType), 'repetition', 'original')}`,
+    describe: (row) => `repeats the key of ${positionLabel} ${row.first_position} with different values`,
+  };
+}
+
+function createExistingKeyCheck({ table, key }) {
+  return {
+    columnNames: key,
+    query: sql`select source_position from incoming where is_new`,
+    describe: () => `matches no record in ${getTableName(table)}`,
+  };
+}
+
+function createReferenceCheck(foreignKey) {
+  const { columns, foreignTable, foreignColumns } = foreignKey.reference();
+  const reference = listColumns(getNames(columns), 'incoming');
+  return {
+    columnNames: getNames(columns),
+    query: sql`
+      select source_position, concat_ws(', ', ${reference}) as value from incoming
+      where (${reference}) is not null and not exists (
+        select from ${foreignTable} target where (${listColumns(getNames(foreignColumns), 'target')}) = (${reference})
+      )`,
+    describe: (row) => `matches no record in ${getTableName(foreignTable)}${describeValue(row.value)}`,
+  };
+}
+
+function createUniqueChecks({ table, key }, columnNames, positionLabel) {
+  const stagedRowCheck = {
+    columnNames,
+    query: sql`
+      select source_position, first_position
+      from incoming join (${selectRepeatedValues(columnNames)}) repeated using (${listColumns(columnNames)})
+      where source_position > first_position`,
+    describe: (row) => `must be unique; ${positionLabel} ${row.first_position} has the same value`,
+  };
+  const storedRowCheck = {
+    columnNames,
+    query: sql`
+      select source_position, concat_ws(', ', ${listColumns(key, 'stored')}) as stored_key
+      from incoming join ${table} stored on ${areColumnsEqual(columnNames, 'stored', 'incoming')}
+      where ${areColumnsDistinct(key, 'stored', 'incoming')}`,
+    describe: (row) => `must be unique; the stored record ${row.stored_key} has the same value`,
+  };
+  return [stagedRowCheck, storedRowCheck];
+}
+
+function createChecks(recordType, positionLabel) {
+  const { columns, foreignKeys, uniqueConstraints } = getTableConfig(recordType.table);
+  const uniqueColumnSets = [
+    ...columns.filter((column) => column.isUnique).map((column) => [column.name]),
+    ...uniqueConstraints.map((constraint) => getNames(constraint.columns)),
+  ];
+  const stagedNames = getColumnNames(recordType);
+  return [
+    createRepeatedKeyCheck(recordType, positionLabel),
+    ...(recordType.isUpdateOnly ? [createExistingKeyCheck(recordType)] : []),
+    ...foreignKeys.map(createReferenceCheck),
+    ...uniqueColumnSets.flatMap((columnNames) => createUniqueChecks(recordType, columnNames, positionLabel)),
+    ...(recordType.checks ?? []),
+  ].filter((check) => check.columnNames.every((name) => stagedNames.includes(name)));
+}
+
+/** @returns {Promise<import('./errors.js').RowError[]>} */
+export async function checkStagedRows(transaction, recordType, { positionLabel }) {
+  const rowErrors = [];
+  for (const { columnNames, query, describe } of createChecks(recordType, positionLabel)) {
+    const field = columnNames.map((name) => recordType.derivedColumns?.[name] ?? name).join(' + ');
+    const { rows } = await transaction.execute(sql`${query} order by source_position limit ${MAX_ROW_ERROR_COUNT}`);
+    rowErrors.push(...rows.map((row) => ({ position: row.source_position, field, reason: describe(row) })));
+  }
+  return rowErrors;
+}

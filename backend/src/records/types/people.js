@@ -1,0 +1,75 @@
+import { sql } from 'drizzle-orm';
+import { isBan, isIdCardNumber } from 'taiwan-id-validator';
+import { people } from '../../db/schema/index.js';
+import { computeHmac } from '../../utils/crypto.js';
+import { maskIdNumber, normalizeNationalId, normalizeUsername } from '../../utils/identity.js';
+import { parseDate } from '../dateFields.js';
+import { FieldError } from '../errors.js';
+import { createTextParser, defineOptional, defineRequired, parseKey } from '../fields.js';
+
+const BCRYPT_HASH_PATTERN = /^\$2[aby]\$(0[4-9]|1[0-6])\$[./A-Za-z\d]{53}$/;
+const NATIONAL_PREFIX_PATTERN = /^[A-Z][12]/;
+
+const parseName = createTextParser(100);
+
+function parseNationalId(text) {
+  const nationalId = normalizeNationalId(text);
+  if (!isIdCardNumber(nationalId) && !isBan(nationalId)) {
+    throw new FieldError('expected a national ID, resident certificate or company number with a valid checksum');
+  }
+  return nationalId;
+}
+
+function parseUsername(text) {
+  return parseName(normalizeUsername(text));
+}
+
+function parsePasswordHash(text) {
+  if (!BCRYPT_HASH_PATTERN.test(text)) {
+    throw new FieldError('expected a bcrypt hash with a cost from 4 to 16');
+  }
+  // PHP writes the prefix $2y$ for the algorithm that the bcrypt package reads as $2b$.
+  return text.replace(/^\$2y/, () => '$2b');
+}
+
+function convertToRow({ nationalId, ...person }, { config }) {
+  const isCompany = isBan(nationalId);
+  if (!isCompany && !person.birthDate) {
+    throw new FieldError('a value is required, except for a company', 'birthDate');
+  }
+  return {
+    ...person,
+    // Without a birth date, a company can sign in only as a member.
+    birthDate: isCompany ? null : person.birthDate,
+    nationalIdHash: computeHmac(config.nationalIdHmacKey, nationalId),
+    maskedNationalId: maskIdNumber(nationalId),
+    isForeignOrEntity: !NATIONAL_PREFIX_PATTERN.test(nationalId),
+  };
+}
+
+async function deleteSessionsOfChangedCredentials(transaction) {
+  await transaction.execute(sql`
+    delete from sessions
+    using incoming join people stored using (user_ref)
+    where sessions.user_ref = incoming.user_ref
+      and (stored.national_id_hash, stored.birth_date, stored.username, stored.password_hash)
+        is distinct from (incoming.national_id_hash, incoming.birth_date, incoming.username, incoming.password_hash)`);
+}
+
+/** @type {import('./index.js').RecordType} */
+export const personRecordType = {
+  name: 'people',
+  table: people,
+  key: ['userRef'],
+  fields: {
+    userRef: defineRequired(parseKey),
+    nationalId: defineRequired(parseNationalId, { isSensitive: true }),
+    name: defineRequired(parseName, { isSensitive: true }),
+    birthDate: defineOptional(parseDate, { isSensitive: true }),
+    username: defineOptional(parseUsername, { isSensitive: true }),
+    passwordHash: defineOptional(parsePasswordHash, { isSensitive: true }),
+  },
+  transform: convertToRow,
+  derivedColumns: { nationalIdHash: 'nationalId', maskedNationalId: 'nationalId', isForeignOrEntity: 'nationalId' },
+  beforeWrite: deleteSessionsOfChangedCredentials,
+};

@@ -1,0 +1,9 @@
+import { createBillController } from '../controllers/billController.js';
+
+export function addBillRoutes(router, { services, access }) {
+  const controller = createBillController(services);
+
+  router.get('/tickets', access.requireSession, controller.listTickets);
+  router.get('/tickets/:ticketNo', access.requireSession, controller.getTicket);
+  router.get('/fuel-fees', access.requireNational, controller.listFuelFees);
+}

@@ -1,0 +1,19 @@
+import { Router } from 'express';
+import { addAuthorityRoutes } from './authorityRoutes.js';
+import { addBillRoutes } from './billRoutes.js';
+import { addHealthRoutes } from './healthRoutes.js';
+import { addPaymentRoutes } from './paymentRoutes.js';
+import { addSessionRoutes } from './sessionRoutes.js';
+import { addSummaryRoutes } from './summaryRoutes.js';
+
+/** All areas share one router: Express defers to the event loop after each nested router that does not match. */
+export function createRouter(context) {
+  const router = Router();
+  addAuthorityRoutes(router, context);
+  addBillRoutes(router, context);
+  addHealthRoutes(router, context);
+  addPaymentRoutes(router, context);
+  addSessionRoutes(router, context);
+  addSummaryRoutes(router, context);
+  return router;
+}

@@ -1,0 +1,45 @@
+import { createBillService } from './bills/billService.js';
+import { FUEL_FEE, TICKET } from './bills/billTypes.js';
+import { createHealthService } from './healthService.js';
+import { createOrderService } from './payments/orderService.js';
+import { createPaymentService } from './payments/paymentService.js';
+import { createReconciliationService } from './payments/reconciliationService.js';
+import { createRateLimitService } from './rateLimitService.js';
+import { createRecordService } from './recordService.js';
+import { createSessionService } from './sessionService.js';
+import { createSignInService } from './signInService.js';
+import { createSummaryService } from './summary/summaryService.js';
+
+/**
+ * @typedef {object} Dependencies
+ * @property {import('../db/database.js').Database} database
+ * @property {ReturnType<import('../gateways/paymentGateway.js').createPaymentGateway>} paymentGateway
+ * @property {import('../utils/time.js').Clock} clock
+ * @property {import('pino').Logger} logger
+ * @property {ReturnType<import('../config/settings.js').loadServerConfig>} config
+ */
+
+// Each factory receives the dependencies and the services that are listed before it.
+const SERVICE_FACTORIES = {
+  healthService: createHealthService,
+  rateLimitService: createRateLimitService,
+  recordService: createRecordService,
+  sessionService: createSessionService,
+  signInService: createSignInService,
+  ticketService: (dependencies) => createBillService(TICKET, dependencies),
+  fuelFeeService: (dependencies) => createBillService(FUEL_FEE, dependencies),
+  orderService: createOrderService,
+  paymentService: createPaymentService,
+  reconciliationService: createReconciliationService,
+  // Last, because its contributors use the other services.
+  summaryService: createSummaryService,
+};
+
+/** @param {Dependencies} dependencies */
+export function createServices(dependencies) {
+  const services = {};
+  for (const [name, createService] of Object.entries(SERVICE_FACTORIES)) {
+    services[name] = createService({ ...dependencies, ...services });
+  }
+  return services;
+}

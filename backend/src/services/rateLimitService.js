@@ -1,0 +1,69 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { eq, lte, sql } from 'drizzle-orm';
+import { rateLimits } from '../db/schema/index.js';
+import { computeHmac } from '../utils/crypto.js';
+import { getSecondsUntil } from '../utils/time.js';
+
+/** Fixed-window counters that all server processes share. */
+export function createRateLimitService({ database, clock, config, logger }) {
+  // Keys hold ID numbers and IP addresses, which are few enough to recover from an unkeyed hash.
+  const hashKey = (key) => computeHmac(config.nationalIdHmacKey, `rate-limit:${key}`);
+  const hasKey = (key) => eq(rateLimits.keyHash, hashKey(key));
+
+  const isExpired = lte(rateLimits.resetAt, sql.placeholder('now'));
+  const upsertCounter = database
+    .insert(rateLimits)
+    .values({ keyHash: sql.placeholder('keyHash'), hitCount: 1, resetAt: sql.placeholder('resetAt') })
+    .onConflictDoUpdate({
+      target: rateLimits.keyHash,
+      set: {
+        hitCount: sql`case when ${isExpired} then 1 else ${rateLimits.hitCount} + 1 end`,
+        resetAt: sql`case when ${isExpired} then excluded.reset_at else ${rateLimits.resetAt} end`,
+      },
+    })
+    .returning({ hitCount: rateLimits.hitCount, resetAt: rateLimits.resetAt })
+    .prepare('upsert_rate_limit_counter');
+
+  return {
+    async incrementCounter(key, windowMs) {
+      const now = clock.now();
+      const [counter] = await upsertCounter.execute({
+        keyHash: hashKey(key),
+        now,
+        resetAt: addMilliseconds(now, windowMs),
+      });
+      return counter;
+    },
+
+    /** Never rejects: express-rate-limit calls it after the response has been sent. */
+    async decrementCounter(key) {
+      try {
+        await database
+          .update(rateLimits)
+          .set({ hitCount: sql`greatest(${rateLimits.hitCount} - 1, 0)` })
+          .where(hasKey(key));
+      } catch (error) {
+        logger.warn({ error }, 'rate limit counter not decremented');
+      }
+    },
+
+    /** Keeps the count for `windowMs` from now, and returns the new `resetAt`. */
+    async restartWindow(key, windowMs) {
+      const resetAt = addMilliseconds(clock.now(), windowMs);
+      await database.update(rateLimits).set({ resetAt }).where(hasKey(key));
+      return resetAt;
+    },
+
+    getRetryAfterSeconds(resetAt) {
+      return getSecondsUntil(resetAt, clock.now());
+    },
+
+    async deleteCounter(key) {
+      await database.delete(rateLimits).where(hasKey(key));
+    },
+
+    async deleteExpiredCounters() {
+      await database.delete(rateLimits).where(lte(rateLimits.resetAt, clock.now()));
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { addCalendarDays } from '../../utils/time.js';
+
+const DUE_NOTICE_DAY_COUNT = 14;
+
+const isProcessing = (bill) => bill.status === 'processing';
+const sumBalances = (bills) => bills.reduce((total, bill) => total + bill.balance, 0);
+
+/** `bills` is ordered by due date. */
+function createNotice(type, severity, screen, bills) {
+  return { id: type, type, severity, screen, count: bills.length, amount: sumBalances(bills), date: bills[0]?.dueDate };
+}
+
+function createDeadlineNotices(billTypeName, screen, bills, today) {
+  const lastDueDate = addCalendarDays(today, DUE_NOTICE_DAY_COUNT);
+  const overdueBills = bills.filter((bill) => bill.status === 'overdue');
+  const dueBills = bills.filter((bill) => bill.status === 'unpaid' && bill.dueDate <= lastDueDate);
+  return [
+    createNotice(`${billTypeName}_overdue`, 'danger', screen, overdueBills),
+    createNotice(`${billTypeName}_due`, 'warning', screen, dueBills),
+  ].filter((notice) => notice.count > 0);
+}
+
+function createPaymentNotice({ id, amount }) {
+  const type = 'payment_processing';
+  return { id: `${type}:${id}`, type, severity: 'info', screen: 'Payment', amount, paymentId: id };
+}
+
+export async function summarizeBills({ session, today }, { ticketService, fuelFeeService, paymentService }) {
+  const { userRef, isForeignOrEntity } = session;
+  const [tickets, fuelFees] = await Promise.all([
+    ticketService.listUnpaidBills(userRef),
+    isForeignOrEntity ? [] : fuelFeeService.listUnpaidBills(userRef),
+  ]);
+  const bills = [...tickets, ...fuelFees];
+  const payableBills = isForeignOrEntity ? [] : bills.filter((bill) => bill.isPayableOnline && !isProcessing(bill));
+  const openPayments = bills.some(isProcessing) ? await paymentService.listOpenPayments(userRef) : [];
+
+  return {
+    amountDue: sumBalances(bills),
+    payableAmount: sumBalances(payableBills),
+    ticketCount: tickets.length,
+    fuelFeeCount: fuelFees.length,
+    notices: [
+      ...openPayments.map(createPaymentNotice),
+      ...createDeadlineNotices('ticket', 'Tickets', tickets, today),
+      ...createDeadlineNotices('fuel_fee', 'FuelFees', fuelFees, today),
+    ],
+  };
+}

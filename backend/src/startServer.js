@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createApp } from '../app.js';
+import { closeDatabase, createDatabase } from './db/database.js';
+import { scheduleJobs } from './jobs/index.js';
+import { systemClock } from './utils/time.js';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CONNECTION_POLL_MS = 50;
+
+/** Binds the port before the app exists, so that a caller that passes port 0 can put the real port in its config. */
+export async function createListeningServer({ host, port }) {
+  const httpServer = createServer().listen(port, host);
+  await once(httpServer, 'listening');
+  return httpServer;
+}
+
+async function closeHttpServer(httpServer) {
+  // close() leaves a keep-alive connection open if it was serving a request at that moment.
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
+  const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(httpServer.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(timeoutTimer);
+}
+
+/**
+ * Serves the API on `httpServer` and runs the jobs. `wrapApp` returns the request listener for the Express app.
+ * The returned `stop` lets running requests and jobs finish, then closes the database pool; it is idempotent.
+ */
+export function startServer({ httpServer, wrapApp = (app) => app, ...dependencies }) {
+  const { config, logger } = dependencies;
+  const database = createDatabase(config.databaseUrl, logger);
+  const app = createApp({ database, clock: systemClock, ...dependencies });
+  const { services } = app.locals;
+
+  httpServer.on('request', wrapApp(app));
+  const scheduler = scheduleJobs({ services, logger });
+  logger.info({ port: httpServer.address().port }, 'server started');
+
+  async function shutDown() {
+    await Promise.all([closeHttpServer(httpServer), scheduler.stop()]);
+    await closeDatabase(database);
+    logger.info('server stopped');
+  }
+
+  let shutdownPromise;
+  return { services, stop: () => (shutdownPromise ??= shutDown()) };
+}
+
+export function stopOnSignals(stop) {
+  process.on('SIGINT', stop);
+  process.on('SIGTERM', stop);
+}
