@@ -234,7 +234,29 @@ components:
     VehicleKind: { type: string, enum: [car, motorcycle] }
     ScreenName:
       type: string
-      enum: [Home, SignIn, RestrictionNotice, Tickets, Checkout, Payment, Points, FuelFees, Mileage, LearnerPermit, Appointments, MockTest, Member, InspectionBooking, Addresses, Messages, Offices, Coaches, Assistant, Settings]
+      enum:
+        [
+          Home,
+          SignIn,
+          RestrictionNotice,
+          Tickets,
+          Checkout,
+          Payment,
+          Points,
+          FuelFees,
+          Mileage,
+          LearnerPermit,
+          Appointments,
+          MockTest,
+          Member,
+          InspectionBooking,
+          Addresses,
+          Messages,
+          Offices,
+          Coaches,
+          Assistant,
+          Settings,
+        ]
 
     Credentials:
       oneOf:
