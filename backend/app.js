@@ -12,9 +12,9 @@ import { createServices } from './src/services/index.js';
 
 /** @param {import('./src/services/index.js').Dependencies} dependencies */
 export function createApp(dependencies) {
-  const { config, logger } = dependencies;
+  const { config, clock, logger } = dependencies;
   const services = createServices(dependencies);
-  const access = createAccessMiddleware({ ...dependencies, services });
+  const access = createAccessMiddleware({ services, config, clock });
 
   const app = express();
   app.locals.services = services;
@@ -29,7 +29,7 @@ export function createApp(dependencies) {
   app.use('/authority', access.requireAuthority, parseRecordBatchBody);
   app.use(parseJsonBody);
   app.use(createOpenApiValidator(config));
-  app.use(createRouter({ services, access }));
+  app.use(createRouter({ services, access, clock, logger }));
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));
   return app;

@@ -28,7 +28,7 @@ export default defineConfig([
       'prefer-const': 'error',
     },
   },
-  { files: ['src/commands/**', 'dev/**', 'benchmarks/**'], rules: { 'no-console': 'off' } },
+  { files: ['src/commands/**', 'dev/**', 'tests/support/**', 'benchmarks/**'], rules: { 'no-console': 'off' } },
   { files: ['index.js', 'app.js', 'src/**'], rules: restrictImports(DEV_IMPORTS) },
   { files: ['src/{services,records,jobs,gateways,utils}/**'], rules: restrictImports(DEV_IMPORTS, HTTP_IMPORTS) },
   { files: ['src/{routes,controllers}/**'], rules: restrictImports(DEV_IMPORTS, DATABASE_IMPORTS) },

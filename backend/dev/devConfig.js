@@ -10,16 +10,20 @@ const DEV_RETURN_URL_PATTERN = /^(exps?:\/\/[^/\s]+\/--|http:\/\/[^/\s]+)\/payme
 // `.env` is not read: it may name a production database, which must never receive the test logins.
 export const devEnvironment = { ...dotenv.parse(readFileSync(new URL('dev.env', import.meta.url))), ...process.env };
 
-/** Returns the config of a server that listens on `port` and serves the fake payment gateway itself. */
-export function createDevConfig({ databaseUrl, port }) {
+/** Returns the settings of a server that listens on `port` and serves the fake payment gateway itself. */
+export function createDevEnvironment({ databaseUrl, port }) {
   const publicUrl = `http://127.0.0.1:${port}`;
-  const config = loadServerConfig({
+  return {
     ...devEnvironment,
     DATABASE_URL: databaseUrl,
     PORT: String(port),
     PUBLIC_URL: publicUrl,
     PAYMENT_GATEWAY_URL: publicUrl + GATEWAY_PATH,
-  });
+  };
+}
+
+export function createDevConfig({ databaseUrl, port }) {
+  const config = loadServerConfig(createDevEnvironment({ databaseUrl, port }));
   return {
     ...config,
     corsOrigin: true,

@@ -6,7 +6,19 @@ import { addPaymentRoutes } from './paymentRoutes.js';
 import { addSessionRoutes } from './sessionRoutes.js';
 import { addSummaryRoutes } from './summaryRoutes.js';
 
-/** All areas share one router: Express defers to the event loop after each nested router that does not match. */
+/**
+ * @typedef {object} RouteContext
+ * @property {object} services
+ * @property {ReturnType<import('../middleware/access.js').createAccessMiddleware>} access
+ * @property {import('../utils/time.js').Clock} clock
+ * @property {import('pino').Logger} logger
+ */
+
+/**
+ * All areas share one router: Express defers to the event loop after each nested router that does not match.
+ *
+ * @param {RouteContext} context
+ */
 export function createRouter(context) {
   const router = Router();
   addAuthorityRoutes(router, context);

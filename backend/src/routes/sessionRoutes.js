@@ -11,9 +11,10 @@ const FAILED_SIGN_IN_LIMIT = {
   requestWasSuccessful: (request, response) => ![401, 423].includes(response.statusCode),
 };
 
-export function addSessionRoutes(router, { services, access }) {
+export function addSessionRoutes(router, context) {
+  const { services, access } = context;
   const controller = createSessionController(services);
-  const limitFailedSignIns = createRateLimiter(services.rateLimitService, FAILED_SIGN_IN_LIMIT);
+  const limitFailedSignIns = createRateLimiter(context, FAILED_SIGN_IN_LIMIT);
 
   router.post('/session', limitFailedSignIns, controller.createSession);
   router.delete('/session', access.requireSession, controller.deleteSession);

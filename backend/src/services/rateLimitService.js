@@ -2,10 +2,9 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { eq, lte, sql } from 'drizzle-orm';
 import { rateLimits } from '../db/schema/index.js';
 import { computeHmac } from '../utils/crypto.js';
-import { getSecondsUntil } from '../utils/time.js';
 
 /** Fixed-window counters that all server processes share. */
-export function createRateLimitService({ database, clock, config, logger }) {
+export function createRateLimitService({ database, clock, config }) {
   // Keys hold ID numbers and IP addresses, which are few enough to recover from an unkeyed hash.
   const hashKey = (key) => computeHmac(config.nationalIdHmacKey, `rate-limit:${key}`);
   const hasKey = (key) => eq(rateLimits.keyHash, hashKey(key));
@@ -35,16 +34,11 @@ export function createRateLimitService({ database, clock, config, logger }) {
       return counter;
     },
 
-    /** Never rejects: express-rate-limit calls it after the response has been sent. */
     async decrementCounter(key) {
-      try {
-        await database
-          .update(rateLimits)
-          .set({ hitCount: sql`greatest(${rateLimits.hitCount} - 1, 0)` })
-          .where(hasKey(key));
-      } catch (error) {
-        logger.warn({ error }, 'rate limit counter not decremented');
-      }
+      await database
+        .update(rateLimits)
+        .set({ hitCount: sql`greatest(${rateLimits.hitCount} - 1, 0)` })
+        .where(hasKey(key));
     },
 
     /** Keeps the count for `windowMs` from now, and returns the new `resetAt`. */
@@ -52,10 +46,6 @@ export function createRateLimitService({ database, clock, config, logger }) {
       const resetAt = addMilliseconds(clock.now(), windowMs);
       await database.update(rateLimits).set({ resetAt }).where(hasKey(key));
       return resetAt;
-    },
-
-    getRetryAfterSeconds(resetAt) {
-      return getSecondsUntil(resetAt, clock.now());
     },
 
     async deleteCounter(key) {

@@ -4,12 +4,12 @@ import { people } from '../db/schema/index.js';
 import { createApiError } from '../utils/apiError.js';
 import { computeHmac } from '../utils/crypto.js';
 import { maskName, normalizeNationalId, normalizeUsername } from '../utils/identity.js';
-import { MINUTE_MS } from '../utils/time.js';
+import { getSecondsUntil, MINUTE_MS } from '../utils/time.js';
 
 const MAX_ATTEMPT_COUNT = 5;
 const LOCK_DURATION_MS = 15 * MINUTE_MS;
 
-export function createSignInService({ database, config, rateLimitService, sessionService }) {
+export function createSignInService({ database, clock, config, rateLimitService, sessionService }) {
   const selectPeople = (condition) => database.select().from(people).where(condition);
   const isMember = and(isNotNull(people.username), isNotNull(people.passwordHash));
   const hasNationalIdHash = eq(people.nationalIdHash, sql.placeholder('nationalIdHash'));
@@ -39,7 +39,7 @@ export function createSignInService({ database, config, rateLimitService, sessio
 
   function createLockedError(resetAt) {
     return createApiError(423, 'locked', `Sign-in is locked after ${MAX_ATTEMPT_COUNT} failed attempts`, {
-      retryAfterSeconds: rateLimitService.getRetryAfterSeconds(resetAt),
+      retryAfterSeconds: getSecondsUntil(resetAt, clock.now()),
     });
   }
 

@@ -1,0 +1,89 @@
+import { describe, expect, it } from 'vitest';
+import { parseDate, parseTimestamp } from '../../src/records/dateFields.js';
+import {
+  createDecimalParser,
+  parseAmount,
+  parseBoolean,
+  parseKey,
+  parsePlate,
+  parseText,
+} from '../../src/records/fields.js';
+
+describe('parseDate', () => {
+  it.each([
+    '2026-07-02',
+    '2026/7/2',
+    '20260702',
+    '115/07/02',
+    '115.7.2',
+    '1150702',
+    '民國115年7月2日',
+    '２０２６／７／２',
+    '2026/7/2 00:00',
+    '2026-07-01T16:00:00Z',
+  ])('reads %s', (text) => {
+    expect(parseDate(text)).toBe('2026-07-02');
+  });
+
+  it('applies leap years to the Western year', () => {
+    expect(parseDate('0890229')).toBe('2000-02-29');
+    expect(() => parseDate('0880229')).toThrow('expected a date that exists');
+  });
+
+  it.each(['07/02/2026', '26/7/2', '78/07/02', '780702'])('rejects %s as ambiguous', (text) => {
+    expect(() => parseDate(text)).toThrow('ambiguous date');
+  });
+});
+
+describe('parseTimestamp', () => {
+  it.each([
+    '2026-07-02 14:30',
+    '115/7/2 下午 02:30:00',
+    '2026/7/2 2:30 pm',
+    '2026-07-02T06:30:00.000Z',
+    '2026-07-02 15:30:00+09',
+  ])('reads %s', (text) => {
+    expect(new Date(parseTimestamp(text))).toEqual(new Date('2026-07-02T14:30:00+08:00'));
+  });
+
+  it('rejects a time that does not exist', () => {
+    expect(() => parseTimestamp('2026-07-02 25:00')).toThrow('expected a time that exists');
+  });
+});
+
+describe('parseAmount', () => {
+  it.each(['1800', '1,800', 'NT$1,800', 'NT$ 1,800.00', '1800元', '１，８００'])('reads %s', (text) => {
+    expect(parseAmount(text)).toBe(1800);
+  });
+
+  it.each(['1.800', '1.000', '18,00', '1800.50', '-900', '0', '1e3', '99999999999'])('rejects %s', (text) => {
+    expect(() => parseAmount(text)).toThrow('expected an integer');
+  });
+});
+
+describe('the other parsers', () => {
+  it.each([
+    ['TRUE', true],
+    ['是', true],
+    ['N', false],
+    ['0', false],
+  ])('reads the boolean %s', (text, expectedValue) => {
+    expect(parseBoolean(text)).toBe(expectedValue);
+  });
+
+  it.each(['abc-1234', 'ＡＢＣ－１２３４', 'ABC – 1234'])('reads the plate %s', (text) => {
+    expect(parsePlate(text)).toBe('ABC-1234');
+  });
+
+  it('reads a decimal number', () => {
+    expect(createDecimalParser(-90, 90)('２５.０４')).toBe(25.04);
+  });
+
+  it('rejects a key that a spreadsheet rounded to scientific notation', () => {
+    expect(() => parseKey('1.23457E+11')).toThrow('scientific notation');
+  });
+
+  it('keeps Chinese punctuation in free text', () => {
+    expect(parseText('國道一號（南向），外側車道')).toBe('國道一號（南向），外側車道');
+  });
+});
