@@ -1,5 +1,6 @@
 import { pipeline } from 'node:stream';
 import { streamArray } from 'stream-json/streamers/stream-array.js';
+import { InvalidRecordsError } from './errors.js';
 import { readText } from './readText.js';
 
 /**
@@ -33,8 +34,12 @@ export function createJsonSource(filePath, encoding) {
     async *readRows() {
       // pipeline() destroys its last stream with any error, so the loop throws it.
       const entries = pipeline(readText(filePath, encoding), streamArray.withParserAsStream(), () => {});
-      for await (const { key, value } of entries) {
-        yield convertToRow(value, key);
+      try {
+        for await (const { key, value } of entries) {
+          yield convertToRow(value, key);
+        }
+      } catch (error) {
+        throw new InvalidRecordsError(`Cannot read the file as a JSON array: ${error.message}`);
       }
     },
   };

@@ -105,6 +105,12 @@ describe('the import command', () => {
     expect(await database.$count(tickets)).toBe(2);
   });
 
+  it('rejects a truncated JSON file', async () => {
+    const result = await runImport('tickets', writeTemporaryFile('tickets.json', '[{"ticketNo":'));
+
+    expect(result).toEqual({ exitCode: 1, output: expect.stringContaining('Cannot read the file as a JSON array') });
+  });
+
   it('names the line, column and cause of a bad row, and imports nothing', async () => {
     const content = CSV + ROW.replace('T1,owner', 'T2,nobody');
 
