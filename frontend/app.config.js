@@ -1,0 +1,45 @@
+const path = require('node:path');
+const { palettes } = require('./theme/palettes');
+
+// Expo resolves paths from the project that it runs in, which is this directory or dev/.
+const resolvePath = (filePath) => `./${path.relative(process.cwd(), path.join(__dirname, filePath))}`;
+
+module.exports = {
+  name: 'Luban',
+  slug: 'luban',
+  scheme: 'luban',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: resolvePath('assets/icon.png'),
+  locales: { 'zh-Hant': resolvePath('locales/native/zh.json'), en: resolvePath('locales/native/en.json') },
+  ios: {
+    bundleIdentifier: 'tw.luban.app',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: 'tw.luban.app',
+    // A backup would copy the cached personal records off the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: resolvePath('assets/adaptive-icon.png'),
+      monochromeImage: resolvePath('assets/adaptive-icon.png'),
+      backgroundColor: palettes.light.surfaceInverse,
+    },
+  },
+  plugins: [
+    'expo-localization',
+    'expo-web-browser',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: resolvePath('assets/adaptive-icon.png'),
+        imageWidth: 240,
+        backgroundColor: palettes.light.surfaceInverse,
+      },
+    ],
+  ],
+};

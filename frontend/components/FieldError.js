@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+export function FieldError({ message }) {
+  useAnnouncement(message);
+  return (
+    <View className="flex-row gap-1.5">
+      <Icon name="alert-circle" size={18} color="danger" />
+      <Text role="alert" variant="small" color="danger" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import { fakeNetwork } from './fakes/fakeNetwork';
+import { fakePaymentBrowser } from './fakes/fakePaymentBrowser';
+import { fakePdfSharer } from './fakes/fakePdfSharer';
+
+/** @returns {import('../device/createDevice').Device} Stand-ins for what a browser lacks. */
+export function createBrowserDevice() {
+  return {
+    crashReporter: { reportError: console.error },
+    haptics: { notifySuccess: () => {}, notifyFailure: () => {} },
+    network: fakeNetwork,
+    paymentBrowser: fakePaymentBrowser,
+    pdfSharer: fakePdfSharer,
+    tokenStorage: window.localStorage,
+  };
+}

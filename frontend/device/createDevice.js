@@ -1,0 +1,20 @@
+import { createCrashReporter } from './crashReporter';
+import { haptics } from './haptics';
+import { network } from './network';
+import { paymentBrowser } from './paymentBrowser';
+import { pdfSharer } from './pdfSharer';
+import { tokenStorage } from './tokenStorage';
+
+/** @typedef {ReturnType<typeof createDevice>} Device */
+
+/** Creates the adapters for a phone. Screens reach them through `useDevice`. */
+export function createDevice({ sentryDsn }) {
+  return {
+    crashReporter: createCrashReporter(sentryDsn),
+    haptics,
+    network,
+    paymentBrowser,
+    pdfSharer,
+    tokenStorage,
+  };
+}

@@ -1,0 +1,6 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+export const haptics = {
+  notifySuccess: () => notificationAsync(NotificationFeedbackType.Success),
+  notifyFailure: () => notificationAsync(NotificationFeedbackType.Error),
+};

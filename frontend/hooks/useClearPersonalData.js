@@ -1,0 +1,14 @@
+import { useDevice } from '../device/DeviceContext';
+import { abortPendingWrites } from '../services/api';
+import { removePersonalQueries } from '../services/queryClient';
+import { personalStores, resetStores } from '../stores';
+
+/** Returns the one function that erases everything the phone holds about a person. */
+export function useClearPersonalData() {
+  const { pdfSharer } = useDevice();
+
+  return async function clearPersonalData() {
+    abortPendingWrites();
+    await Promise.all([removePersonalQueries(), resetStores(personalStores), pdfSharer.deletePdfs()]);
+  };
+}

@@ -1,0 +1,23 @@
+import bills from './bills.json';
+import common from './common.json';
+import errors from './errors.json';
+import home from './home.json';
+import member from './member.json';
+import notices from './notices.json';
+import payment from './payment.json';
+import settings from './settings.json';
+import signIn from './signIn.json';
+import tickets from './tickets.json';
+
+export const en = {
+  bills,
+  common,
+  errors,
+  home,
+  member,
+  notices,
+  payment,
+  settings,
+  signIn,
+  tickets,
+};

@@ -1,0 +1,56 @@
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MemberScreen } from '../screens/member/MemberScreen';
+import { CheckoutScreen } from '../screens/payment/CheckoutScreen';
+import { PaymentScreen } from '../screens/payment/PaymentScreen';
+import { ReceiptScreen } from '../screens/payment/ReceiptScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { RestrictionNoticeScreen } from '../screens/signIn/RestrictionNoticeScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { TicketDetailScreen } from '../screens/tickets/TicketDetailScreen';
+import { TicketsScreen } from '../screens/tickets/TicketsScreen';
+
+/**
+ * @typedef {object} Route
+ * @property {import('react').ComponentType} component
+ * @property {import('../utils/access').AccessLevel} access
+ * @property {string} titleKey The translation key of the header's or the tab's title.
+ * @property {string} [path] The deep link, after `luban://`.
+ * @property {string} [icon] A tab's Ionicons name, without `-outline`.
+ * @property {object} [options] React Navigation screen options.
+ */
+
+const NO_HEADER = { headerShown: false };
+
+/** @type {Record<string, Route>} */
+export const TAB_ROUTES = {
+  Home: { component: HomeScreen, access: 'optional', titleKey: 'home.title', path: '', icon: 'home' },
+  Tickets: { component: TicketsScreen, access: 'session', titleKey: 'tickets.title', path: 'tickets', icon: 'receipt' },
+  Member: { component: MemberScreen, access: 'optional', titleKey: 'member.title', path: 'member', icon: 'person' },
+};
+
+/** @type {Record<string, Route>} */
+export const STACK_ROUTES = {
+  SignIn: {
+    component: SignInScreen,
+    access: 'public',
+    titleKey: 'signIn.title',
+    path: 'sign-in',
+    options: { ...NO_HEADER, animation: 'slide_from_bottom' },
+  },
+  RestrictionNotice: {
+    component: RestrictionNoticeScreen,
+    access: 'public',
+    titleKey: 'signIn.restriction.title',
+    path: 'restriction-notice',
+  },
+  TicketDetail: {
+    component: TicketDetailScreen,
+    access: 'session',
+    titleKey: 'tickets.detail.title',
+    path: 'tickets/:ticketNo',
+  },
+  Checkout: { component: CheckoutScreen, access: 'national', titleKey: 'payment.checkout.title', path: 'checkout' },
+  Payment: { component: PaymentScreen, access: 'national', titleKey: 'payment.title', path: 'payments/:paymentId' },
+  Receipt: { component: ReceiptScreen, access: 'national', titleKey: 'payment.receipt.title' },
+  Settings: { component: SettingsScreen, access: 'public', titleKey: 'settings.title', path: 'settings' },
+};

@@ -1,0 +1,22 @@
+/** The Ionicons name that stands for each screen on a tile or a link. */
+export const SCREEN_ICONS = {
+  Home: 'home-outline',
+  SignIn: 'log-in-outline',
+  RestrictionNotice: 'globe-outline',
+  Tickets: 'receipt-outline',
+  Checkout: 'card-outline',
+  Points: 'speedometer-outline',
+  FuelFees: 'water-outline',
+  Mileage: 'analytics-outline',
+  LearnerPermit: 'id-card-outline',
+  Appointments: 'calendar-outline',
+  MockTest: 'school-outline',
+  Member: 'person-outline',
+  InspectionBooking: 'construct-outline',
+  Addresses: 'mail-outline',
+  Messages: 'notifications-outline',
+  Offices: 'location-outline',
+  Coaches: 'bus-outline',
+  Assistant: 'chatbubbles-outline',
+  Settings: 'settings-outline',
+};

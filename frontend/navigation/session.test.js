@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+import { getSessionToken } from '../stores/sessionStore';
+import { insertForeignResident, insertPerson, insertTicket } from '../tests/support/records';
+import {
+  readAsyncStorage,
+  renderApp,
+  restartApp,
+  setDeviceTime,
+  setForeground,
+  setServerFault,
+} from '../tests/support/renderApp';
+import { pressButton, pressTab, submitGuestForm } from '../tests/support/userActions';
+
+const MINUTE_MS = 60 * 1000;
+
+async function renderTicketList() {
+  const guest = await insertPerson();
+  const ticket = await insertTicket(guest, { offenceEn: 'Illegal parking' });
+  const device = await renderApp({ guest, path: 'tickets' });
+  await screen.findByText('Illegal parking');
+  return { guest, ticket, device };
+}
+
+async function returnFromBackground(elapsedMs) {
+  await setForeground(false);
+  setDeviceTime(Date.now() + elapsedMs);
+  await setForeground(true);
+}
+
+it('keeps a deep link through sign-in', async () => {
+  const person = await insertPerson();
+  const { ticketNo } = await insertTicket(person);
+  await renderApp({ path: `tickets/${ticketNo}` });
+
+  await submitGuestForm(person);
+
+  expect(await screen.findByText(ticketNo)).toBeOnTheScreen();
+});
+
+it('shows a prompt when Sign in is closed on a protected screen', async () => {
+  await renderApp({ path: 'tickets' });
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Sign in to see this')).toBeOnTheScreen();
+});
+
+it('returns to the same screen after a 401', async () => {
+  const guest = await insertPerson();
+  await renderApp({ guest });
+  await screen.findByText('Nothing to pay');
+  await setServerFault({ mode: 'refuse' });
+
+  await pressTab('Tickets');
+  await submitGuestForm(guest);
+
+  expect(await screen.findByText('No outstanding tickets')).toBeOnTheScreen();
+});
+
+it('hides the tickets and opens Sign in after 30 idle minutes', async () => {
+  await renderTicketList();
+
+  await returnFromBackground(30 * MINUTE_MS);
+
+  expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+  expect(screen.queryByText('Illegal parking', { includeHiddenElements: true })).toBeNull();
+});
+
+it('keeps the session across a restart', async () => {
+  const { device } = await renderTicketList();
+
+  await restartApp(device, { path: 'tickets' });
+
+  expect(await screen.findByText('Illegal parking')).toBeOnTheScreen();
+});
+
+it('starts signed out when the stored session has expired', async () => {
+  const { device } = await renderTicketList();
+  setDeviceTime(Date.now() + 31 * MINUTE_MS);
+
+  await restartApp(device);
+
+  expect(await screen.findByRole('button', { name: 'Sign in to check' })).toBeOnTheScreen();
+});
+
+it("erases one person's cache when another signs in", async () => {
+  const nextPerson = await insertPerson();
+  const { ticket } = await renderTicketList();
+  await returnFromBackground(30 * MINUTE_MS);
+
+  await submitGuestForm(nextPerson);
+
+  expect(await screen.findByText('No outstanding tickets')).toBeOnTheScreen();
+  expect(await readAsyncStorage()).not.toContain(ticket.ticketNo);
+});
+
+it('caches the tickets without the ID number or the token', async () => {
+  const { guest, ticket, device } = await renderTicketList();
+  await restartApp(device);
+
+  const storedText = await readAsyncStorage();
+
+  expect(storedText).toContain(ticket.ticketNo);
+  expect(storedText).not.toContain(guest.nationalId);
+  expect(storedText).not.toContain(getSessionToken());
+});
+
+it('shows the restriction notice to a foreign national who opens Checkout', async () => {
+  await renderApp({ guest: await insertForeignResident(), path: 'checkout' });
+
+  expect(await screen.findByText('Some services are on the website')).toBeOnTheScreen();
+});

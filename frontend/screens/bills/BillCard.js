@@ -1,0 +1,53 @@
+import { Pressable, View } from 'react-native';
+import { Pill } from '../../components/Pill';
+import { Plate } from '../../components/Plate';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../locales/useLocale';
+import { getDisplayAmount } from '../../utils/bills';
+import { formatMoney, joinLabels, spellOut } from '../../utils/formatters';
+import { getBillDetails, getBillStatus, getBillTitle } from './describeBill';
+
+/**
+ * A ticket or a fuel fee in a list. `leading` fills the left column, with a checkbox or an icon.
+ *
+ * @param {{ bill: import('../../utils/bills').Bill, onPress: (bill: object) => void }} props
+ */
+export function BillCard({ bill, leading, isSelected = false, onPress }) {
+  const localizer = useLocale();
+  const title = getBillTitle(bill, localizer);
+  const amount = formatMoney(getDisplayAmount(bill));
+  const status = getBillStatus(bill, localizer);
+  const spokenDetails = getBillDetails(bill, localizer, spellOut);
+
+  return (
+    <View
+      className={`flex-row rounded-2xl bg-surface ${isSelected ? 'border-2 border-primary p-0' : 'border border-border p-px'}`}
+    >
+      {leading}
+      <Pressable
+        role="button"
+        aria-label={joinLabels(title, amount, status.label, bill.plate && spellOut(bill.plate), ...spokenDetails)}
+        onPress={() => onPress(bill)}
+        className={`flex-1 py-3.5 pr-3.5 active:opacity-70 ${leading ? 'pl-0' : 'pl-3.5'}`}
+      >
+        <View className="mb-0.5 flex-row flex-wrap justify-between gap-x-3">
+          <Text weight="bold" className="min-w-[45%] flex-1">
+            {title}
+          </Text>
+          <Text variant="heading" isTabular>
+            {amount}
+          </Text>
+        </View>
+        {getBillDetails(bill, localizer).map((line) => (
+          <Text key={line} variant="small" color="muted">
+            {line}
+          </Text>
+        ))}
+        <View className="mt-2 flex-row flex-wrap items-center justify-between gap-2">
+          {Boolean(bill.plate) && <Plate plate={bill.plate} />}
+          <Pill {...status} />
+        </View>
+      </Pressable>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { Button } from '../../components/Button';
+import { useIsLive, useIsOnline } from '../../components/query/useConnectivity';
+import { useCreatePayment, useOpenPaymentPage } from '../../hooks/usePayments';
+import { useLocale } from '../../locales/useLocale';
+import { openScreen } from '../../navigation/navigationRef';
+import { hideToast, showToast } from '../../stores/toastStore';
+import { isTicket, sumBalances } from '../../utils/bills';
+import { formatMoney } from '../../utils/formatters';
+
+// The `maxItems` of BillKeys in openapi.yaml.
+const MAX_BILL_COUNT = 500;
+
+function getDisabledLabelKey({ isOnline, isLive, billCount }) {
+  if (!isLive) {
+    return isOnline ? 'bills.refreshToPay' : 'bills.connectToPay';
+  }
+  if (billCount === 0) {
+    return 'bills.selectToPay';
+  }
+  return billCount > MAX_BILL_COUNT ? 'bills.tooManyToPay' : null;
+}
+
+/** Starts a payment for `bills`, or says why it cannot. `query` is where the bills came from. */
+export function PayButton({ bills, query, className }) {
+  const { t, describeError } = useLocale();
+  const isOnline = useIsOnline();
+  const isLive = useIsLive(query);
+  const createPayment = useCreatePayment();
+  const openPaymentPage = useOpenPaymentPage();
+
+  async function startPayment() {
+    hideToast();
+    try {
+      const payment = await createPayment.mutateAsync(bills);
+      openScreen('Payment', { paymentId: payment.id });
+      openPaymentPage.mutate(payment);
+    } catch (error) {
+      showToast(describeError(error));
+    }
+  }
+
+  const disabledLabelKey = getDisabledLabelKey({ isOnline, isLive, billCount: bills.length });
+  if (disabledLabelKey) {
+    return <Button label={t(disabledLabelKey, { maxCount: MAX_BILL_COUNT })} isDisabled className={className} />;
+  }
+
+  const label = t(bills.every(isTicket) ? 'bills.payTickets' : 'bills.payBills', {
+    billCount: bills.length,
+    amount: formatMoney(sumBalances(bills)),
+  });
+  return <Button label={label} isLoading={createPayment.isPending} onPress={startPayment} className={className} />;
+}

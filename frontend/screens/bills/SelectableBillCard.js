@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Checkbox } from '../../components/Checkbox';
+import { Icon } from '../../components/Icon';
+import { useLocale } from '../../locales/useLocale';
+import { openScreen } from '../../navigation/navigationRef';
+import { isPayable } from '../../utils/bills';
+import { formatMoney } from '../../utils/formatters';
+import { BillCard } from './BillCard';
+import { getBillTitle } from './describeBill';
+
+const LEADING_CLASS = 'py-3.5 pl-3.5 pr-3';
+
+const openPayment = (bill) => openScreen('Payment', { paymentId: bill.paymentId });
+
+/**
+ * An unpaid bill, with a checkbox if it can be paid now. A processing bill opens its payment.
+ * Without `onPress`, a tap anywhere on the card toggles the checkbox.
+ */
+export const SelectableBillCard = memo(function SelectableBillCard({ bill, selection, onPress }) {
+  const localizer = useLocale();
+  const isSelected = useStore(selection, (state) => state.isSelected(bill));
+  const toggleSelection = () => selection.getState().setSelected([bill], !isSelected);
+
+  if (bill.status === 'processing') {
+    return <BillCard bill={bill} leading={<LeadingIcon name="hourglass-outline" />} onPress={openPayment} />;
+  }
+  if (!isPayable(bill)) {
+    return <BillCard bill={bill} leading={<LeadingIcon name="business-outline" />} onPress={onPress} />;
+  }
+
+  const label = localizer.t('bills.select', {
+    title: getBillTitle(bill, localizer),
+    amount: formatMoney(bill.balance),
+  });
+  return (
+    <BillCard
+      bill={bill}
+      leading={<Checkbox label={label} isChecked={isSelected} onToggle={toggleSelection} className={LEADING_CLASS} />}
+      isSelected={isSelected}
+      onPress={onPress ?? toggleSelection}
+    />
+  );
+});
+
+function LeadingIcon({ name }) {
+  return (
+    <View className={LEADING_CLASS}>
+      <Icon name={name} size={24} color="muted" />
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { QueryState } from '../../components/query/QueryState';
+import { useRefreshControl } from '../../components/query/useRefreshControl';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useNow } from '../../hooks/useNow';
+import { useSummary } from '../../hooks/useSummary';
+import { useLocale } from '../../locales/useLocale';
+import { useSession } from '../../stores/sessionStore';
+import { toTaipeiTime } from '../../utils/dates';
+import { getDayPeriod, getGreetingName } from '../../utils/greeting';
+import { NoticeList } from '../notices/NoticeList';
+import { SignInCard } from '../signIn/SignInCard';
+import { TabHeader } from '../TabHeader';
+import { FunctionGrid } from './FunctionGrid';
+import { SummaryCard, SummarySkeleton } from './SummaryCard';
+
+const MAX_NOTICE_COUNT = 2;
+const GREETING_INTERVAL_MS = 10 * 60 * 1000;
+
+export function HomeScreen() {
+  const session = useSession();
+  const queryClient = useQueryClient();
+  const refreshControl = useRefreshControl(() => queryClient.refetchQueries({ type: 'active' }));
+
+  return (
+    <Screen>
+      <GreetingHeader name={session?.name} />
+      <ScrollContent refreshControl={refreshControl}>
+        {session ? <PersonalSummary /> : <SignInCard />}
+        <FunctionGrid />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function GreetingHeader({ name }) {
+  const { t } = useLocale();
+  const hour = toTaipeiTime(useNow(GREETING_INTERVAL_MS)).getHours();
+  const greeting = t(`home.greetings.${getDayPeriod(hour)}`);
+  return <TabHeader title={name ? t('home.namedGreeting', { greeting, name: getGreetingName(name) }) : greeting} />;
+}
+
+function PersonalSummary() {
+  const { t } = useLocale();
+  const query = useSummary();
+  return (
+    <QueryState query={query} errorTitle={t('home.summary.loadError')} skeleton={<SummarySkeleton />}>
+      {(summary) => (
+        <>
+          <SummaryCard summary={summary} />
+          <NoticeList notices={summary.notices.slice(0, MAX_NOTICE_COUNT)} />
+        </>
+      )}
+    </QueryState>
+  );
+}

@@ -1,0 +1,34 @@
+import { formatMoney } from '../../utils/formatters';
+
+/** @typedef {import('../../services/api-types').components['schemas']['Notice']} Notice */
+
+const ICONS = {
+  payment_processing: 'hourglass-outline',
+  ticket_overdue: 'receipt-outline',
+  ticket_due: 'receipt-outline',
+  fuel_fee_overdue: 'water-outline',
+  fuel_fee_due: 'water-outline',
+};
+
+/**
+ * The texts are `notices.<type>.title` and `.detail`. They can use the notice's fields, and `when` ("in 3 days").
+ *
+ * @param {Notice} notice
+ * @param {import('../../locales/useLocale').Localizer} localizer
+ */
+export function describeNotice(notice, { t, formatMonthDay, formatRelativeDay }) {
+  const values = {
+    ...notice,
+    amount: notice.amount && formatMoney(notice.amount),
+    date: notice.date && formatMonthDay(notice.date),
+    when: notice.date && formatRelativeDay(notice.date),
+  };
+  return {
+    icon: ICONS[notice.type],
+    title: t(`notices.${notice.type}.title`, values),
+    subtitle: t(`notices.${notice.type}.detail`, values),
+  };
+}
+
+/** A newer server can send types that this version of the app has no text for. */
+export const isKnownNotice = (notice) => notice.type in ICONS;

@@ -1,0 +1,159 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { setPaymentOutcome, submitPaymentPage } from '../../tests/support/paymentPage';
+import { insertFuelFee, insertPerson, insertTicket } from '../../tests/support/records';
+import { renderApp, restartApp, setServerFault } from '../../tests/support/renderApp';
+import { pressButton, pressSegment, submitGuestForm } from '../../tests/support/userActions';
+
+let guest;
+let ticket;
+
+beforeEach(async () => {
+  guest = await insertPerson();
+  ticket = await insertTicket(guest, { offenceEn: 'Parking <b>here</b>', amount: 900 });
+});
+
+const getPaymentUrl = (device) => device.paymentBrowser.openPage.mock.lastCall[0];
+
+/** Without an `outcome`, the user closes the payment page. */
+async function payTicket(outcome) {
+  const device = await renderApp({ guest, path: 'checkout' });
+  if (outcome) {
+    setPaymentOutcome(device, outcome);
+  }
+  await pressButton('Pay 1 · NT$900');
+  return device;
+}
+
+/** Starts a payment whose page stays open until `closePage` is called. */
+async function openPaymentPage() {
+  const device = await renderApp({ guest, path: 'checkout' });
+  let closePage;
+  device.paymentBrowser.openPage.mockReturnValue(new Promise((resolve) => (closePage = resolve)));
+  await pressButton('Pay 1 · NT$900');
+  await screen.findByText('Finish on the payment page');
+  return { device, closePage };
+}
+
+it('reaches the payment page in two taps from Home, with tickets and fuel fees selected', async () => {
+  await insertFuelFee(guest, { amount: 6180 });
+  const device = await renderApp({ guest });
+
+  await pressButton('Pay now');
+  await pressButton('Pay 2 · NT$7,080');
+
+  await waitFor(() => expect(device.paymentBrowser.openPage).toHaveBeenCalledTimes(1));
+});
+
+it('shows the new total when the amount has changed', async () => {
+  await renderApp({ guest, path: 'checkout' });
+  await screen.findByRole('button', { name: 'Pay 1 · NT$900' });
+  await insertTicket(guest, { ...ticket, amount: 1200 });
+
+  await pressButton('Pay 1 · NT$900');
+
+  expect(await screen.findByText(/The amount has changed/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Pay 1 · NT$1,200' })).toBeEnabled();
+});
+
+it('makes the ticket payable again after a failure', async () => {
+  await payTicket('failed');
+
+  await pressButton('Go back and try again');
+
+  expect(await screen.findByRole('button', { name: 'Pay 1 · NT$900' })).toBeEnabled();
+});
+
+describe('a succeeded payment', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await payTicket('succeeded');
+    await screen.findByText('Payment complete');
+  });
+
+  it('gives haptic feedback once', () => {
+    expect(device.haptics.notifySuccess).toHaveBeenCalledTimes(1);
+  });
+
+  it("shares a PDF in which the record's text stays text", async () => {
+    await pressButton('Share receipt');
+
+    await waitFor(() =>
+      expect(device.pdfSharer.sharePdf).toHaveBeenCalledWith({
+        fileName: expect.stringMatching(/^Luban-R\d+\.pdf$/),
+        html: expect.stringContaining(`Parking &lt;b&gt;here&lt;/b&gt; · ${ticket.ticketNo}`),
+      }),
+    );
+  });
+
+  it('shows a refund on the reopened receipt after the ticket is voided', async () => {
+    await insertTicket(guest, { ...ticket, voidedAt: new Date().toISOString() });
+    await restartApp(device, { path: 'tickets' });
+
+    await pressSegment('History');
+    await pressButton(/^Parking/);
+    await pressButton('View receipt');
+
+    expect(await screen.findByLabelText(/NT\$900, Refund due NT\$900$/)).toBeOnTheScreen();
+  });
+});
+
+describe('a page that was closed without an outcome', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await payTicket();
+    await screen.findByText('Still confirming your payment');
+  });
+
+  it('can be continued', async () => {
+    setPaymentOutcome(device, 'succeeded');
+
+    await pressButton('Continue paying');
+
+    expect(await screen.findByText('Payment complete')).toBeOnTheScreen();
+  });
+
+  it('can be cancelled', async () => {
+    await pressButton('Cancel payment');
+
+    expect(await screen.findByText('Payment cancelled')).toBeOnTheScreen();
+  });
+
+  it('shows a late success with no user action', async () => {
+    await submitPaymentPage(getPaymentUrl(device), 'succeeded');
+
+    expect(await screen.findByText('Payment complete')).toBeOnTheScreen();
+  });
+
+  it('can be resumed from its ticket on another phone', async () => {
+    await screen.unmount();
+    await renderApp({ guest, path: 'tickets' });
+
+    await pressButton(/Confirming payment/);
+
+    expect(await screen.findByRole('button', { name: 'Continue paying' })).toBeEnabled();
+  });
+});
+
+describe('recovery', () => {
+  it('shows the outcome after the app was killed on the payment page', async () => {
+    const { device } = await openPaymentPage();
+    await submitPaymentPage(getPaymentUrl(device), 'succeeded');
+
+    await restartApp(device, { path: 'payment' });
+
+    expect(await screen.findByText('Payment complete')).toBeOnTheScreen();
+  });
+
+  it('shows the outcome after the session ended on the payment page', async () => {
+    const { device, closePage } = await openPaymentPage();
+    await setServerFault({ mode: 'refuse' });
+    await submitPaymentPage(getPaymentUrl(device), 'succeeded');
+    closePage();
+
+    await submitGuestForm(guest);
+
+    expect(await screen.findByText('Payment complete')).toBeOnTheScreen();
+  });
+});

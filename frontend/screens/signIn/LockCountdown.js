@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useNow } from '../../hooks/useNow';
+import { useLocale } from '../../locales/useLocale';
+import { formatCountdown } from '../../utils/formatters';
+
+/** Replaces the submit button while the ID number or username is locked. */
+export function LockCountdown({ durationSeconds, onEnd }) {
+  const { t } = useLocale();
+  const [endsAtMs] = useState(() => Date.now() + durationSeconds * 1000);
+  const remainingMs = endsAtMs - useNow(1000);
+  useAnnouncement(t('errors.locked'));
+
+  useEffect(() => {
+    if (remainingMs <= 0) {
+      onEnd();
+    }
+  }, [remainingMs, onEnd]);
+
+  return (
+    <>
+      <Banner tone="danger" icon="lock-closed" message={t('errors.locked')} />
+      <Button label={t('signIn.retryIn', { time: formatCountdown(remainingMs) })} isDisabled />
+    </>
+  );
+}

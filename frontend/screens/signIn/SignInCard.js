@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { RoadCard } from '../../components/RoadCard';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../locales/useLocale';
+import { openScreen } from '../../navigation/navigationRef';
+
+/** Heads Home and Me without a session. */
+export function SignInCard() {
+  const { t } = useLocale();
+  return (
+    <RoadCard className="items-start gap-4">
+      <View className="w-3/4 gap-1">
+        <Text variant="title" color="onInverse">
+          {t('signIn.card.title')}
+        </Text>
+        <Text variant="small" color="onInverseMuted">
+          {t('signIn.card.message')}
+        </Text>
+      </View>
+      <Button label={t('signIn.card.action')} variant="accent" onPress={() => openScreen('SignIn')} />
+    </RoadCard>
+  );
+}

@@ -1,0 +1,26 @@
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { StatusMessage } from '../../components/StatusMessage';
+import { useLocale } from '../../locales/useLocale';
+import { openScreen } from '../../navigation/navigationRef';
+
+/** What a protected screen shows without the session that it needs. `mode` is 'member' for a members' screen. */
+export function SignInPrompt({ mode }) {
+  const { t } = useLocale();
+  const textKey = mode === 'member' ? 'signIn.memberPrompt' : 'signIn.prompt';
+  return (
+    <Screen>
+      <ScrollContent>
+        <StatusMessage
+          icon="lock-closed-outline"
+          tone="accent"
+          title={t(`${textKey}.title`)}
+          message={t(`${textKey}.message`)}
+        >
+          <Button label={t(`${textKey}.action`)} className="min-w-40" onPress={() => openScreen('SignIn', { mode })} />
+        </StatusMessage>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { Banner } from '../../components/Banner';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useLocale } from '../../locales/useLocale';
+import { openScreen } from '../../navigation/navigationRef';
+import { isOutstanding } from '../../utils/bills';
+import { HOTLINE_NUMBER } from '../../utils/contacts';
+import { formatMoney } from '../../utils/formatters';
+
+/** @typedef {import('../../services/api-types').components['schemas']['Ticket']} Ticket */
+
+/** @param {Ticket} ticket */
+function getBannerContent(ticket) {
+  if (ticket.refundDue > 0) {
+    return { tone: 'info', textKey: ticket.isVoided ? 'voided' : 'refundDue' };
+  }
+  if (!isOutstanding(ticket)) {
+    return null;
+  }
+  if (!ticket.isPayableOnline) {
+    return { tone: 'warning', textKey: 'counterOnly' };
+  }
+  if (ticket.balance < ticket.amount) {
+    return { tone: 'warning', textKey: 'balance' };
+  }
+  return ticket.status === 'overdue' ? { tone: 'danger', textKey: 'overdue' } : null;
+}
+
+/** Explains a ticket that is not simply unpaid or paid. */
+export function TicketBanner({ ticket }) {
+  const { t } = useLocale();
+  const content = getBannerContent(ticket);
+  if (!content) {
+    return null;
+  }
+
+  const values = {
+    amount: formatMoney(ticket.amount),
+    balance: formatMoney(ticket.balance),
+    refund: formatMoney(ticket.refundDue),
+    hotline: HOTLINE_NUMBER,
+  };
+  return (
+    <Banner
+      tone={content.tone}
+      title={t(`tickets.banners.${content.textKey}.title`)}
+      message={t(`tickets.banners.${content.textKey}.message`, values)}
+    />
+  );
+}
+
+/** What a person can do about an outstanding ticket other than paying it here. */
+export function TicketOptions({ ticket }) {
+  const { t } = useLocale();
+  if (!isOutstanding(ticket)) {
+    return null;
+  }
+
+  const getTexts = (option) => ({
+    title: t(`tickets.options.${option}.title`),
+    subtitle: t(`tickets.options.${option}.message`),
+  });
+  return (
+    <>
+      <SectionHeader title={t('tickets.options.title')} />
+      <ListCard>
+        {!ticket.isPayableOnline && (
+          <ListRow icon="location-outline" {...getTexts('findOffice')} onPress={() => openScreen('Offices')} />
+        )}
+        {ticket.isPayableOnline && <ListRow icon="storefront-outline" {...getTexts('paidAtStore')} />}
+        <ListRow icon="chatbox-ellipses-outline" {...getTexts('objection')} />
+        {ticket.status === 'unpaid' && <ListRow icon="people-outline" {...getTexts('otherDriver')} />}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { Screen } from '../../components/Screen';
+import { useUnpaidBills } from '../../hooks/useBills';
+import { useLocale } from '../../locales/useLocale';
+import { BillHistoryList } from '../bills/BillHistoryList';
+import { BillTabs } from '../bills/BillTabs';
+import { useBillSelection } from '../bills/useBillSelection';
+import { TabHeader } from '../TabHeader';
+import { openTicket } from './openTicket';
+import { UnpaidTicketList } from './UnpaidTicketList';
+
+export function TicketsScreen({ navigation, route }) {
+  const { t } = useLocale();
+  // A route parameter, not state, so that a link to Tickets always opens the unpaid list.
+  const tab = route.params?.tab === 'paid' ? 'paid' : 'unpaid';
+  const unpaidQuery = useUnpaidBills('ticket');
+  const selection = useBillSelection();
+
+  return (
+    <Screen>
+      <TabHeader title={t('tickets.title')} />
+      <BillTabs
+        value={tab}
+        unpaidCount={unpaidQuery.data?.items.length}
+        onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
+      />
+      {tab === 'unpaid' ? (
+        <UnpaidTicketList query={unpaidQuery} selection={selection} />
+      ) : (
+        <BillHistoryList billType="ticket" onPressBill={openTicket} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+
+const STORAGE_KEY = 'luban.queries';
+const STALE_TIME_MS = 30_000;
+const MAX_CACHE_AGE_MS = 90 * 24 * 60 * 60 * 1000;
+
+/** The first element of the key of every query that holds one person's data. */
+export const PERSONAL_SCOPE = 'personal';
+
+// networkMode 'always' fails at once when offline: a read shows its retry button, and a write is never queued.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: 'always',
+      retry: false,
+      staleTime: STALE_TIME_MS,
+      gcTime: Infinity,
+    },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+/**
+ * Restores the cache from the phone and saves its changes, except queries with `meta: { isMemoryOnly: true }`.
+ *
+ * @returns {[unsubscribe: () => void, restored: Promise<void>]}
+ */
+export function persistQueries() {
+  return persistQueryClient({
+    queryClient,
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: STORAGE_KEY }),
+    maxAge: MAX_CACHE_AGE_MS,
+    dehydrateOptions: {
+      // The default drops a query whose refetch failed, which is when its data is needed most.
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isMemoryOnly,
+    },
+  });
+}
+
+/** Refetches the personal data on screen and marks the rest as stale. */
+export function invalidatePersonalQueries(...queryKey) {
+  return queryClient.invalidateQueries({ queryKey: [PERSONAL_SCOPE, ...queryKey] });
+}
+
+export async function removePersonalQueries() {
+  queryClient.removeQueries({ queryKey: [PERSONAL_SCOPE] });
+  // Saving is throttled. Deleting the stored copy now covers an app that is killed before the next save.
+  await AsyncStorage.removeItem(STORAGE_KEY);
+}

@@ -1,0 +1,19 @@
+import { usePendingPaymentStore } from './pendingPaymentStore';
+import { useSettingsStore } from './settingsStore';
+
+/** Belong to the signed-in person, and are reset with the rest of their data. */
+export const personalStores = [usePendingPaymentStore];
+
+/** Belong to the phone, and are reset only by "Clear local data". */
+export const deviceStores = [];
+
+/** The language survives "Clear local data", so that the user can still read the app. */
+export const persistedStores = [...personalStores, ...deviceStores, useSettingsStore];
+
+export function hydrateStores() {
+  return Promise.all(persistedStores.map((store) => store.persist.rehydrate()));
+}
+
+export function resetStores(stores) {
+  return Promise.all(stores.map((store) => store.setState(store.getInitialState(), true)));
+}

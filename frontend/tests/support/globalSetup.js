@@ -1,0 +1,5 @@
+const { startTestServer } = require('./testServer');
+
+module.exports = async () => {
+  globalThis.stopTestServer = await startTestServer();
+};

@@ -1,0 +1,12 @@
+/** @returns {import('../../device/createDevice').Device} Mock adapters. A test replaces the ones that it drives. */
+export function createTestDevice() {
+  const secureValues = new Map();
+  return {
+    crashReporter: { reportError: jest.fn() },
+    haptics: { notifySuccess: jest.fn(), notifyFailure: jest.fn() },
+    network: { subscribe: jest.fn(() => () => {}) },
+    paymentBrowser: { returnUrl: 'luban://payment', openPage: jest.fn() },
+    pdfSharer: { sharePdf: jest.fn(), deletePdfs: jest.fn() },
+    tokenStorage: { getItem: (key) => secureValues.get(key), setItem: (key, value) => secureValues.set(key, value) },
+  };
+}

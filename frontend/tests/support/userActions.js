@@ -1,0 +1,31 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+async function pressControl(role, name) {
+  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export const pressButton = (name) => pressControl('button', name);
+export const pressSegment = (name) => pressControl('tab', name);
+export const pressCheckbox = (name) => pressControl('checkbox', name);
+export const pressOption = (name) => pressControl('radio', name);
+
+/** React Navigation gives a tab bar item the role "button" on iOS and "tab" on Android. */
+export const pressTab = (name) => pressControl(/^(button|tab)$/, name);
+
+export async function enterText(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function submitGuestForm({ nationalId, birthDate }) {
+  await pressSegment('ID and birth date');
+  await enterText('ID number', nationalId);
+  await enterText('Date of birth', birthDate);
+  await pressButton('Sign in');
+}
+
+export async function submitMemberForm({ username, password }) {
+  await pressSegment('Member account');
+  await enterText('Username', username);
+  await enterText('Password', password);
+  await pressButton('Sign in');
+}

@@ -1,0 +1,34 @@
+/** @typedef {import('../services/api-types').components['schemas']} Schemas */
+/** @typedef {Schemas['Ticket'] | Schemas['FuelFee']} Bill */
+/** @typedef {Schemas['PaymentItem']['type']} BillType */
+
+/** @param {Bill} bill */
+export const isTicket = (bill) => 'ticketNo' in bill;
+
+/** @param {Bill} bill A key that is unique across both types. */
+export const getBillKey = (bill) => (isTicket(bill) ? `ticket:${bill.ticketNo}` : `fuel_fee:${bill.id}`);
+
+/** @param {Bill} bill */
+export const isOutstanding = (bill) => bill.status === 'unpaid' || bill.status === 'overdue';
+
+/** @param {Bill} bill */
+export const isPayable = (bill) => bill.isPayableOnline && isOutstanding(bill);
+
+/** @param {{ balance: number }[]} bills */
+export const sumBalances = (bills) => bills.reduce((total, bill) => total + bill.balance, 0);
+
+/** @param {Bill} bill The headline figure: what is left to pay, or the full amount once it is paid. */
+export const getDisplayAmount = (bill) => (bill.status === 'paid' ? bill.amount : bill.balance);
+
+/**
+ * @param {Bill[]} bills
+ * @returns {Schemas['PaymentRequest']}
+ */
+export function buildPaymentRequest(bills, returnUrl) {
+  return {
+    ticketNos: bills.filter(isTicket).map((ticket) => ticket.ticketNo),
+    fuelFeeIds: bills.filter((bill) => !isTicket(bill)).map((fuelFee) => fuelFee.id),
+    expectedAmount: sumBalances(bills),
+    returnUrl,
+  };
+}

@@ -1,0 +1,56 @@
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { zhTW } from 'date-fns/locale/zh-TW';
+import { toTaipeiTime } from './dates';
+
+const LOCALES = {
+  zh: {
+    dateFnsLocale: zhTW,
+    date: 'yyyy/M/d',
+    longDate: 'yyyy 年 M 月 d 日',
+    shortDate: 'M/d',
+    monthDay: 'M 月 d 日',
+    weekdayDate: 'M 月 d 日（EEEEE）',
+    month: 'M 月',
+    weekday: 'EEEEE',
+    dateTime: 'yyyy/M/d HH:mm',
+    weekdayDateTime: 'M 月 d 日（EEEEE）HH:mm',
+  },
+  en: {
+    dateFnsLocale: enUS,
+    date: 'd MMM yyyy',
+    longDate: 'd MMMM yyyy',
+    shortDate: 'd MMM',
+    monthDay: 'd MMMM',
+    weekdayDate: 'EEE d MMM',
+    month: 'MMMM',
+    weekday: 'EEE',
+    dateTime: 'd MMM yyyy, HH:mm',
+    weekdayDateTime: 'EEE d MMM, HH:mm',
+  },
+};
+
+/**
+ * Each date formatter takes a `DateValue` and shows it in Taipei time.
+ *
+ * @param {'zh' | 'en'} locale
+ */
+export function createLocaleFormatters(locale) {
+  const { dateFnsLocale, ...patterns } = LOCALES[locale];
+  const createFormatter = (pattern) => (value) => format(toTaipeiTime(value), pattern, { locale: dateFnsLocale });
+
+  return {
+    formatDate: createFormatter(patterns.date),
+    formatLongDate: createFormatter(patterns.longDate),
+    formatShortDate: createFormatter(patterns.shortDate),
+    formatMonthDay: createFormatter(patterns.monthDay),
+    formatWeekdayDate: createFormatter(patterns.weekdayDate),
+    formatMonth: createFormatter(patterns.month),
+    formatWeekday: createFormatter(patterns.weekday),
+    formatDateTime: createFormatter(patterns.dateTime),
+    formatWeekdayDateTime: createFormatter(patterns.weekdayDateTime),
+    formatTime: createFormatter('HH:mm'),
+    /** Picks `field` or `fieldEn` from a bilingual record. English falls back to Chinese. */
+    localizeField: (record, field) => (locale === 'en' && record[`${field}En`]) || record[field],
+  };
+}
