@@ -132,6 +132,7 @@ paths:
     post:
       operationId: receivePaymentCallback
       summary: Receives an order's outcome from the payment gateway
+      description: A success with another amount than the payment's gets 409 `amount_mismatch`.
       x-access: gateway
       security:
         - gatewaySignature: []
@@ -163,6 +164,328 @@ paths:
         - $ref: '#/components/parameters/Uuid'
       responses:
         '200': { $ref: '#/components/responses/Payment' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /points:
+    get:
+      operationId: listPoints
+      summary: Lists the violation points of each licence
+      x-access: national
+      responses:
+        '200':
+          description: The licences with their points.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LicencePointsList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /licences:
+    get:
+      operationId: listLicences
+      summary: Lists the member's licences
+      x-access: national_member
+      responses:
+        '200':
+          description: The licences.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LicenceList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /learner-permits:
+    get:
+      operationId: listLearnerPermits
+      summary: Lists the person's learner permits, latest first
+      x-access: national
+      responses:
+        '200':
+          description: The permits.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LearnerPermitList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /vehicles:
+    get:
+      operationId: listVehicles
+      summary: Lists the person's vehicles
+      x-access: national
+      responses:
+        '200':
+          description: The vehicles.
+          content: { application/json: { schema: { $ref: '#/components/schemas/VehicleList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /vehicles/{plate}/mileage:
+    get:
+      operationId: getMileage
+      summary: Returns a vehicle's two latest odometer readings
+      description: |
+        400 `kind_required` if the person owns a car and a motorcycle with this plate and `kind` is absent.
+      x-access: national
+      parameters:
+        - $ref: '#/components/parameters/Plate'
+        - { name: kind, in: query, schema: { $ref: '#/components/schemas/VehicleKind' } }
+      responses:
+        '200':
+          description: The vehicle and its readings.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Mileage' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /eslip:
+    post:
+      operationId: createEslip
+      summary: Emails the payment slip for a vehicle's unpaid fuel fees
+      description: |
+        A mail failure is a 201 with the status `failed`. 400 `kind_required`; 409 `nothing_due`; 429 `rate_limited`.
+      x-access: national
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/EslipRequest' } } }
+      responses:
+        '201':
+          description: The recorded request.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Eslip' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /offices:
+    get:
+      operationId: listOffices
+      summary: Lists the offices and stations with their queues
+      x-access: public
+      security: []
+      responses:
+        '200':
+          description: The offices.
+          content: { application/json: { schema: { $ref: '#/components/schemas/OfficeList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /announcements:
+    get:
+      operationId: listAnnouncements
+      summary: Lists up to 10 announcements from offices within 20 km, nearest first
+      x-access: public
+      security: []
+      parameters:
+        - { name: lat, in: query, required: true, schema: { type: number, minimum: -90, maximum: 90 } }
+        - { name: lng, in: query, required: true, schema: { type: number, minimum: -180, maximum: 180 } }
+      responses:
+        '200':
+          description: The announcements.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AnnouncementList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /coaches:
+    get:
+      operationId: searchCoaches
+      summary: Finds up to 10 tour coaches by plate, ignoring case, width and hyphens
+      x-access: public
+      security: []
+      parameters:
+        - { name: plate, in: query, required: true, schema: { $ref: '#/components/schemas/PlateInput' } }
+      responses:
+        '200':
+          description: The coaches.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CoachList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /coaches/{plate}:
+    get:
+      operationId: getCoach
+      summary: Returns a tour coach and its latest position
+      x-access: public
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Plate'
+      responses:
+        '200':
+          description: The coach.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Coach' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /slots:
+    get:
+      operationId: listSlots
+      summary: Lists future slots, earliest first
+      description: |
+        With `officeId`: that office's slots, including full ones. Without it: the first open slot of each office.
+      x-access: public
+      security: []
+      parameters:
+        - { name: type, in: query, required: true, schema: { $ref: '#/components/schemas/AppointmentType' } }
+        - { name: officeId, in: query, schema: { $ref: '#/components/schemas/RecordKey' } }
+      responses:
+        '200':
+          description: The slots.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SlotList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /appointments:
+    get:
+      operationId: listAppointments
+      summary: Lists the person's appointments
+      description: |
+        `upcoming` holds the active bookings, earliest first, in one page. `past` holds all others, latest first.
+      x-access: national
+      parameters:
+        - { name: period, in: query, schema: { type: string, enum: [upcoming, past], default: upcoming } }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: The appointments.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AppointmentList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createAppointment
+      summary: Books a slot
+      description: |
+        Booking a slot that the person already holds returns that appointment. An inspection needs a member and one
+        of their plates. 409 `slot_full`, `slot_unavailable`, `already_booked` or `cancellation_closed`.
+      x-access: national
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AppointmentRequest' } } }
+      responses:
+        '201':
+          description: The appointment.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Appointment' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /appointments/{id}:
+    delete:
+      operationId: cancelAppointment
+      summary: Cancels a booking, until 24 hours before its start
+      description: |
+        Idempotent. 409 `cancellation_closed`.
+      x-access: national
+      parameters:
+        - $ref: '#/components/parameters/Uuid'
+      responses:
+        '200':
+          description: The cancelled appointment.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Appointment' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /profile:
+    get:
+      operationId: getProfile
+      summary: Returns the member's profile
+      x-access: member
+      responses:
+        '200':
+          description: The profile.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Profile' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /profile/addresses:
+    put:
+      operationId: putAddresses
+      summary: Replaces the residence and workplace addresses
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/Addresses' } } }
+      responses:
+        '200':
+          description: The profile.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Profile' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /profile/preferences:
+    patch:
+      operationId: updatePreferences
+      summary: Changes the language or the notification settings
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PreferenceChanges' } } }
+      responses:
+        '200':
+          description: The profile.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Profile' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /messages:
+    get:
+      operationId: listMessages
+      summary: Lists the member's messages, latest first
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of messages.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MessageList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /messages/read-all:
+    post:
+      operationId: markAllMessagesRead
+      summary: Marks every message as read
+      x-access: member
+      responses:
+        '204':
+          description: No message is unread.
+        default: { $ref: '#/components/responses/Error' }
+
+  /messages/{id}:
+    get:
+      operationId: getMessage
+      summary: Returns one message
+      x-access: member
+      parameters:
+        - { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/RecordKey' } }
+      responses:
+        '200':
+          description: The message.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Message' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateMessage
+      summary: Flags a message as read or as added to the calendar
+      x-access: member
+      parameters:
+        - { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/RecordKey' } }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MessageChanges' } } }
+      responses:
+        '200':
+          description: The message.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Message' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /questions:
+    get:
+      operationId: getQuestionBank
+      summary: Returns a whole question bank with its pictures
+      x-access: public
+      security: []
+      parameters:
+        - { name: class, in: query, required: true, schema: { $ref: '#/components/schemas/VehicleKind' } }
+        - { name: locale, in: query, required: true, schema: { $ref: '#/components/schemas/Locale' } }
+        - {
+            name: version,
+            in: query,
+            description: The version that the caller has.,
+            schema: { $ref: '#/components/schemas/RecordKey' },
+          }
+      responses:
+        '200':
+          description: The bank.
+          content: { application/json: { schema: { $ref: '#/components/schemas/QuestionBank' } } }
+        '204': { description: The caller's version is current. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /assistant:
+    post:
+      operationId: askAssistant
+      summary: Answers a question
+      description: |
+        With a session, which it does not extend, it answers from that person's records. 429 `rate_limited`.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AssistantQuestion' } } }
+      responses:
+        '200':
+          description: The answer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AssistantAnswer' } } }
         default: { $ref: '#/components/responses/Error' }
 
   /authority/{recordType}:
@@ -198,6 +521,7 @@ components:
 
   parameters:
     Uuid: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    Plate: { name: plate, in: path, required: true, schema: { $ref: '#/components/schemas/PlateInput' } }
     Cursor:
       name: cursor
       in: query
@@ -231,6 +555,8 @@ components:
         code: { type: string }
         message: { type: string, description: For developers. The app shows its own text for `code`. }
     RecordKey: { type: string, minLength: 1, maxLength: 64 }
+    PlateInput: { type: string, minLength: 1, maxLength: 20 }
+    Locale: { type: string, enum: [zh, en] }
     VehicleKind: { type: string, enum: [car, motorcycle] }
     ScreenName:
       type: string
@@ -310,18 +636,40 @@ components:
         | `payment_processing` | amount, paymentId | Payment |
         | `ticket_overdue`, `ticket_due` | count, amount, date (the earliest) | Tickets |
         | `fuel_fee_overdue`, `fuel_fee_due` | count, amount, date (the earliest) | FuelFees |
+        | `inspection_due`, `inspection_overdue` | plate, kind, date, deadline | Mileage |
+        | `points_warning` | kind, points | Points |
+        | `licence_expiring`, `licence_expired` | kind, date | Offices |
+        | `appointment_upcoming` | appointmentType, date | Appointments |
       required: [id, type, severity, screen]
       properties:
         id: { type: string }
         type:
           type: string
-          enum: [payment_processing, ticket_overdue, ticket_due, fuel_fee_overdue, fuel_fee_due]
+          enum:
+            [
+              payment_processing,
+              ticket_overdue,
+              ticket_due,
+              fuel_fee_overdue,
+              fuel_fee_due,
+              inspection_due,
+              inspection_overdue,
+              points_warning,
+              licence_expiring,
+              licence_expired,
+              appointment_upcoming,
+            ]
         severity: { type: string, enum: [danger, warning, info] }
         screen: { $ref: '#/components/schemas/ScreenName' }
         date: { type: string, format: date }
         count: { type: integer }
         amount: { type: integer }
         paymentId: { type: string, format: uuid }
+        plate: { type: string }
+        kind: { $ref: '#/components/schemas/VehicleKind' }
+        deadline: { type: string, format: date }
+        points: { type: integer }
+        appointmentType: { $ref: '#/components/schemas/AppointmentType' }
 
     Bill:
       type: object
@@ -424,6 +772,359 @@ components:
         status: { $ref: '#/components/schemas/PaymentStatus' }
         amount: { type: integer }
         receiptNo: { type: string, nullable: true, maxLength: 64 }
+
+    Licence:
+      type: object
+      required: [kind, licenceNo, class, classEn, expiresAt, status]
+      properties:
+        kind: { $ref: '#/components/schemas/VehicleKind' }
+        licenceNo: { type: string, description: Masked. }
+        class: { type: string }
+        classEn: { type: string, nullable: true }
+        expiresAt: { type: string, format: date }
+        status: { type: string, enum: [valid, suspended, revoked, expired] }
+    LicenceList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Licence' } }
+    PointEntry:
+      type: object
+      required: [id, licenceNo, date, points, reason, reasonEn, expiresAt]
+      properties:
+        id: { type: string }
+        licenceNo: { type: string }
+        date: { type: string, format: date }
+        points: { type: integer }
+        reason: { type: string }
+        reasonEn: { type: string, nullable: true }
+        expiresAt: { type: string, format: date }
+    LicencePoints:
+      type: object
+      required: [kind, licenceNo, class, classEn, totalPoints, entries]
+      properties:
+        kind: { $ref: '#/components/schemas/VehicleKind' }
+        licenceNo: { type: string }
+        class: { type: string }
+        classEn: { type: string, nullable: true }
+        totalPoints: { type: integer, description: The unexpired points of the last 12 months. }
+        entries: { type: array, items: { $ref: '#/components/schemas/PointEntry' } }
+    LicencePointsList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/LicencePoints' } }
+    LearnerPermit:
+      type: object
+      required: [permitNo, class, classEn, issuedAt, expiresAt, status]
+      properties:
+        permitNo: { type: string }
+        class: { type: string }
+        classEn: { type: string, nullable: true }
+        issuedAt: { type: string, format: date }
+        expiresAt: { type: string, format: date }
+        status: { type: string, enum: [valid, expired] }
+    LearnerPermitList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/LearnerPermit' } }
+
+    Vehicle:
+      type: object
+      required: [kind, plate, ownerRef, nextInspection, inspectionDeadline]
+      properties:
+        kind: { $ref: '#/components/schemas/VehicleKind' }
+        plate: { type: string }
+        ownerRef: { type: string }
+        nextInspection: { type: string, format: date, nullable: true }
+        inspectionDeadline: { type: string, format: date, nullable: true }
+    VehicleList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Vehicle' } }
+    MileageReading:
+      type: object
+      required: [plate, readAt, km, source, sourceEn]
+      properties:
+        plate: { type: string }
+        readAt: { type: string, format: date }
+        km: { type: integer }
+        source: { type: string }
+        sourceEn: { type: string, nullable: true }
+    Mileage:
+      type: object
+      description: At most two readings, latest first.
+      required: [vehicle, readings]
+      properties:
+        vehicle: { $ref: '#/components/schemas/Vehicle' }
+        readings: { type: array, items: { $ref: '#/components/schemas/MileageReading' } }
+    EslipRequest:
+      type: object
+      additionalProperties: false
+      required: [plate, email]
+      properties:
+        plate: { $ref: '#/components/schemas/PlateInput' }
+        kind: { $ref: '#/components/schemas/VehicleKind' }
+        email: { type: string, format: email, maxLength: 254 }
+        locale: { $ref: '#/components/schemas/Locale' }
+    Eslip:
+      type: object
+      required: [id, kind, plate, email, requestedAt, status]
+      properties:
+        id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/VehicleKind' }
+        plate: { type: string }
+        email: { type: string }
+        requestedAt: { type: string, format: date-time }
+        status: { type: string, enum: [sent, failed] }
+
+    Counter:
+      type: object
+      required: [name, nameEn, waiting, updatedAt]
+      properties:
+        name: { type: string }
+        nameEn: { type: string, nullable: true }
+        waiting: { type: integer }
+        updatedAt: { type: string, format: date-time }
+    Office:
+      type: object
+      required: [id, name, nameEn, address, addressEn, city, cityEn, phone, lat, lng, hours, hoursEn, counters]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        nameEn: { type: string, nullable: true }
+        address: { type: string }
+        addressEn: { type: string, nullable: true }
+        city: { type: string }
+        cityEn: { type: string, nullable: true }
+        phone: { type: string }
+        lat: { type: number }
+        lng: { type: number }
+        hours: { type: string, nullable: true }
+        hoursEn: { type: string, nullable: true }
+        counters: { type: array, items: { $ref: '#/components/schemas/Counter' } }
+    OfficeList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Office' } }
+    Announcement:
+      type: object
+      required: [id, officeId, officeName, officeNameEn, distanceKm, title, titleEn, body, bodyEn, publishedAt]
+      properties:
+        id: { type: string }
+        officeId: { type: string }
+        officeName: { type: string }
+        officeNameEn: { type: string, nullable: true }
+        distanceKm: { type: number }
+        title: { type: string }
+        titleEn: { type: string, nullable: true }
+        body: { type: string }
+        bodyEn: { type: string, nullable: true }
+        publishedAt: { type: string, format: date-time }
+    NearestOffice:
+      type: object
+      description: Present when no office is within 20 km.
+      required: [id, name, nameEn, distanceKm]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        nameEn: { type: string, nullable: true }
+        distanceKm: { type: number }
+    AnnouncementList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Announcement' } }
+        nearestOffice: { $ref: '#/components/schemas/NearestOffice' }
+    Coach:
+      type: object
+      required: [plate, operator, operatorEn, lat, lng, speedKmh, reportedAt, inspectionValid, insuranceValid]
+      properties:
+        plate: { type: string }
+        operator: { type: string }
+        operatorEn: { type: string, nullable: true }
+        lat: { type: number }
+        lng: { type: number }
+        speedKmh: { type: integer }
+        reportedAt: { type: string, format: date-time }
+        inspectionValid: { type: boolean }
+        insuranceValid: { type: boolean }
+    CoachList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Coach' } }
+
+    AppointmentType: { type: string, enum: [licence_car, licence_moto, bus_training, inspection] }
+    OfficeLocation:
+      type: object
+      required: [name, nameEn, address, addressEn, phone, lat, lng]
+      properties:
+        name: { type: string }
+        nameEn: { type: string, nullable: true }
+        address: { type: string }
+        addressEn: { type: string, nullable: true }
+        phone: { type: string }
+        lat: { type: number }
+        lng: { type: number }
+    Slot:
+      type: object
+      description: The list across offices includes `office`.
+      required: [id, type, officeId, slotStart, seatsLeft]
+      properties:
+        id: { type: string }
+        type: { $ref: '#/components/schemas/AppointmentType' }
+        officeId: { type: string }
+        office: { $ref: '#/components/schemas/OfficeLocation' }
+        slotStart: { type: string, format: date-time }
+        seatsLeft: { type: integer }
+    SlotList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Slot' } }
+    AppointmentRequest:
+      type: object
+      additionalProperties: false
+      required: [slotId]
+      properties:
+        slotId: { $ref: '#/components/schemas/RecordKey' }
+        plate: { $ref: '#/components/schemas/PlateInput' }
+        kind: { $ref: '#/components/schemas/VehicleKind' }
+        replacesId: { type: string, format: uuid }
+    Appointment:
+      type: object
+      required: [id, type, slotId, officeId, office, slotStart, plate, kind, status, cancellationReason]
+      properties:
+        id: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/AppointmentType' }
+        slotId: { type: string }
+        officeId: { type: string }
+        office: { $ref: '#/components/schemas/OfficeLocation' }
+        slotStart: { type: string, format: date-time }
+        plate: { type: string, nullable: true }
+        kind: { type: string, nullable: true, enum: [car, motorcycle, null] }
+        status: { type: string, enum: [booked, cancelled, attended, no_show] }
+        cancellationReason: { type: string, nullable: true, enum: [by_user, replaced, slot_withdrawn, null] }
+    AppointmentList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Appointment' } }
+        nextCursor: { type: string, nullable: true }
+
+    Address:
+      type: object
+      additionalProperties: false
+      required: [postcode, city, district, street]
+      properties:
+        postcode: { type: string, pattern: '^\d{3,6}$' }
+        city: { type: string, minLength: 1, maxLength: 20 }
+        district: { type: string, minLength: 1, maxLength: 20 }
+        street: { type: string, minLength: 1, maxLength: 100 }
+    Addresses:
+      type: object
+      description: Without `workAddress`, the stored workplace address is removed.
+      additionalProperties: false
+      required: [residenceAddress]
+      properties:
+        residenceAddress: { $ref: '#/components/schemas/Address' }
+        workAddress: { $ref: '#/components/schemas/Address' }
+    PreferenceChanges:
+      type: object
+      additionalProperties: false
+      minProperties: 1
+      properties:
+        locale: { $ref: '#/components/schemas/Locale' }
+        pushOptIn: { type: boolean }
+        reminderOptIn: { type: boolean }
+    Profile:
+      type: object
+      required: [name, birthDate, locale, pushOptIn, reminderOptIn]
+      properties:
+        name: { type: string }
+        birthDate: { type: string, format: date, nullable: true }
+        residenceAddress: { $ref: '#/components/schemas/Address' }
+        workAddress: { $ref: '#/components/schemas/Address' }
+        locale: { $ref: '#/components/schemas/Locale' }
+        pushOptIn: { type: boolean }
+        reminderOptIn: { type: boolean }
+    Message:
+      type: object
+      required: [id, title, titleEn, body, bodyEn, eventStart, screen, receivedAt, read, addedToCalendar]
+      properties:
+        id: { type: string }
+        title: { type: string }
+        titleEn: { type: string, nullable: true }
+        body: { type: string }
+        bodyEn: { type: string, nullable: true }
+        eventStart: { type: string, format: date-time, nullable: true }
+        screen: { type: string, nullable: true, description: The ScreenName of the screen that it is about. }
+        receivedAt: { type: string, format: date-time }
+        read: { type: boolean }
+        addedToCalendar: { type: boolean }
+    MessageList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Message' } }
+        nextCursor: { type: string, nullable: true }
+    MessageChanges:
+      type: object
+      additionalProperties: false
+      minProperties: 1
+      properties:
+        read: { type: boolean }
+        addedToCalendar: { type: boolean }
+
+    Question:
+      type: object
+      description: With an empty `text`, the picture is the question.
+      required:
+        [id, topic, text, options, textAfterOptions, answerIndex, imageIds, optionImageIds, explanation, article]
+      properties:
+        id: { type: string }
+        topic: { type: string }
+        text: { type: string }
+        options: { type: array, items: { type: string } }
+        textAfterOptions: { type: string, nullable: true }
+        answerIndex: { type: integer }
+        imageIds: { type: array, items: { type: string } }
+        optionImageIds: { type: array, items: { type: string } }
+        explanation: { type: string, nullable: true }
+        article: { type: string, nullable: true }
+    QuestionBank:
+      type: object
+      required: [version, source, items, images]
+      properties:
+        version: { type: string }
+        source: { type: string, enum: [practice, official] }
+        items: { type: array, items: { $ref: '#/components/schemas/Question' } }
+        images: { type: object, description: Data URIs by image ID., additionalProperties: { type: string } }
+
+    AssistantQuestion:
+      type: object
+      additionalProperties: false
+      required: [text, locale]
+      properties:
+        text: { type: string, minLength: 1, maxLength: 500 }
+        locale: { $ref: '#/components/schemas/Locale' }
+    AssistantLink:
+      type: object
+      required: [screen]
+      properties:
+        screen: { $ref: '#/components/schemas/ScreenName' }
+    AssistantAnswer:
+      type: object
+      required: [text, links, isFallback, suggestions]
+      properties:
+        text: { type: string }
+        links: { type: array, items: { $ref: '#/components/schemas/AssistantLink' } }
+        isFallback: { type: boolean }
+        suggestions: { type: array, description: The questions of the nearest topics., items: { type: string } }
 
     RecordBatch:
       type: object

@@ -5,12 +5,14 @@ import { closeDatabase, createDatabase } from './db/database.js';
 import { scheduleJobs } from './jobs/index.js';
 import { systemClock } from './utils/time.js';
 
+// Longer than a proxy's usual 60 seconds, so that the server never closes a connection that the proxy is about to reuse.
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CONNECTION_POLL_MS = 50;
 
 /** Binds the port before the app exists, so that a caller that passes port 0 can put the real port in its config. */
 export async function createListeningServer({ host, port }) {
-  const httpServer = createServer().listen(port, host);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }).listen(port, host);
   await once(httpServer, 'listening');
   return httpServer;
 }

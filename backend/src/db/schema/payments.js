@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { foreignKey, index, integer, pgEnum, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from './columns.js';
-import { people } from './people.js';
+import { personRef } from './people.js';
 
 export const paymentStatus = pgEnum('payment_status', ['processing', 'succeeded', 'cancelled', 'failed']);
 export const billType = pgEnum('bill_type', ['ticket', 'fuel_fee']);
@@ -10,9 +10,7 @@ export const payments = pgTable(
   'payments',
   {
     id: uuid().primaryKey().defaultRandom(),
-    payerRef: text()
-      .notNull()
-      .references(() => people.userRef),
+    payerRef: personRef(),
     amount: integer().notNull(),
     status: paymentStatus().notNull(),
     returnUrl: text().notNull(),

@@ -15,13 +15,16 @@ export const people = pgTable('people', {
   passwordHash: text(),
 });
 
+export const personRef = () =>
+  text()
+    .notNull()
+    .references(() => people.userRef);
+
 export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userRef: text()
-      .notNull()
-      .references(() => people.userRef),
+    userRef: personRef(),
     mode: sessionMode().notNull(),
     // A copy of people.is_foreign_or_entity. It cannot go stale: a changed ID number deletes the person's sessions.
     isForeignOrEntity: boolean().notNull(),

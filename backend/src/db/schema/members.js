@@ -1,0 +1,44 @@
+import { sql } from 'drizzle-orm';
+import { boolean, index, jsonb, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { timestamptz } from './columns.js';
+import { personRef } from './people.js';
+
+export const locale = pgEnum('locale', ['zh', 'en']);
+
+/** A member without a row has the defaults. */
+export const preferences = pgTable('preferences', {
+  userRef: personRef().primaryKey(),
+  locale: locale().notNull().default('zh'),
+  pushOptIn: boolean().notNull().default(true),
+  reminderOptIn: boolean().notNull().default(true),
+});
+
+export const addresses = pgTable(
+  'addresses',
+  {
+    userRef: personRef().primaryKey(),
+    residenceAddress: jsonb().notNull(),
+    workAddress: jsonb(),
+    updatedAt: timestamptz().notNull().defaultNow(),
+  },
+  (table) => [index('addresses_updated_at_index').on(table.updatedAt)],
+);
+
+export const messages = pgTable(
+  'messages',
+  {
+    // A message that the server creates has an ID derived from its cause, so that it is inserted exactly once.
+    id: text().primaryKey(),
+    ownerRef: personRef(),
+    title: text().notNull(),
+    titleEn: text(),
+    body: text().notNull(),
+    bodyEn: text(),
+    eventStart: timestamptz(),
+    screen: text(),
+    receivedAt: timestamptz().notNull().defaultNow(),
+    read: boolean().notNull().default(false),
+    addedToCalendar: boolean().notNull().default(false),
+  },
+  (table) => [index('messages_inbox_index').on(table.ownerRef, table.receivedAt, table.id)],
+);
