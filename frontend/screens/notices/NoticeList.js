@@ -4,7 +4,7 @@ import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { describeNotice, isKnownNotice } from './describeNotice';
 
-const openNotice = ({ screen, paymentId }) => openScreen(screen, { paymentId });
+const openNotice = ({ screen, paymentId, kind, plate }) => openScreen(screen, { paymentId, kind, plate });
 
 /**
  * Each row leads to the screen that resolves the notice. It renders nothing without notices.

@@ -8,6 +8,11 @@ const ICONS = {
   ticket_due: 'receipt-outline',
   fuel_fee_overdue: 'water-outline',
   fuel_fee_due: 'water-outline',
+  inspection_overdue: 'construct-outline',
+  inspection_due: 'construct-outline',
+  points_warning: 'speedometer-outline',
+  licence_expired: 'id-card-outline',
+  licence_expiring: 'id-card-outline',
 };
 
 /**
@@ -21,6 +26,8 @@ export function describeNotice(notice, { t, formatMonthDay, formatRelativeDay })
     ...notice,
     amount: notice.amount && formatMoney(notice.amount),
     date: notice.date && formatMonthDay(notice.date),
+    deadline: notice.deadline && formatMonthDay(notice.deadline),
+    kind: notice.kind && t(`common.vehicleKinds.${notice.kind}`),
     when: notice.date && formatRelativeDay(notice.date),
   };
   return {

@@ -1,0 +1,31 @@
+import { addCalendarDays } from '../../utils/time.js';
+
+export const INSPECTION_NOTICE_DAY_COUNT = 30;
+
+function createInspectionNotice({ kind, plate, nextInspection, inspectionDeadline }, today) {
+  const isOverdue = inspectionDeadline < today;
+  const type = isOverdue ? 'inspection_overdue' : 'inspection_due';
+  return {
+    id: `${type}:${kind}:${plate}`,
+    type,
+    severity: isOverdue ? 'danger' : 'warning',
+    screen: 'Mileage',
+    kind,
+    plate,
+    date: nextInspection,
+    deadline: inspectionDeadline,
+  };
+}
+
+export async function summarizeVehicles({ session, today }, { vehicleService }) {
+  if (session.isForeignOrEntity) {
+    return {};
+  }
+  const lastNoticeDate = addCalendarDays(today, INSPECTION_NOTICE_DAY_COUNT);
+  const vehicles = await vehicleService.listVehicles(session.userRef);
+  return {
+    notices: vehicles
+      .filter(({ nextInspection }) => nextInspection && nextInspection <= lastNoticeDate)
+      .map((vehicle) => createInspectionNotice(vehicle, today)),
+  };
+}

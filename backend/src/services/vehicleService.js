@@ -1,0 +1,87 @@
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { mileageReadings, vehicles } from '../db/schema/index.js';
+import { createApiError, createInvalidRequestError, createNotFoundError } from '../utils/apiError.js';
+
+const READING_COUNT = 2;
+
+const splitPlate = (plate) =>
+  plate
+    .normalize('NFKC')
+    .trim()
+    .toUpperCase()
+    .split(/[\s\p{Dash}]+/u);
+
+/** The hyphen matters only where it tells two plates apart, as with FA-2233 and FA2-233. */
+function filterByPlate(candidates, plate) {
+  const filterWithSeparator = (separator) =>
+    candidates.filter((vehicle) => splitPlate(vehicle.plate).join(separator) === splitPlate(plate).join(separator));
+  const exactMatches = filterWithSeparator('-');
+  return exactMatches.length > 0 ? exactMatches : filterWithSeparator('');
+}
+
+export function createVehicleService({ database }) {
+  const selectVehicles = database
+    .select({
+      kind: vehicles.kind,
+      plate: vehicles.plate,
+      ownerRef: vehicles.ownerRef,
+      nextInspection: vehicles.nextInspection,
+      // A deadline before nextInspection is left from the previous inspection, by an import that omitted the column.
+      inspectionDeadline: sql`case
+        when ${vehicles.inspectionDeadline} >= ${vehicles.nextInspection} then ${vehicles.inspectionDeadline}
+        else (${vehicles.nextInspection} + interval '1 month')::date
+      end`,
+    })
+    .from(vehicles)
+    .where(and(eq(vehicles.ownerRef, sql.placeholder('userRef')), isNull(vehicles.voidedAt)))
+    .orderBy(vehicles.kind, vehicles.plate)
+    .prepare('select_vehicles');
+
+  const selectLatestReadings = database
+    .select({
+      plate: mileageReadings.plate,
+      readAt: mileageReadings.readAt,
+      km: mileageReadings.km,
+      source: mileageReadings.source,
+      sourceEn: mileageReadings.sourceEn,
+    })
+    .from(mileageReadings)
+    .where(and(eq(mileageReadings.plate, sql.placeholder('plate')), eq(mileageReadings.kind, sql.placeholder('kind'))))
+    // Readings have no time of day, so the higher of two on one day counts as the later.
+    .orderBy(desc(mileageReadings.readAt), desc(mileageReadings.km))
+    .limit(READING_COUNT)
+    .prepare('select_latest_mileage_readings');
+
+  function listVehicles(userRef) {
+    return selectVehicles.execute({ userRef });
+  }
+
+  /**
+   * Resolves a typed `plate` to one of the person's vehicles, ignoring case, width and hyphen.
+   * Throws a 404 if there is none, and a 400 `kind_required` if a car and a motorcycle match and `kind` is absent.
+   */
+  async function getOwnVehicle(userRef, { plate, kind }) {
+    const candidates = (await listVehicles(userRef)).filter((vehicle) => !kind || vehicle.kind === kind);
+    const [vehicle, otherVehicle] = filterByPlate(candidates, plate);
+    if (!vehicle) {
+      throw createNotFoundError('plate', plate);
+    }
+    if (otherVehicle?.kind === vehicle.kind) {
+      throw createInvalidRequestError(`plate ${plate} matches both ${vehicle.plate} and ${otherVehicle.plate}`);
+    }
+    if (otherVehicle) {
+      throw createApiError(400, 'kind_required', `plate ${plate} matches a car and a motorcycle; expected a kind`);
+    }
+    return vehicle;
+  }
+
+  return {
+    listVehicles,
+    getOwnVehicle,
+
+    async getMileage(userRef, vehicleKey) {
+      const vehicle = await getOwnVehicle(userRef, vehicleKey);
+      return { vehicle, readings: await selectLatestReadings.execute(vehicle) };
+    },
+  };
+}

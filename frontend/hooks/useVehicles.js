@@ -1,0 +1,14 @@
+import { PERSONAL_SCOPE } from '../services/queryClient';
+import { getMileage, listVehicles } from '../services/vehicleService';
+import { useScreenQuery } from './useScreenQuery';
+
+export function useVehicles() {
+  return useScreenQuery({ queryKey: [PERSONAL_SCOPE, 'vehicles'], queryFn: listVehicles });
+}
+
+export function useMileage({ kind, plate }) {
+  return useScreenQuery({
+    queryKey: [PERSONAL_SCOPE, 'mileage', kind, plate],
+    queryFn: () => getMileage({ kind, plate }),
+  });
+}
