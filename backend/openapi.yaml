@@ -790,7 +790,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Licence' } }
     PointEntry:
       type: object
-      required: [id, licenceNo, date, points, reason, reasonEn, expiresAt]
+      required: [id, licenceNo, date, points, reason, reasonEn, expiresAt, isCounted]
       properties:
         id: { type: string }
         licenceNo: { type: string }
@@ -799,6 +799,7 @@ components:
         reason: { type: string }
         reasonEn: { type: string, nullable: true }
         expiresAt: { type: string, format: date }
+        isCounted: { type: boolean, description: The entry is part of `totalPoints`. }
     LicencePoints:
       type: object
       required: [kind, licenceNo, class, classEn, totalPoints, entries]

@@ -22,6 +22,13 @@ export const TEST_LOGINS = {
     username: 'fleet',
     description: 'A fleet owner: 200 tickets, long texts and large amounts',
   },
+  learner: {
+    name: '張家豪',
+    nationalId: 'B120863514',
+    birthDate: '2005-04-12',
+    username: 'learner',
+    description: 'A learner: one point, and a permit and a licence that expire soon',
+  },
   resident: {
     name: 'Daniel Miller',
     nationalId: 'A800000014',

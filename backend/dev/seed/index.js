@@ -5,8 +5,10 @@ import { addCalendarDays, getTaipeiDate, systemClock, TAIPEI_OFFSET } from '../.
 import { devEnvironment } from '../devConfig.js';
 import { appliedSeeds } from '../devDatabase.js';
 import { fuelFeeSeed } from './fuelFees.js';
+import { learnerPermitSeed, licenceSeed, pointEntrySeed } from './licences.js';
 import { personSeed } from './people.js';
 import { ticketSeed } from './tickets.js';
+import { mileageReadingSeed, vehicleSeed } from './vehicles.js';
 
 /**
  * @typedef {object} Seed
@@ -21,6 +23,11 @@ const SEEDS = [
   personSeed,
   ticketSeed,
   fuelFeeSeed,
+  vehicleSeed,
+  mileageReadingSeed,
+  licenceSeed,
+  pointEntrySeed,
+  learnerPermitSeed,
 ];
 
 /** `dayOffset` counts days from today in Taipei. */

@@ -2,9 +2,11 @@ import { Router } from 'express';
 import { addAuthorityRoutes } from './authorityRoutes.js';
 import { addBillRoutes } from './billRoutes.js';
 import { addHealthRoutes } from './healthRoutes.js';
+import { addLicenceRoutes } from './licenceRoutes.js';
 import { addPaymentRoutes } from './paymentRoutes.js';
 import { addSessionRoutes } from './sessionRoutes.js';
 import { addSummaryRoutes } from './summaryRoutes.js';
+import { addVehicleRoutes } from './vehicleRoutes.js';
 
 /**
  * @typedef {object} RouteContext
@@ -24,8 +26,10 @@ export function createRouter(context) {
   addAuthorityRoutes(router, context);
   addBillRoutes(router, context);
   addHealthRoutes(router, context);
+  addLicenceRoutes(router, context);
   addPaymentRoutes(router, context);
   addSessionRoutes(router, context);
   addSummaryRoutes(router, context);
+  addVehicleRoutes(router, context);
   return router;
 }

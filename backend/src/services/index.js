@@ -1,6 +1,7 @@
 import { createBillService } from './bills/billService.js';
 import { FUEL_FEE, TICKET } from './bills/billTypes.js';
 import { createHealthService } from './healthService.js';
+import { createLicenceService } from './licenceService.js';
 import { createOrderService } from './payments/orderService.js';
 import { createPaymentService } from './payments/paymentService.js';
 import { createReconciliationService } from './payments/reconciliationService.js';
@@ -9,6 +10,7 @@ import { createRecordService } from './recordService.js';
 import { createSessionService } from './sessionService.js';
 import { createSignInService } from './signInService.js';
 import { createSummaryService } from './summary/summaryService.js';
+import { createVehicleService } from './vehicleService.js';
 
 /**
  * @typedef {object} Dependencies
@@ -26,6 +28,8 @@ const SERVICE_FACTORIES = {
   recordService: createRecordService,
   sessionService: createSessionService,
   signInService: createSignInService,
+  vehicleService: createVehicleService,
+  licenceService: createLicenceService,
   ticketService: (dependencies) => createBillService(TICKET, dependencies),
   fuelFeeService: (dependencies) => createBillService(FUEL_FEE, dependencies),
   orderService: createOrderService,

@@ -8,6 +8,7 @@ import payment from './payment.json';
 import settings from './settings.json';
 import signIn from './signIn.json';
 import tickets from './tickets.json';
+import vehicles from './vehicles.json';
 
 export const en = {
   bills,
@@ -20,4 +21,5 @@ export const en = {
   settings,
   signIn,
   tickets,
+  vehicles,
 };

@@ -1,6 +1,8 @@
 import { fuelFeeRecordType } from './fuelFees.js';
+import { learnerPermitRecordType, licenceRecordType, pointEntryRecordType } from './licences.js';
 import { personRecordType } from './people.js';
 import { ticketRecordType } from './tickets.js';
+import { mileageReadingRecordType, vehicleRecordType } from './vehicles.js';
 
 /**
  * In SQL, `incoming` is the staging table (see staging.js) and `stored` is the row of `table` with the same key.
@@ -27,6 +29,11 @@ const DEFINITIONS = [
   personRecordType,
   ticketRecordType,
   fuelFeeRecordType,
+  vehicleRecordType,
+  mileageReadingRecordType,
+  licenceRecordType,
+  pointEntryRecordType,
+  learnerPermitRecordType,
 ];
 
 export const RECORD_TYPES = new Map(DEFINITIONS.map((recordType) => [recordType.name, recordType]));

@@ -1,11 +1,15 @@
 import { getTaipeiDate } from '../../utils/time.js';
 import { summarizeBills } from './billSummary.js';
+import { summarizeLicences } from './licenceSummary.js';
+import { summarizeVehicles } from './vehicleSummary.js';
 
 // A contributor takes `{ session, today }` and the services, and returns its fields of the summary and its `notices`.
 // It leaves out whatever the session may not see.
 const CONTRIBUTORS = [
   // Notices of equal urgency keep this order.
   summarizeBills,
+  summarizeVehicles,
+  summarizeLicences,
 ];
 
 const MAX_NOTICE_COUNT = 20;
