@@ -1,0 +1,51 @@
+import { between, eq, sql } from 'drizzle-orm';
+import { coaches } from '../db/schema/index.js';
+import { createNotFoundError } from '../utils/apiError.js';
+
+const MAX_RESULT_COUNT = 10;
+const MAX_CODE_POINT = '\u{10FFFF}';
+
+// The expression of coaches_plate_search_index.
+const storedSearchKey = sql`(replace(${coaches.plate}, '-', '') collate "C")`;
+
+const normalizeCharacters = (plate) => plate.normalize('NFKC').toUpperCase();
+const createSearchKey = (plate) => normalizeCharacters(plate).replace(/[\s\p{Dash}]/gu, '');
+
+export function createCoachService({ database }) {
+  const selectCoachesInRange = database
+    .select()
+    .from(coaches)
+    .where(between(storedSearchKey, sql.placeholder('minKey'), sql.placeholder('maxKey')))
+    .orderBy(storedSearchKey, coaches.plate)
+    .limit(MAX_RESULT_COUNT)
+    .prepare('select_coaches_in_range');
+
+  const selectCoachesByKey = database
+    .select()
+    .from(coaches)
+    .where(eq(storedSearchKey, sql.placeholder('searchKey')))
+    .prepare('select_coaches_by_key');
+
+  /** The hyphen matters only where it tells two plates apart, as in FA-2233 and FA2-233. */
+  async function findCoach(plate) {
+    const matches = await selectCoachesByKey.execute({ searchKey: createSearchKey(plate) });
+    return matches.length === 1 ? matches[0] : matches.find((coach) => coach.plate === normalizeCharacters(plate));
+  }
+
+  return {
+    findCoach,
+
+    async getCoach(plate) {
+      const coach = await findCoach(plate);
+      if (!coach) {
+        throw createNotFoundError('plate', plate);
+      }
+      return coach;
+    },
+
+    async searchCoaches(platePrefix) {
+      const minKey = createSearchKey(platePrefix);
+      return { items: minKey ? await selectCoachesInRange.execute({ minKey, maxKey: minKey + MAX_CODE_POINT }) : [] };
+    },
+  };
+}
