@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { useLocale } from '../../locales/useLocale';
+import { CITIES, findCity } from '../../utils/regions';
+import { BottomSheet } from '../BottomSheet';
+import { SectionHeader } from '../SectionHeader';
+import { Text } from '../Text';
+
+/**
+ * Asks for a city and then a district, and closes after the district.
+ *
+ * @param {object} props
+ * @param {import('../../utils/regions').Region} [props.value]
+ * @param {string} [props.initialCity] Opens on this city's districts.
+ * @param {import('react').ReactNode} [props.header] Shows above the cities.
+ * @param {(region: import('../../utils/regions').Region) => void} props.onSelect
+ */
+export function RegionSheet({ isVisible, onSelect, onClose, ...stepProps }) {
+  const { t } = useLocale();
+
+  function selectRegion(region) {
+    onClose();
+    onSelect(region);
+  }
+
+  return (
+    <BottomSheet isVisible={isVisible} title={t('location.chooseRegion')} onClose={onClose}>
+      <RegionSteps {...stepProps} onSelect={selectRegion} />
+    </BottomSheet>
+  );
+}
+
+function RegionSteps({ value, initialCity, header, hasPostcodes = false, onSelect }) {
+  const { t, localizeField } = useLocale();
+  const [city, setCity] = useState(() => findCity(initialCity));
+
+  if (!city) {
+    return (
+      <ScrollView key="cities">
+        {header}
+        <SectionHeader title={t('location.city')} />
+        <OptionGrid>
+          {CITIES.map((option) => (
+            <GridOption
+              key={option.city}
+              label={localizeField(option, 'city')}
+              isSelected={option.city === value?.city}
+              onPress={() => setCity(option)}
+            />
+          ))}
+        </OptionGrid>
+      </ScrollView>
+    );
+  }
+  return (
+    <ScrollView key="districts">
+      <SectionHeader
+        title={localizeField(city, 'city')}
+        actionLabel={t('location.changeCity')}
+        onAction={() => setCity(undefined)}
+      />
+      <OptionGrid>
+        {city.regions.map((region) => (
+          <GridOption
+            key={region.district}
+            label={localizeField(region, 'district')}
+            caption={hasPostcodes ? region.postcode : undefined}
+            isSelected={region === value}
+            onPress={() => onSelect(region)}
+          />
+        ))}
+      </OptionGrid>
+    </ScrollView>
+  );
+}
+
+function OptionGrid({ children }) {
+  return (
+    <View role="radiogroup" className="-mx-1 mt-1 flex-row flex-wrap">
+      {children}
+    </View>
+  );
+}
+
+function GridOption({ label, caption, isSelected, onPress }) {
+  const { locale } = useLocale();
+  return (
+    <View className={`p-1 ${locale === 'zh' ? 'w-1/3' : 'w-1/2'}`}>
+      <Pressable
+        role="radio"
+        aria-label={label}
+        aria-checked={isSelected}
+        accessibilityHint={caption}
+        onPress={onPress}
+        className={`min-h-12 grow items-center justify-center rounded-xl px-2 py-1 active:opacity-70 ${isSelected ? 'bg-primary' : 'bg-surfaceSubtle'}`}
+      >
+        <Text variant="small" weight="bold" color={isSelected ? 'onPrimary' : 'primary'} className="text-center">
+          {label}
+        </Text>
+        {Boolean(caption) && (
+          <Text variant="caption" color={isSelected ? 'onPrimary' : 'muted'} isTabular>
+            {caption}
+          </Text>
+        )}
+      </Pressable>
+    </View>
+  );
+}
