@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import pg from 'pg';
+
+const RECONNECT_DELAY_MS = 1000;
+
+/**
+ * Listens on PostgreSQL channels, and reconnects after a lost connection. Notifications that are sent in between are lost.
+ *
+ * @param {object} parameters
+ * @param {string[]} parameters.channels
+ * @param {(notification: { channel: string, payload: string }) => void} parameters.onNotification
+ * @param {() => void} parameters.onListening Called after each connection.
+ */
+export function startNotificationListener({ database, logger, channels, onNotification, onListening }) {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+
+  async function listenUntilDisconnected() {
+    const client = await database.$client.connect();
+    try {
+      client.on('notification', onNotification);
+      await client.query(channels.map((channel) => `listen ${pg.escapeIdentifier(channel)}`).join(';'));
+      onListening();
+      await once(client, 'end', { signal });
+    } finally {
+      // `true` closes the connection, which would otherwise return to the pool still listening.
+      client.release(true);
+    }
+  }
+
+  async function listenUntilStopped() {
+    while (!signal.aborted) {
+      try {
+        await listenUntilDisconnected();
+      } catch (error) {
+        if (!signal.aborted) {
+          logger.warn({ error }, 'notification listener disconnected');
+          await setTimeout(RECONNECT_DELAY_MS);
+        }
+      }
+    }
+  }
+
+  const completion = listenUntilStopped();
+  return {
+    stop() {
+      abortController.abort();
+      return completion;
+    },
+  };
+}

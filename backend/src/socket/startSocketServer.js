@@ -1,0 +1,70 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { Server } from 'socket.io';
+import { closeDatabase, createDatabase } from '../db/database.js';
+import { startNotificationListener } from '../db/notificationListener.js';
+import { SOCKET_NAMESPACES } from './index.js';
+
+// Clients send nothing but the handshake.
+const MAX_MESSAGE_BYTES = 2048;
+
+/** Unlike `socket.disconnect`, this makes the client reconnect. */
+const closeTransport = (socket) => socket.conn.close();
+
+function addNamespace(io, { path, findRoom, handleConnection }, { services, logError }) {
+  function failConnection(socket, error) {
+    logError(error);
+    closeTransport(socket);
+  }
+
+  io.of(path)
+    .use(async (socket, next) => {
+      try {
+        socket.data.room = await findRoom(socket.handshake.auth, services);
+        next(socket.data.room ? undefined : new Error(`auth matches no room of ${path}`));
+      } catch (error) {
+        failConnection(socket, error);
+      }
+    })
+    .on('connection', (socket) => {
+      socket.join(socket.data.room);
+      handleConnection?.(socket, services).catch((error) => failConnection(socket, error));
+    });
+}
+
+/** Serves the namespaces over WebSocket. Call it after `httpServer` has its request listener, which socket.io wraps. */
+export function startSocketServer({ httpServer, database, services, config, logger }) {
+  const logError = (error) => logger.error({ error }, 'socket operation failed');
+
+  // An adapter that is closed while it connects never releases its client. Its own pool keeps that from blocking shutdown.
+  const adapterDatabase = createDatabase(config.databaseUrl, logger);
+  adapterDatabase.$client.on('acquire', (client) => client.unref());
+
+  const io = new Server(httpServer, {
+    adapter: createAdapter(adapterDatabase.$client, { errorHandler: logError }),
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+  });
+  io.use((socket, next) => next(new Error('The main namespace is not served')));
+  SOCKET_NAMESPACES.forEach((definition) => addNamespace(io, definition, { services, logError }));
+
+  const listener = startNotificationListener({
+    database,
+    logger,
+    channels: SOCKET_NAMESPACES.map(({ channel }) => channel),
+    onNotification({ channel, payload }) {
+      const { path, handleNotification } = SOCKET_NAMESPACES.find((definition) => definition.channel === channel);
+      handleNotification(io.of(path), payload, services).catch(logError);
+    },
+    // Sockets that are already connected may have missed a notification. They catch up when they reconnect.
+    onListening: () => SOCKET_NAMESPACES.forEach(({ path }) => io.of(path).sockets.forEach(closeTransport)),
+  });
+
+  return {
+    /** Also closes `httpServer`. */
+    async stop() {
+      await Promise.all([io.close(), listener.stop()]);
+      closeDatabase(adapterDatabase).catch(logError);
+    },
+  };
+}
