@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { createApp } from '../app.js';
 import { closeDatabase, createDatabase } from './db/database.js';
 import { scheduleJobs } from './jobs/index.js';
+import { startSocketServer } from './socket/startSocketServer.js';
 import { systemClock } from './utils/time.js';
 
 // Longer than a proxy's usual 60 seconds, so that the server never closes a connection that the proxy is about to reuse.
@@ -27,7 +28,7 @@ async function closeHttpServer(httpServer) {
 }
 
 /**
- * Serves the API on `httpServer` and runs the jobs. `wrapApp` returns the request listener for the Express app.
+ * Serves the API and the sockets on `httpServer` and runs the jobs. `wrapApp` returns the request listener for the Express app.
  * The returned `stop` lets running requests and jobs finish, then closes the database pool; it is idempotent.
  */
 export function startServer({ httpServer, wrapApp = (app) => app, ...dependencies }) {
@@ -37,11 +38,12 @@ export function startServer({ httpServer, wrapApp = (app) => app, ...dependencie
   const { services } = app.locals;
 
   httpServer.on('request', wrapApp(app));
+  const socketServer = startSocketServer({ httpServer, database, services, config, logger });
   const scheduler = scheduleJobs({ services, logger });
   logger.info({ port: httpServer.address().port }, 'server started');
 
   async function shutDown() {
-    await Promise.all([closeHttpServer(httpServer), scheduler.stop()]);
+    await Promise.all([closeHttpServer(httpServer), socketServer.stop(), scheduler.stop()]);
     await closeDatabase(database);
     logger.info('server stopped');
   }

@@ -1,3 +1,4 @@
+import { fakeLocation } from './fakes/fakeLocation';
 import { fakeNetwork } from './fakes/fakeNetwork';
 import { fakePaymentBrowser } from './fakes/fakePaymentBrowser';
 import { fakePdfSharer } from './fakes/fakePdfSharer';
@@ -7,6 +8,7 @@ export function createBrowserDevice() {
   return {
     crashReporter: { reportError: console.error },
     haptics: { notifySuccess: () => {}, notifyFailure: () => {} },
+    location: fakeLocation,
     network: fakeNetwork,
     paymentBrowser: fakePaymentBrowser,
     pdfSharer: fakePdfSharer,

@@ -1,5 +1,6 @@
 import { createCrashReporter } from './crashReporter';
 import { haptics } from './haptics';
+import { location } from './location';
 import { network } from './network';
 import { paymentBrowser } from './paymentBrowser';
 import { pdfSharer } from './pdfSharer';
@@ -12,6 +13,7 @@ export function createDevice({ sentryDsn }) {
   return {
     crashReporter: createCrashReporter(sentryDsn),
     haptics,
+    location,
     network,
     paymentBrowser,
     pdfSharer,

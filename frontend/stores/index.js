@@ -1,11 +1,12 @@
 import { usePendingPaymentStore } from './pendingPaymentStore';
+import { useRegionStore } from './regionStore';
 import { useSettingsStore } from './settingsStore';
 
 /** Belong to the signed-in person, and are reset with the rest of their data. */
 export const personalStores = [usePendingPaymentStore];
 
 /** Belong to the phone, and are reset only by "Clear local data". */
-export const deviceStores = [];
+export const deviceStores = [useRegionStore];
 
 /** The language survives "Clear local data", so that the user can still read the app. */
 export const persistedStores = [...personalStores, ...deviceStores, useSettingsStore];

@@ -6,6 +6,7 @@ import { devEnvironment } from '../devConfig.js';
 import { appliedSeeds } from '../devDatabase.js';
 import { fuelFeeSeed } from './fuelFees.js';
 import { learnerPermitSeed, licenceSeed, pointEntrySeed } from './licences.js';
+import { officeSeed } from './offices.js';
 import { personSeed } from './people.js';
 import { ticketSeed } from './tickets.js';
 import { mileageReadingSeed, vehicleSeed } from './vehicles.js';
@@ -20,6 +21,7 @@ import { mileageReadingSeed, vehicleSeed } from './vehicles.js';
 /** @type {Seed[]} */
 const SEEDS = [
   // One for each record type, in import order.
+  officeSeed,
   personSeed,
   ticketSeed,
   fuelFeeSeed,

@@ -1,8 +1,10 @@
 import { Router } from 'express';
 import { addAuthorityRoutes } from './authorityRoutes.js';
 import { addBillRoutes } from './billRoutes.js';
+import { addCoachRoutes } from './coachRoutes.js';
 import { addHealthRoutes } from './healthRoutes.js';
 import { addLicenceRoutes } from './licenceRoutes.js';
+import { addOfficeRoutes } from './officeRoutes.js';
 import { addPaymentRoutes } from './paymentRoutes.js';
 import { addSessionRoutes } from './sessionRoutes.js';
 import { addSummaryRoutes } from './summaryRoutes.js';
@@ -25,8 +27,10 @@ export function createRouter(context) {
   const router = Router();
   addAuthorityRoutes(router, context);
   addBillRoutes(router, context);
+  addCoachRoutes(router, context);
   addHealthRoutes(router, context);
   addLicenceRoutes(router, context);
+  addOfficeRoutes(router, context);
   addPaymentRoutes(router, context);
   addSessionRoutes(router, context);
   addSummaryRoutes(router, context);

@@ -1,7 +1,10 @@
+import { createAnnouncementService } from './announcementService.js';
 import { createBillService } from './bills/billService.js';
 import { FUEL_FEE, TICKET } from './bills/billTypes.js';
+import { createCoachService } from './coachService.js';
 import { createHealthService } from './healthService.js';
 import { createLicenceService } from './licenceService.js';
+import { createOfficeService } from './officeService.js';
 import { createOrderService } from './payments/orderService.js';
 import { createPaymentService } from './payments/paymentService.js';
 import { createReconciliationService } from './payments/reconciliationService.js';
@@ -26,6 +29,9 @@ const SERVICE_FACTORIES = {
   healthService: createHealthService,
   rateLimitService: createRateLimitService,
   recordService: createRecordService,
+  officeService: createOfficeService,
+  announcementService: createAnnouncementService,
+  coachService: createCoachService,
   sessionService: createSessionService,
   signInService: createSignInService,
   vehicleService: createVehicleService,

@@ -2,6 +2,7 @@ import bills from './bills.json';
 import common from './common.json';
 import errors from './errors.json';
 import home from './home.json';
+import location from './location.json';
 import member from './member.json';
 import notices from './notices.json';
 import payment from './payment.json';
@@ -15,6 +16,7 @@ export const en = {
   common,
   errors,
   home,
+  location,
   member,
   notices,
   payment,

@@ -1,9 +1,12 @@
+import { createTestLocation } from './testLocation';
+
 /** @returns {import('../../device/createDevice').Device} Mock adapters. A test replaces the ones that it drives. */
 export function createTestDevice() {
   const secureValues = new Map();
   return {
     crashReporter: { reportError: jest.fn() },
     haptics: { notifySuccess: jest.fn(), notifyFailure: jest.fn() },
+    location: createTestLocation(),
     network: { subscribe: jest.fn(() => () => {}) },
     paymentBrowser: { returnUrl: 'luban://payment', openPage: jest.fn() },
     pdfSharer: { sharePdf: jest.fn(), deletePdfs: jest.fn() },

@@ -1,5 +1,9 @@
+import { announcementRecordType } from './announcements.js';
+import { coachRecordType } from './coaches.js';
+import { counterRecordType } from './counters.js';
 import { fuelFeeRecordType } from './fuelFees.js';
 import { learnerPermitRecordType, licenceRecordType, pointEntryRecordType } from './licences.js';
+import { officeRecordType } from './offices.js';
 import { personRecordType } from './people.js';
 import { ticketRecordType } from './tickets.js';
 import { mileageReadingRecordType, vehicleRecordType } from './vehicles.js';
@@ -26,6 +30,10 @@ import { mileageReadingRecordType, vehicleRecordType } from './vehicles.js';
 /** @type {RecordType[]} */
 const DEFINITIONS = [
   // In import order: a type follows the types that it refers to.
+  officeRecordType,
+  counterRecordType,
+  announcementRecordType,
+  coachRecordType,
   personRecordType,
   ticketRecordType,
   fuelFeeRecordType,
