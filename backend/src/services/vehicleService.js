@@ -19,6 +19,25 @@ function filterByPlate(candidates, plate) {
   return exactMatches.length > 0 ? exactMatches : filterWithSeparator('');
 }
 
+/**
+ * Returns the first of `candidates` that a typed `plate` names, ignoring case, width and hyphen.
+ * Throws a 404 if there is none, and a 400 `kind_required` if a car and a motorcycle match and `kind` is absent.
+ */
+export function resolveVehicle(candidates, { plate, kind }) {
+  const candidatesOfKind = candidates.filter((candidate) => !kind || candidate.kind === kind);
+  const [vehicle, ...otherMatches] = filterByPlate(candidatesOfKind, plate);
+  if (!vehicle) {
+    throw createNotFoundError('plate', plate);
+  }
+  if (otherMatches.some((match) => match.kind !== vehicle.kind)) {
+    throw createApiError(400, 'kind_required', `plate ${plate} matches a car and a motorcycle; expected a kind`);
+  }
+  if (otherMatches.some((match) => match.plate !== vehicle.plate)) {
+    throw createInvalidRequestError(`plate ${plate} matches several plates; expected a hyphen, as in ${vehicle.plate}`);
+  }
+  return vehicle;
+}
+
 export function createVehicleService({ database }) {
   const selectVehicles = database
     .select({
@@ -56,23 +75,9 @@ export function createVehicleService({ database }) {
     return selectVehicles.execute({ userRef });
   }
 
-  /**
-   * Resolves a typed `plate` to one of the person's vehicles, ignoring case, width and hyphen.
-   * Throws a 404 if there is none, and a 400 `kind_required` if a car and a motorcycle match and `kind` is absent.
-   */
-  async function getOwnVehicle(userRef, { plate, kind }) {
-    const candidates = (await listVehicles(userRef)).filter((vehicle) => !kind || vehicle.kind === kind);
-    const [vehicle, otherVehicle] = filterByPlate(candidates, plate);
-    if (!vehicle) {
-      throw createNotFoundError('plate', plate);
-    }
-    if (otherVehicle?.kind === vehicle.kind) {
-      throw createInvalidRequestError(`plate ${plate} matches both ${vehicle.plate} and ${otherVehicle.plate}`);
-    }
-    if (otherVehicle) {
-      throw createApiError(400, 'kind_required', `plate ${plate} matches a car and a motorcycle; expected a kind`);
-    }
-    return vehicle;
+  /** Resolves a typed `{ plate, kind }` to one of the person's vehicles; see `resolveVehicle`. */
+  async function getOwnVehicle(userRef, vehicleKey) {
+    return resolveVehicle(await listVehicles(userRef), vehicleKey);
   }
 
   return {

@@ -1,3 +1,4 @@
+import { countDaysUntil } from '../../utils/dates';
 import { formatMoney } from '../../utils/formatters';
 
 /** @typedef {import('../../services/api-types').components['schemas']['Notice']} Notice */
@@ -17,6 +18,7 @@ const ICONS = {
 
 /**
  * The texts are `notices.<type>.title` and `.detail`. They can use the notice's fields, and `when` ("in 3 days").
+ * A variant with the suffix `_past` takes over once `date` has passed.
  *
  * @param {Notice} notice
  * @param {import('../../locales/useLocale').Localizer} localizer
@@ -28,6 +30,7 @@ export function describeNotice(notice, { t, formatMonthDay, formatRelativeDay })
     date: notice.date && formatMonthDay(notice.date),
     deadline: notice.deadline && formatMonthDay(notice.deadline),
     kind: notice.kind && t(`common.vehicleKinds.${notice.kind}`),
+    context: notice.date && countDaysUntil(notice.date) < 0 ? 'past' : undefined,
     when: notice.date && formatRelativeDay(notice.date),
   };
   return {

@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { Screen } from '../../components/Screen';
+import { useUnpaidBills } from '../../hooks/useBills';
+import { BillTabs } from '../bills/BillTabs';
+import { useBillSelection } from '../bills/useBillSelection';
+import { FuelFeeHistory } from './FuelFeeHistory';
+import { UnpaidFuelFeeList } from './UnpaidFuelFeeList';
+
+export function FuelFeesScreen() {
+  const [tab, setTab] = useState('unpaid');
+  const unpaidQuery = useUnpaidBills('fuel_fee');
+  const selection = useBillSelection({ isSelectedByDefault: true });
+
+  return (
+    <Screen>
+      <BillTabs value={tab} unpaidCount={unpaidQuery.data?.items.length} onChange={setTab} />
+      {tab === 'unpaid' ? <UnpaidFuelFeeList query={unpaidQuery} selection={selection} /> : <FuelFeeHistory />}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+import { Plate } from '../../components/Plate';
+import { QueryList } from '../../components/query/QueryList';
+import { StatusMessage } from '../../components/StatusMessage';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { useLocale } from '../../locales/useLocale';
+import { openScreen } from '../../navigation/navigationRef';
+import { isPayable } from '../../utils/bills';
+import { groupFeesByVehicle } from '../../utils/fuelFees';
+import { getVehicleKey } from '../../utils/vehicles';
+import { BillSkeleton } from '../bills/BillSkeleton';
+import { SelectableBillCard } from '../bills/SelectableBillCard';
+import { SelectionFooter } from '../bills/SelectionFooter';
+
+export function UnpaidFuelFeeList({ query, selection }) {
+  const { t } = useLocale();
+  const fuelFees = query.data?.items ?? [];
+
+  return (
+    <>
+      <QueryList
+        query={query}
+        items={[...groupFeesByVehicle(fuelFees).values()]}
+        errorTitle={t('fuelFees.loadError')}
+        skeleton={<BillSkeleton />}
+        empty={<NoFuelFees />}
+        ListFooterComponent={fuelFees.length > 0 ? StorePaymentNote : null}
+        keyExtractor={([fuelFee]) => getVehicleKey(fuelFee)}
+        renderItem={({ item }) => <VehicleFuelFees fuelFees={item} selection={selection} />}
+      />
+      <SelectionFooter bills={fuelFees} selection={selection} query={query} />
+    </>
+  );
+}
+
+export function NoFuelFees() {
+  const { t } = useLocale();
+  return (
+    <StatusMessage
+      icon="shield-checkmark-outline"
+      tone="success"
+      title={t('fuelFees.empty.title')}
+      message={t('fuelFees.empty.message')}
+    />
+  );
+}
+
+function VehicleFuelFees({ fuelFees, selection }) {
+  const { t } = useLocale();
+  const [{ kind, plate }] = fuelFees;
+  return (
+    <View className="gap-3">
+      <View className="-mb-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
+        <Plate plate={plate} />
+        {fuelFees.some(isPayable) && (
+          <TextButton label={t('fuelFees.eslip.request')} onPress={() => openScreen('Eslip', { kind, plate })} />
+        )}
+      </View>
+      {fuelFees.map((fuelFee) => (
+        <SelectableBillCard key={fuelFee.id} bill={fuelFee} selection={selection} isPlateHidden />
+      ))}
+    </View>
+  );
+}
+
+function StorePaymentNote() {
+  const { t } = useLocale();
+  return (
+    <Text variant="small" color="muted" className="px-4 pt-1 text-center">
+      {t('fuelFees.storePaymentNote')}
+    </Text>
+  );
+}

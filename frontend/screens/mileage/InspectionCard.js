@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Pill } from '../../components/Pill';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../locales/useLocale';
+import { joinLabels } from '../../utils/formatters';
+import { getInspectionStatus } from '../../utils/vehicles';
+import { describeInspection } from '../vehicles/describeInspection';
+
+/** @param {{ vehicle: import('../../utils/vehicles').Vehicle }} props */
+export function InspectionCard({ vehicle }) {
+  const localizer = useLocale();
+  const { t, formatLongDate } = localizer;
+  const { nextInspection, inspectionDeadline } = vehicle;
+  const pill = describeInspection(vehicle, localizer);
+  const title = t('vehicles.inspection.title');
+  const date = nextInspection ? formatLongDate(nextInspection) : t('vehicles.inspection.noDate');
+  const advice = t(`vehicles.inspection.advice.${getInspectionStatus(vehicle)}`, {
+    deadline: inspectionDeadline && formatLongDate(inspectionDeadline),
+  });
+
+  return (
+    <Card accessible aria-label={joinLabels(title, date, pill?.label, advice)} className="gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="small" color="muted">
+          {title}
+        </Text>
+        {pill && <Pill {...pill} />}
+      </View>
+      <Text variant="title">{date}</Text>
+      <Text variant="small" color="muted">
+        {advice}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
+import { CachedDataBanner } from '../../components/query/CachedDataBanner';
+import { QueryScrollView } from '../../components/query/QueryScrollView';
+import { QueryState } from '../../components/query/QueryState';
+import { useRefreshControl } from '../../components/query/useRefreshControl';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { StatusMessage } from '../../components/StatusMessage';
+import { useMileage, useVehicles } from '../../hooks/useVehicles';
+import { useLocale } from '../../locales/useLocale';
+import { openScreen } from '../../navigation/navigationRef';
+import { getSelectedVehicle } from '../../utils/vehicles';
+import { VehiclePicker } from '../vehicles/VehiclePicker';
+import { InspectionCard } from './InspectionCard';
+import { Readings, ReadingsSkeleton } from './Readings';
+
+/** Shows the vehicle that the optional route parameters `plate` and `kind` name, else the first. */
+export function MileageScreen({ navigation, route }) {
+  const { t } = useLocale();
+  const vehiclesQuery = useVehicles();
+  const vehicle = getSelectedVehicle(vehiclesQuery.data?.items ?? [], route.params);
+
+  return (
+    <Screen>
+      {vehicle ? (
+        <VehicleMileage vehicle={vehicle} vehiclesQuery={vehiclesQuery} onSelect={navigation.setParams} />
+      ) : (
+        <QueryScrollView query={vehiclesQuery} errorTitle={t('vehicles.loadError')}>
+          {() => (
+            <StatusMessage icon="car-outline" title={t('vehicles.empty.title')} message={t('vehicles.empty.message')} />
+          )}
+        </QueryScrollView>
+      )}
+    </Screen>
+  );
+}
+
+/** The inspection date comes with the vehicle, so it does not wait for the readings. */
+function VehicleMileage({ vehicle, vehiclesQuery, onSelect }) {
+  const { t } = useLocale();
+  const { kind, plate, nextInspection } = vehicle;
+  const mileageQuery = useMileage(vehicle);
+  const refreshControl = useRefreshControl(() => Promise.all([vehiclesQuery.refetch(), mileageQuery.refetch()]));
+
+  return (
+    <>
+      <ScrollContent refreshControl={refreshControl}>
+        <VehiclePicker vehicles={vehiclesQuery.data.items} vehicle={vehicle} onSelect={onSelect} />
+        {!mileageQuery.data && <CachedDataBanner query={vehiclesQuery} />}
+        <QueryState query={mileageQuery} errorTitle={t('mileage.loadError')} skeleton={<ReadingsSkeleton />}>
+          {({ readings }) => <Readings readings={readings} />}
+        </QueryState>
+        <InspectionCard vehicle={vehicle} />
+      </ScrollContent>
+      {Boolean(nextInspection) && (
+        <Footer>
+          <Button
+            label={t('mileage.bookInspection')}
+            onPress={() => openScreen('InspectionBooking', { plate, kind })}
+          />
+        </Footer>
+      )}
+    </>
+  );
+}

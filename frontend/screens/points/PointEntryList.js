@@ -1,0 +1,49 @@
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../locales/useLocale';
+import { joinDetails, joinLabels } from '../../utils/formatters';
+
+/** @param {{ licence: import('../../services/api-types').components['schemas']['LicencePoints'] }} props */
+export function PointEntryList({ licence }) {
+  const { t } = useLocale();
+  return (
+    <>
+      <SectionHeader title={t('points.entries', { kind: t(`common.vehicleKinds.${licence.kind}`) })} />
+      <ListCard>
+        {licence.entries.map((entry) => (
+          <PointEntryRow key={entry.id} entry={entry} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+function PointEntryRow({ entry }) {
+  const { t, formatDate, localizeField } = useLocale();
+  const { date, expiresAt, points, isCounted } = entry;
+  const isDeduction = points < 0;
+  const count = Math.abs(points);
+  const title = localizeField(entry, 'reason');
+  const expiry = isCounted ? t('points.expiresOn', { date: formatDate(expiresAt) }) : t('points.notCounted');
+  const subtitle = joinDetails(formatDate(date), expiry);
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      label={joinLabels(title, t(isDeduction ? 'points.removed' : 'points.added', { count }), subtitle)}
+      trailing={
+        <Text
+          variant="heading"
+          color={isCounted ? 'primary' : 'muted'}
+          isTabular
+          className={isCounted ? 'no-underline' : 'line-through'}
+        >
+          {`${isDeduction ? '−' : '+'}${count}`}
+        </Text>
+      }
+    />
+  );
+}
