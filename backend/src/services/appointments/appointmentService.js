@@ -1,0 +1,82 @@
+import { and, desc, eq, gt, ne, not, or, sql } from 'drizzle-orm';
+import { appointments, offices, slots } from '../../db/schema/index.js';
+import { createNotFoundError } from '../../utils/apiError.js';
+import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
+import { assertMember } from '../accessRules.js';
+import { OFFICE_LOCATION_COLUMNS } from './slotService.js';
+
+/** Selects the appointments of the person `userRef` in the API's shape. */
+export function selectAppointments(executor, userRef, ...conditions) {
+  const { id, type, slotId, plate, kind, status, cancellationReason } = appointments;
+  const { officeId, slotStart } = slots;
+  return executor
+    .select({
+      id,
+      type,
+      slotId,
+      officeId,
+      slotStart,
+      plate,
+      kind,
+      status,
+      cancellationReason,
+      office: OFFICE_LOCATION_COLUMNS,
+    })
+    .from(appointments)
+    .innerJoin(slots, eq(slots.id, slotId))
+    .innerJoin(offices, eq(offices.id, officeId))
+    .where(and(eq(appointments.ownerRef, userRef), ...conditions));
+}
+
+export function createAppointmentService({ database, clock }) {
+  const personRef = sql.placeholder('userRef');
+  const isVisible = or(sql.placeholder('isMember'), ne(appointments.type, 'inspection'));
+  const isUpcoming = and(eq(appointments.status, 'booked'), gt(slots.slotStart, sql.placeholder('now')));
+  const isAfterCursor = sql`(${slots.slotStart}, ${appointments.id}::text)
+    < (${sql.placeholder('cursorTimestamp')}, ${sql.placeholder('cursorKey')})`;
+
+  const selectUpcoming = selectAppointments(database, personRef, isVisible, isUpcoming)
+    .orderBy(slots.slotStart, appointments.type)
+    .prepare('select_upcoming_appointments');
+  const selectPast = selectAppointments(database, personRef, isVisible, not(isUpcoming), isAfterCursor)
+    .orderBy(desc(slots.slotStart), desc(sql`${appointments.id}::text`))
+    .limit(PAGE_SIZE + 1)
+    .prepare('select_past_appointments');
+  const selectById = selectAppointments(database, personRef, eq(appointments.id, sql.placeholder('id'))).prepare(
+    'select_appointment',
+  );
+
+  const getParameters = ({ userRef, mode }) => ({ userRef, isMember: mode === 'member', now: clock.now() });
+
+  /**
+   * Returns the person's active bookings, earliest first. Inspections are left out unless `mode` is "member".
+   *
+   * @param {{ userRef: string, mode: string }} session
+   */
+  function listUpcomingAppointments(session) {
+    return selectUpcoming.execute(getParameters(session));
+  }
+
+  return {
+    listUpcomingAppointments,
+
+    async listAppointments(session, { period, cursor }) {
+      if (period !== 'past') {
+        return { items: await listUpcomingAppointments(session), nextCursor: null };
+      }
+      const rows = await selectPast.execute({ ...getParameters(session), ...decodeCursor(cursor) });
+      return createPage(rows, (appointment) => [appointment.slotStart, appointment.id]);
+    },
+
+    async getAppointment(session, id) {
+      const [appointment] = await selectById.execute({ userRef: session.userRef, id });
+      if (!appointment) {
+        throw createNotFoundError('appointment', id);
+      }
+      if (appointment.type === 'inspection') {
+        assertMember(session);
+      }
+      return appointment;
+    },
+  };
+}

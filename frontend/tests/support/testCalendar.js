@@ -1,0 +1,29 @@
+/**
+ * Creates a mock calendar adapter. `events` holds what the phone's calendar would.
+ *
+ * @param {object} [options]
+ * @param {import('../../device/calendar').CalendarPermission} [options.promptResult] The user's answer to the prompt.
+ */
+export function createTestCalendar({ promptResult = 'granted' } = {}) {
+  let lastEventId = 0;
+  const calendar = {
+    events: [],
+    hasPermission: jest.fn(async () => false),
+    requestPermission: jest.fn(async () => {
+      calendar.hasPermission.mockResolvedValue(promptResult === 'granted');
+      return promptResult;
+    }),
+    listEvents: jest.fn(async (startDate, endDate) =>
+      calendar.events.filter((event) => event.startDate >= startDate && event.endDate <= endDate),
+    ),
+    createEvent: jest.fn(async (details) => {
+      lastEventId += 1;
+      calendar.events.push({ ...details, id: String(lastEventId) });
+    }),
+    deleteEvent: jest.fn(async (eventId) => {
+      calendar.events = calendar.events.filter(({ id }) => id !== eventId);
+    }),
+    openAppSettings: jest.fn(),
+  };
+  return calendar;
+}
