@@ -320,6 +320,7 @@ paths:
       summary: Lists the person's appointments
       description: |
         `upcoming` holds the active bookings, earliest first, in one page. `past` holds all others, latest first.
+        A guest's lists leave out inspections.
       x-access: national
       parameters:
         - { name: period, in: query, schema: { type: string, enum: [upcoming, past], default: upcoming } }
@@ -346,6 +347,18 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   /appointments/{id}:
+    get:
+      operationId: getAppointment
+      summary: Returns one appointment
+      description: An inspection needs a member.
+      x-access: national
+      parameters:
+        - $ref: '#/components/parameters/Uuid'
+      responses:
+        '200':
+          description: The appointment.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Appointment' } } }
+        default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: cancelAppointment
       summary: Cancels a booking, until 24 hours before its start

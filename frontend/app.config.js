@@ -1,4 +1,5 @@
 const path = require('node:path');
+const nativeTexts = require('./locales/native/en.json');
 const { palettes } = require('./theme/palettes');
 
 // Expo resolves paths from the project that it runs in, which is this directory or dev/.
@@ -32,6 +33,7 @@ module.exports = {
   plugins: [
     'expo-localization',
     'expo-web-browser',
+    ['expo-calendar', { calendarPermission: nativeTexts.ios.NSCalendarsUsageDescription, remindersPermission: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

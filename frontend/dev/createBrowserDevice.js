@@ -1,3 +1,4 @@
+import { fakeCalendar } from './fakes/fakeCalendar';
 import { fakeLocation } from './fakes/fakeLocation';
 import { fakeNetwork } from './fakes/fakeNetwork';
 import { fakePaymentBrowser } from './fakes/fakePaymentBrowser';
@@ -6,6 +7,7 @@ import { fakePdfSharer } from './fakes/fakePdfSharer';
 /** @returns {import('../device/createDevice').Device} Stand-ins for what a browser lacks. */
 export function createBrowserDevice() {
   return {
+    calendar: fakeCalendar,
     crashReporter: { reportError: console.error },
     haptics: { notifySuccess: () => {}, notifyFailure: () => {} },
     location: fakeLocation,

@@ -1,3 +1,4 @@
+import { calendar } from './calendar';
 import { createCrashReporter } from './crashReporter';
 import { haptics } from './haptics';
 import { location } from './location';
@@ -11,6 +12,7 @@ import { tokenStorage } from './tokenStorage';
 /** Creates the adapters for a phone. Screens reach them through `useDevice`. */
 export function createDevice({ sentryDsn }) {
   return {
+    calendar,
     crashReporter: createCrashReporter(sentryDsn),
     haptics,
     location,

@@ -8,6 +8,7 @@ import { fuelFeeSeed } from './fuelFees.js';
 import { learnerPermitSeed, licenceSeed, pointEntrySeed } from './licences.js';
 import { officeSeed } from './offices.js';
 import { personSeed } from './people.js';
+import { slotSeed } from './slots.js';
 import { ticketSeed } from './tickets.js';
 import { mileageReadingSeed, vehicleSeed } from './vehicles.js';
 
@@ -30,6 +31,7 @@ const SEEDS = [
   licenceSeed,
   pointEntrySeed,
   learnerPermitSeed,
+  slotSeed,
 ];
 
 /** `dayOffset` counts days from today in Taipei. */

@@ -4,3 +4,11 @@ import { sql } from 'drizzle-orm';
 export async function acquireTransactionLock(transaction, lockName) {
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
 }
+
+/** Like `acquireTransactionLock`, but excludes only that function's holders, not other shared ones. */
+export async function acquireSharedTransactionLock(transaction, lockName) {
+  await transaction.execute(sql`select pg_advisory_xact_lock_shared(hashtextextended(${lockName}, 0))`);
+}
+
+/** An import holds this lock from its checks to its commit. */
+export const getImportLockName = (recordTypeName) => `import:${recordTypeName}`;

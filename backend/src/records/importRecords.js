@@ -1,5 +1,5 @@
 import { runTransactionWithClient } from '../db/database.js';
-import { acquireTransactionLock } from '../db/locks.js';
+import { acquireTransactionLock, getImportLockName } from '../db/locks.js';
 import { createRowErrorReport } from './errors.js';
 import { parseRows } from './parseRows.js';
 import {
@@ -31,7 +31,7 @@ export function importRecords({ database, clock, config, recordType, source, opt
     const rowCount = await copyToStagingTable({ client, recordType, rows, onProgress });
 
     // The steps below compare with the stored rows, which a concurrent import must not change.
-    await acquireTransactionLock(transaction, `import:${recordType.name}`);
+    await acquireTransactionLock(transaction, getImportLockName(recordType.name));
     await mergeStoredValues(transaction, recordType);
     rowErrors.push(...(await checkStagedRows(transaction, recordType, source)));
     if (rowErrors.length > 0) {

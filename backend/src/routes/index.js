@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { addAppointmentRoutes } from './appointmentRoutes.js';
 import { addAuthorityRoutes } from './authorityRoutes.js';
 import { addBillRoutes } from './billRoutes.js';
 import { addCoachRoutes } from './coachRoutes.js';
@@ -25,6 +26,7 @@ import { addVehicleRoutes } from './vehicleRoutes.js';
  */
 export function createRouter(context) {
   const router = Router();
+  addAppointmentRoutes(router, context);
   addAuthorityRoutes(router, context);
   addBillRoutes(router, context);
   addCoachRoutes(router, context);

@@ -1,4 +1,7 @@
 import { createAnnouncementService } from './announcementService.js';
+import { createAppointmentService } from './appointments/appointmentService.js';
+import { createBookingService } from './appointments/bookingService.js';
+import { createSlotService } from './appointments/slotService.js';
 import { createBillService } from './bills/billService.js';
 import { FUEL_FEE, TICKET } from './bills/billTypes.js';
 import { createCoachService } from './coachService.js';
@@ -36,6 +39,9 @@ const SERVICE_FACTORIES = {
   signInService: createSignInService,
   vehicleService: createVehicleService,
   licenceService: createLicenceService,
+  slotService: createSlotService,
+  appointmentService: createAppointmentService,
+  bookingService: createBookingService,
   ticketService: (dependencies) => createBillService(TICKET, dependencies),
   fuelFeeService: (dependencies) => createBillService(FUEL_FEE, dependencies),
   orderService: createOrderService,

@@ -1,4 +1,5 @@
 import bills from './bills.json';
+import calendar from './calendar.json';
 import common from './common.json';
 import errors from './errors.json';
 import home from './home.json';
@@ -13,6 +14,7 @@ import vehicles from './vehicles.json';
 
 export const zh = {
   bills,
+  calendar,
   common,
   errors,
   home,

@@ -1,9 +1,11 @@
+import { createTestCalendar } from './testCalendar';
 import { createTestLocation } from './testLocation';
 
 /** @returns {import('../../device/createDevice').Device} Mock adapters. A test replaces the ones that it drives. */
 export function createTestDevice() {
   const secureValues = new Map();
   return {
+    calendar: createTestCalendar(),
     crashReporter: { reportError: jest.fn() },
     haptics: { notifySuccess: jest.fn(), notifyFailure: jest.fn() },
     location: createTestLocation(),

@@ -1,10 +1,12 @@
 import { announcementRecordType } from './announcements.js';
+import { attendanceRecordType } from './attendance.js';
 import { coachRecordType } from './coaches.js';
 import { counterRecordType } from './counters.js';
 import { fuelFeeRecordType } from './fuelFees.js';
 import { learnerPermitRecordType, licenceRecordType, pointEntryRecordType } from './licences.js';
 import { officeRecordType } from './offices.js';
 import { personRecordType } from './people.js';
+import { slotRecordType } from './slots.js';
 import { ticketRecordType } from './tickets.js';
 import { mileageReadingRecordType, vehicleRecordType } from './vehicles.js';
 
@@ -42,6 +44,8 @@ const DEFINITIONS = [
   licenceRecordType,
   pointEntryRecordType,
   learnerPermitRecordType,
+  slotRecordType,
+  attendanceRecordType,
 ];
 
 export const RECORD_TYPES = new Map(DEFINITIONS.map((recordType) => [recordType.name, recordType]));

@@ -1,4 +1,5 @@
 import { getTaipeiDate } from '../../utils/time.js';
+import { summarizeAppointments } from './appointmentSummary.js';
 import { summarizeBills } from './billSummary.js';
 import { summarizeLicences } from './licenceSummary.js';
 import { summarizeVehicles } from './vehicleSummary.js';
@@ -10,6 +11,7 @@ const CONTRIBUTORS = [
   summarizeBills,
   summarizeVehicles,
   summarizeLicences,
+  summarizeAppointments,
 ];
 
 const MAX_NOTICE_COUNT = 20;
