@@ -1,0 +1,73 @@
+import { describe, expect, it } from 'vitest';
+import { bookSlot, insertSlot, postAppointment } from '../support/appointments.js';
+import { createGuestClient, createMemberClient, signInAsGuest } from '../support/clients.js';
+import { api } from '../support/testApp.js';
+import { insertVehicle } from '../support/vehicles.js';
+
+async function setUpInspection(createClient = createMemberClient) {
+  const client = await createClient();
+  await insertVehicle({ ownerRef: client.userRef, plate: 'ABC-1234' });
+  await insertVehicle({ ownerRef: client.userRef, plate: 'XYZ-5678' });
+  return { client, slot: await insertSlot({ type: 'inspection', capacity: 1 }) };
+}
+
+describe('booking an inspection', () => {
+  it('stores the registered form of a typed plate', async () => {
+    const { client, slot } = await setUpInspection();
+
+    expect(await bookSlot(client, slot, { plate: 'abc1234' })).toMatchObject({ plate: 'ABC-1234', kind: 'car' });
+  });
+
+  it('requires a member', async () => {
+    const { client, slot } = await setUpInspection(createGuestClient);
+
+    expect((await postAppointment(client, slot, { plate: 'ABC-1234' })).body.code).toBe('member_required');
+  });
+
+  it('requires a plate', async () => {
+    const { client, slot } = await setUpInspection();
+
+    expect((await postAppointment(client, slot)).status).toBe(400);
+  });
+
+  it("rejects another person's vehicle", async () => {
+    const { slot } = await setUpInspection();
+
+    expect((await postAppointment(await createMemberClient(), slot, { plate: 'ABC-1234' })).status).toBe(404);
+  });
+
+  it('blocks a booking for a second vehicle', async () => {
+    const { client, slot } = await setUpInspection();
+    await bookSlot(client, slot, { plate: 'ABC-1234' });
+
+    expect((await postAppointment(client, slot, { plate: 'XYZ-5678' })).body.code).toBe('already_booked');
+  });
+
+  it('changes the vehicle within a full slot', async () => {
+    const { client, slot } = await setUpInspection();
+    const { id } = await bookSlot(client, slot, { plate: 'ABC-1234' });
+
+    expect((await bookSlot(client, slot, { plate: 'XYZ-5678', replacesId: id })).plate).toBe('XYZ-5678');
+  });
+});
+
+describe('a guest session of a member with an inspection booking', () => {
+  async function setUpGuestSession() {
+    const { client, slot } = await setUpInspection();
+    const { id } = await bookSlot(client, slot, { plate: 'ABC-1234' });
+    const { token } = (await signInAsGuest(client.person)).body;
+    return { id, sendAsGuest: (method, path) => api[method](path).auth(token, { type: 'bearer' }) };
+  }
+
+  it('does not list it', async () => {
+    const { sendAsGuest } = await setUpGuestSession();
+
+    expect((await sendAsGuest('get', '/appointments')).body.items).toEqual([]);
+  });
+
+  it.each(['get', 'delete'])('cannot %s it', async (method) => {
+    const { id, sendAsGuest } = await setUpGuestSession();
+
+    expect((await sendAsGuest(method, `/appointments/${id}`)).body.code).toBe('member_required');
+  });
+});
