@@ -1,0 +1,56 @@
+import { sql } from 'drizzle-orm';
+
+/** The PostgreSQL channel that receives `{ userRef, messageId }` as JSON. */
+export const MESSAGE_CHANNEL = 'message_created';
+
+/**
+ * Describes one message for each row of a query. Every property but `name` and `screen` is SQL, and can also read the
+ * recipient's row of `people`.
+ *
+ * @typedef {object} MessageRule
+ * @property {string} name
+ * @property {import('drizzle-orm').SQLWrapper} source The FROM clause.
+ * @property {import('drizzle-orm').SQLWrapper} [condition]
+ * @property {import('drizzle-orm').SQLWrapper} ownerRef
+ * @property {import('drizzle-orm').SQLWrapper[]} key With `name` and `ownerRef`, it determines the message's ID.
+ * @property {boolean} [isNationalOnly] Leaves out foreign nationals and companies.
+ * @property {import('./messageTexts.js').MessageTexts} texts
+ * @property {import('drizzle-orm').SQLWrapper} [eventStart]
+ * @property {string} [screen]
+ */
+
+/**
+ * Returns a query that notifies the socket servers of the rows (`id`, `owner_ref`) of `newMessages`. It sends one
+ * notification for each recipient who is signed in, so their number does not grow with the size of an import.
+ */
+export function buildNotificationQuery(newMessages, now) {
+  return sql`
+    select count(pg_notify(${MESSAGE_CHANNEL}, json_build_object('userRef', owner_ref, 'messageId', id)::text))
+    from (
+      select owner_ref, max(id) as id from ${newMessages}
+      where owner_ref in (select user_ref from sessions where mode = 'member' and expires_at > ${now})
+      group by owner_ref
+    ) latest_message`;
+}
+
+/**
+ * Inserts the messages of `rule` that do not exist yet, for members only, in one statement.
+ *
+ * @param {MessageRule} rule
+ */
+export async function insertMessages(executor, rule, now) {
+  const { name, source, condition = sql`true`, ownerRef, key, texts } = rule;
+  const { isNationalOnly = false, eventStart = null, screen = null } = rule;
+  await executor.execute(sql`
+    with inserted as (
+      insert into messages (id, owner_ref, title, title_en, body, body_en, event_start, screen)
+      select ${`${name}-`}::text || md5(json_build_array(${sql.join([ownerRef, ...key], sql`, `)})::text), ${ownerRef},
+        ${texts.title}, ${texts.titleEn}, ${texts.body}, ${texts.bodyEn}, ${eventStart}, ${screen}
+      from ${source} join people on people.user_ref = ${ownerRef}
+      where (${condition}) and people.username is not null and people.password_hash is not null
+        and not (${isNationalOnly} and people.is_foreign_or_entity)
+      on conflict (id) do nothing
+      returning id, owner_ref
+    )
+    ${buildNotificationQuery(sql`inserted`, now)}`);
+}

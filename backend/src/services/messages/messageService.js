@@ -1,0 +1,57 @@
+import { and, count, desc, eq, getTableColumns, not, sql } from 'drizzle-orm';
+import { messages } from '../../db/schema/index.js';
+import { createNotFoundError } from '../../utils/apiError.js';
+import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
+
+const { ownerRef, ...MESSAGE_COLUMNS } = getTableColumns(messages);
+
+export function createMessageService({ database }) {
+  const isOwned = eq(ownerRef, sql.placeholder('userRef'));
+  const isOwnedWithId = and(isOwned, eq(messages.id, sql.placeholder('id')));
+  const isOwnedAndUnread = and(isOwned, not(messages.read));
+  const isAfterCursor = sql`(${messages.receivedAt}, ${messages.id})
+    < (${sql.placeholder('cursorTimestamp')}, ${sql.placeholder('cursorKey')})`;
+
+  const selectMessages = (condition) => database.select(MESSAGE_COLUMNS).from(messages).where(condition);
+  const selectMessage = selectMessages(isOwnedWithId).prepare('select_message');
+  const selectPage = selectMessages(and(isOwned, isAfterCursor))
+    .orderBy(desc(messages.receivedAt), desc(messages.id))
+    .limit(PAGE_SIZE + 1)
+    .prepare('select_messages');
+  const selectUnreadCount = database
+    .select({ unreadCount: count() })
+    .from(messages)
+    .where(isOwnedAndUnread)
+    .prepare('select_unread_message_count');
+
+  async function getMessage(userRef, id) {
+    const [message] = await selectMessage.execute({ userRef, id });
+    if (!message) {
+      throw createNotFoundError('message', id);
+    }
+    return message;
+  }
+
+  return {
+    getMessage,
+
+    async listMessages(userRef, { cursor }) {
+      const rows = await selectPage.execute({ userRef, ...decodeCursor(cursor) });
+      return createPage(rows, (message) => [message.receivedAt, message.id]);
+    },
+
+    async countUnreadMessages(userRef) {
+      const [{ unreadCount }] = await selectUnreadCount.execute({ userRef });
+      return unreadCount;
+    },
+
+    async updateMessage(userRef, id, changes) {
+      await database.update(messages).set(changes).where(isOwnedWithId).execute({ userRef, id });
+      return getMessage(userRef, id);
+    },
+
+    async markAllMessagesRead(userRef) {
+      await database.update(messages).set({ read: true }).where(isOwnedAndUnread).execute({ userRef });
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { sql } from 'drizzle-orm';
+import { getTaipeiDate } from '../../utils/time.js';
+import { insertMessages } from './insertMessages.js';
+import { buildNewTicketBatchTexts, buildNewTicketTexts } from './messageTexts.js';
+import { getEventStart } from './sqlFormatters.js';
+
+// A ticket that is reassigned to the real driver is new to that driver.
+const NEW_TICKETS_BY_OWNER = sql`(
+  select owner_ref, count(*) as ticket_count, sum(amount) as amount, min(due_date) as due_date,
+    min(ticket_no) as ticket_no, min(offence) as offence, min(offence_en) as offence_en
+  from incoming
+  where paid_at is null and voided_at is null
+    and (is_new or owner_ref <> (select owner_ref from tickets where ticket_no = incoming.ticket_no))
+  group by owner_ref
+) batch`;
+
+const BATCH = {
+  ownerRef: sql`batch.owner_ref`,
+  ticketCount: sql`batch.ticket_count`,
+  amount: sql`batch.amount`,
+  dueDate: sql`batch.due_date`,
+  ticketNo: sql`batch.ticket_no`,
+  offence: sql`batch.offence`,
+  offenceEn: sql`batch.offence_en`,
+};
+
+function buildTexts() {
+  const batchTexts = buildNewTicketBatchTexts(BATCH);
+  const entries = Object.entries(buildNewTicketTexts(BATCH)).map(([field, singleText]) => [
+    field,
+    sql`case when ${BATCH.ticketCount} = 1 then ${singleText} else ${batchTexts[field]} end`,
+  ]);
+  return Object.fromEntries(entries);
+}
+
+/** The `beforeWrite` hook of a ticket import. Each member gets one message for all their new, unsettled tickets. */
+export async function createNewTicketMessages(transaction, { clock, options: { notify = true } }) {
+  if (!notify) {
+    return;
+  }
+  const now = clock.now();
+  const rule = {
+    name: 'ticket_new',
+    source: NEW_TICKETS_BY_OWNER,
+    ownerRef: BATCH.ownerRef,
+    key: [BATCH.ticketNo, BATCH.ticketCount],
+    texts: buildTexts(),
+    eventStart: sql`case when ${BATCH.dueDate} >= ${getTaipeiDate(now)} then ${getEventStart(BATCH.dueDate)} end`,
+    screen: 'Tickets',
+  };
+  await insertMessages(transaction, rule, now);
+}

@@ -1,0 +1,124 @@
+import { and, between, eq, gt, isNull, lt, sql } from 'drizzle-orm';
+import { appointments, offices, slots, vehicles } from '../../db/schema/index.js';
+import { getNextBirthday } from '../../utils/birthday.js';
+import { addCalendarDays, getTaipeiDate, TAIPEI_OFFSET } from '../../utils/time.js';
+import { deriveBillState } from '../bills/billState.js';
+import { FUEL_FEE, TICKET } from '../bills/billTypes.js';
+import { INSPECTION_NOTICE_DAY_COUNT } from '../summary/vehicleSummary.js';
+import {
+  BIRTHDAY_TEXTS,
+  buildAppointmentTexts,
+  buildFuelFeeDueTexts,
+  buildInspectionTexts,
+  buildTicketDueTexts,
+  buildWithdrawnAppointmentTexts,
+} from './messageTexts.js';
+import { getEventStart, toTaipeiTime } from './sqlFormatters.js';
+
+const BILL_REMINDER_DAY_COUNT = 7;
+const LEAP_DAY = '2000-02-29';
+
+function createBillRule(billType, { buildTexts, ...properties }, today) {
+  const { name, table, keyField, detailColumns } = billType;
+  const { ledger, fields } = deriveBillState(billType, table.ownerRef);
+  return {
+    name: `${name}_due`,
+    source: sql`${table} cross join lateral ${ledger}`,
+    condition: and(
+      between(table.dueDate, today, addCalendarDays(today, BILL_REMINDER_DAY_COUNT)),
+      gt(fields.balance, 0),
+    ),
+    ownerRef: table.ownerRef,
+    key: [table[keyField], table.dueDate],
+    texts: buildTexts({ ...detailColumns, ...fields }),
+    eventStart: getEventStart(table.dueDate),
+    ...properties,
+  };
+}
+
+function createInspectionRule(today) {
+  return {
+    name: 'inspection_due',
+    source: vehicles,
+    condition: and(
+      between(vehicles.nextInspection, today, addCalendarDays(today, INSPECTION_NOTICE_DAY_COUNT)),
+      isNull(vehicles.voidedAt),
+    ),
+    ownerRef: vehicles.ownerRef,
+    key: [vehicles.kind, vehicles.plate, vehicles.nextInspection],
+    isNationalOnly: true,
+    texts: buildInspectionTexts(vehicles),
+    eventStart: getEventStart(vehicles.nextInspection),
+    screen: 'InspectionBooking',
+  };
+}
+
+function createAppointmentRule({ buildTexts, condition, ...properties }, now) {
+  return {
+    source: sql`${appointments}
+      join ${slots} on ${eq(slots.id, appointments.slotId)}
+      join ${offices} on ${eq(offices.id, slots.officeId)}`,
+    condition: and(gt(slots.slotStart, now), condition),
+    ownerRef: appointments.ownerRef,
+    key: [appointments.id],
+    isNationalOnly: true,
+    texts: buildTexts({
+      type: appointments.type,
+      localTime: toTaipeiTime(slots.slotStart),
+      officeName: offices.name,
+      officeNameEn: offices.nameEn,
+    }),
+    screen: 'Appointments',
+    ...properties,
+  };
+}
+
+function createAppointmentRules(now, today) {
+  const endOfTomorrow = new Date(`${addCalendarDays(today, 2)}T00:00${TAIPEI_OFFSET}`);
+  const variants = [
+    {
+      name: 'appointment_upcoming',
+      condition: and(eq(appointments.status, 'booked'), lt(slots.slotStart, endOfTomorrow)),
+      buildTexts: buildAppointmentTexts,
+      eventStart: slots.slotStart,
+    },
+    {
+      name: 'appointment_withdrawn',
+      condition: eq(appointments.cancellationReason, 'slot_withdrawn'),
+      buildTexts: buildWithdrawnAppointmentTexts,
+    },
+  ];
+  return variants.map((variant) => createAppointmentRule(variant, now));
+}
+
+function createBirthdayRule(today) {
+  const [year, month, day] = today.split('-').map(Number);
+  const birthDays = getNextBirthday(LEAP_DAY, today) === today ? [day, 29] : [day];
+  return {
+    name: 'birthday',
+    source: sql`(
+      select user_ref from people
+      where extract(month from birth_date) = ${month} and extract(day from birth_date) in ${birthDays}
+    ) recipient`,
+    ownerRef: sql`recipient.user_ref`,
+    key: [sql`${year}::integer`],
+    texts: BIRTHDAY_TEXTS,
+  };
+}
+
+/**
+ * Each rule selects what is still ahead at `now`, not what changed since the previous run. So a run after downtime
+ * creates the reminders that were missed and none that are outdated.
+ *
+ * @returns {import('./insertMessages.js').MessageRule[]}
+ */
+export function createReminderRules(now) {
+  const today = getTaipeiDate(now);
+  return [
+    createBillRule(TICKET, { buildTexts: buildTicketDueTexts, screen: 'Tickets' }, today),
+    createBillRule(FUEL_FEE, { buildTexts: buildFuelFeeDueTexts, screen: 'FuelFees', isNationalOnly: true }, today),
+    createInspectionRule(today),
+    ...createAppointmentRules(now, today),
+    createBirthdayRule(today),
+  ];
+}

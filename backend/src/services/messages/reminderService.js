@@ -1,0 +1,19 @@
+import { acquireTransactionLock } from '../../db/locks.js';
+import { insertMessages } from './insertMessages.js';
+import { createReminderRules } from './reminderRules.js';
+
+export function createReminderService({ database, clock }) {
+  return {
+    /** Idempotent, because a message's ID is derived from its cause. */
+    async createDueReminders() {
+      const now = clock.now();
+      for (const rule of createReminderRules(now)) {
+        await database.transaction(async (transaction) => {
+          // Two processes that inserted the same IDs in different orders would deadlock.
+          await acquireTransactionLock(transaction, `reminders:${rule.name}`);
+          await insertMessages(transaction, rule, now);
+        });
+      }
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { MESSAGE_CHANNEL } from '../services/messages/insertMessages.js';
+import { MINUTE_MS } from '../utils/time.js';
+
+const SESSION_CHECK_INTERVAL_MS = MINUTE_MS;
+
+/** A member's room is their `userRef`. This never extends the session. */
+async function findRoom({ token }, { sessionService }) {
+  const session = typeof token === 'string' ? await sessionService.findSession(token) : null;
+  return session?.mode === 'member' ? session.userRef : undefined;
+}
+
+async function disconnectIfSessionEnded(socket, services) {
+  if (!(await findRoom(socket.handshake.auth, services))) {
+    socket.disconnect(true);
+  }
+}
+
+/**
+ * A member connects with `auth: { token }`, and receives a `message` event when their inbox gets new messages.
+ *
+ * @type {import('./index.js').SocketNamespace}
+ */
+export const memberNamespace = {
+  path: '/members',
+  channel: MESSAGE_CHANNEL,
+  findRoom,
+
+  async handleConnection(socket, services) {
+    // If the check fails, closing the transport makes the client reconnect, and the handshake checks again.
+    const checkSession = () => disconnectIfSessionEnded(socket, services).catch(() => socket.conn.close());
+    const interval = setInterval(checkSession, SESSION_CHECK_INTERVAL_MS);
+    socket.on('disconnect', () => clearInterval(interval));
+  },
+
+  async handleNotification(namespace, payload, services) {
+    const { userRef, messageId } = JSON.parse(payload);
+    const room = namespace.local.to(userRef);
+    const sockets = await room.fetchSockets();
+    if (sockets.length > 0) {
+      await Promise.all(sockets.map((socket) => disconnectIfSessionEnded(socket, services)));
+      room.emit('message', await services.messageService.getMessage(userRef, messageId));
+    }
+  },
+};
