@@ -641,6 +641,25 @@ components:
           type: array
           description: Most urgent first, 20 at most.
           items: { $ref: '#/components/schemas/Notice' }
+        unreadCount: { type: integer, description: Members only. }
+        preferences:
+          type: object
+          description: Members only. `locale` is absent until the member has chosen one.
+          required: [pushOptIn, reminderOptIn]
+          properties:
+            locale: { $ref: '#/components/schemas/Locale' }
+            pushOptIn: { type: boolean }
+            reminderOptIn: { type: boolean }
+        upcomingDates:
+          type: array
+          description: Members only. What the app schedules reminders for; from today, earliest first, 60 at most.
+          items: { $ref: '#/components/schemas/UpcomingDate' }
+    UpcomingDate:
+      type: object
+      required: [type, date]
+      properties:
+        type: { type: string, enum: [ticket_due, fuel_fee_due, inspection_due, appointment, birthday] }
+        date: { type: string, format: date }
     Notice:
       type: object
       description: |

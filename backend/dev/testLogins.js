@@ -1,3 +1,5 @@
+import { getTaipeiDate } from '../src/utils/time.js';
+
 export const TEST_PASSWORD = 'luban-dev';
 
 /** The seed's people, by userRef. Those with a `birthDate` sign in as guests, those with a `username` as members. */
@@ -28,6 +30,14 @@ export const TEST_LOGINS = {
     birthDate: '2005-04-12',
     username: 'learner',
     description: 'A learner: one point, and a permit and a licence that expire soon',
+  },
+  birthday: {
+    name: '黃雅婷',
+    nationalId: 'E224680132',
+    // 1992 is a leap year, so every day of the year exists in it.
+    birthDate: `1992-${getTaipeiDate(new Date()).slice(5)}`,
+    username: 'birthday',
+    description: 'A member with no records, whose birthday is today',
   },
   resident: {
     name: 'Daniel Miller',

@@ -6,6 +6,7 @@ import { devEnvironment } from '../devConfig.js';
 import { appliedSeeds } from '../devDatabase.js';
 import { fuelFeeSeed } from './fuelFees.js';
 import { learnerPermitSeed, licenceSeed, pointEntrySeed } from './licences.js';
+import { birthdaySeed, messageSeed } from './members.js';
 import { officeSeed } from './offices.js';
 import { personSeed } from './people.js';
 import { slotSeed } from './slots.js';
@@ -17,6 +18,7 @@ import { mileageReadingSeed, vehicleSeed } from './vehicles.js';
  * @property {string} recordType
  * @property {(calendar: ReturnType<typeof createCalendar>) => object[] | Promise<object[]>} createItems
  * @property {boolean} [isRepeatable] Runs at every start. Other seeds run once, so that a restart shifts no dates.
+ * @property {(database: object, calendar: object) => Promise<void>} [afterImport] Writes what no record can carry.
  */
 
 /** @type {Seed[]} */
@@ -32,6 +34,8 @@ const SEEDS = [
   pointEntrySeed,
   learnerPermitSeed,
   slotSeed,
+  messageSeed,
+  birthdaySeed,
 ];
 
 /** `dayOffset` counts days from today in Taipei. */
@@ -51,9 +55,10 @@ export function seedDatabase(databaseUrl) {
     const appliedNames = (await database.select().from(appliedSeeds)).map((seed) => seed.name);
     const calendar = createCalendar();
 
-    for (const { recordType, createItems, isRepeatable } of SEEDS) {
+    for (const { recordType, createItems, isRepeatable, afterImport } of SEEDS) {
       if (isRepeatable || !appliedNames.includes(recordType)) {
         await recordService.importItems(recordType, await createItems(calendar));
+        await afterImport?.(database, calendar);
         await database.insert(appliedSeeds).values({ name: recordType }).onConflictDoNothing();
       }
     }

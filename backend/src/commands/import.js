@@ -11,13 +11,14 @@ import { systemClock } from '../utils/time.js';
 import { runCommand } from './runCommand.js';
 
 const PROGRESS_INTERVAL_ROWS = 50_000;
-const USAGE = `Usage: npm run import -- RECORD_TYPE FILE [--encoding big5]
+const USAGE = `Usage: npm run import -- RECORD_TYPE FILE [--encoding big5] [--no-notify]
 RECORD_TYPE is one of: ${[...RECORD_TYPES.keys()].join(', ')}`;
 
 function parseArguments() {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { encoding: { type: 'string', default: 'utf-8' } },
+    allowNegative: true,
+    options: { encoding: { type: 'string', default: 'utf-8' }, notify: { type: 'boolean' } },
   });
   const [recordTypeName, fileName] = positionals;
   const { encoding, ...options } = values;

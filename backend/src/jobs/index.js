@@ -1,6 +1,7 @@
 import cron from 'node-cron';
 import { cleanupJob } from './cleanupJob.js';
 import { reconciliationJob } from './reconciliationJob.js';
+import { reminderJob } from './reminderJob.js';
 
 /**
  * Every server process runs every job, so a job must be idempotent.
@@ -12,7 +13,7 @@ import { reconciliationJob } from './reconciliationJob.js';
  */
 
 /** @type {Job[]} */
-const JOBS = [cleanupJob, reconciliationJob];
+const JOBS = [cleanupJob, reconciliationJob, reminderJob];
 
 export function scheduleJobs({ services, logger }) {
   const abortController = new AbortController();

@@ -7,10 +7,13 @@ import { FUEL_FEE, TICKET } from './bills/billTypes.js';
 import { createCoachService } from './coachService.js';
 import { createHealthService } from './healthService.js';
 import { createLicenceService } from './licenceService.js';
+import { createMessageService } from './messages/messageService.js';
+import { createReminderService } from './messages/reminderService.js';
 import { createOfficeService } from './officeService.js';
 import { createOrderService } from './payments/orderService.js';
 import { createPaymentService } from './payments/paymentService.js';
 import { createReconciliationService } from './payments/reconciliationService.js';
+import { createProfileService } from './profile/profileService.js';
 import { createRateLimitService } from './rateLimitService.js';
 import { createRecordService } from './recordService.js';
 import { createSessionService } from './sessionService.js';
@@ -47,6 +50,9 @@ const SERVICE_FACTORIES = {
   orderService: createOrderService,
   paymentService: createPaymentService,
   reconciliationService: createReconciliationService,
+  profileService: createProfileService,
+  messageService: createMessageService,
+  reminderService: createReminderService,
   // Last, because its contributors use the other services.
   summaryService: createSummaryService,
 };

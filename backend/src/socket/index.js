@@ -1,4 +1,5 @@
 import { coachNamespace } from './coachNamespace.js';
+import { memberNamespace } from './memberNamespace.js';
 
 /**
  * Each socket is in one room, which its handshake selects. To reach sockets, call `pg_notify` on the namespace's
@@ -16,4 +17,4 @@ import { coachNamespace } from './coachNamespace.js';
  */
 
 /** @type {SocketNamespace[]} */
-export const SOCKET_NAMESPACES = [coachNamespace];
+export const SOCKET_NAMESPACES = [coachNamespace, memberNamespace];

@@ -29,6 +29,7 @@ export const tickets = pgTable(
   },
   (table) => [
     index('tickets_owner_ref_index').on(table.ownerRef),
+    index('tickets_due_date_index').on(table.dueDate),
     index('tickets_updated_at_index').on(table.updatedAt),
   ],
 );
@@ -45,6 +46,7 @@ export const fuelFees = pgTable(
   },
   (table) => [
     index('fuel_fees_owner_ref_index').on(table.ownerRef),
+    index('fuel_fees_due_date_index').on(table.dueDate),
     index('fuel_fees_updated_at_index').on(table.updatedAt),
   ],
 );

@@ -8,7 +8,8 @@ export const locale = pgEnum('locale', ['zh', 'en']);
 /** A member without a row has the defaults. */
 export const preferences = pgTable('preferences', {
   userRef: personRef().primaryKey(),
-  locale: locale().notNull().default('zh'),
+  // Null until the member chooses a language, so that a default never overrides the phone's.
+  locale: locale(),
   pushOptIn: boolean().notNull().default(true),
   reminderOptIn: boolean().notNull().default(true),
 });
@@ -40,5 +41,10 @@ export const messages = pgTable(
     read: boolean().notNull().default(false),
     addedToCalendar: boolean().notNull().default(false),
   },
-  (table) => [index('messages_inbox_index').on(table.ownerRef, table.receivedAt, table.id)],
+  (table) => [
+    index('messages_inbox_index').on(table.ownerRef, table.receivedAt, table.id),
+    index('messages_unread_index')
+      .on(table.ownerRef)
+      .where(sql`not read`),
+  ],
 );

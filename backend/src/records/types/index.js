@@ -4,6 +4,7 @@ import { coachRecordType } from './coaches.js';
 import { counterRecordType } from './counters.js';
 import { fuelFeeRecordType } from './fuelFees.js';
 import { learnerPermitRecordType, licenceRecordType, pointEntryRecordType } from './licences.js';
+import { messageRecordType } from './messages.js';
 import { officeRecordType } from './offices.js';
 import { personRecordType } from './people.js';
 import { slotRecordType } from './slots.js';
@@ -46,6 +47,7 @@ const DEFINITIONS = [
   learnerPermitRecordType,
   slotRecordType,
   attendanceRecordType,
+  messageRecordType,
 ];
 
 export const RECORD_TYPES = new Map(DEFINITIONS.map((recordType) => [recordType.name, recordType]));

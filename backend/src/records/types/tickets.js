@@ -1,4 +1,5 @@
 import { tickets } from '../../db/schema/index.js';
+import { createNewTicketMessages } from '../../services/messages/newTicketMessages.js';
 import { parseTimestamp } from '../dateFields.js';
 import { defineOptional, defineRequired, parseBoolean, parseKey, parsePlate, parseText } from '../fields.js';
 import { BILL_FIELDS } from './billFields.js';
@@ -19,4 +20,5 @@ export const ticketRecordType = {
     isPayableOnline: defineOptional(parseBoolean),
     ...BILL_FIELDS,
   },
+  beforeWrite: createNewTicketMessages,
 };

@@ -17,5 +17,8 @@ export async function summarizeAppointments({ session, today }, { appointmentSer
     return {};
   }
   const appointments = await appointmentService.listUpcomingAppointments(session);
-  return { notices: appointments.map((appointment) => createAppointmentNotice(appointment, today)) };
+  return {
+    notices: appointments.map((appointment) => createAppointmentNotice(appointment, today)),
+    upcomingDates: appointments.map(({ slotStart }) => ({ type: 'appointment', date: getTaipeiDate(slotStart) })),
+  };
 }

@@ -45,5 +45,9 @@ export async function summarizeBills({ session, today }, { ticketService, fuelFe
       ...createDeadlineNotices('ticket', 'Tickets', tickets, today),
       ...createDeadlineNotices('fuel_fee', 'FuelFees', fuelFees, today),
     ],
+    upcomingDates: [
+      ...tickets.map(({ dueDate }) => ({ type: 'ticket_due', date: dueDate })),
+      ...fuelFees.map(({ dueDate }) => ({ type: 'fuel_fee_due', date: dueDate })),
+    ],
   };
 }

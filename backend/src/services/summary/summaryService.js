@@ -2,16 +2,19 @@ import { getTaipeiDate } from '../../utils/time.js';
 import { summarizeAppointments } from './appointmentSummary.js';
 import { summarizeBills } from './billSummary.js';
 import { summarizeLicences } from './licenceSummary.js';
+import { summarizeMember } from './memberSummary.js';
+import { mergeUpcomingDates } from './upcomingDates.js';
 import { summarizeVehicles } from './vehicleSummary.js';
 
-// A contributor takes `{ session, today }` and the services, and returns its fields of the summary and its `notices`.
-// It leaves out whatever the session may not see.
+// A contributor takes `{ session, today }` and the services, and returns its fields of the summary, its `notices` and
+// its `upcomingDates`. It leaves out whatever the session may not see.
 const CONTRIBUTORS = [
   // Notices of equal urgency keep this order.
   summarizeBills,
   summarizeVehicles,
   summarizeLicences,
   summarizeAppointments,
+  summarizeMember,
 ];
 
 const MAX_NOTICE_COUNT = 20;
@@ -32,7 +35,10 @@ export function createSummaryService({ clock, ...services }) {
       const context = { session, today: getTaipeiDate(clock.now()) };
       const contributions = await Promise.all(CONTRIBUTORS.map((summarize) => summarize(context, services)));
       const notices = contributions.flatMap((contribution) => contribution.notices ?? []).sort(compareUrgency);
-      return Object.assign({}, ...contributions, { notices: notices.slice(0, MAX_NOTICE_COUNT) });
+      return Object.assign({}, ...contributions, {
+        notices: notices.slice(0, MAX_NOTICE_COUNT),
+        upcomingDates: session.mode === 'member' ? mergeUpcomingDates(contributions, context.today) : undefined,
+      });
     },
   };
 }

@@ -27,5 +27,6 @@ export async function summarizeVehicles({ session, today }, { vehicleService }) 
     notices: vehicles
       .filter(({ nextInspection }) => nextInspection && nextInspection <= lastNoticeDate)
       .map((vehicle) => createInspectionNotice(vehicle, today)),
+    upcomingDates: vehicles.map(({ nextInspection }) => ({ type: 'inspection_due', date: nextInspection })),
   };
 }
