@@ -1,0 +1,17 @@
+export function createQuestionController({ questionService }) {
+  return {
+    async getQuestionBank(request, response) {
+      const { version, ...bankKey } = request.query;
+      const { bank, gzippedJson } = await questionService.getBank(bankKey);
+
+      response.vary('Accept-Encoding');
+      if (version === bank.version) {
+        response.status(204).end();
+      } else if (request.acceptsEncodings('gzip')) {
+        response.type('json').set('Content-Encoding', 'gzip').send(gzippedJson);
+      } else {
+        response.json(bank);
+      }
+    },
+  };
+}
