@@ -1,0 +1,97 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useEndAttempt } from '../../hooks/useMockTest';
+import { useLocale } from '../../locales/useLocale';
+import { answerCurrentQuestion, setQuestionIndex, useMockAttemptStore } from '../../stores/mockAttemptStore';
+import { AttemptHeader } from './AttemptHeader';
+import { AttemptQuestions } from './AttemptQuestions';
+import { LeaveGuard } from './LeaveGuard';
+import { OverviewSheet } from './OverviewSheet';
+import { QuestionView } from './QuestionView';
+
+export function MockAttemptScreen({ navigation, route }) {
+  const { attemptId } = route.params;
+  const { attempt, questionIndex } = useMockAttemptStore();
+  const isActive = attempt?.id === attemptId;
+
+  useEffect(() => {
+    if (!isActive) {
+      navigation.replace('MockResult', { attemptId });
+    }
+  }, [isActive, attemptId, navigation]);
+
+  return <Screen>{isActive && <ActiveAttempt attempt={attempt} questionIndex={questionIndex} />}</Screen>;
+}
+
+function ActiveAttempt({ attempt, questionIndex }) {
+  const { t } = useLocale();
+  const { submitAttempt } = useEndAttempt();
+  const [sheet, setSheet] = useState({ isVisible: false, isConfirming: false });
+  const answer = attempt.answers[questionIndex];
+  const isLastQuestion = questionIndex === attempt.answers.length - 1;
+
+  function requestSubmit() {
+    if (attempt.answers.includes(null)) {
+      setSheet({ isVisible: true, isConfirming: true });
+    } else {
+      submitAttempt();
+    }
+  }
+
+  return (
+    <>
+      <AttemptHeader
+        attempt={attempt}
+        questionIndex={questionIndex}
+        onOpenOverview={() => setSheet({ isVisible: true, isConfirming: false })}
+        onTimeout={submitAttempt}
+      />
+      <AttemptQuestions attemptId={attempt.id}>
+        {({ items, images }) => (
+          <ScrollContent key={questionIndex}>
+            <QuestionView
+              question={items[questionIndex]}
+              images={images}
+              locale={attempt.locale}
+              answer={answer}
+              onAnswer={answerCurrentQuestion}
+            />
+          </ScrollContent>
+        )}
+      </AttemptQuestions>
+      <Footer>
+        <View className="flex-row flex-wrap gap-3">
+          <Button
+            label={t('mockTest.attempt.previous')}
+            variant="secondary"
+            isDisabled={questionIndex === 0}
+            onPress={() => setQuestionIndex(questionIndex - 1)}
+          />
+          {isLastQuestion ? (
+            <Button label={t('mockTest.attempt.submit')} variant="accent" className="grow" onPress={requestSubmit} />
+          ) : (
+            <Button
+              label={t(answer === null ? 'mockTest.attempt.skip' : 'mockTest.attempt.next')}
+              variant={answer === null ? 'secondary' : 'primary'}
+              className="grow"
+              onPress={() => setQuestionIndex(questionIndex + 1)}
+            />
+          )}
+        </View>
+      </Footer>
+      <OverviewSheet
+        {...sheet}
+        answers={attempt.answers}
+        currentIndex={questionIndex}
+        onSelect={setQuestionIndex}
+        onSubmit={sheet.isConfirming ? submitAttempt : requestSubmit}
+        onClose={() => setSheet({ ...sheet, isVisible: false })}
+      />
+      <LeaveGuard />
+    </>
+  );
+}

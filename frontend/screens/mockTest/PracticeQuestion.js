@@ -1,0 +1,66 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useLocale } from '../../locales/useLocale';
+import { AnswerPill } from './AnswerPill';
+import { QuestionProgress } from './QuestionProgress';
+import { QuestionView } from './QuestionView';
+
+/** Takes one answer, reveals the right one and calls `onResult(isCorrect)`. */
+export function PracticeQuestion({ question, images, locale, number, questionCount, onResult, onNext }) {
+  const { t } = useLocale();
+  const scrollRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
+  const [answer, setAnswer] = useState(null);
+  const isAnswered = answer !== null;
+  const nextLabel = t(number === questionCount ? 'mockTest.practice.finish' : 'mockTest.attempt.next');
+  useAnnouncement(isAnswered && t(`mockTest.statuses.${answer === question.answerIndex ? 'correct' : 'wrong'}`));
+
+  function handleAnswer(optionIndex) {
+    setAnswer(optionIndex);
+    onResult(optionIndex === question.answerIndex);
+  }
+
+  function scrollToExplanation() {
+    if (isAnswered) {
+      scrollRef.current.scrollToEnd({ animated: !isMotionReduced });
+    }
+  }
+
+  return (
+    <Screen>
+      <View className="gap-2 px-4 pb-1.5">
+        <View accessible className="min-h-6 flex-row items-center justify-between gap-3">
+          <Text variant="small" weight="bold" color="muted" isTabular className="shrink">
+            {t('mockTest.question.position', { number, questionCount })}
+          </Text>
+          {isAnswered && <AnswerPill question={question} answer={answer} />}
+        </View>
+        <QuestionProgress fraction={number / questionCount} />
+      </View>
+      <ScrollContent ref={scrollRef} onContentSizeChange={scrollToExplanation}>
+        <QuestionView
+          question={question}
+          images={images}
+          locale={locale}
+          answer={answer}
+          isRevealed={isAnswered}
+          onAnswer={handleAnswer}
+        />
+      </ScrollContent>
+      <Footer>
+        <Button
+          label={isAnswered ? nextLabel : t('mockTest.practice.chooseAnswer')}
+          isDisabled={!isAnswered}
+          onPress={onNext}
+        />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../locales/useLocale';
+import { useColors } from '../../theme/useColors';
+import { joinLabels } from '../../utils/formatters';
+import { PASS_PERCENTAGE } from '../../utils/mockTest';
+
+const MAX_POINT_COUNT = 8;
+const CHART_HEIGHT = 96;
+const CHART_PADDING = 8;
+
+/** One class's latest scores, as percentages so that both test lengths compare. It needs two attempts. */
+export function ScoreTrend({ attempts, vehicleKind }) {
+  const { t } = useLocale();
+  const percentages = attempts
+    .filter((attempt) => attempt.class === vehicleKind)
+    .slice(0, MAX_POINT_COUNT)
+    .map((attempt) => Math.round((attempt.score * 100) / attempt.answers.length))
+    .reverse();
+  if (percentages.length < 2) {
+    return null;
+  }
+
+  const title = t(`mockTest.history.trends.${vehicleKind}`);
+  return (
+    <Card accessible aria-label={joinLabels(title, ...percentages.map(String))} className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text weight="bold">{title}</Text>
+        <Text variant="caption" weight="bold" color="success">
+          {t('mockTest.history.passLine', { percentage: PASS_PERCENTAGE })}
+        </Text>
+      </View>
+      <LineChart percentages={percentages} />
+      <View className="flex-row">
+        {percentages.map((percentage, index) => (
+          <Text key={index} variant="caption" color="muted" maxFontSizeMultiplier={1.3} className="flex-1 text-center">
+            {percentage}
+          </Text>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+function LineChart({ percentages }) {
+  const colors = useColors();
+  const minPercentage = Math.min(...percentages, PASS_PERCENTAGE - 10);
+  const getY = (percentage) =>
+    CHART_PADDING + ((100 - percentage) / (100 - minPercentage)) * (CHART_HEIGHT - 2 * CHART_PADDING);
+  const passY = getY(PASS_PERCENTAGE);
+  const points = percentages.map((percentage, index) => ({
+    x: `${((index + 0.5) * 100) / percentages.length}%`,
+    y: getY(percentage),
+    color: percentage >= PASS_PERCENTAGE ? colors.success : colors.danger,
+  }));
+
+  return (
+    <Svg width="100%" height={CHART_HEIGHT} strokeWidth={2}>
+      <Line x1="0%" y1={passY} x2="100%" y2={passY} stroke={colors.success} strokeWidth={1} strokeDasharray="4 4" />
+      {points.slice(1).map(({ x, y }, index) => (
+        <Line key={x} x1={points[index].x} y1={points[index].y} x2={x} y2={y} stroke={colors.primary} />
+      ))}
+      {points.map(({ x, y, color }) => (
+        <Circle key={x} cx={x} cy={y} r={6} fill={color} stroke={colors.surface} />
+      ))}
+    </Svg>
+  );
+}

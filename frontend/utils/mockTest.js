@@ -1,0 +1,72 @@
+/**
+ * @typedef {import('../services/api-types').components['schemas']} Schemas
+ * @typedef {{ class: Schemas['VehicleKind'], locale: Schemas['Locale'] }} BankKey
+ * @typedef {Pick<Schemas['QuestionBank'], 'items' | 'images'>} QuestionSet
+ *
+ * @typedef {object} Attempt
+ * @property {string} id
+ * @property {BankKey['class']} class
+ * @property {BankKey['locale']} locale
+ * @property {number} startedAt Milliseconds since the epoch.
+ * @property {string[]} questionIds
+ * @property {number[]} correctAnswers
+ * @property {(number | null)[]} answers Null for an unanswered question.
+ *
+ * @typedef {Attempt & { score: number, passed: boolean, durationMs: number }} GradedAttempt
+ */
+
+export const TIME_LIMIT_MINUTES = 30;
+export const TIME_LIMIT_MS = TIME_LIMIT_MINUTES * 60 * 1000;
+export const PASS_PERCENTAGE = 85;
+export const DEFAULT_QUESTION_COUNT = 40;
+export const OFFICIAL_QUESTION_COUNT = 50;
+
+/** @param {BankKey} bankKey */
+export const getBankId = (bankKey) => `${bankKey.class}-${bankKey.locale}`;
+
+export const getPassMark = (questionCount) => Math.ceil((questionCount * PASS_PERCENTAGE) / 100);
+
+/** From 0 to the time limit, also when the phone's clock has been set back. */
+export const getElapsedMs = (startedAt, nowMs) => Math.min(Math.max(nowMs - startedAt, 0), TIME_LIMIT_MS);
+
+export const countAnswered = (answers) => answers.filter((answer) => answer !== null).length;
+
+/** @param {GradedAttempt} attempt */
+export const formatScore = (attempt) => `${attempt.score} / ${attempt.answers.length}`;
+
+/** @returns {GradedAttempt} */
+export function gradeAttempt(attempt, nowMs) {
+  const score = attempt.answers.filter((answer, index) => answer === attempt.correctAnswers[index]).length;
+  return {
+    ...attempt,
+    score,
+    passed: score >= getPassMark(attempt.answers.length),
+    durationMs: getElapsedMs(attempt.startedAt, nowMs),
+  };
+}
+
+const sortByRank = (entries) => entries.sort((left, right) => left.rank - right.rank).map((entry) => entry.question);
+
+export const shuffleQuestions = (questions) =>
+  sortByRank(questions.map((question) => ({ question, rank: Math.random() })));
+
+/**
+ * Draws distinct questions: one of each topic, and the rest in proportion to the topics' sizes.
+ *
+ * @param {QuestionSet} bank
+ * @returns {QuestionSet}
+ */
+export function drawQuestions(bank, questionCount) {
+  const questionsByTopic = new Map(bank.items.map((question) => [question.topic, []]));
+  for (const question of bank.items) {
+    questionsByTopic.get(question.topic).push(question);
+  }
+
+  // Each topic's ranks are spaced evenly from 0 to 1, so the lowest ranks are a proportional sample.
+  const entries = [...questionsByTopic.values()].flatMap((questions) =>
+    shuffleQuestions(questions).map((question, index) => ({ question, rank: index / questions.length })),
+  );
+  const items = shuffleQuestions(sortByRank(entries).slice(0, questionCount));
+  const imageIds = items.flatMap((question) => [...question.imageIds, ...question.optionImageIds]);
+  return { items, images: Object.fromEntries(imageIds.map((id) => [id, bank.images[id]])) };
+}
