@@ -1,4 +1,5 @@
 import { fakeCalendar } from './fakes/fakeCalendar';
+import { fakeFileStorage } from './fakes/fakeFileStorage';
 import { fakeLocation } from './fakes/fakeLocation';
 import { fakeNetwork } from './fakes/fakeNetwork';
 import { fakePaymentBrowser } from './fakes/fakePaymentBrowser';
@@ -9,6 +10,7 @@ export function createBrowserDevice() {
   return {
     calendar: fakeCalendar,
     crashReporter: { reportError: console.error },
+    fileStorage: fakeFileStorage,
     haptics: { notifySuccess: () => {}, notifyFailure: () => {} },
     location: fakeLocation,
     network: fakeNetwork,

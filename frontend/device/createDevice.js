@@ -1,5 +1,6 @@
 import { calendar } from './calendar';
 import { createCrashReporter } from './crashReporter';
+import { fileStorage } from './fileStorage';
 import { haptics } from './haptics';
 import { location } from './location';
 import { network } from './network';
@@ -14,6 +15,7 @@ export function createDevice({ sentryDsn }) {
   return {
     calendar,
     crashReporter: createCrashReporter(sentryDsn),
+    fileStorage,
     haptics,
     location,
     network,

@@ -1,5 +1,11 @@
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MemberScreen } from '../screens/member/MemberScreen';
+import { MockAttemptScreen } from '../screens/mockTest/MockAttemptScreen';
+import { MockHistoryScreen } from '../screens/mockTest/MockHistoryScreen';
+import { MockPracticeScreen } from '../screens/mockTest/MockPracticeScreen';
+import { MockResultScreen } from '../screens/mockTest/MockResultScreen';
+import { MockReviewScreen } from '../screens/mockTest/MockReviewScreen';
+import { MockTestScreen } from '../screens/mockTest/MockTestScreen';
 import { CheckoutScreen } from '../screens/payment/CheckoutScreen';
 import { PaymentScreen } from '../screens/payment/PaymentScreen';
 import { ReceiptScreen } from '../screens/payment/ReceiptScreen';
@@ -52,5 +58,11 @@ export const STACK_ROUTES = {
   Checkout: { component: CheckoutScreen, access: 'national', titleKey: 'payment.checkout.title', path: 'checkout' },
   Payment: { component: PaymentScreen, access: 'national', titleKey: 'payment.title', path: 'payments/:paymentId' },
   Receipt: { component: ReceiptScreen, access: 'national', titleKey: 'payment.receipt.title' },
+  MockTest: { component: MockTestScreen, access: 'public', titleKey: 'mockTest.title', path: 'mock-test' },
+  MockAttempt: { component: MockAttemptScreen, access: 'public', titleKey: 'mockTest.title', options: NO_HEADER },
+  MockResult: { component: MockResultScreen, access: 'public', titleKey: 'mockTest.result.title' },
+  MockReview: { component: MockReviewScreen, access: 'public', titleKey: 'mockTest.review.title' },
+  MockPractice: { component: MockPracticeScreen, access: 'public', titleKey: 'mockTest.practice.title' },
+  MockHistory: { component: MockHistoryScreen, access: 'public', titleKey: 'mockTest.history.title' },
   Settings: { component: SettingsScreen, access: 'public', titleKey: 'settings.title', path: 'settings' },
 };

@@ -1,3 +1,6 @@
+import { useMockAttemptStore } from './mockAttemptStore';
+import { useMockHistoryStore } from './mockHistoryStore';
+import { useMockOptionsStore } from './mockOptionsStore';
 import { usePendingPaymentStore } from './pendingPaymentStore';
 import { useRegionStore } from './regionStore';
 import { useSettingsStore } from './settingsStore';
@@ -6,7 +9,7 @@ import { useSettingsStore } from './settingsStore';
 export const personalStores = [usePendingPaymentStore];
 
 /** Belong to the phone, and are reset only by "Clear local data". */
-export const deviceStores = [useRegionStore];
+export const deviceStores = [useMockAttemptStore, useMockHistoryStore, useMockOptionsStore, useRegionStore];
 
 /** The language survives "Clear local data", so that the user can still read the app. */
 export const persistedStores = [...personalStores, ...deviceStores, useSettingsStore];

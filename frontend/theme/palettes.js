@@ -10,6 +10,7 @@ const fixedColors = {
   onSignal: '#FFFFFF',
   plate: '#FFFFFF',
   onPlate: '#111111',
+  imageBackground: '#FFFFFF',
   scrim: '#00000080',
 };
 

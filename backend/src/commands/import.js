@@ -8,10 +8,12 @@ import { importRecords } from '../records/importRecords.js';
 import { createJsonSource } from '../records/sources.js';
 import { RECORD_TYPES } from '../records/types/index.js';
 import { systemClock } from '../utils/time.js';
+import { importQuestions, QUESTIONS_USAGE } from './importQuestions.js';
 import { runCommand } from './runCommand.js';
 
 const PROGRESS_INTERVAL_ROWS = 50_000;
 const USAGE = `Usage: npm run import -- RECORD_TYPE FILE [--encoding big5] [--no-notify]
+       ${QUESTIONS_USAGE}
 RECORD_TYPE is one of: ${[...RECORD_TYPES.keys()].join(', ')}`;
 
 function parseArguments() {
@@ -38,7 +40,7 @@ function printProgress(rowCount) {
   }
 }
 
-await runCommand(async () => {
+async function importRecordFile() {
   const { recordType, source, options } = parseArguments();
   const config = loadRecordConfig(readEnvironment());
   try {
@@ -49,4 +51,7 @@ await runCommand(async () => {
   } catch (error) {
     throw error instanceof InvalidRecordsError ? new Error(`${error.message}\nNothing was imported.`) : error;
   }
-});
+}
+
+const [importType, ...importArguments] = process.argv.slice(2);
+await runCommand(() => (importType === 'questions' ? importQuestions(importArguments) : importRecordFile()));

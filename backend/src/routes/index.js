@@ -9,6 +9,7 @@ import { addMessageRoutes } from './messageRoutes.js';
 import { addOfficeRoutes } from './officeRoutes.js';
 import { addPaymentRoutes } from './paymentRoutes.js';
 import { addProfileRoutes } from './profileRoutes.js';
+import { addQuestionRoutes } from './questionRoutes.js';
 import { addSessionRoutes } from './sessionRoutes.js';
 import { addSummaryRoutes } from './summaryRoutes.js';
 import { addVehicleRoutes } from './vehicleRoutes.js';
@@ -38,6 +39,7 @@ export function createRouter(context) {
   addOfficeRoutes(router, context);
   addPaymentRoutes(router, context);
   addProfileRoutes(router, context);
+  addQuestionRoutes(router, context);
   addSessionRoutes(router, context);
   addSummaryRoutes(router, context);
   addVehicleRoutes(router, context);

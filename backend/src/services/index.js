@@ -14,6 +14,7 @@ import { createOrderService } from './payments/orderService.js';
 import { createPaymentService } from './payments/paymentService.js';
 import { createReconciliationService } from './payments/reconciliationService.js';
 import { createProfileService } from './profile/profileService.js';
+import { createQuestionService } from './questionService.js';
 import { createRateLimitService } from './rateLimitService.js';
 import { createRecordService } from './recordService.js';
 import { createSessionService } from './sessionService.js';
@@ -33,6 +34,7 @@ import { createVehicleService } from './vehicleService.js';
 // Each factory receives the dependencies and the services that are listed before it.
 const SERVICE_FACTORIES = {
   healthService: createHealthService,
+  questionService: createQuestionService,
   rateLimitService: createRateLimitService,
   recordService: createRecordService,
   officeService: createOfficeService,

@@ -5,6 +5,7 @@ import errors from './errors.json';
 import home from './home.json';
 import location from './location.json';
 import member from './member.json';
+import mockTest from './mockTest.json';
 import notices from './notices.json';
 import payment from './payment.json';
 import settings from './settings.json';
@@ -20,6 +21,7 @@ export const en = {
   home,
   location,
   member,
+  mockTest,
   notices,
   payment,
   settings,

@@ -1,4 +1,5 @@
 import { createTestCalendar } from './testCalendar';
+import { createTestFileStorage } from './testFileStorage';
 import { createTestLocation } from './testLocation';
 
 /** @returns {import('../../device/createDevice').Device} Mock adapters. A test replaces the ones that it drives. */
@@ -7,6 +8,7 @@ export function createTestDevice() {
   return {
     calendar: createTestCalendar(),
     crashReporter: { reportError: jest.fn() },
+    fileStorage: createTestFileStorage(),
     haptics: { notifySuccess: jest.fn(), notifyFailure: jest.fn() },
     location: createTestLocation(),
     network: { subscribe: jest.fn(() => () => {}) },
