@@ -1,0 +1,87 @@
+import { useMutation } from '@tanstack/react-query';
+import {
+  cancelAppointment,
+  createAppointment,
+  getAppointment,
+  listAppointments,
+  listSlots,
+} from '../services/appointmentService';
+import { invalidatePersonalQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
+import { useListedItemQuery } from './useListedItemQuery';
+import { usePagedScreenQuery, useScreenQuery } from './useScreenQuery';
+
+const LIST_KEY = [PERSONAL_SCOPE, 'appointments', 'list'];
+const UPCOMING_KEY = [...LIST_KEY, 'upcoming'];
+// Seat counts are outdated within minutes, so they are polled and never stored on the phone.
+const SLOT_QUERY_OPTIONS = { staleTime: 0, refetchInterval: 30_000, meta: { isMemoryOnly: true } };
+
+const getDetailKey = (appointmentId) => [PERSONAL_SCOPE, 'appointments', 'detail', appointmentId];
+
+/** The first open slot of each office. */
+export function useEarliestSlots(type) {
+  return useScreenQuery({ ...SLOT_QUERY_OPTIONS, queryKey: ['slots', type], queryFn: () => listSlots({ type }) });
+}
+
+export function useOfficeSlots(type, officeId) {
+  return useScreenQuery({
+    ...SLOT_QUERY_OPTIONS,
+    queryKey: ['slots', type, { officeId }],
+    queryFn: () => listSlots({ type, officeId }),
+    enabled: officeId !== undefined,
+  });
+}
+
+export function useUpcomingAppointments() {
+  return useScreenQuery({ queryKey: UPCOMING_KEY, queryFn: () => listAppointments({ period: 'upcoming' }) });
+}
+
+export function usePastAppointments() {
+  return usePagedScreenQuery({
+    queryKey: [...LIST_KEY, 'past'],
+    fetchPage: (cursor) => listAppointments({ period: 'past', cursor }),
+  });
+}
+
+export function useAppointment(appointmentId) {
+  return useListedItemQuery({
+    queryKey: getDetailKey(appointmentId),
+    queryFn: () => getAppointment(appointmentId),
+    listKey: LIST_KEY,
+    isMatch: ({ id }) => id === appointmentId,
+  });
+}
+
+/** A person has one upcoming appointment of a type, so `appointment` replaces or removes that one. */
+function cacheAppointment(appointment) {
+  queryClient.setQueryData(getDetailKey(appointment.id), appointment);
+  const upcomingList = queryClient.getQueryData(UPCOMING_KEY);
+  if (upcomingList) {
+    const items = [...upcomingList.items.filter(({ type }) => type !== appointment.type), appointment]
+      .filter(({ status }) => status === 'booked')
+      .sort((left, right) => left.slotStart.localeCompare(right.slotStart));
+    queryClient.setQueryData(UPCOMING_KEY, { ...upcomingList, items });
+  }
+}
+
+/** Runs after a failure too: the slot may be full, or the request may have succeeded after its timeout. */
+function invalidateBookings() {
+  queryClient.invalidateQueries({ queryKey: ['slots'] });
+  invalidatePersonalQueries('appointments');
+  invalidatePersonalQueries('summary');
+}
+
+/** `onSaved` runs even if the updated cache unmounts the caller, which a callback of `mutate` would not. */
+function useAppointmentMutation(mutationFn, onSaved) {
+  return useMutation({
+    mutationFn,
+    onSuccess: (appointment) => {
+      cacheAppointment(appointment);
+      onSaved(appointment);
+    },
+    onSettled: invalidateBookings,
+  });
+}
+
+export const useCreateAppointment = ({ onCreated }) => useAppointmentMutation(createAppointment, onCreated);
+
+export const useCancelAppointment = ({ onCancelled }) => useAppointmentMutation(cancelAppointment, onCancelled);

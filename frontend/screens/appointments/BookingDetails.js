@@ -1,0 +1,24 @@
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { Plate } from '../../components/Plate';
+import { useLocale } from '../../locales/useLocale';
+import { spellOut } from '../../utils/formatters';
+
+export function BookingDetails({ type, slotStart, office, plate, replacedSlotStart }) {
+  const { t, localizeField, formatWeekdayDateTime } = useLocale();
+  return (
+    <Card className="gap-3.5">
+      <DetailRow label={t('appointments.fields.type')} value={t(`appointments.types.${type}.title`)} />
+      <DetailRow label={t('appointments.fields.time')} value={formatWeekdayDateTime(slotStart)} />
+      <DetailRow label={t('appointments.fields.office')} value={localizeField(office, 'name')} />
+      {Boolean(plate) && (
+        <DetailRow label={t('common.plate')} spokenValue={spellOut(plate)}>
+          <Plate plate={plate} />
+        </DetailRow>
+      )}
+      {Boolean(replacedSlotStart) && (
+        <DetailRow label={t('appointments.fields.replaces')} value={formatWeekdayDateTime(replacedSlotStart)} />
+      )}
+    </Card>
+  );
+}

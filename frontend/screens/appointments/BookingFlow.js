@@ -1,0 +1,69 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
+import { QueryScrollView } from '../../components/query/QueryScrollView';
+import { StatusMessage } from '../../components/StatusMessage';
+import { useUpcomingAppointments } from '../../hooks/useAppointments';
+import { useNow } from '../../hooks/useNow';
+import { useLocale } from '../../locales/useLocale';
+import { DEADLINE_CHECK_INTERVAL_MS, hasStarted, isBeforeCancellationDeadline } from '../../utils/appointments';
+import { AppointmentCard } from './AppointmentCard';
+import { BookingForm } from './BookingForm';
+import { openAppointment } from './bookingNavigation';
+
+/**
+ * The booking form for `type`, or the active booking that blocks it.
+ * It reads the optional route parameters `officeId` and `replacesId`. Other props go to BookingForm.
+ */
+export function BookingFlow({ type, ...formProps }) {
+  const { officeId, replacesId } = useRoute().params ?? {};
+  const nowMs = useNow(DEADLINE_CHECK_INTERVAL_MS);
+  const query = useUpcomingAppointments();
+  const activeBooking = query.data?.items.find(
+    (appointment) => appointment.type === type && !hasStarted(appointment, nowMs),
+  );
+
+  if (activeBooking && activeBooking.id !== replacesId) {
+    return (
+      <BlockedBooking
+        appointment={activeBooking}
+        query={query}
+        canChange={isBeforeCancellationDeadline(activeBooking, nowMs)}
+      />
+    );
+  }
+  return <BookingForm {...formProps} type={type} initialOfficeId={officeId} replacedAppointment={activeBooking} />;
+}
+
+function BlockedBooking({ appointment, query, canChange }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { id, type, officeId, plate, kind } = appointment;
+  return (
+    <>
+      <QueryScrollView query={query}>
+        {() => (
+          <>
+            <StatusMessage
+              icon="calendar-outline"
+              title={t(`appointments.types.${type}.alreadyBooked`)}
+              message={t(canChange ? 'appointments.booking.blocked' : 'appointments.booking.blockedUntilStart')}
+              className="pt-6"
+            />
+            <AppointmentCard appointment={appointment} />
+          </>
+        )}
+      </QueryScrollView>
+      <Footer>
+        {canChange && (
+          <Button
+            label={t('appointments.changeTime')}
+            variant="secondary"
+            onPress={() => navigation.setParams({ replacesId: id, officeId, plate, kind })}
+          />
+        )}
+        <Button label={t('appointments.booking.viewBooking')} onPress={() => openAppointment(appointment)} />
+      </Footer>
+    </>
+  );
+}

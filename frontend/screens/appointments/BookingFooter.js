@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
+import { useIsLive, useIsOnline } from '../../components/query/useConnectivity';
+import { useLocale } from '../../locales/useLocale';
+import { openScreen } from '../../navigation/navigationRef';
+import { useSession } from '../../stores/sessionStore';
+import { ReviewSheet } from './ReviewSheet';
+
+function getDisabledLabelKey({ isOnline, isLive, office, slot }) {
+  if (!isLive) {
+    return isOnline ? 'appointments.booking.refreshToBook' : 'appointments.booking.connectToBook';
+  }
+  if (!office) {
+    return 'appointments.booking.chooseOffice';
+  }
+  return slot ? null : 'appointments.booking.chooseTime';
+}
+
+/**
+ * Opens the review of `draft`, or says why it cannot. `query` is where the slot came from.
+ *
+ * @param {{ draft: Partial<import('./ReviewSheet').BookingDraft> }} props
+ */
+export function BookingFooter({ draft, query }) {
+  const { t, formatWeekdayDateTime } = useLocale();
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const isLive = useIsLive(query);
+  // A copy, so that polling cannot change what the user is about to confirm.
+  const [reviewedDraft, setReviewedDraft] = useState(null);
+  const disabledLabelKey = getDisabledLabelKey({ isOnline, isLive, ...draft });
+
+  function getButtonProps() {
+    if (disabledLabelKey) {
+      return { label: t(disabledLabelKey), isDisabled: true };
+    }
+    if (!session) {
+      return { label: t('appointments.booking.signInToBook'), onPress: () => openScreen('SignIn') };
+    }
+    const labelKey = draft.replacedAppointment ? 'appointments.booking.changeTo' : 'appointments.booking.book';
+    return {
+      label: t(labelKey, { time: formatWeekdayDateTime(draft.slot.slotStart) }),
+      onPress: () => setReviewedDraft(draft),
+    };
+  }
+
+  return (
+    <>
+      <Footer>
+        <Button {...getButtonProps()} />
+      </Footer>
+      {reviewedDraft && session && <ReviewSheet draft={reviewedDraft} onClose={() => setReviewedDraft(null)} />}
+    </>
+  );
+}

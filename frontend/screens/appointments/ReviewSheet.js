@@ -1,0 +1,80 @@
+import { ScrollView, View } from 'react-native';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { useIsOnline } from '../../components/query/useConnectivity';
+import { useDevice } from '../../device/DeviceContext';
+import { useCreateAppointment } from '../../hooks/useAppointments';
+import { useRemoveFromCalendar } from '../../hooks/useCalendar';
+import { useLocale } from '../../locales/useLocale';
+import { BookingDetails } from './BookingDetails';
+import { openConfirmation } from './bookingNavigation';
+import { BookingNotes } from './BookingNotes';
+import { getCalendarEventKey } from './describeAppointment';
+
+/**
+ * @typedef {object} BookingDraft
+ * @property {import('../../utils/slots').Slot} slot
+ * @property {import('../../services/api-types').components['schemas']['Office']} office
+ * @property {import('../../utils/vehicles').Vehicle} [vehicle]
+ * @property {import('../../utils/appointments').Appointment} [replacedAppointment]
+ */
+
+const SLOT_ERROR_CODES = ['slot_full', 'slot_unavailable'];
+
+/** @param {{ draft: BookingDraft, onClose: () => void }} props */
+export function ReviewSheet({ draft: { slot, office, vehicle, replacedAppointment }, onClose }) {
+  const { t } = useLocale();
+  const { haptics } = useDevice();
+  const isOnline = useIsOnline();
+  const creation = useCreateAppointment({ onCreated: finishBooking });
+  const calendarRemoval = useRemoveFromCalendar();
+
+  function finishBooking(appointment) {
+    if (replacedAppointment && replacedAppointment.id !== appointment.id) {
+      calendarRemoval.mutate(getCalendarEventKey(replacedAppointment));
+    }
+    haptics.notifySuccess();
+    onClose();
+    openConfirmation(appointment);
+  }
+
+  function submitBooking() {
+    creation.mutate({
+      slotId: slot.id,
+      plate: vehicle?.plate,
+      kind: vehicle?.kind,
+      replacesId: replacedAppointment?.id,
+    });
+  }
+
+  // The sheet stays open during the request, because it shows the failure.
+  const closeIfIdle = () => !creation.isPending && onClose();
+
+  return (
+    <BottomSheet isVisible title={t('appointments.booking.review')} onClose={closeIfIdle}>
+      <ScrollView contentContainerClassName="gap-3" alwaysBounceVertical={false}>
+        <BookingDetails
+          {...slot}
+          office={office}
+          plate={vehicle?.plate}
+          replacedSlotStart={replacedAppointment?.slotStart}
+        />
+        <BookingNotes slot={slot} vehicle={vehicle} />
+      </ScrollView>
+      <View className="mt-3 gap-3">
+        <ErrorBanner error={creation.error} />
+        {SLOT_ERROR_CODES.includes(creation.error?.code) ? (
+          <Button label={t('appointments.booking.chooseAnother')} onPress={onClose} />
+        ) : (
+          <Button
+            label={t(isOnline ? 'appointments.booking.confirm' : 'appointments.booking.connectToBook')}
+            isDisabled={!isOnline}
+            isLoading={creation.isPending}
+            onPress={submitBooking}
+          />
+        )}
+      </View>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../locales/useLocale';
+import { openExternalUrl } from '../../navigation/openExternalUrl';
+import { buildPhoneUrl } from '../../utils/contacts';
+import { buildDirectionsUrl } from '../../utils/directions';
+import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
+import { buildCalendarEvent, listRequiredItems } from './describeAppointment';
+
+/** How to prepare for an upcoming `appointment`: the calendar event and what to bring. */
+export function VisitPreparation({ appointment }) {
+  const localizer = useLocale();
+  const { t } = localizer;
+  return (
+    <>
+      <AddToCalendarButton event={buildCalendarEvent(appointment, localizer)} />
+      <SectionHeader title={t('appointments.requiredItems')} />
+      <Card className="gap-2.5">
+        {listRequiredItems(appointment.type, localizer).map((item) => (
+          <View key={item} className="flex-row gap-2.5">
+            <Icon name="checkmark-circle-outline" color="success" />
+            <Text className="flex-1">{item}</Text>
+          </View>
+        ))}
+        <Text variant="small" color="muted">
+          {t('appointments.requiredItemsNote')}
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+export function OfficeContacts({ office }) {
+  const { t, localizeField } = useLocale();
+  return (
+    <>
+      <SectionHeader title={localizeField(office, 'name')} />
+      <ListCard>
+        <ListRow
+          icon="navigate-outline"
+          title={t('appointments.directions')}
+          subtitle={localizeField(office, 'address')}
+          onPress={() => openExternalUrl(buildDirectionsUrl(office.address))}
+        />
+        <ListRow
+          icon="call-outline"
+          title={t('appointments.callOffice')}
+          subtitle={office.phone}
+          onPress={() => openExternalUrl(buildPhoneUrl(office.phone))}
+        />
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { getTaipeiDate, toTaipeiTime } from './dates';
+
+/** @typedef {import('../services/api-types').components['schemas']['Slot']} Slot */
+/** @typedef {{ date: string, slots: Slot[], seatsLeft: number }} SlotDay */
+
+const NOON_HOUR = 12;
+
+/**
+ * @param {Slot[]} slots Earliest first.
+ * @returns {SlotDay[]}
+ */
+export function groupSlotsByDay(slots) {
+  const daysByDate = new Map();
+  for (const slot of slots) {
+    const date = getTaipeiDate(slot.slotStart);
+    const day = daysByDate.get(date) ?? { date, slots: [], seatsLeft: 0 };
+    day.slots.push(slot);
+    day.seatsLeft += slot.seatsLeft;
+    daysByDate.set(date, day);
+  }
+  return [...daysByDate.values()];
+}
+
+export const getDayPeriod = ({ slotStart }) =>
+  toTaipeiTime(slotStart).getHours() < NOON_HOUR ? 'morning' : 'afternoon';
+
+/** Keeps the offices that have an `earliestSlot`, sorted by its day. Within a day they keep their order. */
+export function sortByEarliestSlot(offices) {
+  const getDate = (office) => getTaipeiDate(office.earliestSlot.slotStart);
+  return offices
+    .filter((office) => office.earliestSlot)
+    .sort((left, right) => getDate(left).localeCompare(getDate(right)));
+}
