@@ -671,7 +671,7 @@ components:
         | `inspection_due`, `inspection_overdue` | plate, kind, date, deadline | Mileage |
         | `points_warning` | kind, points | Points |
         | `licence_expiring`, `licence_expired` | kind, date | Offices |
-        | `appointment_upcoming` | appointmentType, date | Appointments |
+        | `appointment_upcoming`, `appointment_withdrawn` | appointmentType, date | Appointments |
       required: [id, type, severity, screen]
       properties:
         id: { type: string }
@@ -690,6 +690,7 @@ components:
               licence_expiring,
               licence_expired,
               appointment_upcoming,
+              appointment_withdrawn,
             ]
         severity: { type: string, enum: [danger, warning, info] }
         screen: { $ref: '#/components/schemas/ScreenName' }

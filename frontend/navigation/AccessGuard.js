@@ -18,7 +18,7 @@ export function AccessGuard({ access, navigation, children }) {
   const hasOpenedSignIn = useRef(false);
   const denial = getAccessDenial(access, session);
   const signInMode = getSignInMode(access);
-  const needsSignIn = denial === 'unauthorized' || (access === 'optional' && hasExpired);
+  const needsSignIn = denial === 'unauthorized' || (access !== 'public' && hasExpired);
 
   // Sign in opens by itself only once, so that the user can close it.
   useEffect(() => {

@@ -1,3 +1,8 @@
+import { AppointmentDetailScreen } from '../screens/appointments/AppointmentDetailScreen';
+import { AppointmentsScreen } from '../screens/appointments/AppointmentsScreen';
+import { BookingConfirmationScreen } from '../screens/appointments/BookingConfirmationScreen';
+import { BookingScreen } from '../screens/appointments/BookingScreen';
+import { InspectionBookingScreen } from '../screens/appointments/InspectionBookingScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MemberScreen } from '../screens/member/MemberScreen';
 import { MockAttemptScreen } from '../screens/mockTest/MockAttemptScreen';
@@ -64,5 +69,29 @@ export const STACK_ROUTES = {
   MockReview: { component: MockReviewScreen, access: 'public', titleKey: 'mockTest.review.title' },
   MockPractice: { component: MockPracticeScreen, access: 'public', titleKey: 'mockTest.practice.title' },
   MockHistory: { component: MockHistoryScreen, access: 'public', titleKey: 'mockTest.history.title' },
+  Appointments: {
+    component: AppointmentsScreen,
+    access: 'optional_national',
+    titleKey: 'appointments.title',
+    path: 'appointments',
+  },
+  AppointmentDetail: {
+    component: AppointmentDetailScreen,
+    access: 'national',
+    titleKey: 'appointments.detail.title',
+    path: 'appointments/:appointmentId',
+  },
+  Booking: { component: BookingScreen, access: 'optional_national', titleKey: 'appointments.newBooking' },
+  InspectionBooking: {
+    component: InspectionBookingScreen,
+    access: 'national_member',
+    titleKey: 'appointments.inspection.title',
+    path: 'inspection-booking',
+  },
+  BookingConfirmation: {
+    component: BookingConfirmationScreen,
+    access: 'national',
+    titleKey: 'appointments.detail.title',
+  },
   Settings: { component: SettingsScreen, access: 'public', titleKey: 'settings.title', path: 'settings' },
 };

@@ -1,9 +1,13 @@
 /** @typedef {keyof typeof ACCESS_LEVELS} AccessLevel */
 
-/** Mirrors `x-access` in openapi.yaml. `optional` is a public screen that also shows personal data. */
+/**
+ * Mirrors `x-access` in openapi.yaml. `optional` is a public screen that also shows personal data, and
+ * `optional_national` is one that a restricted session cannot use.
+ */
 const ACCESS_LEVELS = {
   public: {},
   optional: {},
+  optional_national: { needsNational: true },
   session: { needsSession: true },
   national: { needsSession: true, needsNational: true },
   member: { needsSession: true, needsMember: true },
@@ -20,7 +24,7 @@ export function getAccessDenial(accessLevel, session) {
   if (needsSession && !session) {
     return 'unauthorized';
   }
-  if (needsNational && session.isForeignOrEntity) {
+  if (needsNational && session?.isForeignOrEntity) {
     return 'restricted';
   }
   if (needsMember && session.mode !== 'member') {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { bookSlot, insertSlot, listAppointments, setUpBooking } from '../support/appointments.js';
+import { bookSlot, insertSlot, listAppointments, setUpBooking, withdrawSlot } from '../support/appointments.js';
 import { createGuestClient } from '../support/clients.js';
 import { clock } from '../support/clock.js';
 
@@ -47,5 +47,26 @@ describe('the appointment_upcoming notice', () => {
     expect(body.notices).toMatchObject([
       { type: 'appointment_upcoming', appointmentType: 'licence_car', date, severity },
     ]);
+  });
+});
+
+describe('the appointment_withdrawn notice', () => {
+  const listNoticeTypes = async (client) => (await client.get('/summary')).body.notices.map(({ type }) => type);
+
+  it('shows after the slot is withdrawn', async () => {
+    const { client, slot } = await setUpBooking();
+
+    await withdrawSlot(slot);
+
+    expect(await listNoticeTypes(client)).toEqual(['appointment_withdrawn']);
+  });
+
+  it('ends when the person books that type again', async () => {
+    const { client, slot } = await setUpBooking();
+    await withdrawSlot(slot);
+
+    await bookSlot(client, await insertSlot());
+
+    expect(await listNoticeTypes(client)).toEqual(['appointment_upcoming']);
   });
 });

@@ -1,3 +1,4 @@
+import appointments from './appointments.json';
 import bills from './bills.json';
 import calendar from './calendar.json';
 import common from './common.json';
@@ -14,6 +15,7 @@ import tickets from './tickets.json';
 import vehicles from './vehicles.json';
 
 export const en = {
+  appointments,
   bills,
   calendar,
   common,

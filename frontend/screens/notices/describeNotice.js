@@ -14,6 +14,8 @@ const ICONS = {
   points_warning: 'speedometer-outline',
   licence_expired: 'id-card-outline',
   licence_expiring: 'id-card-outline',
+  appointment_upcoming: 'calendar-outline',
+  appointment_withdrawn: 'calendar-outline',
 };
 
 /**
@@ -27,6 +29,7 @@ export function describeNotice(notice, { t, formatMonthDay, formatRelativeDay })
   const values = {
     ...notice,
     amount: notice.amount && formatMoney(notice.amount),
+    appointmentType: notice.appointmentType && t(`appointments.types.${notice.appointmentType}.title`),
     date: notice.date && formatMonthDay(notice.date),
     deadline: notice.deadline && formatMonthDay(notice.deadline),
     kind: notice.kind && t(`common.vehicleKinds.${notice.kind}`),

@@ -31,13 +31,21 @@ export function selectAppointments(executor, userRef, ...conditions) {
 export function createAppointmentService({ database, clock }) {
   const personRef = sql.placeholder('userRef');
   const isVisible = or(sql.placeholder('isMember'), ne(appointments.type, 'inspection'));
-  const isUpcoming = and(eq(appointments.status, 'booked'), gt(slots.slotStart, sql.placeholder('now')));
+  const isFuture = gt(slots.slotStart, sql.placeholder('now'));
+  const isUpcoming = and(eq(appointments.status, 'booked'), isFuture);
+  const isWithdrawn = and(eq(appointments.cancellationReason, 'slot_withdrawn'), isFuture);
   const isAfterCursor = sql`(${slots.slotStart}, ${appointments.id}::text)
     < (${sql.placeholder('cursorTimestamp')}, ${sql.placeholder('cursorKey')})`;
 
   const selectUpcoming = selectAppointments(database, personRef, isVisible, isUpcoming)
     .orderBy(slots.slotStart, appointments.type)
     .prepare('select_upcoming_appointments');
+  const selectUpcomingAndWithdrawn = selectAppointments(
+    database,
+    personRef,
+    isVisible,
+    or(isUpcoming, isWithdrawn),
+  ).prepare('select_upcoming_and_withdrawn_appointments');
   const selectPast = selectAppointments(database, personRef, isVisible, not(isUpcoming), isAfterCursor)
     .orderBy(desc(slots.slotStart), desc(sql`${appointments.id}::text`))
     .limit(PAGE_SIZE + 1)
@@ -59,6 +67,9 @@ export function createAppointmentService({ database, clock }) {
 
   return {
     listUpcomingAppointments,
+
+    /** Like `listUpcomingAppointments`, with the future bookings whose slot was withdrawn, in no order. */
+    listUpcomingAndWithdrawnAppointments: (session) => selectUpcomingAndWithdrawn.execute(getParameters(session)),
 
     async listAppointments(session, { period, cursor }) {
       if (period !== 'past') {

@@ -1,24 +1,23 @@
 import { addCalendarDays, getTaipeiDate } from '../../utils/time.js';
 
-function createAppointmentNotice({ id, type, slotStart }, today) {
+function createAppointmentNotice({ id, type, status, slotStart }, today) {
   const date = getTaipeiDate(slotStart);
-  return {
-    id: `appointment_upcoming:${id}`,
-    type: 'appointment_upcoming',
-    severity: date <= addCalendarDays(today, 1) ? 'warning' : 'info',
-    screen: 'Appointments',
-    appointmentType: type,
-    date,
-  };
+  const fields = { id: `appointment:${id}`, screen: 'Appointments', appointmentType: type, date };
+  if (status === 'cancelled') {
+    return { ...fields, type: 'appointment_withdrawn', severity: 'danger' };
+  }
+  return { ...fields, type: 'appointment_upcoming', severity: date <= addCalendarDays(today, 1) ? 'warning' : 'info' };
 }
 
 export async function summarizeAppointments({ session, today }, { appointmentService }) {
   if (session.isForeignOrEntity) {
     return {};
   }
-  const appointments = await appointmentService.listUpcomingAppointments(session);
+  const appointments = await appointmentService.listUpcomingAndWithdrawnAppointments(session);
+  const { booked = [], cancelled = [] } = Object.groupBy(appointments, ({ status }) => status);
+  const notRebooked = cancelled.filter(({ type }) => !booked.some((booking) => booking.type === type));
   return {
-    notices: appointments.map((appointment) => createAppointmentNotice(appointment, today)),
-    upcomingDates: appointments.map(({ slotStart }) => ({ type: 'appointment', date: getTaipeiDate(slotStart) })),
+    notices: [...notRebooked, ...booked].map((appointment) => createAppointmentNotice(appointment, today)),
+    upcomingDates: booked.map(({ slotStart }) => ({ type: 'appointment', date: getTaipeiDate(slotStart) })),
   };
 }
