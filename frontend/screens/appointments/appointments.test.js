@@ -1,0 +1,166 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import {
+  getSlotStart,
+  getSlotStartInHours,
+  insertBooking,
+  insertSlot,
+  recordAttendance,
+  withdrawSlot,
+} from '../../tests/support/appointments';
+import { insertPerson } from '../../tests/support/records';
+import { renderApp, restartApp, setOnline } from '../../tests/support/renderApp';
+import { createTestCalendar } from '../../tests/support/testCalendar';
+import { pressButton, pressOption, pressSegment } from '../../tests/support/userActions';
+
+async function openAppointment({ slotFields, adapters } = {}) {
+  const guest = await insertPerson();
+  const booking = await insertBooking(guest, slotFields);
+  const path = `appointments/${booking.appointment.id}`;
+  const device = await renderApp({ guest, path, device: adapters });
+  await screen.findByText('What to bring');
+  return { ...booking, path, device };
+}
+
+async function cancelBooking() {
+  await pressButton('Cancel booking');
+  await pressButton('Yes, cancel it');
+}
+
+async function changeTime(office, time) {
+  await insertSlot(office, { slotStart: getSlotStart(5, time) });
+  await pressButton('Change time');
+  await pressOption(`${time}, 3 left`);
+  await pressButton(/^Change to /);
+  await pressButton('Confirm booking');
+  await pressButton('Done');
+}
+
+async function addToCalendar() {
+  await pressButton('Add to calendar');
+  await screen.findByRole('button', { name: 'In your calendar', disabled: false });
+}
+
+describe('the appointment lists', () => {
+  it.each([
+    ['attended', /^Car licence test, Attended/],
+    ['no_show', /^Car licence test, Missed/],
+  ])('lists the status %s under Past', async (status, expectedLabel) => {
+    const guest = await insertPerson();
+    const { appointment } = await insertBooking(guest, { slotStart: getSlotStartInHours(1) });
+    await recordAttendance(appointment, status);
+    await renderApp({ guest, path: 'appointments' });
+
+    await pressSegment('Past');
+
+    expect(await screen.findByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+  });
+
+  it('leads from Home to the reason why the office cancelled a booking', async () => {
+    const guest = await insertPerson();
+    await withdrawSlot((await insertBooking(guest)).slot);
+    await renderApp({ guest });
+
+    await pressButton(/^The office cancelled your booking/);
+    await pressButton(/^Car licence test, Cancelled by the office/);
+
+    expect(await screen.findByText(/^The office closed this slot/)).toBeOnTheScreen();
+  });
+
+  it('lists only the new time after a change', async () => {
+    const guest = await insertPerson();
+    const { office } = await insertBooking(guest);
+    await renderApp({ guest, path: 'appointments' });
+    await pressButton(/^Car licence test, Booked/);
+
+    await changeTime(office, '14:30');
+
+    expect(await screen.findByRole('button', { name: /^Car licence test, Booked/ })).toHaveAccessibleName(/14:30/);
+  });
+});
+
+describe('an appointment', () => {
+  it('is cancelled after a confirmation', async () => {
+    await openAppointment();
+
+    await cancelBooking();
+
+    expect(await screen.findByText('You cancelled this booking.')).toBeOnTheScreen();
+  });
+
+  it('says why it cannot be cancelled within 24 hours', async () => {
+    await openAppointment({ slotFields: { slotStart: getSlotStartInHours(23) } });
+
+    expect(screen.getByText(/^This starts within 24 hours/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Too late to cancel or change' })).toBeDisabled();
+  });
+
+  it('cannot be cancelled offline', async () => {
+    const { device } = await openAppointment();
+
+    await setOnline(device, false);
+
+    expect(screen.getByRole('button', { name: 'Connect to cancel or change' })).toBeDisabled();
+  });
+
+  it('opens directions to the office', async () => {
+    const { office } = await openAppointment();
+
+    await pressButton(/^Directions/);
+
+    expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining(encodeURIComponent(office.address)));
+  });
+});
+
+describe('Add to calendar', () => {
+  it("creates an event at the appointment's time and address", async () => {
+    const { device, office, slot } = await openAppointment();
+
+    await addToCalendar();
+
+    expect(device.calendar.events).toMatchObject([{ startDate: new Date(slot.slotStart), location: office.address }]);
+  });
+
+  it('creates no second event after a restart', async () => {
+    const { device, path } = await openAppointment();
+    await addToCalendar();
+    await restartApp(device, { path });
+
+    await pressButton('In your calendar');
+
+    await screen.findByText('Added to your calendar');
+    expect(device.calendar.events).toHaveLength(1);
+  });
+
+  it.each(['denied', 'blocked'])("leads to the phone's settings when permission is %s", async (promptResult) => {
+    const calendar = createTestCalendar({ promptResult });
+    await openAppointment({ adapters: { calendar } });
+
+    await pressButton('Add to calendar');
+    await pressButton('Open phone settings');
+
+    expect(calendar.openAppSettings).toHaveBeenCalled();
+    expect(calendar.events).toEqual([]);
+  });
+
+  it('says when the calendar rejects the event', async () => {
+    const { device } = await openAppointment();
+    device.calendar.createEvent.mockRejectedValue(new Error('The calendar is read-only'));
+
+    await pressButton('Add to calendar');
+
+    expect(await screen.findByText("We couldn't add the event")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['cancelled', cancelBooking],
+    ['changed', (office) => changeTime(office, '14:30')],
+  ])('deletes the event when the booking is %s', async (_case, endBooking) => {
+    const { device, office } = await openAppointment();
+    await addToCalendar();
+
+    await endBooking(office);
+
+    await waitFor(() => expect(device.calendar.events).toEqual([]));
+  });
+});
