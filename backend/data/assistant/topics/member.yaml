@@ -1,0 +1,139 @@
+- id: my-licences
+  screens: [Member]
+  records: licences
+  question:
+    zh: 我的駕照什麼時候到期？
+    en: When does my licence expire?
+  answer:
+    zh: 用會員帳號登入後，「我的」會顯示每張駕照的種類、有效日期和狀態。
+    en: Sign in as a member, and Me shows each licence's class, expiry date and status.
+  examples:
+    駕照, 查駕照狀態, 我的駕照還有效嗎, 我的駕照有被吊銷嗎, 我有哪些駕照, 駕照有沒有過期, 駕照吊扣到什麼時候, 我的駕照資料, is my licence suspended, show my
+    licence details, which licence class do I hold, licence expiry date
+
+- id: my-vehicles
+  screens: [Member, Mileage]
+  records: vehicles
+  question:
+    zh: 我名下有哪些車？
+    en: Which vehicles are registered to me?
+  answer:
+    zh: 會員可以在「我的」看到名下的汽機車。用身分證字號登入，也能在「里程查詢」看到自己的車牌。
+    en: Members see their cars and motorcycles in Me. With an ID sign-in, your plates are listed in Mileage.
+  examples: 查名下車輛, 我的車籍資料, 我有幾輛機車, 我的車牌號碼, list my vehicles, how many cars do I own
+
+- id: member-page
+  screens: [Member]
+  question:
+    zh: 會員頁面有什麼？
+    en: What is on the member page?
+  answer:
+    zh: 「我的」會依急迫程度列出待辦提醒，還有你的駕照、車輛和通訊地址，點一下就能去處理。
+    en: Me lists what needs your attention, most urgent first, with your licences, vehicles and addresses. Tap one to
+      deal with it.
+  examples: 我有什麼待辦事項, 個人頁面在哪, 查看我的駕照和車輛, open my profile, does anything need my attention, see my licences and vehicles
+
+- id: birthday-greeting
+  screens: [Member]
+  question:
+    zh: 生日祝福在哪裡看？
+    en: Where is my birthday greeting?
+  answer:
+    zh: 會員生日當天打開「我的」，會看到一次生日祝福，訊息裡也會收到一則。2 月 29 日生日的人，平年在 28 日。
+    en: Members see it once in Me on their birthday, and get a message too. A 29 February birthday falls on the 28th in
+      other years.
+  examples: 生日畫面, 為什麼沒有生日快樂, birthday screen
+
+- id: change-address
+  screens: [Addresses]
+  question:
+    zh: 搬家了，怎麼改通訊地址？
+    en: I moved. How do I change my address?
+  answer:
+    zh: 用會員帳號登入，在「通訊地址」選縣市和鄉鎮市區、填街道後儲存。之後的通知會寄到這裡；這不會變更戶籍地址。
+    en: Sign in as a member, open Addresses, choose the city and district, enter the street and save. Notices then go
+      there. It doesn't change your household registration.
+  examples:
+    地址, 變更住址, 設定住居所, 查我的地址, 駕照地址變更, 地址填錯了, update my mailing address, set my residence address, change the
+    address for my car, 我搬到台中了
+
+- id: redirect-mail
+  screens: [Addresses]
+  question:
+    zh: 罰單可以不要寄到戶籍地嗎？
+    en: Can tickets be posted to where I live now?
+  answer:
+    zh: 可以。設定住居所或就業處所地址後，罰單和通知會優先寄到那裡，而不是戶籍地。
+    en: Yes. Once you set a residence or workplace address, tickets and notices go there ahead of your household
+      address.
+  examples:
+    信都寄到老家, 紅單改寄到租屋處, 通知單寄去爸媽家, 罰單會寄到哪裡, 燃料稅單寄到舊地址, letters go to my old address, send my notices somewhere
+    else, where is my post sent
+
+- id: workplace-address
+  screens: [Addresses]
+  question:
+    zh: 通知可以寄到上班的地方嗎？
+    en: Can I add my work address?
+  answer:
+    zh: 可以，在「通訊地址」填就業處所。住居所是你實際住的地方，就業處所是上班的地方，後者可以不填。
+    en: Yes, in Addresses. The residence is where you actually live and the workplace is where you work. The workplace
+      is optional.
+  examples:
+    新增就業處所, 罰單寄到公司, 住居所和就業處所的差別, 刪除工作地址, send letters to my office, difference between residence and workplace
+    address, remove my workplace
+
+- id: uncollected-mail
+  screens: [Addresses, Tickets]
+  question:
+    zh: 沒收到通知單也要受罰嗎？
+    en: Does a notice count if I never received it?
+  answer:
+    zh: 通知寄到你登記的地址，即使沒去領，也算送達。請把地址改成收得到信的地方，並定期在路伴查罰單。
+    en: Yes. A notice posted to your registered address counts as served even if nobody collects it. Keep that address
+      current, and check your tickets here now and then.
+  examples: 寄存送達, 掛號沒人收, 都收不到監理站的信, 罰單寄到舊家沒收到, I missed a registered letter, never got the letter in the mail
+
+- id: postcode
+  screens: [Addresses]
+  question:
+    zh: 郵遞區號要填幾碼？
+    en: Which postcode do I enter?
+  answer:
+    zh: 選好縣市和鄉鎮市區，路伴會自動填前 3 碼。3 到 6 碼都可以。
+    en: Choose the city and district, and Luban fills in the first 3 digits. Anything from 3 to 6 digits is accepted.
+  examples: 地址的郵遞區號錯誤, my address postcode is rejected
+
+- id: messages
+  screens: [Messages]
+  question:
+    zh: 監理訊息在哪裡看？
+    en: Where do I read my messages?
+  answer:
+    zh: 會員按右上角的鈴鐺就能看訊息，包括新罰單、繳費期限、驗車和預約提醒。
+    en: Members tap the bell at the top for messages about new tickets, due dates, inspections and appointments.
+  examples:
+    收件匣, 我有未讀訊息嗎, 之前的推播在哪裡, 查看通知, 通知紀錄, 監理站傳給我的訊息, 剛剛的通知不小心滑掉了, any new messages, see past notifications, find
+    a notification that I dismissed
+
+- id: add-to-calendar
+  screens: [Messages, Appointments]
+  question:
+    zh: 怎麼把訊息加入行事曆？
+    en: How do I add a message to my calendar?
+  answer:
+    zh: 打開有日期的訊息，按「加入行事曆」並允許權限。預約完成的畫面也有同樣的按鈕。
+    en: Open a message that has a date, tap "Add to calendar" and allow access. A booking's confirmation has the same
+      button.
+  examples: 行事曆, 提醒同步到手機日曆, 把驗車日期存到行事曆, put the reminder in my calendar, add the inspection date to my calendar
+
+- id: calendar-permission
+  screens: [Messages]
+  question:
+    zh: 為什麼無法加入行事曆？
+    en: Why can't I add to my calendar?
+  answer:
+    zh: 請到手機的設定，允許路伴使用行事曆，再回來按一次。沒有日期的訊息不能加入。
+    en: Allow Luban to use the calendar in your phone's settings, then try again. A message without a date can't be
+      added.
+  examples: 行事曆權限被拒絕, calendar permission denied

@@ -1,0 +1,39 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parse as parseYaml } from 'yaml';
+
+/**
+ * @typedef {{ zh: string, en: string }} LocalizedText
+ *
+ * @typedef {object} Topic
+ * @property {string} id
+ * @property {string[]} screens The links, best first.
+ * @property {string} [records] The personal answer that replaces `answer` when there is a session.
+ * @property {boolean} [isDefaultSuggestion] Whether a fallback with no nearer topic suggests this one.
+ * @property {string} [relatedRecords] The personal answer that follows `answer` when the question says "my".
+ * @property {LocalizedText} question
+ * @property {LocalizedText} answer
+ * @property {string[]} phrasings Both questions and the examples.
+ */
+
+const DATA_DIRECTORY = path.resolve(import.meta.dirname, '../../../data/assistant');
+
+const readDataFile = (...segments) => parseYaml(readFileSync(path.join(DATA_DIRECTORY, ...segments), 'utf8'));
+const splitList = (list) => list.split(',').map((item) => item.trim());
+
+/** @returns {Topic[]} */
+export function loadTopics() {
+  return readdirSync(path.join(DATA_DIRECTORY, 'topics'))
+    .flatMap((fileName) => readDataFile('topics', fileName))
+    .map(({ examples, ...topic }) => ({
+      ...topic,
+      phrasings: [...Object.values(topic.question), ...splitList(examples)],
+    }));
+}
+
+/** @returns {{ concept: string, phrase: string }[]} */
+export function loadVocabulary(category) {
+  return Object.entries(readDataFile('vocabulary', `${category}.yaml`)).flatMap(([concept, phrases]) =>
+    splitList(phrases).map((phrase) => ({ concept, phrase })),
+  );
+}
