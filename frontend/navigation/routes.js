@@ -3,6 +3,7 @@ import { AppointmentsScreen } from '../screens/appointments/AppointmentsScreen';
 import { BookingConfirmationScreen } from '../screens/appointments/BookingConfirmationScreen';
 import { BookingScreen } from '../screens/appointments/BookingScreen';
 import { InspectionBookingScreen } from '../screens/appointments/InspectionBookingScreen';
+import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MemberScreen } from '../screens/member/MemberScreen';
 import { MockAttemptScreen } from '../screens/mockTest/MockAttemptScreen';
@@ -93,5 +94,6 @@ export const STACK_ROUTES = {
     access: 'national',
     titleKey: 'appointments.detail.title',
   },
+  Assistant: { component: AssistantScreen, access: 'optional', titleKey: 'assistant.title', path: 'assistant' },
   Settings: { component: SettingsScreen, access: 'public', titleKey: 'settings.title', path: 'settings' },
 };

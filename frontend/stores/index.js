@@ -1,3 +1,4 @@
+import { useChatStore } from './chatStore';
 import { useMockAttemptStore } from './mockAttemptStore';
 import { useMockHistoryStore } from './mockHistoryStore';
 import { useMockOptionsStore } from './mockOptionsStore';
@@ -6,7 +7,7 @@ import { useRegionStore } from './regionStore';
 import { useSettingsStore } from './settingsStore';
 
 /** Belong to the signed-in person, and are reset with the rest of their data. */
-export const personalStores = [usePendingPaymentStore];
+export const personalStores = [useChatStore, usePendingPaymentStore];
 
 /** Belong to the phone, and are reset only by "Clear local data". */
 export const deviceStores = [useMockAttemptStore, useMockHistoryStore, useMockOptionsStore, useRegionStore];

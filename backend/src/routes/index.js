@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { addAppointmentRoutes } from './appointmentRoutes.js';
+import { addAssistantRoutes } from './assistantRoutes.js';
 import { addAuthorityRoutes } from './authorityRoutes.js';
 import { addBillRoutes } from './billRoutes.js';
 import { addCoachRoutes } from './coachRoutes.js';
@@ -30,6 +31,7 @@ import { addVehicleRoutes } from './vehicleRoutes.js';
 export function createRouter(context) {
   const router = Router();
   addAppointmentRoutes(router, context);
+  addAssistantRoutes(router, context);
   addAuthorityRoutes(router, context);
   addBillRoutes(router, context);
   addCoachRoutes(router, context);

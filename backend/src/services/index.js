@@ -2,6 +2,7 @@ import { createAnnouncementService } from './announcementService.js';
 import { createAppointmentService } from './appointments/appointmentService.js';
 import { createBookingService } from './appointments/bookingService.js';
 import { createSlotService } from './appointments/slotService.js';
+import { createAssistantService } from './assistant/assistantService.js';
 import { createBillService } from './bills/billService.js';
 import { FUEL_FEE, TICKET } from './bills/billTypes.js';
 import { createCoachService } from './coachService.js';
@@ -55,8 +56,9 @@ const SERVICE_FACTORIES = {
   profileService: createProfileService,
   messageService: createMessageService,
   reminderService: createReminderService,
-  // Last, because its contributors use the other services.
+  // Last, because they use the other services.
   summaryService: createSummaryService,
+  assistantService: createAssistantService,
 };
 
 /** @param {Dependencies} dependencies */

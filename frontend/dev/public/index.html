@@ -24,6 +24,10 @@
       textarea:focus {
         outline: none;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

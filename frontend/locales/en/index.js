@@ -1,4 +1,5 @@
 import appointments from './appointments.json';
+import assistant from './assistant.json';
 import bills from './bills.json';
 import calendar from './calendar.json';
 import common from './common.json';
@@ -16,6 +17,7 @@ import vehicles from './vehicles.json';
 
 export const en = {
   appointments,
+  assistant,
   bills,
   calendar,
   common,
