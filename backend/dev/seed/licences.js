@@ -49,21 +49,9 @@ const LICENCES = [
     kind: 'motorcycle',
     ...MOTORCYCLE,
     expiresInDays: -12,
-    entries: [
-      { dayOffset: -75, ...RED_LIGHT },
-      { dayOffset: -240, ...CROSSWALK },
-    ],
+    entries: [{ dayOffset: -75, ...RED_LIGHT }],
   },
-  {
-    ownerRef: 'learner',
-    kind: 'motorcycle',
-    ...MOTORCYCLE,
-    expiresInDays: 21,
-    entries: [
-      { dayOffset: -58, ...IMPROPER_TURN },
-      { dayOffset: -395, ...RED_LIGHT },
-    ],
-  },
+  { ownerRef: 'learner', kind: 'motorcycle', ...MOTORCYCLE, expiresInDays: 21, entries: [] },
 ];
 
 const LEARNER_PERMITS = [
