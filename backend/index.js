@@ -1,5 +1,6 @@
 import { createLogger } from './src/config/logger.js';
 import { loadServerConfig, readEnvironment } from './src/config/settings.js';
+import { createMailer } from './src/gateways/mailer.js';
 import { createPaymentGateway } from './src/gateways/paymentGateway.js';
 import { createListeningServer, startServer, stopOnSignals } from './src/startServer.js';
 
@@ -9,6 +10,7 @@ const logger = createLogger({ level: config.logLevel });
 const server = startServer({
   httpServer: await createListeningServer(config),
   paymentGateway: createPaymentGateway(config.paymentGateway),
+  mailer: createMailer(config.mailer),
   config,
   logger,
 });

@@ -6,6 +6,7 @@ import { closeDatabase, createDatabase } from '../src/db/database.js';
 import { createPaymentGateway } from '../src/gateways/paymentGateway.js';
 import { createListeningServer, startServer } from '../src/startServer.js';
 import { createDevConfig, GATEWAY_PATH } from './devConfig.js';
+import { createFakeMailer } from './fakeMailer.js';
 import { createFakePaymentGateway } from './fakePaymentGateway.js';
 import { createFaultInjector } from './faultInjector.js';
 
@@ -21,6 +22,7 @@ export async function startDevServer({ databaseUrl, host, port }) {
     config,
     logger,
     paymentGateway: createPaymentGateway(config.paymentGateway),
+    mailer: createFakeMailer(config.mailer),
     wrapApp: (app) =>
       express()
         .use(cors())

@@ -29,7 +29,7 @@ export const TEST_LOGINS = {
     nationalId: 'B120863514',
     birthDate: '2005-04-12',
     username: 'learner',
-    description: 'A learner: one point, and a permit and a licence that expire soon',
+    description: 'A learner: no points, and a permit and a licence that expire soon',
   },
   birthday: {
     name: '黃雅婷',

@@ -49,6 +49,8 @@ describe('the production entry', () => {
         'PAYMENT_GATEWAY_URL',
         'PAYMENT_GATEWAY_API_KEY',
         'PAYMENT_CALLBACK_SECRET',
+        'SMTP_URL',
+        'MAIL_FROM',
       ]),
     );
   });

@@ -4,8 +4,12 @@ import { BookingConfirmationScreen } from '../screens/appointments/BookingConfir
 import { BookingScreen } from '../screens/appointments/BookingScreen';
 import { InspectionBookingScreen } from '../screens/appointments/InspectionBookingScreen';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
+import { EslipScreen } from '../screens/fuelFees/EslipScreen';
+import { FuelFeesScreen } from '../screens/fuelFees/FuelFeesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { LearnerPermitScreen } from '../screens/learnerPermit/LearnerPermitScreen';
 import { MemberScreen } from '../screens/member/MemberScreen';
+import { MileageScreen } from '../screens/mileage/MileageScreen';
 import { MockAttemptScreen } from '../screens/mockTest/MockAttemptScreen';
 import { MockHistoryScreen } from '../screens/mockTest/MockHistoryScreen';
 import { MockPracticeScreen } from '../screens/mockTest/MockPracticeScreen';
@@ -15,6 +19,7 @@ import { MockTestScreen } from '../screens/mockTest/MockTestScreen';
 import { CheckoutScreen } from '../screens/payment/CheckoutScreen';
 import { PaymentScreen } from '../screens/payment/PaymentScreen';
 import { ReceiptScreen } from '../screens/payment/ReceiptScreen';
+import { PointsScreen } from '../screens/points/PointsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { RestrictionNoticeScreen } from '../screens/signIn/RestrictionNoticeScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
@@ -60,6 +65,16 @@ export const STACK_ROUTES = {
     access: 'session',
     titleKey: 'tickets.detail.title',
     path: 'tickets/:ticketNo',
+  },
+  Points: { component: PointsScreen, access: 'national', titleKey: 'points.title', path: 'points' },
+  FuelFees: { component: FuelFeesScreen, access: 'national', titleKey: 'fuelFees.title', path: 'fuel-fees' },
+  Eslip: { component: EslipScreen, access: 'national', titleKey: 'fuelFees.eslip.title' },
+  Mileage: { component: MileageScreen, access: 'national', titleKey: 'mileage.title', path: 'mileage' },
+  LearnerPermit: {
+    component: LearnerPermitScreen,
+    access: 'national',
+    titleKey: 'learnerPermit.title',
+    path: 'learner-permit',
   },
   Checkout: { component: CheckoutScreen, access: 'national', titleKey: 'payment.checkout.title', path: 'checkout' },
   Payment: { component: PaymentScreen, access: 'national', titleKey: 'payment.title', path: 'payments/:paymentId' },

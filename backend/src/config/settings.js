@@ -1,7 +1,8 @@
 import dotenv from 'dotenv';
-import { cleanEnv, host, makeValidator, port, str, url } from 'envalid';
+import { cleanEnv, email, host, makeValidator, port, str, url } from 'envalid';
 
 const APP_RETURN_URL = 'luban://payment';
+const MAIL_SENDER_NAME = '路伴 Luban';
 
 const secret = makeValidator((value) => {
   if (value.trim() === '') {
@@ -30,6 +31,8 @@ const SERVER_SETTINGS = {
   PAYMENT_GATEWAY_URL: url(),
   PAYMENT_GATEWAY_API_KEY: secret(),
   PAYMENT_CALLBACK_SECRET: secret(),
+  SMTP_URL: url(),
+  MAIL_FROM: email(),
 };
 
 /** Returns the process's environment variables, completed from the `.env` file in the working directory. */
@@ -61,6 +64,7 @@ export function loadServerConfig(environment) {
     authorityApiKey: settings.AUTHORITY_API_KEY,
     paymentGateway: { url: settings.PAYMENT_GATEWAY_URL, apiKey: settings.PAYMENT_GATEWAY_API_KEY },
     paymentCallbackSecret: settings.PAYMENT_CALLBACK_SECRET,
+    mailer: { smtpUrl: settings.SMTP_URL, from: { name: MAIL_SENDER_NAME, address: settings.MAIL_FROM } },
     isAllowedReturnUrl: (returnUrl) => returnUrl === APP_RETURN_URL,
     corsOrigin: false,
     shouldValidateResponses: false,

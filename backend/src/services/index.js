@@ -6,6 +6,7 @@ import { createAssistantService } from './assistant/assistantService.js';
 import { createBillService } from './bills/billService.js';
 import { FUEL_FEE, TICKET } from './bills/billTypes.js';
 import { createCoachService } from './coachService.js';
+import { createEslipService } from './eslips/eslipService.js';
 import { createHealthService } from './healthService.js';
 import { createLicenceService } from './licenceService.js';
 import { createMessageService } from './messages/messageService.js';
@@ -27,6 +28,7 @@ import { createVehicleService } from './vehicleService.js';
  * @typedef {object} Dependencies
  * @property {import('../db/database.js').Database} database
  * @property {ReturnType<import('../gateways/paymentGateway.js').createPaymentGateway>} paymentGateway
+ * @property {import('../gateways/mailer.js').Mailer} mailer
  * @property {import('../utils/time.js').Clock} clock
  * @property {import('pino').Logger} logger
  * @property {ReturnType<import('../config/settings.js').loadServerConfig>} config
@@ -50,6 +52,7 @@ const SERVICE_FACTORIES = {
   bookingService: createBookingService,
   ticketService: (dependencies) => createBillService(TICKET, dependencies),
   fuelFeeService: (dependencies) => createBillService(FUEL_FEE, dependencies),
+  eslipService: createEslipService,
   orderService: createOrderService,
   paymentService: createPaymentService,
   reconciliationService: createReconciliationService,

@@ -7,7 +7,7 @@ import { expect, onTestFinished } from 'vitest';
 
 const OUTPUT_TIMEOUT_MS = 20_000;
 
-function createTemporaryDirectory() {
+export function createTemporaryDirectory() {
   const directory = mkdtempSync(path.join(tmpdir(), 'luban-test-'));
   onTestFinished(() => rmSync(directory, { recursive: true }));
   return directory;

@@ -34,10 +34,13 @@ export const database = createDatabase(databaseUrl, logger);
 /** Express middleware in front of the fake payment gateway. Replace its implementation to simulate a fault. */
 export const gatewayInterceptor = vi.fn((request, response, next) => next());
 
+/** Accepts every message, unless a test makes `sendMail` reject. */
+export const mailer = { sendMail: vi.fn() };
+
 /** Creates another app on the same database, as a second server process would. */
 export function createTestApp(overrides) {
   const paymentGateway = createPaymentGateway(config.paymentGateway);
-  return createApp({ database, paymentGateway, clock, logger, config, ...overrides });
+  return createApp({ database, paymentGateway, mailer, clock, logger, config, ...overrides });
 }
 
 const app = createTestApp();
@@ -61,6 +64,7 @@ beforeEach(async ({ onTestFailed }) => {
   await deleteAllRows();
   logEntries.length = 0;
   gatewayInterceptor.mockReset();
+  mailer.sendMail.mockReset();
   onTestFailed(() => console.error(...logEntries.filter((entry) => entry.level >= ERROR_LOG_LEVEL)));
 });
 

@@ -4,12 +4,16 @@ import bills from './bills.json';
 import calendar from './calendar.json';
 import common from './common.json';
 import errors from './errors.json';
+import fuelFees from './fuelFees.json';
 import home from './home.json';
+import learnerPermit from './learnerPermit.json';
 import location from './location.json';
 import member from './member.json';
+import mileage from './mileage.json';
 import mockTest from './mockTest.json';
 import notices from './notices.json';
 import payment from './payment.json';
+import points from './points.json';
 import settings from './settings.json';
 import signIn from './signIn.json';
 import tickets from './tickets.json';
@@ -22,12 +26,16 @@ export const en = {
   calendar,
   common,
   errors,
+  fuelFees,
   home,
+  learnerPermit,
   location,
   member,
+  mileage,
   mockTest,
   notices,
   payment,
+  points,
   settings,
   signIn,
   tickets,

@@ -12,7 +12,7 @@ import { getBillDetails, getBillStatus, getBillTitle } from './describeBill';
  *
  * @param {{ bill: import('../../utils/bills').Bill, onPress: (bill: object) => void }} props
  */
-export function BillCard({ bill, leading, isSelected = false, onPress }) {
+export function BillCard({ bill, leading, isSelected = false, isPlateHidden = false, onPress }) {
   const localizer = useLocale();
   const title = getBillTitle(bill, localizer);
   const amount = formatMoney(getDisplayAmount(bill));
@@ -44,7 +44,7 @@ export function BillCard({ bill, leading, isSelected = false, onPress }) {
           </Text>
         ))}
         <View className="mt-2 flex-row flex-wrap items-center justify-between gap-2">
-          {Boolean(bill.plate) && <Plate plate={bill.plate} />}
+          {Boolean(bill.plate) && !isPlateHidden && <Plate plate={bill.plate} />}
           <Pill {...status} />
         </View>
       </Pressable>

@@ -16,18 +16,20 @@ const openPayment = (bill) => openScreen('Payment', { paymentId: bill.paymentId 
 
 /**
  * An unpaid bill, with a checkbox if it can be paid now. A processing bill opens its payment.
- * Without `onPress`, a tap anywhere on the card toggles the checkbox.
+ * Without `onPress`, a tap anywhere on the card toggles the checkbox. Other props go to the BillCard.
  */
-export const SelectableBillCard = memo(function SelectableBillCard({ bill, selection, onPress }) {
+export const SelectableBillCard = memo(function SelectableBillCard({ bill, selection, onPress, ...cardProps }) {
   const localizer = useLocale();
   const isSelected = useStore(selection, (state) => state.isSelected(bill));
   const toggleSelection = () => selection.getState().setSelected([bill], !isSelected);
 
   if (bill.status === 'processing') {
-    return <BillCard bill={bill} leading={<LeadingIcon name="hourglass-outline" />} onPress={openPayment} />;
+    return (
+      <BillCard {...cardProps} bill={bill} leading={<LeadingIcon name="hourglass-outline" />} onPress={openPayment} />
+    );
   }
   if (!isPayable(bill)) {
-    return <BillCard bill={bill} leading={<LeadingIcon name="business-outline" />} onPress={onPress} />;
+    return <BillCard {...cardProps} bill={bill} leading={<LeadingIcon name="business-outline" />} onPress={onPress} />;
   }
 
   const label = localizer.t('bills.select', {
@@ -36,6 +38,7 @@ export const SelectableBillCard = memo(function SelectableBillCard({ bill, selec
   });
   return (
     <BillCard
+      {...cardProps}
       bill={bill}
       leading={<Checkbox label={label} isChecked={isSelected} onToggle={toggleSelection} className={LEADING_CLASS} />}
       isSelected={isSelected}

@@ -15,7 +15,7 @@ import { TabHeader } from '../TabHeader';
 import { FunctionGrid } from './FunctionGrid';
 import { SummaryCard, SummarySkeleton } from './SummaryCard';
 
-const MAX_NOTICE_COUNT = 2;
+const URGENT_NOTICE_COUNT = 2;
 const GREETING_INTERVAL_MS = 10 * 60 * 1000;
 
 export function HomeScreen() {
@@ -41,6 +41,12 @@ function GreetingHeader({ name }) {
   return <TabHeader title={name ? t('home.namedGreeting', { greeting, name: getGreetingName(name) }) : greeting} />;
 }
 
+/** The most urgent notices, and the first inspection warning even if it ranks below them. */
+function selectHomeNotices(notices) {
+  const inspectionNotice = notices.find((notice) => notice.type.startsWith('inspection_'));
+  return notices.filter((notice, index) => index < URGENT_NOTICE_COUNT || notice === inspectionNotice);
+}
+
 function PersonalSummary() {
   const { t } = useLocale();
   const query = useSummary();
@@ -49,7 +55,7 @@ function PersonalSummary() {
       {(summary) => (
         <>
           <SummaryCard summary={summary} />
-          <NoticeList notices={summary.notices.slice(0, MAX_NOTICE_COUNT)} />
+          <NoticeList notices={selectHomeNotices(summary.notices)} />
         </>
       )}
     </QueryState>
