@@ -1,16 +1,20 @@
 import { listOffices } from '../services/officeService';
+import { useNow } from './useNow';
 import { useScreenQuery } from './useScreenQuery';
 
+const OFFICES_QUERY = { queryKey: ['offices'], queryFn: listOffices };
 const QUEUE_POLL_INTERVAL_MS = 60_000;
+const STALENESS_CHECK_INTERVAL_MS = 15_000;
 
-/**
- * @param {{ shouldPoll?: boolean }} [options] Set `shouldPoll` on a screen that shows queues.
- * @returns {import('@tanstack/react-query').UseQueryResult<import('../services/api-types').components['schemas']['OfficeList']>}
- */
-export function useOffices({ shouldPoll = false } = {}) {
-  return useScreenQuery({
-    queryKey: ['offices'],
-    queryFn: listOffices,
-    refetchInterval: shouldPoll && QUEUE_POLL_INTERVAL_MS,
-  });
+/** @returns {import('@tanstack/react-query').UseQueryResult<import('../services/api-types').components['schemas']['OfficeList']>} */
+export function useOffices() {
+  return useScreenQuery(OFFICES_QUERY);
+}
+
+/** The offices for a screen that shows queues: `query` polls, and `nowMs` is the time to compare the counts with. */
+export function useOfficeQueues() {
+  return {
+    query: useScreenQuery({ ...OFFICES_QUERY, refetchInterval: QUEUE_POLL_INTERVAL_MS }),
+    nowMs: useNow(STALENESS_CHECK_INTERVAL_MS),
+  };
 }

@@ -1,6 +1,9 @@
 /** @typedef {{ lat: number, lng: number }} Position */
+/** @typedef {Position & { latSpan: number, lngSpan: number }} Viewport A map's centre, and its size in degrees. */
 
 const EARTH_RADIUS_KM = 6371;
+const VIEWPORT_MARGIN_FACTOR = 1.4;
+const MIN_VIEWPORT_DEGREES = 0.07;
 
 const convertToRadians = (degrees) => (degrees * Math.PI) / 180;
 const computeHaversine = (degrees) => Math.sin(convertToRadians(degrees) / 2) ** 2;
@@ -33,4 +36,17 @@ export function formatDistance(distanceKm, t) {
     return undefined;
   }
   return t('location.distance', { distance: distanceKm.toFixed(distanceKm < 9.95 ? 1 : 0) });
+}
+
+/** @returns {Viewport} The map area that shows all of `positions`, with a margin. */
+export function fitViewport(positions) {
+  function fitAxis(axis) {
+    const values = positions.map((position) => position[axis]);
+    const [min, max] = [Math.min(...values), Math.max(...values)];
+    return [(min + max) / 2, Math.max((max - min) * VIEWPORT_MARGIN_FACTOR, MIN_VIEWPORT_DEGREES)];
+  }
+
+  const [lat, latSpan] = fitAxis('lat');
+  const [lng, lngSpan] = fitAxis('lng');
+  return { lat, lng, latSpan, lngSpan };
 }

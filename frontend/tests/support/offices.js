@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { generateKey, putRecords } from './records';
 
 /** Every test file sees every office, so the default names contain the key. */
@@ -19,3 +20,30 @@ export async function insertOffice(fields = {}) {
   await putRecords('offices', [office]);
   return office;
 }
+
+export function reportCounter(office, fields) {
+  const counter = { officeId: office.id, name: '駕照', nameEn: 'Licences', updatedAt: new Date().toISOString() };
+  return putRecords('counters', [{ ...counter, ...fields }]);
+}
+
+export async function insertAnnouncement(office, fields) {
+  const id = generateKey();
+  const announcement = {
+    id,
+    officeId: office.id,
+    title: `公告 ${id}`,
+    titleEn: `Notice ${id}`,
+    body: '系統維護期間暫停服務。',
+    bodyEn: 'Closed for maintenance.',
+    publishedAt: '2020-01-01',
+    ...fields,
+  };
+  await putRecords('announcements', [announcement]);
+  return announcement;
+}
+
+/** A random position on the 0.01-degree grid, far from Taiwan and so from the offices of other tests. */
+export const generateRemotePosition = () => ({
+  lat: randomInt(-5000, 1000) / 100,
+  lng: randomInt(-17_000, 17_000) / 100,
+});

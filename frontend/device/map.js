@@ -1,0 +1,66 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import NativeMapView, { Marker as NativeMarker } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+
+const CAMERA_DURATION_MS = 800;
+
+/**
+ * Fills its parent. `children` are Markers.
+ *
+ * @param {object} props
+ * @param {import('../utils/geography').Viewport} props.viewport The map moves to each new value while `isFollowing`.
+ * @param {() => void} [props.onTouch]
+ * @param {(latSpan: number) => void} [props.onZoom] Receives the visible height in degrees.
+ */
+function MapView({ viewport: { lat, lng, latSpan, lngSpan }, isFollowing = true, onTouch, onZoom, children }) {
+  const mapRef = useRef(null);
+  const [isReady, setIsReady] = useState(false);
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const durationMs = useReducedMotion() ? 0 : CAMERA_DURATION_MS;
+  const region = useMemo(
+    () => ({ latitude: lat, longitude: lng, latitudeDelta: latSpan, longitudeDelta: lngSpan }),
+    [lat, lng, latSpan, lngSpan],
+  );
+
+  useEffect(() => {
+    if (isReady && isFollowing) {
+      mapRef.current.animateToRegion(region, durationMs);
+    }
+  }, [isReady, isFollowing, region, durationMs]);
+
+  return (
+    <NativeMapView
+      ref={mapRef}
+      style={{ flex: 1 }}
+      initialRegion={region}
+      userInterfaceStyle={colorScheme}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={({ latitudeDelta }) => onZoom?.(latitudeDelta)}
+      onTouchStart={onTouch}
+    >
+      {children}
+    </NativeMapView>
+  );
+}
+
+/** Centres `children` on `position`. `label` is for screen readers. */
+function Marker({ position, label, zIndex, onPress, children }) {
+  return (
+    <NativeMarker
+      coordinate={{ latitude: position.lat, longitude: position.lng }}
+      anchor={{ x: 0.5, y: 0.5 }}
+      accessibilityLabel={label}
+      zIndex={zIndex}
+      onPress={onPress}
+    >
+      {children}
+    </NativeMarker>
+  );
+}
+
+export const map = { MapView, Marker };

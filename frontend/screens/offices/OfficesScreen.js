@@ -1,0 +1,72 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { QueryList } from '../../components/query/QueryList';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { SegmentedTabs } from '../../components/SegmentedTabs';
+import { StatusMessage } from '../../components/StatusMessage';
+import { Text } from '../../components/Text';
+import { useOfficeQueues } from '../../hooks/useOffices';
+import { useOrigin } from '../../hooks/useOrigin';
+import { useLocale } from '../../locales/useLocale';
+import { sortByDistance } from '../../utils/geography';
+import { filterOffices } from '../../utils/officeSearch';
+import { OriginButton } from '../location/OriginButton';
+import { TabHeader } from '../TabHeader';
+import { OfficeCard, OfficeSkeleton } from './OfficeCard';
+import { OfficeMap } from './OfficeMap';
+
+const VIEWS = ['list', 'map'];
+
+export function OfficesScreen() {
+  const { t } = useLocale();
+  const [view, setView] = useState('list');
+  const [searchText, setSearchText] = useState('');
+  const filterText = useDeferredValue(searchText.trim());
+  const origin = useOrigin();
+  const { query, nowMs } = useOfficeQueues();
+  const offices = useMemo(
+    () => sortByDistance(filterOffices(query.data?.items ?? [], filterText), origin.position),
+    [query.data, filterText, origin.position],
+  );
+
+  return (
+    <Screen>
+      <TabHeader title={t('offices.title')} />
+      <View className="px-4">
+        <SearchField label={t('offices.search')} value={searchText} onChangeText={setSearchText} />
+        <SegmentedTabs
+          options={VIEWS.map((value) => ({ value, label: t(`offices.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+          className="mt-3"
+        />
+        <View className="flex-row items-center gap-3">
+          <Text variant="caption" color="muted" className="flex-1">
+            {t(`offices.captions.${view}`)}
+          </Text>
+          <View className="max-w-[60%]">
+            <OriginButton origin={origin} />
+          </View>
+        </View>
+      </View>
+      {view === 'map' && offices.length > 0 ? (
+        <OfficeMap query={query} offices={offices} origin={origin} isFiltered={filterText !== ''} nowMs={nowMs} />
+      ) : (
+        <QueryList
+          query={query}
+          items={offices}
+          renderItem={({ item }) => <OfficeCard office={item} nowMs={nowMs} />}
+          initialNumToRender={5}
+          windowSize={5}
+          keyboardDismissMode="on-drag"
+          errorTitle={t('offices.loadError')}
+          skeleton={<OfficeSkeleton />}
+          empty={
+            <StatusMessage icon="search-outline" title={t('offices.emptyTitle')} message={t('offices.emptyMessage')} />
+          }
+        />
+      )}
+    </Screen>
+  );
+}
