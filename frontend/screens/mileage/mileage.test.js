@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native';
+import { insertMileageReading, insertVehicle } from '../../tests/support/driverRecords';
+import { getRelativeDate, insertFuelFee, insertPerson, insertTicket } from '../../tests/support/records';
+import { renderApp, setOnline, setServerFault } from '../../tests/support/renderApp';
+import { pressButton, pressOption } from '../../tests/support/userActions';
+
+async function insertOwner({ readings = [], ...vehicleFields } = {}) {
+  const guest = await insertPerson();
+  const vehicle = await insertVehicle(guest, vehicleFields);
+  await Promise.all(readings.map((reading) => insertMileageReading(vehicle, reading)));
+  return guest;
+}
+
+describe('readings', () => {
+  it.each([
+    ['1,000 km a day', '2026-01-11', 60_000, /looks normal, 10,000 km in 10 days, about 1,000 km a day/],
+    ['1,001 km a day', '2026-01-11', 60_010, /looks abnormal, It rose by 10,010 km in 10 days.* more than 1,000 km/],
+    ['two readings on one day', '2026-01-01', 50_012, /looks normal, Both readings are from the same day, 12 km/],
+  ])('describes %s', async (_case, readAt, km, expectedName) => {
+    const readings = [
+      { readAt: '2026-01-01', km: 50_000 },
+      { readAt, km },
+    ];
+
+    await renderApp({ guest: await insertOwner({ readings }), path: 'mileage' });
+
+    expect(await screen.findByRole('alert')).toHaveAccessibleName(expectedName);
+  });
+
+  it.each([
+    ['no reading', [], 'No readings yet'],
+    ['a single reading', [{ km: 52_000 }], /only one reading so far/],
+  ])('explains %s', async (_case, readings, expectedText) => {
+    await renderApp({ guest: await insertOwner({ readings }), path: 'mileage' });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('keeps the readings offline, with their fetch time', async () => {
+    const device = await renderApp({ guest: await insertOwner({ readings: [{ km: 52_000 }] }), path: 'mileage' });
+    await screen.findByText('52,000');
+
+    await setOnline(device, false);
+
+    expect(screen.getByText(/^Last updated/)).toBeOnTheScreen();
+    expect(screen.getByText('52,000')).toBeOnTheScreen();
+  });
+});
+
+describe('vehicles', () => {
+  it('switches between a car and a motorcycle that share a plate', async () => {
+    const guest = await insertPerson();
+    const { plate } = await insertVehicle(guest, { kind: 'car' });
+    await insertMileageReading(await insertVehicle(guest, { kind: 'motorcycle', plate }), { km: 8400 });
+    await renderApp({ guest, path: 'mileage' });
+
+    await pressButton(/^Choose a vehicle, Car/);
+    await pressOption(/^Motorcycle/);
+
+    expect(await screen.findByLabelText(/^Latest, 8,400 km/)).toBeOnTheScreen();
+  });
+
+  it('says that the person has no vehicle', async () => {
+    await renderApp({ guest: await insertPerson(), path: 'mileage' });
+
+    expect(await screen.findByText('No vehicles in your name')).toBeOnTheScreen();
+  });
+});
+
+describe('the next inspection', () => {
+  it.each([
+    [31, 'In 31 days'],
+    [30, 'Due in 30 days'],
+    [0, 'Due today'],
+    [-20, /^Due by /],
+    [-40, 'Overdue'],
+  ])('marks a date %i days away as %s', async (dayOffset, expectedLabel) => {
+    const nextInspection = getRelativeDate(dayOffset);
+
+    await renderApp({ guest: await insertOwner({ nextInspection }), path: 'mileage' });
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('offers no booking for a vehicle without one', async () => {
+    await renderApp({ guest: await insertOwner({ nextInspection: null }), path: 'mileage' });
+
+    expect(await screen.findByText('None scheduled')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Book an inspection' })).not.toBeOnTheScreen();
+  });
+
+  it('still shows when the readings fail to load', async () => {
+    const guest = await insertPerson();
+    const { plate } = await insertVehicle(guest, { nextInspection: '2030-01-26' });
+    await renderApp({ guest });
+    await setServerFault({ mode: 'fail', path: `/vehicles/${plate}/mileage` });
+
+    await pressButton('Mileage');
+
+    expect(await screen.findByText("We couldn't load the mileage")).toBeOnTheScreen();
+    expect(screen.getByText('26 January 2030')).toBeOnTheScreen();
+  });
+
+  it('has its warning on Home even behind two more urgent notices', async () => {
+    const guest = await insertOwner({ nextInspection: getRelativeDate(18) });
+    await insertTicket(guest, { dueDate: getRelativeDate(-5) });
+    await insertFuelFee(guest, { dueDate: getRelativeDate(-5) });
+
+    await renderApp({ guest });
+
+    expect(await screen.findByRole('button', { name: /^Inspection due in \d+ days/ })).toBeOnTheScreen();
+  });
+
+  it("opens from Home's warning on that vehicle", async () => {
+    const guest = await insertOwner({ kind: 'car' });
+    await insertVehicle(guest, { kind: 'motorcycle', nextInspection: getRelativeDate(-5) });
+    await renderApp({ guest });
+
+    await pressButton(/^Inspection due by /);
+
+    expect(await screen.findByRole('button', { name: /^Choose a vehicle, Motorcycle/ })).toBeOnTheScreen();
+  });
+});
