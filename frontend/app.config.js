@@ -36,6 +36,17 @@ module.exports = {
     ['expo-calendar', { calendarPermission: nativeTexts.ios.NSCalendarsUsageDescription, remindersPermission: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
+      'expo-location',
+      {
+        locationWhenInUsePermission: require('./locales/native/en.json').ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_GOOGLE_MAPS_API_KEY }],
+    [
       'expo-splash-screen',
       {
         image: resolvePath('assets/adaptive-icon.png'),

@@ -3,6 +3,7 @@ import { stopOnSignals } from '../src/startServer.js';
 import { devEnvironment } from './devConfig.js';
 import { prepareDatabase } from './devDatabase.js';
 import { seedDatabase } from './seed/index.js';
+import { startFeedSimulator } from './simulator/feedSimulator.js';
 import { startDevServer } from './startDevServer.js';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins.js';
 
@@ -17,6 +18,8 @@ await runCommand(async () => {
   await seedDatabase(databaseUrl);
   // With no host the server listens on all interfaces, so that a phone on the same network reaches it.
   const server = await startDevServer({ databaseUrl, port: Number(devEnvironment.PORT) });
+  const stopFeedSimulator = startFeedSimulator(server.config);
+  stopOnSignals(stopFeedSimulator);
   stopOnSignals(server.stop);
 
   console.log(`Luban API: http://localhost:${server.config.port}`);

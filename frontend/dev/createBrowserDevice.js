@@ -4,6 +4,7 @@ import { fakeLocation } from './fakes/fakeLocation';
 import { fakeNetwork } from './fakes/fakeNetwork';
 import { fakePaymentBrowser } from './fakes/fakePaymentBrowser';
 import { fakePdfSharer } from './fakes/fakePdfSharer';
+import { fakeMap } from './fakes/map/fakeMap';
 
 /** @returns {import('../device/createDevice').Device} Stand-ins for what a browser lacks. */
 export function createBrowserDevice() {
@@ -13,6 +14,7 @@ export function createBrowserDevice() {
     fileStorage: fakeFileStorage,
     haptics: { notifySuccess: () => {}, notifyFailure: () => {} },
     location: fakeLocation,
+    map: fakeMap,
     network: fakeNetwork,
     paymentBrowser: fakePaymentBrowser,
     pdfSharer: fakePdfSharer,

@@ -3,6 +3,7 @@ import { createCrashReporter } from './crashReporter';
 import { fileStorage } from './fileStorage';
 import { haptics } from './haptics';
 import { location } from './location';
+import { map } from './map';
 import { network } from './network';
 import { paymentBrowser } from './paymentBrowser';
 import { pdfSharer } from './pdfSharer';
@@ -18,6 +19,7 @@ export function createDevice({ sentryDsn }) {
     fileStorage,
     haptics,
     location,
+    map,
     network,
     paymentBrowser,
     pdfSharer,

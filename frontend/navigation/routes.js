@@ -1,9 +1,12 @@
+import { AnnouncementScreen } from '../screens/announcements/AnnouncementScreen';
 import { AppointmentDetailScreen } from '../screens/appointments/AppointmentDetailScreen';
 import { AppointmentsScreen } from '../screens/appointments/AppointmentsScreen';
 import { BookingConfirmationScreen } from '../screens/appointments/BookingConfirmationScreen';
 import { BookingScreen } from '../screens/appointments/BookingScreen';
 import { InspectionBookingScreen } from '../screens/appointments/InspectionBookingScreen';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
+import { CoachDetailScreen } from '../screens/coaches/CoachDetailScreen';
+import { CoachesScreen } from '../screens/coaches/CoachesScreen';
 import { EslipScreen } from '../screens/fuelFees/EslipScreen';
 import { FuelFeesScreen } from '../screens/fuelFees/FuelFeesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -16,6 +19,8 @@ import { MockPracticeScreen } from '../screens/mockTest/MockPracticeScreen';
 import { MockResultScreen } from '../screens/mockTest/MockResultScreen';
 import { MockReviewScreen } from '../screens/mockTest/MockReviewScreen';
 import { MockTestScreen } from '../screens/mockTest/MockTestScreen';
+import { OfficeDetailScreen } from '../screens/offices/OfficeDetailScreen';
+import { OfficesScreen } from '../screens/offices/OfficesScreen';
 import { CheckoutScreen } from '../screens/payment/CheckoutScreen';
 import { PaymentScreen } from '../screens/payment/PaymentScreen';
 import { ReceiptScreen } from '../screens/payment/ReceiptScreen';
@@ -42,6 +47,7 @@ const NO_HEADER = { headerShown: false };
 export const TAB_ROUTES = {
   Home: { component: HomeScreen, access: 'optional', titleKey: 'home.title', path: '', icon: 'home' },
   Tickets: { component: TicketsScreen, access: 'session', titleKey: 'tickets.title', path: 'tickets', icon: 'receipt' },
+  Offices: { component: OfficesScreen, access: 'public', titleKey: 'offices.title', path: 'offices', icon: 'location' },
   Member: { component: MemberScreen, access: 'optional', titleKey: 'member.title', path: 'member', icon: 'person' },
 };
 
@@ -75,6 +81,20 @@ export const STACK_ROUTES = {
     access: 'national',
     titleKey: 'learnerPermit.title',
     path: 'learner-permit',
+  },
+  Announcement: { component: AnnouncementScreen, access: 'public', titleKey: 'announcements.title' },
+  OfficeDetail: {
+    component: OfficeDetailScreen,
+    access: 'public',
+    titleKey: 'offices.detail.title',
+    path: 'offices/:officeId',
+  },
+  Coaches: { component: CoachesScreen, access: 'public', titleKey: 'coaches.title', path: 'coaches' },
+  CoachDetail: {
+    component: CoachDetailScreen,
+    access: 'public',
+    titleKey: 'coaches.detail.title',
+    path: 'coaches/:plate',
   },
   Checkout: { component: CheckoutScreen, access: 'national', titleKey: 'payment.checkout.title', path: 'checkout' },
   Payment: { component: PaymentScreen, access: 'national', titleKey: 'payment.title', path: 'payments/:paymentId' },

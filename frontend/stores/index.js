@@ -3,6 +3,7 @@ import { useMockAttemptStore } from './mockAttemptStore';
 import { useMockHistoryStore } from './mockHistoryStore';
 import { useMockOptionsStore } from './mockOptionsStore';
 import { usePendingPaymentStore } from './pendingPaymentStore';
+import { useRecentCoachStore } from './recentCoachStore';
 import { useRegionStore } from './regionStore';
 import { useSettingsStore } from './settingsStore';
 
@@ -10,7 +11,13 @@ import { useSettingsStore } from './settingsStore';
 export const personalStores = [useChatStore, usePendingPaymentStore];
 
 /** Belong to the phone, and are reset only by "Clear local data". */
-export const deviceStores = [useMockAttemptStore, useMockHistoryStore, useMockOptionsStore, useRegionStore];
+export const deviceStores = [
+  useMockAttemptStore,
+  useMockHistoryStore,
+  useMockOptionsStore,
+  useRecentCoachStore,
+  useRegionStore,
+];
 
 /** The language survives "Clear local data", so that the user can still read the app. */
 export const persistedStores = [...personalStores, ...deviceStores, useSettingsStore];

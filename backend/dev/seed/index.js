@@ -4,9 +4,11 @@ import { createRecordService } from '../../src/services/recordService.js';
 import { addCalendarDays, getTaipeiDate, systemClock, TAIPEI_OFFSET } from '../../src/utils/time.js';
 import { devEnvironment } from '../devConfig.js';
 import { appliedSeeds } from '../devDatabase.js';
+import { announcementSeed } from './announcements.js';
 import { fuelFeeSeed } from './fuelFees.js';
 import { learnerPermitSeed, licenceSeed, pointEntrySeed } from './licences.js';
 import { birthdaySeed, messageSeed } from './members.js';
+import { coachSeed, counterSeed } from './liveReports.js';
 import { officeSeed } from './offices.js';
 import { personSeed } from './people.js';
 import { slotSeed } from './slots.js';
@@ -25,6 +27,9 @@ import { mileageReadingSeed, vehicleSeed } from './vehicles.js';
 const SEEDS = [
   // One for each record type, in import order.
   officeSeed,
+  counterSeed,
+  announcementSeed,
+  coachSeed,
   personSeed,
   ticketSeed,
   fuelFeeSeed,

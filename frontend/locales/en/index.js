@@ -1,7 +1,9 @@
+import announcements from './announcements.json';
 import appointments from './appointments.json';
 import assistant from './assistant.json';
 import bills from './bills.json';
 import calendar from './calendar.json';
+import coaches from './coaches.json';
 import common from './common.json';
 import errors from './errors.json';
 import fuelFees from './fuelFees.json';
@@ -12,6 +14,7 @@ import member from './member.json';
 import mileage from './mileage.json';
 import mockTest from './mockTest.json';
 import notices from './notices.json';
+import offices from './offices.json';
 import payment from './payment.json';
 import points from './points.json';
 import settings from './settings.json';
@@ -22,8 +25,10 @@ import vehicles from './vehicles.json';
 export const en = {
   appointments,
   assistant,
+  announcements,
   bills,
   calendar,
+  coaches,
   common,
   errors,
   fuelFees,
@@ -34,6 +39,7 @@ export const en = {
   mileage,
   mockTest,
   notices,
+  offices,
   payment,
   points,
   settings,

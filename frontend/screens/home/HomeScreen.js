@@ -9,6 +9,7 @@ import { useLocale } from '../../locales/useLocale';
 import { useSession } from '../../stores/sessionStore';
 import { toTaipeiTime } from '../../utils/dates';
 import { getDayPeriod, getGreetingName } from '../../utils/greeting';
+import { NearbyAnnouncements } from '../announcements/NearbyAnnouncements';
 import { NoticeList } from '../notices/NoticeList';
 import { SignInCard } from '../signIn/SignInCard';
 import { TabHeader } from '../TabHeader';
@@ -29,6 +30,7 @@ export function HomeScreen() {
       <ScrollContent refreshControl={refreshControl}>
         {session ? <PersonalSummary /> : <SignInCard />}
         <FunctionGrid />
+        <NearbyAnnouncements />
       </ScrollContent>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { createTestCalendar } from './testCalendar';
 import { createTestFileStorage } from './testFileStorage';
 import { createTestLocation } from './testLocation';
+import { testMap } from './testMap';
 
 /** @returns {import('../../device/createDevice').Device} Mock adapters. A test replaces the ones that it drives. */
 export function createTestDevice() {
@@ -11,6 +12,7 @@ export function createTestDevice() {
     fileStorage: createTestFileStorage(),
     haptics: { notifySuccess: jest.fn(), notifyFailure: jest.fn() },
     location: createTestLocation(),
+    map: testMap,
     network: { subscribe: jest.fn(() => () => {}) },
     paymentBrowser: { returnUrl: 'luban://payment', openPage: jest.fn() },
     pdfSharer: { sharePdf: jest.fn(), deletePdfs: jest.fn() },
