@@ -15,7 +15,11 @@ export function AnswerBubble({ turn, onSend }) {
   const { t } = useLocale();
   return (
     <View className={`w-[85%] gap-2 ${BUBBLE_CLASS}`}>
-      <Text selectable>{turn.text}</Text>
+      {turn.text.split('\n').map((paragraph, index) => (
+        <Text key={index} selectable>
+          {paragraph}
+        </Text>
+      ))}
       {turn.links.map(({ screen }) => (
         <AnswerAction
           key={screen}

@@ -7,7 +7,9 @@
     zh: 輸入身分證字號和生日就能登入，不必註冊。監理服務網的會員也可以用帳號和密碼登入。
     en: Enter your ID number and birth date, with no registration. Members of the vehicle-services website can use their
       username and password instead.
-  examples: 登入, 用身分證登入, 沒有帳號可以用嗎, 會員登入在哪裡, log in with my ID number, do I need an account
+  examples: |
+    登入, 用身分證登入, 沒有帳號可以用嗎, 會員登入在哪裡, log in with my ID number, do I need an account,
+    不是會員可以查詢嗎, 一定要會員才能登入嗎, can I check without being a member
 
 - id: sign-in-trouble
   screens: [SignIn]
@@ -18,9 +20,9 @@
     zh: 請核對身分證字號，並確認生日用的是民國還是西元。會員請用監理服務網的帳號密碼。連錯 5 次會鎖 15 分鐘；資料都正確仍無法登入，請撥 0800-231-035。
     en: Check your ID number, and whether the birth date is set to ROC or Western years. Members use their website
       username and password. Five wrong tries lock sign-in for 15 minutes. If all is right, call 0800-231-035.
-  examples:
-    無法登入, 登入一直說資料不符, 身分證字號顯示錯誤, 登不進去, 帳號密碼不對, unable to sign in, it says my ID number is invalid, login error,
-    my details don't match
+  examples: |
+    無法登入, 登入一直說資料不符, 身分證字號顯示錯誤, 登不進去, 帳號密碼不對, unable to sign in,
+    it says my ID number is invalid, login error, my details don't match, 身分證和生日都對還是進不去
 
 - id: sign-in-locked
   screens: [SignIn]
@@ -31,7 +33,9 @@
     zh: 連續輸入錯誤 5 次，會暫停登入 15 分鐘來保護你的資料。畫面上有倒數，時間到就能再試。
     en: Five wrong tries lock sign-in for 15 minutes, to protect your records. The screen counts down, and then you can
       try again.
-  examples: 登入被鎖要等多久, 密碼輸錯太多次, 被鎖定了, locked out after too many attempts, how long does the login lock last
+  examples: |
+    登入被鎖要等多久, 密碼輸錯太多次, 被鎖定了, locked out after too many attempts, how long does the login lock last,
+    身分證和生日輸入幾次後被鎖住, it tells me to wait before I can sign in
 
 - id: birth-date-format
   screens: [SignIn]
@@ -39,7 +43,7 @@
     zh: 生日要填民國還是西元？
     en: How do I enter my birth date?
   answer:
-    zh: 都可以，欄位旁可以切換。民國 78 年 7 月 2 日請輸入 0780702，西元則是 19890702。須年滿 15 歲。
+    zh: 生日填民國或西元都可以，在欄位旁切換。民國 78 年 7 月 2 日請輸入 0780702，西元則是 19890702。須年滿 15 歲。
     en: 'Year, month, day, in either calendar: 19890702, or 0780702 in ROC years. Switch beside the field. You must be
       at least 15.'
   examples: 出生日期格式, 登入時生日一直錯誤, is the date of birth in ROC years, login rejects my birthday
@@ -53,7 +57,8 @@
     zh: 在登入的「會員帳號」按「註冊或忘記密碼」，到監理服務網重設。急著查詢或繳費，可以先用身分證字號和生日登入。
     en: Reset it on the vehicle-services website, linked from the member tab of Sign in. Meanwhile your ID number and
       birth date are enough to check and pay.
-  examples: 重設密碼, 想改密碼, 帳號想不起來, 監理服務網密碼, change my password, forgot my username
+  examples: |
+    重設密碼, 想改密碼, 帳號想不起來, 監理服務網密碼, change my password, forgot my username, forgot my login details
 
 - id: become-member
   screens: [SignIn]
@@ -74,7 +79,9 @@
     zh: 用身分證字號就能查詢、繳費和預約考照。會員還能看駕照和車輛、預約驗車、設定地址，並收到訊息提醒。
     en: With your ID number you can check records, pay and book tests. Members also see their licences, book
       inspections, set addresses and get messages.
-  examples: 會員有哪些功能, 為什麼要會員才能用, 訪客可以做什麼, 會員的好處, member benefits, why does it ask for a member account
+  examples: |
+    會員有哪些功能, 為什麼要會員才能用, 訪客可以做什麼, 會員的好處, member benefits,
+    why does it ask for a member account, 一定要是會員嗎
 
 - id: session-timeout
   screens: [SignIn]
@@ -106,10 +113,11 @@
     zh: 用居留證號碼和生日登入可以查看罰單；監理站、遊覽車和模擬考不必登入。繳費、預約和駕照車籍資料，請使用監理服務網。
     en: Sign in with your resident certificate number and birth date to view tickets. Offices, coaches and mock tests
       need no sign-in. For paying, booking, and licence or vehicle records, use the vehicle-services website.
-  examples:
-    外國人, 居留證可以登入嗎, 外籍人士怎麼繳罰單, 移工不能查燃料費, 外國人可以預約考照嗎, 外籍配偶查記點, 外國人查里程, 外籍人士預約驗車, can I log in with my ARC
-    number, I am a foreigner and can't pay my ticket, expat fuel tax, can foreigners use the app, can a foreigner
-    book a driving test
+  examples: |
+    外國人, 居留證可以登入嗎, 外籍人士怎麼繳罰單, 移工不能查燃料費, 外國人可以預約考照嗎, 外籍配偶查記點,
+    外國人查里程, 外籍人士預約驗車, can I log in with my ARC number, I am a foreigner and can't pay my ticket,
+    expat fuel tax, can foreigners use the app, can a foreigner book a driving test, 外國人為什麼不能用,
+    not available for foreigners, 外國人查學習駕照, 外籍人士查駕照資料
 
 - id: companies
   screens: [RestrictionNotice, SignIn]
@@ -120,9 +128,9 @@
     zh: 公司行號用會員帳號登入後可以查看罰單。繳費、預約和車籍資料，請使用監理服務網。
     en: A company can sign in with its member account to view tickets. For paying, booking and vehicle records, use the
       vehicle-services website.
-  examples:
-    法人, 用統編登入, 公司車的罰單怎麼繳, 公司車燃料費, 公司的車預約驗車, 企業帳號的功能, pay fines for a company car, log in with a business
-    number, fuel fees for our fleet, corporate account
+  examples: |
+    法人, 用統編登入, 公司車的罰單怎麼繳, 公司車燃料費, 公司的車預約驗車, 企業帳號的功能, pay fines for a company car,
+    log in with a business number, fuel fees for our fleet, corporate account, 公司車的里程和記點
 
 - id: restricted-function
   screens: [RestrictionNotice]

@@ -7,9 +7,10 @@
     zh: 在「遊覽車」輸入車牌，就能在地圖上看到即時位置、車速和最後更新時間，不必登入。
     en: Enter its plate in Coaches for its live position on a map, its speed and the time of its last report. No sign-in
       is needed.
-  examples:
-    遊覽車, 孩子校外教學的車開到哪, 用車牌查遊覽車, 遊覽車動態, 媽媽坐的遊覽車在哪, 遊覽車的gps定位, 家人跟團坐的車在哪裡, find a tour bus by its plate, live
-    location of a coach, where is the coach now, follow my kid's field trip bus on the map
+  examples: |
+    遊覽車, 孩子校外教學的車開到哪, 用車牌查遊覽車, 遊覽車動態, 媽媽坐的遊覽車在哪, 遊覽車的gps定位,
+    家人跟團坐的車在哪裡, find a tour bus by its plate, live location of a coach, where is the coach now,
+    follow my kid's field trip bus on the map, 用車牌查車子的位置, where is the vehicle with this plate
 
 - id: coach-speed
   screens: [Coaches]
@@ -17,8 +18,8 @@
     zh: 可以看遊覽車的車速嗎？
     en: Can I see a coach's speed?
   answer:
-    zh: 可以。在「遊覽車」輸入車牌，就會顯示最新回報的車速和時間。
-    en: Yes. Enter its plate in Coaches for the last reported speed and its time.
+    zh: 在「遊覽車」輸入車牌，就會顯示最新回報的車速和時間。
+    en: Enter its plate in Coaches for the last reported speed and its time.
   examples: 遊覽車司機開太快, is the tour bus speeding
 
 - id: coach-safety
@@ -30,9 +31,9 @@
     zh: 在「遊覽車」輸入車牌，可以看到檢驗和保險是否有效；任何一項失效都會有警告。
     en: Enter its plate in Coaches to see whether its inspection and insurance are valid. A warning shows if either has
       lapsed.
-  examples:
-    遊覽車的保險有效嗎, 遊覽車定檢合格嗎, 員工旅遊的車有驗車嗎, 出發前用車號查包車的檢驗紀錄, is the coach's inspection valid, check a charter bus's
-    insurance, is the bus for our company trip safe
+  examples: |
+    遊覽車的保險有效嗎, 遊覽車定檢合格嗎, 員工旅遊的車有驗車嗎, 出發前用車號查包車的檢驗紀錄,
+    is the coach's inspection valid, check a charter bus's insurance, is the bus for our company trip safe
 
 - id: coach-operator
   screens: [Coaches]

@@ -7,9 +7,9 @@
   answer:
     zh: 登入後可以看到每輛車各年度的公路養管費（原汽燃費），並直接繳費。
     en: Sign in to see each vehicle's fuel fees by year, and to pay them.
-  examples:
-    汽燃費, 查燃料稅, 我的機車燃料費繳了嗎, 我的燃料稅要繳多少錢, 有沒有欠汽燃費, check my fuel tax, have I paid the fuel fee for my car,
-    outstanding road fee
+  examples: |
+    汽燃費, 查燃料稅, 我的機車燃料費繳了嗎, 我的燃料稅要繳多少錢, 有沒有欠汽燃費, check my fuel tax,
+    have I paid the fuel fee for my car, outstanding road fee
 
 - id: pay-fuel-fee
   screens: [FuelFees, Checkout]
@@ -20,7 +20,9 @@
     zh: 在「養管費」勾選車輛和年度，按繳費，再到監理機關的繳費頁面完成。不需要紙本繳費單。
     en: Select the vehicle and year in Fuel fees, tap Pay, and finish on the authority's payment page. You don't need
       the paper slip.
-  examples: 我要繳機車燃料稅, 汽燃費可以線上刷卡嗎, 燃料費去哪裡繳, 燃料稅可以在超商繳嗎, pay my scooter's fuel tax online
+  examples: |
+    我要繳機車燃料稅, 汽燃費可以線上刷卡嗎, 燃料費去哪裡繳, 燃料稅可以在超商繳嗎, pay my scooter's fuel tax online,
+    兩台車的燃料費一起繳
 
 - id: fuel-fee-season
   screens: [FuelFees]
@@ -33,7 +35,9 @@
     zh: 自用車和機車每年 7 月繳一次。營業車分四季，在 3、6、9、12 月繳。
     en: Private cars and motorcycles pay once a year, in July. Commercial vehicles pay quarterly, in March, June,
       September and December.
-  examples: 汽燃費繳費期限, 燃料費何時繳, 營業車燃料費每季繳嗎, 汽燃費多久繳一次, how often do I pay fuel tax, do commercial vehicles pay quarterly
+  examples: |
+    汽燃費繳費期限, 燃料費何時繳, 營業車燃料費每季繳嗎, 汽燃費多久繳一次, how often do I pay fuel tax,
+    do commercial vehicles pay quarterly
 
 - id: fuel-fee-amount
   screens: [FuelFees]
@@ -58,7 +62,8 @@
     zh: 就是以前的汽燃費，也常叫燃料稅。2026 年改名為「公路使用養護安全管理費」，用於道路養護、修建和安全管理。
     en: It funds road maintenance, building and safety. People also call it fuel tax, and in 2026 it was renamed the
       highway maintenance and safety management fee.
-  examples: 養管費跟汽燃費一樣嗎, 燃料稅改名了嗎, 為什麼要繳養管費, is the highway maintenance fee the same as fuel tax
+  examples: |
+    養管費跟汽燃費一樣嗎, 燃料稅改名了嗎, 為什麼要繳養管費, is the highway maintenance fee the same as fuel tax
 
 - id: late-fuel-fee
   screens: [FuelFees]
@@ -80,9 +85,9 @@
     zh: 電動車要繳公路養管費嗎？
     en: Do electric vehicles pay the fuel fee?
   answer:
-    zh: 不用，電動車免徵。計程車和公共汽車等也免徵；設籍並只在離島使用的車輛按七成計收。
-    en: No, electric vehicles are exempt, as are taxis and public buses. Vehicles registered and used only on the
-      outlying islands pay 70%.
+    zh: 電動車免徵公路養管費。計程車和公共汽車等也免徵；設籍並只在離島使用的車輛按七成計收。
+    en: Electric vehicles are exempt, as are taxis and public buses. Vehicles registered and used only on the outlying
+      islands pay 70%.
   examples: 哪些車免繳燃料稅, 電動機車有汽燃費嗎, fuel tax exemption
 
 - id: eslip
@@ -94,9 +99,9 @@
     zh: 在「養管費」申請電子繳款單，選車牌、填電子郵件就好。信裡有單號、金額和期限，不會有繳費連結。
     en: 'Request an e-slip in Fuel fees: choose the plate and enter your email address. It lists the bill numbers,
       amounts and due dates, and never has a payment link.'
-  examples:
-    電子繳費單, 汽燃費改用電子帳單, 燃料稅單寄email, 不想收紙本繳費單, 電子繳款單沒收到, request an electronic slip, send the fuel fee bill to my
-    email, go paperless
+  examples: |
+    電子繳費單, 汽燃費改用電子帳單, 燃料稅單寄email, 不想收紙本繳費單, 電子繳款單沒收到, request an electronic slip,
+    send the fuel fee bill to my email, go paperless
 
 - id: lost-fuel-slip
   screens: [FuelFees]
@@ -105,8 +110,9 @@
     en: What if my fuel fee slip never arrived?
   answer:
     zh: 沒有單子也能繳。登入後在「養管費」直接繳費，或申請電子繳款單寄到你的信箱。
-    en: You don't need it. Sign in and pay in Fuel fees, or request an e-slip by email there.
-  examples: 燃料稅單遺失, 汽燃費補單, 繳費單不見, replace a missing fuel tax slip
+    en: You don't need the slip. Sign in and pay in Fuel fees, or request an e-slip by email there.
+  examples: |
+    燃料稅單遺失, 汽燃費補單, 繳費單不見, replace a missing fuel tax slip, the fuel bill never arrived in the post
 
 - id: fuel-fee-history
   screens: [FuelFees]
@@ -114,10 +120,12 @@
     zh: 養管費的繳費紀錄在哪裡？
     en: Where is my fuel fee history?
   answer:
-    zh: 在「養管費」切到繳費紀錄，就有各年度的紀錄和收據。在超商繳的要 1 到 3 天才會入帳。
+    zh: 在「養管費」切到「繳納紀錄」，就有各年度的紀錄和收據。在超商繳的要 1 到 3 天才會入帳。
     en: Switch to the history tab in Fuel fees for each year's payment and receipt. A store payment takes 1 to 3 days to
       show.
-  examples: 燃料稅收據, 汽燃費在超商繳了還顯示未繳, 燃料費扣款了還在處理中, receipt for last year's fuel tax, paid the fuel fee but it still shows
+  examples: |
+    燃料稅收據, 汽燃費在超商繳了還顯示未繳, 燃料費扣款了還在處理中, receipt for last year's fuel tax,
+    paid the fuel fee but it still shows
 
 - id: fuel-fee-refund
   screens: [FuelFees, Offices]
@@ -129,7 +137,9 @@
     zh: 報廢、停駛或失竊，只算到前一天，多繳的按日退還。過戶前則要先繳清當期費用和欠費。
     en: After scrapping, laying up or theft you pay only up to the day before, and the rest is refunded by the day.
       Before a sale, the current period and any arrears must be paid.
-  examples: 燃料稅退費, 車已經報廢還收到汽燃費, 車賣了燃料費誰繳, 汽燃費重複繳, fuel tax refund, sold my car but still got a fuel bill
+  examples: |
+    燃料稅退費, 車已經報廢還收到汽燃費, 車賣了燃料費誰繳, 汽燃費重複繳, fuel tax refund,
+    sold my car but still got a fuel bill
 
 - id: plate-tax
   screens: [FuelFees]
@@ -137,7 +147,7 @@
     zh: 可以繳牌照稅嗎？
     en: Can I pay the vehicle licence tax here?
   answer:
-    zh: 不行。牌照稅由各縣市稅捐機關徵收，和公路養管費（原汽燃費）是兩筆。路伴可以繳的是罰單和公路養管費。
-    en: No. Your city or county's tax office collects it, separately from the fuel fee. Luban takes tickets and fuel
-      fees.
+    zh: 牌照稅由各縣市稅捐機關徵收，和公路養管費（原汽燃費）是兩筆。路伴可以繳的是罰單和公路養管費。
+    en: Your city or county's tax office collects the licence tax, separately from the fuel fee. Luban takes tickets and
+      fuel fees.
   examples: 牌照稅, 牌照稅和燃料稅差在哪, is plate tax the same as the fuel fee

@@ -7,9 +7,9 @@
   answer:
     zh: 登入後可以看到學習駕照的號碼、車種、發照日、到期日和剩餘天數。
     en: Sign in to see your learner permit's number, class, dates and days left.
-  examples:
-    學照, 查學習駕照, 我的學照過期了嗎, 學習駕駛證的號碼, 學照狀態, 學照發照日期, find my learner's permit number, is my permit still valid,
-    learner permit status
+  examples: |
+    學照, 查學習駕照, 我的學照過期了嗎, 學習駕駛證的號碼, 學照狀態, 學照發照日期, find my learner's permit number,
+    is my permit still valid, learner permit status, 學習駕照的車種, 駕訓班要學照編號
 
 - id: learner-permit-validity
   screens: [LearnerPermit]
@@ -33,7 +33,9 @@
     zh: 年滿 18 歲，通過體格檢查和體能測驗，就能向監理站申請。學習滿 3 個月才能考小型車普通駕照。
     en: Apply at a vehicle office once you are 18 and have passed the medical and fitness checks. You need 3 months as a
       learner before the car test.
-  examples: 辦學照要帶什麼, 學照拿多久才能考駕照, 幾歲可以辦學習駕照, 想學開車, how long must I hold a learner permit before the driving test
+  examples: |
+    辦學照要帶什麼, 學照拿多久才能考駕照, 幾歲可以辦學習駕照, 想學開車,
+    how long must I hold a learner permit before the driving test
 
 - id: learner-driving
   screens: [LearnerPermit]
@@ -43,7 +45,8 @@
     en: Can I drive on the road with a learner permit?
   answer:
     zh: 只能在指定的道路和時間練習，而且要有持該車種駕照的人在旁指導。
-    en: Only on the designated roads at the designated times, with someone beside you who is licensed for that class.
+    en: A learner may drive only on the designated roads at the designated times, with someone beside you who is
+      licensed for that class.
   examples: 拿學照可以自己開車嗎, 路上練車, can a learner drive alone
 
 - id: my-appointments
@@ -53,11 +56,12 @@
     zh: 我的預約是什麼時候？
     en: When is my appointment?
   answer:
-    zh: 登入後，「我的預約」會列出即將到來和過去的預約，包含時間、地點和狀態。
+    zh: 登入後，「預約服務」會列出即將到來和過去的預約，包含時間、地點和狀態。
     en: Sign in to see your upcoming and past appointments, with their time, place and status.
-  examples:
-    查預約, 我有報名成功嗎, 我的路考是哪一天, 我約幾點, 我的驗車預約是哪天, 預約紀錄, show my bookings, when is my driving test, did my booking
-    go through, where is my appointment
+  examples: |
+    查預約, 我有報名成功嗎, 我的路考是哪一天, 我約幾點, 預約紀錄, show my bookings, when is my driving test,
+    where is my appointment, 查我的驗車預約是哪天, have I booked a driving test, did my booking go through,
+    do I have an appointment
 
 - id: book-licence-test
   screens: [Appointments]
@@ -68,9 +72,10 @@
     zh: 選汽車或機車、監理站和日期，挑一個還有名額的時段，確認就完成。用身分證字號和生日登入即可報名。
     en: Choose car or motorcycle, an office and a date, pick an open slot and confirm. Your ID number and birth date are
       enough to sign up.
-  examples:
-    考駕照, 預約, 我要考機車駕照, 汽車路考線上預約, 報名筆試, 在監理站預約考試, 考照費用, sign up for the scooter licence exam, book the written
-    test, make an appointment, how do I get a motorcycle licence
+  examples: |
+    考駕照, 預約, 我要考機車駕照, 汽車路考線上預約, 報名筆試, 在監理站預約考試, 考照費用,
+    sign up for the scooter licence exam, book the written test, make an appointment, 我想報考,
+    I want to take the driving test, take the riding exam, schedule my driving test
 
 - id: earliest-slot
   screens: [Appointments]
@@ -78,12 +83,13 @@
     zh: 考照名額都滿了怎麼辦？
     en: How do I find the earliest test slot?
   answer:
-    zh: 用「找最早的時段」，一次列出各監理站最快的名額和距離。有人取消時名額會馬上釋出，可以常回來看。
+    zh: 用「找最早時段」，一次列出各監理站最快的名額和距離。有人取消時名額會馬上釋出，可以常回來看。
     en: '"Find the earliest slot" lists the first open slots across all offices, with their distances. A cancelled seat
       opens again at once, so check back.'
-  examples:
-    哪裡還有路考名額, 最快什麼時候能考機車駕照, 都約不到, 台北監理站考試還有位子嗎, 可以候補嗎, everything is fully booked, driving test availability
-    in Taipei, which office has open slots
+  examples: |
+    哪裡還有路考名額, 最快什麼時候能考機車駕照, 都約不到, 台北監理站考試還有位子嗎, 可以候補嗎,
+    everything is fully booked, driving test availability in Taipei, which office has open slots,
+    any test dates available
 
 - id: cancel-appointment
   screens: [Appointments]
@@ -91,10 +97,12 @@
     zh: 怎麼取消預約？
     en: How do I cancel an appointment?
   answer:
-    zh: 在「我的預約」打開那筆預約並取消，最晚在開始前 24 小時。之後就不能線上取消，請直接聯絡監理站。
-    en: Open it in My appointments and cancel, until 24 hours before it starts. After that it can't be cancelled here,
-      so call the office.
-  examples: 取消考照報名, 路考那天不能去, 最晚何時可以取消, 為什麼不能取消預約, cancel my driving test, how late can I cancel a booking
+    zh: 在「預約服務」打開那筆預約並取消，最晚在開始前 24 小時。之後就不能線上取消，請直接聯絡監理站。
+    en: Open it in Appointments and cancel, until 24 hours before it starts. After that it can't be cancelled here, so
+      call the office.
+  examples: |
+    取消考照報名, 路考那天不能去, 最晚何時可以取消, 為什麼不能取消預約, cancel my driving test,
+    how late can I cancel a booking, 取消我的預約, 可以取消嗎
 
 - id: change-appointment
   screens: [Appointments]
@@ -102,10 +110,12 @@
     zh: 預約可以改時間嗎？
     en: Can I change my appointment time?
   answer:
-    zh: 可以，最晚在開始前 24 小時。在「我的預約」選更改時間；新時段訂到之前，原本的名額會保留。
-    en: Yes, until 24 hours before it starts. Choose "Change time" in My appointments. You keep your old seat until the
+    zh: 最晚在開始前 24 小時，可以在「預約服務」選更改時間；新時段訂到之前，原本的名額會保留。
+    en: Until 24 hours before it starts, you can choose "Change time" in Appointments. You keep your old seat until the
       new one is booked.
-  examples: 路考改期, 考試想換一天, 預約換別的監理站, move my driving test to another date, reschedule
+  examples: |
+    路考改期, 考試想換一天, 預約換別的監理站, move my driving test to another date, reschedule, 更換時段,
+    switch to a different slot, 約好的考試想延後
 
 - id: second-appointment
   screens: [Appointments]
@@ -148,7 +158,9 @@
     zh: 身分證、體檢合格的駕照申請書，和 3 張兩年內的 1 吋彩色照片。考汽車還要帶學習駕照。
     en: Your ID card, the application form with a passed medical check, and three 1-inch colour photos from the last two
       years. For a car, bring your learner permit too.
-  examples: 路考要帶身分證嗎, 考機車要帶幾張照片, 筆試要帶什麼, what to bring to the scooter test, what do I bring to my appointment
+  examples: |
+    路考要帶身分證嗎, 考機車要帶幾張照片, 筆試要帶什麼, what to bring to the scooter test,
+    what do I bring to my appointment, what do I need for the test
 
 - id: test-eligibility
   screens: [Appointments]
@@ -169,9 +181,9 @@
     zh: 考照前要體檢嗎？
     en: Do I need a medical check before the test?
   answer:
-    zh: 要。請先到公立醫院、衛生機關或監理機關指定的診所檢查。申請學習駕照時已合格的，1 年內不用再檢查。
-    en: Yes, at a public hospital, a health centre or a clinic that the authority names. One passed for your learner
-      permit counts for a year.
+    zh: 考照前要先到公立醫院、衛生機關或監理機關指定的診所體檢。申請學習駕照時已合格的，1 年內不用再檢查。
+    en: You need a medical check before the test, at a public hospital, a health centre or a clinic that the authority
+      names. One passed for your learner permit counts for a year.
   examples: 駕照體檢去哪裡做, 考駕照視力標準, eyesight requirements for a driving licence
 
 - id: retake-test
@@ -195,7 +207,7 @@
   answer:
     zh: 路考 70 分及格，而且要先通過筆試。
     en: 70 out of 100, and you must pass the written test first.
-  examples: 路考要幾分才會過, score needed to pass the road test
+  examples: 路考扣分標準, how is the road test scored
 
 - id: bus-driver-training
   screens: [Appointments]
@@ -203,9 +215,9 @@
     zh: 職業大客車駕駛怎麼預約回訓？
     en: How do bus drivers book periodic training?
   answer:
-    zh: 在預約裡選大客車定期訓練，再選監理站、日期和時段。開始前 24 小時都可以取消或改時間。
-    en: Choose bus driver training in Licence booking, then an office, date and slot. You can cancel or change it until
-      24 hours before.
-  examples:
-    定期訓練, 回訓還有名額嗎, 客運司機受訓, 遊覽車駕駛要上的課程, 取消回訓, 大客車講習, professional driver training dates, refresher course for
-    coach drivers
+    zh: 在「預約服務」選大客車駕駛定期訓練，再選監理站、日期和時段。開始前 24 小時都可以取消或改時間。
+    en: Choose bus driver training in Appointments, then an office, date and slot. You can cancel or change it until 24
+      hours before.
+  examples: |
+    定期訓練, 回訓還有名額嗎, 客運司機受訓, 遊覽車駕駛要上的課程, 取消回訓, 大客車講習,
+    professional driver training dates, refresher course for coach drivers, 遊覽車司機報名訓練

@@ -7,9 +7,10 @@
   answer:
     zh: 用會員帳號登入後，「我的」會顯示每張駕照的種類、有效日期和狀態。
     en: Sign in as a member, and Me shows each licence's class, expiry date and status.
-  examples:
-    駕照, 查駕照狀態, 我的駕照還有效嗎, 我的駕照有被吊銷嗎, 我有哪些駕照, 駕照有沒有過期, 駕照吊扣到什麼時候, 我的駕照資料, is my licence suspended, show my
-    licence details, which licence class do I hold, licence expiry date
+  examples: |
+    駕照, 查駕照狀態, 我的駕照還有效嗎, 我的駕照有被吊銷嗎, 我有哪些駕照, 駕照有沒有過期, 駕照吊扣到什麼時候,
+    我的駕照資料, is my licence suspended, show my licence details, which licence class do I hold,
+    licence expiry date, 我有沒有汽車駕照, my motorcycle licence, 查詢我的駕照, 不記得駕照是否有效
 
 - id: my-vehicles
   screens: [Member, Mileage]
@@ -20,7 +21,8 @@
   answer:
     zh: 會員可以在「我的」看到名下的汽機車。用身分證字號登入，也能在「里程查詢」看到自己的車牌。
     en: Members see their cars and motorcycles in Me. With an ID sign-in, your plates are listed in Mileage.
-  examples: 查名下車輛, 我的車籍資料, 我有幾輛機車, 我的車牌號碼, list my vehicles, how many cars do I own
+  examples: |
+    查名下車輛, 我的車籍資料, 我有幾輛機車, 我的車牌號碼, list my vehicles, how many cars do I own, 我的車輛紀錄
 
 - id: member-page
   screens: [Member]
@@ -31,7 +33,9 @@
     zh: 「我的」會依急迫程度列出待辦提醒，還有你的駕照、車輛和通訊地址，點一下就能去處理。
     en: Me lists what needs your attention, most urgent first, with your licences, vehicles and addresses. Tap one to
       deal with it.
-  examples: 我有什麼待辦事項, 個人頁面在哪, 查看我的駕照和車輛, open my profile, does anything need my attention, see my licences and vehicles
+  examples: |
+    我有什麼待辦事項, 個人頁面在哪, open my profile, does anything need my attention, 我有什麼快到期,
+    what deadlines do I have, 查看會員資料, my member information
 
 - id: birthday-greeting
   screens: [Member]
@@ -42,7 +46,7 @@
     zh: 會員生日當天打開「我的」，會看到一次生日祝福，訊息裡也會收到一則。2 月 29 日生日的人，平年在 28 日。
     en: Members see it once in Me on their birthday, and get a message too. A 29 February birthday falls on the 28th in
       other years.
-  examples: 生日畫面, 為什麼沒有生日快樂, birthday screen
+  examples: 生日畫面, 為什麼沒有生日快樂, birthday screen, 生日會收到什麼訊息
 
 - id: change-address
   screens: [Addresses]
@@ -53,9 +57,10 @@
     zh: 用會員帳號登入，在「通訊地址」選縣市和鄉鎮市區、填街道後儲存。之後的通知會寄到這裡；這不會變更戶籍地址。
     en: Sign in as a member, open Addresses, choose the city and district, enter the street and save. Notices then go
       there. It doesn't change your household registration.
-  examples:
-    地址, 變更住址, 設定住居所, 查我的地址, 駕照地址變更, 地址填錯了, update my mailing address, set my residence address, change the
-    address for my car, 我搬到台中了
+  examples: |
+    地址, 變更住址, 設定住居所, 查我的地址, 駕照地址變更, 地址填錯了, update my mailing address,
+    set my residence address, change the address for my car, 我搬到台中了, 戶籍地址和住的地方不同,
+    監理站登記的地址怎麼改
 
 - id: redirect-mail
   screens: [Addresses]
@@ -63,12 +68,11 @@
     zh: 罰單可以不要寄到戶籍地嗎？
     en: Can tickets be posted to where I live now?
   answer:
-    zh: 可以。設定住居所或就業處所地址後，罰單和通知會優先寄到那裡，而不是戶籍地。
-    en: Yes. Once you set a residence or workplace address, tickets and notices go there ahead of your household
-      address.
-  examples:
-    信都寄到老家, 紅單改寄到租屋處, 通知單寄去爸媽家, 罰單會寄到哪裡, 燃料稅單寄到舊地址, letters go to my old address, send my notices somewhere
-    else, where is my post sent
+    zh: 設定住居所或就業處所地址後，罰單和通知會優先寄到那裡，而不是戶籍地。
+    en: Once you set a residence or workplace address, tickets and notices go there ahead of your household address.
+  examples: |
+    信都寄到老家, 紅單改寄到租屋處, 通知單寄去爸媽家, 罰單會寄到哪裡, 燃料稅單寄到舊地址,
+    letters go to my old address, send my notices somewhere else, where is my post sent, 通知寄到哪裡, 信寄錯地方
 
 - id: workplace-address
   screens: [Addresses]
@@ -76,12 +80,12 @@
     zh: 通知可以寄到上班的地方嗎？
     en: Can I add my work address?
   answer:
-    zh: 可以，在「通訊地址」填就業處所。住居所是你實際住的地方，就業處所是上班的地方，後者可以不填。
-    en: Yes, in Addresses. The residence is where you actually live and the workplace is where you work. The workplace
-      is optional.
-  examples:
-    新增就業處所, 罰單寄到公司, 住居所和就業處所的差別, 刪除工作地址, send letters to my office, difference between residence and workplace
-    address, remove my workplace
+    zh: 在「通訊地址」可以填就業處所。住居所是你實際住的地方，就業處所是上班的地方，後者可以不填。
+    en: You can add a workplace in Addresses. The residence is where you actually live and the workplace is where you
+      work. The workplace is optional.
+  examples: |
+    新增就業處所, 罰單寄到公司, 住居所和就業處所的差別, 刪除工作地址, send letters to my office,
+    difference between residence and workplace address, remove my workplace, 怎麼填就業處所地址
 
 - id: uncollected-mail
   screens: [Addresses, Tickets]
@@ -90,9 +94,11 @@
     en: Does a notice count if I never received it?
   answer:
     zh: 通知寄到你登記的地址，即使沒去領，也算送達。請把地址改成收得到信的地方，並定期在路伴查罰單。
-    en: Yes. A notice posted to your registered address counts as served even if nobody collects it. Keep that address
+    en: A notice posted to your registered address counts as served even if nobody collects it. Keep that address
       current, and check your tickets here now and then.
-  examples: 寄存送達, 掛號沒人收, 都收不到監理站的信, 罰單寄到舊家沒收到, I missed a registered letter, never got the letter in the mail
+  examples: |
+    寄存送達, 掛號沒人收, 都收不到監理站的信, 罰單寄到舊家沒收到, I missed a registered letter,
+    never got the letter in the mail
 
 - id: postcode
   screens: [Addresses]
@@ -112,9 +118,10 @@
   answer:
     zh: 會員按右上角的鈴鐺就能看訊息，包括新罰單、繳費期限、驗車和預約提醒。
     en: Members tap the bell at the top for messages about new tickets, due dates, inspections and appointments.
-  examples:
-    收件匣, 我有未讀訊息嗎, 之前的推播在哪裡, 查看通知, 通知紀錄, 監理站傳給我的訊息, 剛剛的通知不小心滑掉了, any new messages, see past notifications, find
-    a notification that I dismissed
+  examples: |
+    收件匣, 我有未讀訊息嗎, 之前的推播在哪裡, 查看通知, 通知紀錄, 監理站傳給我的訊息, 剛剛的通知不小心滑掉了,
+    any new messages, see past notifications, find a notification that I dismissed, 訊息中心在哪裡,
+    where are the notices that you sent me, 驗車的通知要去哪裡看, where can I reread the ticket notification
 
 - id: add-to-calendar
   screens: [Messages, Appointments]
@@ -125,7 +132,9 @@
     zh: 打開有日期的訊息，按「加入行事曆」並允許權限。預約完成的畫面也有同樣的按鈕。
     en: Open a message that has a date, tap "Add to calendar" and allow access. A booking's confirmation has the same
       button.
-  examples: 行事曆, 提醒同步到手機日曆, 把驗車日期存到行事曆, put the reminder in my calendar, add the inspection date to my calendar
+  examples: |
+    行事曆, 提醒同步到手機日曆, 把驗車日期存到行事曆, put the reminder in my calendar,
+    add the inspection date to my calendar, 預約加到行事曆
 
 - id: calendar-permission
   screens: [Messages]

@@ -7,9 +7,10 @@
     zh: 用「模擬考」，選汽車或機車就能開始，不必登入。考完馬上有分數，還能檢討答錯的題目。
     en: Take a mock test for car or motorcycle, with no sign-in. You get your score at once and can review what you got
       wrong.
-  examples:
-    模擬考, 筆試, 機車駕照題庫, 汽車筆試模擬測驗, 考駕照前想刷題, 怎麼準備筆試, 複習交通標誌, driving theory practice questions, study for the
-    scooter test, quiz me on road signs, start a mock exam
+  examples: |
+    模擬考, 筆試, 機車駕照題庫, 汽車筆試模擬測驗, 考駕照前想刷題, 怎麼準備筆試, 複習交通標誌,
+    driving theory practice questions, study for the scooter test, quiz me on road signs, start a mock exam,
+    考試前想練習, practise for my driving test, 機車筆試線上練習
 
 - id: written-test-pass-mark
   screens: [MockTest]
@@ -20,9 +21,9 @@
   answer:
     zh: 85 分及格。模擬考 40 題要答對 34 題，50 題要答對 43 題。
     en: 85%. In a mock test that is 34 right out of 40, or 43 out of 50.
-  examples:
-    模擬考及格標準, 筆試最多可以錯幾題, 機車駕照筆試及格分數, 要答對幾題, what score do I need to pass the mock test, how many can I get
-    wrong on the theory test
+  examples: |
+    模擬考及格標準, 筆試最多可以錯幾題, 機車駕照筆試及格分數, 要答對幾題, what score do I need to pass the mock test,
+    how many can I get wrong on the theory test, 考試幾分及格, what is the pass mark
 
 - id: written-test-format
   screens: [MockTest]
@@ -33,7 +34,9 @@
     zh: 模擬考預設 40 題、限時 30 分鐘，時間到自動交卷。正式筆試已改為 50 題，模擬考也可以選 50 題。
     en: A mock test has 40 questions and 30 minutes, then submits itself. The real test has moved to 50 questions, and
       you can choose that length too.
-  examples: 模擬考限時幾分鐘, 筆試題數, 模擬考時間到會怎樣, 模擬考可以暫停嗎, number of questions in the theory test, mock test time limit
+  examples: |
+    模擬考限時幾分鐘, 筆試題數, 模擬考時間到會怎樣, 模擬考可以暫停嗎, number of questions in the theory test,
+    mock test time limit
 
 - id: mock-test-language
   screens: [MockTest]
@@ -41,8 +44,8 @@
     zh: 模擬考有英文版嗎？
     en: Is the mock test available in English?
   answer:
-    zh: 有。開始前可以選中文或英文題目，和 App 的語言無關。
-    en: Yes. Choose Chinese or English questions before you start, whatever the app's language.
+    zh: 開始前可以選中文或英文題目，和 App 的語言無關。
+    en: Choose Chinese or English questions before you start, whatever the app's language.
   examples: 英文題庫, 筆試可以用英文考嗎, 外國人想練習筆試, theory test practice in English
 
 - id: mock-test-review
@@ -72,8 +75,8 @@
     zh: 沒有網路也能做模擬考嗎？
     en: Do mock tests work offline?
   answer:
-    zh: 可以。題庫下載過一次之後，沒有網路也能考，圖片也看得到。
-    en: Yes. After the questions have been downloaded once, tests work offline, pictures included.
+    zh: 題庫下載過一次之後，沒有網路也能考，圖片也看得到。
+    en: After the questions have been downloaded once, tests work offline, pictures included.
   examples: 離線練習題庫, practise without internet
 
 - id: mock-test-source
@@ -82,6 +85,7 @@
     zh: 模擬考和正式考題一樣嗎？
     en: Are the mock questions the same as the real test?
   answer:
-    zh: 不一定。模擬考是練習題，內容涵蓋交通法規和標誌，正式考試的題目可能不同。
-    en: Not necessarily. They are practice questions on traffic rules and signs, and the real test may ask others.
+    zh: 「模擬考」會標示目前是官方題庫，還是依法規編寫的練習題；正式考試的題目可能不同。
+    en: Mock test says whether it has the official bank or practice questions written from the law, and the real test
+      may ask others.
   examples: 題庫是官方最新的嗎, is the question bank official

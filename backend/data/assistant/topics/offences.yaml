@@ -30,7 +30,7 @@
   answer:
     zh: 違規停車 NT$600 到 1,200，併排停車 NT$1,800 到 3,000。實際金額以罰單為準。
     en: Illegal parking costs NT$600 to 1,200, and double parking NT$1,800 to 3,000. The ticket has the exact amount.
-  examples: 停紅線被開單, 併排罰款多少錢, penalty for double parking
+  examples: 停紅線被開單, 併排罰款多少錢, penalty for double parking, 違停一張多少
 
 - id: drink-driving-fine
   screens: [Tickets]
@@ -132,9 +132,9 @@
     zh: 可以繳停車費或通行費嗎？
     en: Can I pay tolls or parking fees here?
   answer:
-    zh: 不行，請向收費單位繳納。經催繳仍不繳會被罰 NT$300，那張罰單才會出現在路伴。
-    en: No, pay those to whoever charges them. If you ignore their reminder you are fined NT$300, and that ticket does
-      appear here.
+    zh: 停車費和通行費不能在路伴繳，請向收費單位繳納。經催繳仍不繳會被罰 NT$300，那張罰單才會出現在路伴。
+    en: Luban doesn't take tolls or parking fees, so pay whoever charges them. If you ignore their reminder you are
+      fined NT$300, and that ticket does appear here.
   examples: etag欠費, 路邊停車費忘記繳, unpaid freeway toll
 
 - id: accident

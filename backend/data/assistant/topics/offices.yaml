@@ -8,9 +8,9 @@
     zh: 「監理站」會依距離列出全台的監理所和監理站，也能看地圖或搜尋。點開就有地址、電話和導航。
     en: Offices lists every office and station by distance, on a map too. Open one for its address, phone number and
       directions.
-  examples:
-    監理站, 監理所在哪裡, 台中監理站地址, 監理站怎麼去, 監理站地圖, find an office near me, directions to the Taipei motor vehicle
-    office, address of the station
+  examples: |
+    監理站, 監理所在哪裡, 台中監理站地址, 監理站怎麼去, 監理站地圖, find an office near me,
+    directions to the Taipei motor vehicle office, address of the station, 附近哪裡可以辦
 
 - id: office-queue
   screens: [Offices]
@@ -21,9 +21,10 @@
     zh: 「監理站」會顯示各窗口的等候人數，每分鐘更新。出門前可以比一比，挑人少的去。
     en: Offices shows how many people are waiting at each counter, updated every minute. Compare a few before you set
       off.
-  examples:
-    等候人數, 哪個監理所人比較少, 窗口排隊幾個人, 台北現在要排隊嗎, 叫號進度, waiting time at the counter, how many people are in line in
-    Taipei, which office has the shortest queue
+  examples: |
+    等候人數, 哪個監理所人比較少, 窗口排隊幾個人, 台北現在要排隊嗎, 叫號進度, waiting time at the counter,
+    how many people are in line in Taipei, which office has the shortest queue, 櫃檯現在幾個人, 現場要等多久,
+    how long is the wait, 台北要等嗎
 
 - id: queue-unavailable
   screens: [Offices]
@@ -44,7 +45,9 @@
   answer:
     zh: 各站的服務時間不一定相同。在「監理站」點開要去的那一站查看，假日或中午前往請先打電話確認。
     en: Hours vary by office. Open the one that you want in Offices, and call ahead for weekends, holidays or lunchtime.
-  examples: 營業時間, 監理所假日有上班嗎, 監理站中午休息嗎, 高雄監理站開到幾點, is the DMV open on weekends, what time does the Taipei office close
+  examples: |
+    營業時間, 監理所假日有上班嗎, 監理站中午休息嗎, 高雄監理站開到幾點, is the DMV open on weekends,
+    what time does the Taipei office close, 中午有上班嗎, are you open on holidays
 
 - id: contact-person
   screens: [Offices]
@@ -54,7 +57,8 @@
   answer:
     zh: 請撥公路局免付費專線 0800-231-035。各監理站的電話在「監理站」，點一下就能撥。
     en: Call the Highway Bureau free on 0800-231-035. Each office's own number is in Offices, one tap from a call.
-  examples: 轉專人, 客服電話, 監理所的電話號碼, 我要投訴, speak to a human, hotline number, phone number of the Taipei office
+  examples: |
+    轉專人, 客服電話, 監理所的電話號碼, 我要投訴, speak to a human, hotline number, phone number of the Taipei office
 
 - id: announcements
   screens: [Home, Offices]
@@ -77,9 +81,10 @@
     zh: 先繳清罰單和公路養管費。買賣雙方一起填過戶登記書，帶身分證件、行照和新領牌照登記書車主聯，到監理站辦理。
     en: Pay any tickets and fuel fees first. Seller and buyer then fill in the transfer form together at a vehicle
       office, with their IDs, the registration card and the owner's copy of the original registration.
-  examples:
-    過戶, 機車過戶要帶什麼, 買二手車過戶手續, 車子過戶給家人, 有罰單沒繳可以過戶嗎, I am selling my scooter, documents for an ownership transfer,
-    transfer my car to my son
+  examples: |
+    過戶, 機車過戶要帶什麼, 買二手車過戶手續, 車子過戶給家人, 有罰單沒繳可以過戶嗎, I am selling my scooter,
+    documents for an ownership transfer, transfer my car to my son, 把機車送給家人,
+    bought a used car and need to change ownership
 
 - id: lost-licence
   screens: [Offices]
@@ -90,7 +95,9 @@
   answer:
     zh: 帶身分證件到監理站，填異動登記書申請補發。損壞的駕照也一樣可以換發。
     en: Take your ID to a vehicle office and fill in the form for a replacement. The same goes for a damaged licence.
-  examples: 駕照不見了, 補駕照要帶什麼, 錢包掉了駕照要去哪補辦, my driving licence was stolen, damaged licence
+  examples: |
+    駕照不見了, 補駕照要帶什麼, 錢包掉了駕照要去哪補辦, my driving licence was stolen, damaged licence,
+    駕照和行照都掉了
 
 - id: lost-registration
   screens: [Offices]
@@ -147,9 +154,9 @@
     zh: 車子很久不開，可以辦停駛嗎？
     en: Can I take my car off the road for a while?
   answer:
-    zh: 可以。到監理站辦停駛並繳存車牌和行照，期間不收公路養管費。最長 1 年，逾期牌照會被註銷。
-    en: Yes. Register it at a vehicle office and deposit the plates and registration card. No fuel fee is charged
-      meanwhile. After a year the plates are cancelled.
+    zh: 到監理站辦停駛並繳存車牌和行照，期間不收公路養管費。最長 1 年，逾期牌照會被註銷。
+    en: To take a vehicle off the road, register that at a vehicle office and deposit the plates and registration card.
+      No fuel fee is charged meanwhile. After a year the plates are cancelled.
   examples: 停駛, 申請復駛, lay up a vehicle
 
 - id: inherit-vehicle
@@ -171,9 +178,9 @@
     zh: 車子改色或改裝要登記嗎？
     en: Must I register a car's new colour or modification?
   answer:
-    zh: 要。顏色、引擎、車身、座位或頭燈等有變更，都要到監理站檢驗合格並辦理變更登記。
-    en: Yes. A change of colour, engine, body, seats or headlights must pass an inspection and be registered at a
-      vehicle office.
+    zh: 顏色、引擎、車身、座位或頭燈等有變更，都要到監理站檢驗合格並辦理變更登記。
+    en: A change of colour, engine, body, seats or headlights must pass an inspection and be registered at a vehicle
+      office.
   examples: 變更車身顏色, 機車改裝, I repainted my car
 
 - id: renew-licence
@@ -207,9 +214,9 @@
     zh: 改名字後，駕照和行照要換嗎？
     en: I changed my name. Do I need a new licence?
   answer:
-    zh: 要。帶身分證或戶口名簿到監理站辦理變更，換發新駕照，名下車輛也要辦變更登記。
-    en: Yes. Take your ID or household certificate to a vehicle office for a new licence, and update your vehicles'
-      registration too.
+    zh: 改名後，請帶身分證或戶口名簿到監理站辦理變更，換發新駕照，名下車輛也要辦變更登記。
+    en: After a change of name, take your ID or household certificate to a vehicle office for a new licence, and update
+      your vehicles' registration too.
   examples: 駕照姓名變更, 改名後駕照, update the name on my registration card
 
 - id: international-licence

@@ -7,7 +7,9 @@
   answer:
     zh: 登入後可以看到每張駕照近 12 個月的點數，以及每筆記點的日期和到期日。
     en: Sign in to see each licence's total for the last 12 months, with the date and expiry of every entry.
-  examples: 記點, 查記點, 我有沒有被記點, 我的駕照被扣幾分, 點數在哪裡看, 記點紀錄, 我的點數還剩多少, check my demerit points, points on my licence, points balance
+  examples: |
+    記點, 查記點, 我有沒有被記點, 我的駕照被扣幾分, 點數在哪裡看, 記點紀錄, 我的點數還剩多少, check my demerit points,
+    points on my licence, points balance, 闖紅燈後我的點數有多少, 我的機車駕照被記幾點
 
 - id: points-threshold
   screens: [Points]
@@ -20,9 +22,9 @@
     zh: 一年內記滿 12 點，吊扣駕照 2 個月。兩年內被吊扣 2 次後再被記點，就會吊銷。路伴從 6 點開始提醒你。
     en: 12 points in a year suspend the licence for 2 months. After two suspensions in two years, another point revokes
       it. Luban warns you from 6 points.
-  examples:
-    違規點數上限, 記點累積太多會怎樣, 幾點會被吊照, 我是不是快被吊扣了, 點數出現警告, what happens at 12 points, am I close to losing my licence,
-    points limit, why is there a points warning
+  examples: |
+    違規點數上限, 記點累積太多會怎樣, 幾點會被吊照, 我是不是快被吊扣了, 點數出現警告, what happens at 12 points,
+    am I close to losing my licence, points limit, why is there a points warning
 
 - id: points-expiry
   screens: [Points]
@@ -34,7 +36,9 @@
   answer:
     zh: 點數以一年為計算期間，每一筆各有到期日，不會在年底一起歸零。到期日列在每筆記點旁。
     en: Points count for a year. Each entry expires on its own date, shown beside it, so they don't all reset at once.
-  examples: 記點多久消失, 點數有效期限, 點數會過期嗎, 記點會重新計算嗎, do demerit points reset, when will the points drop off, points expiry date
+  examples: |
+    記點多久消失, 點數有效期限, 點數會過期嗎, 記點會重新計算嗎, do demerit points reset,
+    when will the points drop off, points expiry date
 
 - id: points-course
   screens: [Points, Offices]
@@ -48,6 +52,18 @@
       year. Apply at a vehicle office.
   examples: 道安講習, 上課抵記點, 怎麼銷點, 報名道安講習, road safety class to clear points
 
+- id: points-after-payment
+  screens: [Points]
+  relatedRecords: points
+  source: Penalty Act 63; Penalty Standards 48
+  question:
+    zh: 繳完罰單，點數會消掉嗎？
+    en: Do points go away once I pay the fine?
+  answer:
+    zh: 罰鍰和記點是分開的，繳了罰鍰，點數仍會留到它的到期日。
+    en: The fine and the points are separate, and the points stay until their own expiry date.
+  examples: 繳了罰款還會記點嗎, I paid the ticket but still have the points
+
 - id: points-per-licence
   screens: [Points]
   source: Penalty Standards 70
@@ -55,9 +71,9 @@
     zh: 汽車和機車的點數分開算嗎？
     en: Are car and motorcycle points separate?
   answer:
-    zh: 分開算，吊扣也分開執行。路伴會分別列出每張駕照的點數。
-    en: Yes. They are counted, and lead to suspension, separately. Luban shows a total for each licence.
-  examples: 機車記點會影響汽車駕照嗎, 記點會合併嗎, do scooter points affect my car licence
+    zh: 汽車和機車的點數分開算，吊扣也分開執行。路伴會分別列出每張駕照的點數。
+    en: Car and motorcycle points are counted, and lead to suspension, separately. Luban shows a total for each licence.
+  examples: 記點會合併嗎, 汽車和機車會加起來算嗎, 機車記點會影響汽車駕照嗎, do scooter points affect a car licence
 
 - id: points-per-ticket
   screens: [Points]
@@ -69,6 +85,6 @@
     zh: 只有當場舉發的違規才可能記點，每次 1 到 3 點。照相或民眾檢舉的罰單不記點。
     en: Only tickets issued on the spot can carry points, 1 to 3 each. Tickets from cameras or public reports carry
       none.
-  examples:
-    被拍超速會記點嗎, 闖紅燈記幾點, 違停會扣點嗎, 為什麼被記點, do speed camera tickets add points, how many points for a red light,
-    will I get points for speeding
+  examples: |
+    被拍超速會記點嗎, 闖紅燈記幾點, 違停會扣點嗎, 為什麼被記點, do speed camera tickets add points,
+    how many points for a red light, will I get points for speeding

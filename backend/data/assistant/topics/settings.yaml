@@ -6,7 +6,8 @@
   answer:
     zh: 在「設定」選繁體中文或 English，整個 App 會立刻切換。
     en: Choose 繁體中文 or English in Settings, and the whole app switches at once.
-  examples: 改成英文, 有英文介面嗎, 語言設定, 英文版, switch the app to Chinese, is there an English version
+  examples: |
+    改成英文, 有英文介面嗎, 語言設定, 英文版, switch the app to Chinese, is there an English version, 看不懂中文
 
 - id: notification-settings
   screens: [Settings]
@@ -16,9 +17,10 @@
   answer:
     zh: 在「設定」可以分別開關推播和提醒。關掉之後，訊息仍會留在收件匣。
     en: Settings has the switches for push messages and reminders. With them off, messages still reach your inbox.
-  examples:
-    關掉推播, 不想收到提醒, 通知設定, 打開通知, 不要再傳訊息給我, 關閉生日推播, disable push alerts, stop sending me reminders, too many
-    notifications, enable notifications
+  examples: |
+    關掉推播, 不想收到提醒, 通知設定, 打開通知, 不要再傳訊息給我, 關閉生日推播, disable push alerts,
+    stop sending me reminders, too many notifications, enable notifications, 通知一直跳, I keep getting alerts,
+    取消通知
 
 - id: reminders
   screens: [Settings, Messages]
@@ -61,7 +63,9 @@
     zh: 在「設定」按清除本機資料，會登出並刪除離線資料、模擬考紀錄和對話。監理機關的紀錄不受影響。
     en: '"Clear local data" in Settings signs you out and erases offline data, mock test history and this chat. The
       authority''s records aren''t affected.'
-  examples: 刪除手機上的個資, 清除快取, 刪掉對話紀錄, 清空app紀錄, wipe my information from this device, delete the chat history, reset the app
+  examples: |
+    刪除手機上的個資, 清除快取, 刪掉對話紀錄, 清空app紀錄, wipe my information from this device,
+    delete the chat history, reset the app, delete it all from this phone, 把app的內容全部刪掉
 
 - id: privacy
   screens: [Settings]
@@ -80,10 +84,11 @@
     zh: 不開定位也能用嗎？
     en: Do I have to share my location?
   answer:
-    zh: 可以。定位只用來找附近的公告和監理站，送出前會先降低精確度。不開定位時，在首頁自己選地區就好。
-    en: No. It's used only to find nearby announcements and offices, and is rounded before it leaves the phone. You can
-      pick a region on Home instead.
-  examples: 為什麼要定位權限, 更改首頁的地區, why does the app need GPS, change my region, I denied location permission
+    zh: 定位只用來找附近的公告和監理站，送出前會先降低精確度。不開定位時，在首頁自己選地區就好。
+    en: Your location is used only to find nearby announcements and offices, and is rounded before it leaves the phone.
+      You can pick a region on Home instead.
+  examples: |
+    為什麼要定位權限, 更改首頁的地區, why does the app need GPS, change my region, I denied location permission
 
 - id: appearance
   screens: [Settings]
@@ -91,8 +96,8 @@
     zh: 有深色模式或大字體嗎？
     en: Is there a dark mode or larger text?
   answer:
-    zh: 有。路伴會跟著手機的深色模式和文字大小，請在手機的顯示設定調整。
-    en: Yes. Luban follows your phone's dark mode and text size, so change them in its display settings.
+    zh: 路伴會跟著手機的深色模式和文字大小，請在手機的顯示設定調整。
+    en: Luban follows your phone's dark mode and text size, so change them in its display settings.
   examples: 字太小, 切換夜間模式, change the font size
 
 - id: open-settings

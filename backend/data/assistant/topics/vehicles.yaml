@@ -6,9 +6,9 @@
   answer:
     zh: 在「里程查詢」選一個你的車牌，就有最近兩次的里程和日期，以及下次驗車日。
     en: Choose one of your plates in Mileage for its last two odometer readings and its next inspection date.
-  examples:
-    里程, 我的車跑了幾公里, 上次驗車的里程數, 里程紀錄, last odometer reading, how many km on my car, mileage recorded at the last
-    inspection
+  examples: |
+    里程, 我的車跑了幾公里, 上次驗車的里程數, 里程紀錄, last odometer reading, how many km on my car,
+    mileage recorded at the last inspection
 
 - id: abnormal-mileage
   screens: [Mileage]
@@ -19,7 +19,9 @@
     zh: 最新里程比上一次少，或兩次之間平均每天超過 1,000 公里，就會警告。可能是登錄錯誤、換過里程表或被調表，請帶保養紀錄向監理站確認。
     en: It shows when the latest reading is lower than the one before, or rose by over 1,000 km a day. That can be a
       recording error, a replaced odometer or tampering. Ask a vehicle office, with your service records.
-  examples: 調表, 里程數變少, 懷疑車子里程被動過, 公里數登記錯誤, odometer tampering, my mileage reading is wrong, reading went down
+  examples: |
+    調表, 里程數變少, 懷疑車子里程被動過, 公里數登記錯誤, odometer tampering, my mileage reading is wrong,
+    reading went down
 
 - id: missing-mileage
   screens: [Mileage]
@@ -39,8 +41,8 @@
     en: Can I check a used car's mileage?
   answer:
     zh: 只能查自己名下的車。買車前，可以請車主登入路伴，給你看最近兩次的里程和有沒有異常警告。
-    en: Only its owner can. Before you buy, ask the seller to sign in and show you the last two readings and any
-      warning.
+    en: Only a vehicle's owner can look up its mileage. Before you buy, ask the seller to sign in and show you the last
+      two readings and any warning.
   examples: 買中古車怕被調表, 查別人的車里程, 二手車, has this second-hand car been clocked
 
 - id: my-inspection
@@ -53,7 +55,9 @@
   answer:
     zh: 登入後，「里程查詢」會顯示每輛車的下次驗車日，並從 30 天前開始提醒。
     en: Sign in and Mileage shows each vehicle's next inspection date, with a warning from 30 days before.
-  examples: 下次定檢日期, 查驗車時間, 我的車該驗了嗎, 驗車到期日, next inspection date for my car, does my car need an inspection soon
+  examples: |
+    下次定檢日期, 查驗車時間, 我的車該驗了嗎, 驗車到期日, next inspection date for my car,
+    does my car need an inspection soon, 驗車日期是不是快到了
 
 - id: inspection-frequency
   screens: [Mileage, InspectionBooking]
@@ -66,7 +70,8 @@
     zh: 自用小客車未滿 5 年免驗，5 年以上每年 1 次，10 年以上每年 2 次。大型重機相同；一般機車不用定期檢驗。
     en: A private car needs none under 5 years old, one a year from 5, and two a year from 10. The same goes for large
       motorcycles. Ordinary scooters have no periodic inspection.
-  examples: 新車幾年要驗車, 機車要定檢嗎, 十年老車一年驗幾次, do scooters need an inspection, does a new car need inspecting
+  examples: |
+    新車幾年要驗車, 機車要定檢嗎, 十年老車一年驗幾次, do scooters need an inspection, does a new car need inspecting
 
 - id: inspection-window
   screens: [Mileage, InspectionBooking]
@@ -103,9 +108,10 @@
     zh: 用會員帳號登入，選車輛、監理站、日期和時段，確認就完成。也可以直接找最早的時段。
     en: Sign in as a member, choose the vehicle, station, date and time, then confirm. You can also search for the
       earliest slot.
-  examples:
-    驗車, 我要約定檢, 去哪裡驗車, 驗車還有時段嗎, 線上預約汽車檢驗, 週六可以驗車嗎, 驗車預約要會員嗎, 到監理站驗車要先預約嗎, schedule my car's inspection, where
-    can I get my car inspected, inspection slots at a station
+  examples: |
+    驗車, 我要約定檢, 去哪裡驗車, 驗車還有時段嗎, 線上預約汽車檢驗, 週六可以驗車嗎, 驗車預約要會員嗎,
+    到監理站驗車要先預約嗎, schedule my car's inspection, where can I get my car inspected,
+    inspection slots at a station, 想先約驗車時間, 預約我的車的檢驗, an inspection booking for my car
 
 - id: inspection-documents
   screens: [InspectionBooking]
@@ -114,10 +120,11 @@
     zh: 驗車要帶什麼？
     en: Which documents does an inspection need?
   answer:
-    zh: 開車過去，並帶行車執照。個人計程車還要帶執業登記證。檢驗費用請洽監理站。
-    en: Bring the vehicle and its registration card. An owner-driver taxi also needs the driver's practice certificate.
-      Ask the station about the fee.
-  examples: 定檢需要準備的證件, 驗車要帶行照和保險卡嗎, 驗車多少錢, 驗車可以請人代辦嗎, how much does the inspection cost
+    zh: 請帶行車執照、有效的強制險保險證和檢驗費，金額請洽監理站。個人計程車還要帶執業登記證。
+    en: Bring the registration card, a valid compulsory insurance certificate and the fee, which the station can tell
+      you. An owner-driver taxi also needs its practice certificate.
+  examples: |
+    定檢需要準備的證件, 驗車要帶行照和保險卡嗎, 驗車多少錢, 驗車可以請人代辦嗎, how much does the inspection cost
 
 - id: change-inspection
   screens: [InspectionBooking, Appointments]
@@ -125,12 +132,12 @@
     zh: 驗車預約可以取消或改期嗎？
     en: Can I cancel or move my inspection booking?
   answer:
-    zh: 可以，最晚在開始前 24 小時。打開那筆預約就能取消或更改時間。同時只能有一筆驗車預約。
-    en: Yes, until 24 hours before it starts. Open the booking to cancel it or change its time. You can hold one
+    zh: 最晚在開始前 24 小時，打開那筆預約就能取消或更改時間。同時只能有一筆驗車預約。
+    en: Until 24 hours before it starts, you can open the booking to cancel it or change its time. You can hold one
       inspection booking at a time.
-  examples:
-    取消驗車, 驗車改天, 更改驗車預約的日期, 兩台車可以同時預約驗車嗎, 為什麼不能再約驗車, reschedule my vehicle inspection, cancel the inspection,
-    book a second inspection
+  examples: |
+    取消驗車, 驗車改天, 更改驗車預約的日期, 兩台車可以同時預約驗車嗎, 為什麼不能再約驗車,
+    reschedule my vehicle inspection, cancel the inspection, book a second inspection
 
 - id: failed-inspection
   screens: [InspectionBooking]

@@ -47,7 +47,7 @@ export function createAssistantService({ clock, ...services }) {
       }
       const personalAnswer = await getPersonalAnswer(recordType, session, locale);
       const paragraphs = topic.records ? [personalAnswer.text] : [topic.answer[locale], personalAnswer.text];
-      return createAnswer(paragraphs.join('\n\n'), personalAnswer.screens ?? topic.screens);
+      return createAnswer(paragraphs.join('\n'), personalAnswer.screens ?? topic.screens);
     },
   };
 }

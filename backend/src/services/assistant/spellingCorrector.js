@@ -1,36 +1,36 @@
 import MiniSearch from 'minisearch';
 import { stemmer } from 'stemmer';
 
-const MIN_WORD_LENGTH = 4;
-const MAX_WORD_LENGTH = 20;
-// One edit often turns a shorter word into another real word: "paint" and "point", "plane" and "plan".
-const MIN_OMISSION_LENGTH = 6;
-const MIN_SUBSTITUTION_LENGTH = 7;
-const MIN_DOUBLE_EDIT_LENGTH = 9;
+const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,20}$/;
+// An edit often turns a shorter word into another real word: "paint" and "point", "plan" and "plane".
+const MIN_WORD_LENGTHS = { omission: 6, singleEdit: 7, doubleEdit: 9 };
 
-const sortLetters = (word) => [...word].sort().join('');
+/** The same for two words that differ only by swapped or doubled letters after the first. */
+const getLetterKey = (word) => word[0] + [...word.replace(/(.)\1/g, '$1')].sort().join('');
 
 /** Returns a function that replaces a misspelling of one of `words`, and leaves any other token as it is. */
 export function createSpellingCorrector(words) {
   const stems = new Set(words.map((word) => stemmer(word)));
+  const correctableWords = [...new Set(words)].filter((word) => CORRECTABLE_WORD_PATTERN.test(word));
+  const wordsByLetterKey = Map.groupBy(correctableWords, getLetterKey);
   const index = new MiniSearch({ idField: 'word', fields: ['word'] });
-  index.addAll([...new Set(words)].map((word) => ({ word })));
+  index.addAll(correctableWords.map((word) => ({ word })));
 
-  function findSimilarWords(token, editCount) {
-    const results = index.search(token, { fuzzy: editCount });
-    return results.map((result) => result.id).filter((word) => word[0] === token[0]);
+  function findSimilarWord(token, editCount, minLength) {
+    const results = token.length + editCount >= minLength ? index.search(token, { fuzzy: editCount }) : [];
+    return results.find(({ id: word }) => word[0] === token[0] && word.length >= minLength)?.id;
   }
 
   return function correctSpelling(token) {
-    if (token.length < MIN_WORD_LENGTH || token.length > MAX_WORD_LENGTH || stems.has(stemmer(token))) {
+    if (!CORRECTABLE_WORD_PATTERN.test(token) || stems.has(stemmer(token))) {
       return token;
     }
-    const isSingleEditTypo = (word) =>
-      word.length >= (word.length === token.length ? MIN_SUBSTITUTION_LENGTH : MIN_OMISSION_LENGTH);
-    const isDoubleEditTypo = (word) =>
-      word.length >= MIN_DOUBLE_EDIT_LENGTH || sortLetters(word) === sortLetters(token);
+    const { omission, singleEdit, doubleEdit } = MIN_WORD_LENGTHS;
     return (
-      findSimilarWords(token, 1).find(isSingleEditTypo) ?? findSimilarWords(token, 2).find(isDoubleEditTypo) ?? token
+      wordsByLetterKey.get(getLetterKey(token))?.[0] ??
+      findSimilarWord(token, 1, token.length < omission ? omission : singleEdit) ??
+      findSimilarWord(token, 2, doubleEdit) ??
+      token
     );
   };
 }

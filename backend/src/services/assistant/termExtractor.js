@@ -3,31 +3,43 @@ import { createSpellingCorrector } from './spellingCorrector.js';
 import { isChinese, isWord, tokenizeText } from './tokenizer.js';
 import { createVocabulary } from './vocabulary.js';
 
-const UNLISTED_WORD_WEIGHT = 1;
-// A lone character is usually a fragment that segmentation left over.
-const UNLISTED_CHARACTER_WEIGHT = 0.3;
+// An unlisted noun suggests another subject. Other unlisted words say little.
+const UNLISTED_WEIGHTS = { unlistedNouns: 1, unlistedWords: 0.3 };
+const NON_NOUN_PATTERN = /^.$|(ed|ly|ful|less|ous|able|ible|est)$/;
 
 const wordSegmenter = new Intl.Segmenter('zh', { granularity: 'word' });
 
 const getLength = (match) => match.end - match.start;
 const getWeight = (match) => Math.max(...match.terms.map((term) => term.weight));
 
-function createUnlistedTerm(word) {
-  const weight = word.length > 1 ? UNLISTED_WORD_WEIGHT : UNLISTED_CHARACTER_WEIGHT;
-  return { name: `~${stemmer(word)}`, category: 'unlisted', weight };
+function createUnlistedTerm(word, isLikelyNoun) {
+  const category = isLikelyNoun ? 'unlistedNouns' : 'unlistedWords';
+  return { name: `~${stemmer(word)}`, category, weight: UNLISTED_WEIGHTS[category] };
 }
 
-function compareMatches(left, right) {
-  return getLength(right) - getLength(left) || right.isExact - left.isExact || getWeight(right) - getWeight(left);
+/** Length decides. Between equal lengths, an exact match and then the heavier term wins. */
+function scoreMatch(match) {
+  return getLength(match) ** 2 + (match.isExact ? 0 : -0.5) + getWeight(match) / 100;
 }
 
-/** Returns the match that covers each token, if any. Of overlapping matches the longest wins. */
+/** Selects the non-overlapping matches with the highest total score, and returns the one that covers each token. */
 function assignMatches(tokens, matches) {
-  const tokenMatches = tokens.map(() => null);
-  for (const match of matches.toSorted(compareMatches)) {
-    if (!tokenMatches.slice(match.start, match.end).some(Boolean)) {
-      tokenMatches.fill(match, match.start, match.end);
+  const matchesByEnd = Map.groupBy(matches, (match) => match.end);
+  // bestPaths[end] is the best selection within the first `end` tokens, by its last match.
+  const bestPaths = [{ score: 0, match: null }];
+  for (let end = 1; end <= tokens.length; end += 1) {
+    bestPaths[end] = bestPaths[end - 1];
+    for (const match of matchesByEnd.get(end) ?? []) {
+      const score = bestPaths[match.start].score + scoreMatch(match);
+      if (score > bestPaths[end].score) {
+        bestPaths[end] = { score, match };
+      }
     }
+  }
+
+  const tokenMatches = tokens.map(() => null);
+  for (let { match } = bestPaths.at(-1); match; match = bestPaths[match.start].match) {
+    tokenMatches.fill(match, match.start, match.end);
   }
   return tokenMatches;
 }
@@ -39,7 +51,11 @@ function readCharacters(characters, matches) {
     const start = end;
     end += [...segment].length;
     const wordMatches = matches.slice(start, end);
-    return wordMatches.every(Boolean) ? wordMatches.flatMap((match) => match.terms) : createUnlistedTerm(segment);
+    if (wordMatches.every(Boolean)) {
+      return wordMatches.flatMap((match) => match.terms);
+    }
+    // The characters that the vocabulary lists alone are verbs and particles, which few nouns contain.
+    return createUnlistedTerm(segment, wordMatches.length > 1 && !wordMatches.some(Boolean));
   });
 }
 
@@ -67,7 +83,7 @@ export function createTermExtractor() {
       } else if (matches[start]) {
         terms.push(...matches[start].terms);
       } else if (isWord(tokens[start])) {
-        terms.push(createUnlistedTerm(tokens[start]));
+        terms.push(createUnlistedTerm(tokens[start], !NON_NOUN_PATTERN.test(tokens[start])));
       }
     }
     return terms;

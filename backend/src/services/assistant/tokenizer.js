@@ -1,7 +1,12 @@
 import { Converter } from 'opencc-js/t2cn';
 
+// NFKC expands some characters 18-fold, so the request's length limit does not bound the work.
+const MAX_NORMALIZED_LENGTH = 600;
 const TOKEN_PATTERN = /\p{Script=Han}|[\p{Letter}--\p{Script=Han}]+|\d+|[,.!?;。、]/gv;
+const APOSTROPHE_PATTERN = /['’](s\b)?/g;
 const PLATE_PATTERN = /\b([a-z]{3}\d{4}|[a-z]{2,3}-\d{3,4}|\d{3,4}-[a-z]{2,3})\b/g;
+// The Chinese yes-or-no question (合不合格), whose second half would be read as a negation (不合格).
+const A_NOT_A_PATTERN = /(\p{Script=Han})[不没]\1/gu;
 
 // Several Traditional characters share one Simplified form (臺 and 台), so this direction needs no guessing.
 const convertToSimplified = Converter({ from: 'tw', to: 'cn' });
@@ -11,6 +16,10 @@ export const isWord = (token) => /^\p{Letter}/u.test(token);
 
 /** Splits `text` into Simplified Chinese characters, lower-case words, numbers and punctuation. */
 export function tokenizeText(text) {
-  const normalizedText = text.normalize('NFKC').toLowerCase().replace(/['’]/g, '').replace(PLATE_PATTERN, ' plate ');
-  return convertToSimplified(normalizedText).match(TOKEN_PATTERN) ?? [];
+  const normalizedText = convertToSimplified(text.normalize('NFKC').slice(0, MAX_NORMALIZED_LENGTH))
+    .toLowerCase()
+    .replace(APOSTROPHE_PATTERN, '')
+    .replace(PLATE_PATTERN, ' plate ')
+    .replace(A_NOT_A_PATTERN, '是否$1');
+  return normalizedText.match(TOKEN_PATTERN) ?? [];
 }

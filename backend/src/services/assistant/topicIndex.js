@@ -1,4 +1,5 @@
 import MiniSearch from 'minisearch';
+import { isDomainTerm } from './vocabulary.js';
 
 /**
  * @typedef {import('./vocabulary.js').Term} Term
@@ -52,19 +53,24 @@ export function createTopicIndex(topics, extractTerms) {
     /** @returns {RankedTopic[]} Best first. Terms that no topic has are ignored. */
     rankTopics(terms) {
       const question = getTermWeights(terms.filter(hasTerm));
-      const questionWeight = sumWeights(question);
-      const getSimilarity = (phrasing) => computeSimilarity(question, phrasing);
+      const domainTerms = terms.filter(isDomainTerm);
       const results = index.search([...question.keys()].join(' '), { boostTerm: (name) => question.get(name) });
+
+      function scoreResult(result) {
+        const matchedNames = new Set(result.terms);
+        const similarities = phrasingsByTopic[result.id].map((phrasing) => computeSimilarity(question, phrasing));
+        const score =
+          SCORE_SHARES.similarity * Math.max(...similarities) +
+          SCORE_SHARES.coverage * (sumWeights(question, matchedNames) / sumWeights(question)) +
+          SCORE_SHARES.searchScore * (result.score / results[0].score);
+        // A long story has many everyday words, which must not outweigh its few domain terms.
+        const hasMainTerm = domainTerms.length === 0 || domainTerms.some((term) => matchedNames.has(term.name));
+        return hasMainTerm ? score : score * MISSING_MAIN_TERM_FACTOR;
+      }
 
       return results
         .slice(0, CANDIDATE_COUNT)
-        .map((result) => ({
-          topic: topics[result.id],
-          score:
-            SCORE_SHARES.similarity * Math.max(...phrasingsByTopic[result.id].map(getSimilarity)) +
-            SCORE_SHARES.coverage * (sumWeights(question, new Set(result.terms)) / questionWeight) +
-            SCORE_SHARES.searchScore * (result.score / results[0].score),
-        }))
+        .map((result) => ({ topic: topics[result.id], score: scoreResult(result) }))
         .sort((left, right) => right.score - left.score);
     },
   };

@@ -1,9 +1,12 @@
 import { loadTopics } from './assistantData.js';
 import { createTermExtractor } from './termExtractor.js';
 import { createTopicIndex } from './topicIndex.js';
+import { isDomainTerm } from './vocabulary.js';
 
-const MIN_ON_TOPIC_SCORE = 0.45;
-const MIN_AMBIGUOUS_SCORE = 0.58;
+// The less a question's words prove that it is on topic, the closer it must be to a topic.
+const MIN_SCORES = { onTopic: 0.42, ambiguous: 0.55, vague: 0.85 };
+const MAX_VAGUE_TERM_WEIGHT = 1;
+const MIN_DETAILED_WEIGHT = 10;
 const UNKNOWN_WORD_FACTOR = 3;
 const NEAREST_TOPIC_COUNT = 3;
 
@@ -14,29 +17,35 @@ const topicIndex = createTopicIndex(topics, extractTerms);
 
 const hasCategory = (terms, category) => terms.some((term) => term.category === category);
 const sumWeights = (terms) => terms.reduce((sum, term) => sum + term.weight, 0);
-const isUnknownWord = (term) => term.category === 'unlisted' && !topicIndex.hasTerm(term);
+const isUnknown = (term) => !topicIndex.hasTerm(term);
 
 function isClearlyOnTopic(terms) {
-  return hasCategory(terms, 'subjects') || (hasCategory(terms, 'sharedSubjects') && hasCategory(terms, 'context'));
+  return terms.some(isDomainTerm) || (hasCategory(terms, 'sharedSubjects') && hasCategory(terms, 'context'));
 }
 
-/** In both languages a modifier precedes its noun, so an unknown one names another field's subject: "opera ticket". */
+/** In both languages a modifier precedes its noun, so an unknown one names another field's subject: "ballet ticket". */
 function hasUnknownModifier(terms) {
-  return terms.some((term, index) => isUnknownWord(term) && terms[index + 1]?.category === 'sharedSubjects');
+  return terms.some(
+    (term, index) =>
+      term.category === 'unlistedNouns' && isUnknown(term) && terms[index + 1]?.category === 'sharedSubjects',
+  );
 }
 
-/** The share of the question, by weight, that the topics have words for. */
-function getKnownShare(terms) {
-  const unknownWeight = sumWeights(terms.filter(isUnknownWord)) * UNKNOWN_WORD_FACTOR;
-  const knownWeight = sumWeights(terms.filter(topicIndex.hasTerm));
-  return knownWeight / (knownWeight + unknownWeight);
+function getMinScore(knownTerms) {
+  if (knownTerms.every((term) => term.weight <= MAX_VAGUE_TERM_WEIGHT)) {
+    return MIN_SCORES.vague;
+  }
+  return sumWeights(knownTerms) >= MIN_DETAILED_WEIGHT ? MIN_SCORES.onTopic : MIN_SCORES.ambiguous;
 }
 
 function isConfident(terms, score) {
   if (isClearlyOnTopic(terms)) {
-    return score >= MIN_ON_TOPIC_SCORE;
+    return score >= MIN_SCORES.onTopic;
   }
-  return !hasUnknownModifier(terms) && score * getKnownShare(terms) >= MIN_AMBIGUOUS_SCORE;
+  const knownTerms = terms.filter(topicIndex.hasTerm);
+  const knownWeight = sumWeights(knownTerms);
+  const knownShare = knownWeight / (knownWeight + UNKNOWN_WORD_FACTOR * sumWeights(terms.filter(isUnknown)));
+  return !hasUnknownModifier(terms) && score * knownShare >= getMinScore(knownTerms);
 }
 
 /**

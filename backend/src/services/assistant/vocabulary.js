@@ -6,7 +6,7 @@ import { isChinese, tokenizeText } from './tokenizer.js';
 /**
  * @typedef {object} Term
  * @property {string} name A concept, or the stem of a word that the vocabulary lacks.
- * @property {keyof typeof CATEGORY_WEIGHTS | 'unlisted'} category
+ * @property {keyof typeof CATEGORY_WEIGHTS | 'unlistedNouns' | 'unlistedWords'} category
  * @property {number} weight
  *
  * @typedef {{ start: number, end: number, isExact: boolean, terms: Term[] }} PhraseMatch
@@ -18,11 +18,16 @@ const CATEGORY_WEIGHTS = {
   subjects: 3,
   sharedSubjects: 3,
   intents: 2,
-  context: 1,
+  offences: 1.5,
   qualifiers: 1,
+  context: 0.5,
+  hints: 0.5,
   offTopic: 0,
   stopWords: 0,
 };
+
+/** Whether `term` comes from a phrase that only vehicle services use. */
+export const isDomainTerm = (term) => term.category === 'subjects' || term.category === 'offences';
 
 /** Inflections of an English word share a variant, and so do Chinese characters that sound the same. */
 const getVariant = (token) => (isChinese(token) ? pinyin(token) : stemmer(token));
@@ -44,18 +49,34 @@ function loadEntries() {
   );
 }
 
+/** `entries` all have the variants of `tokens`. An entry with the same text excludes the others. */
+function matchEntries(entries, tokens) {
+  const exactEntries = entries.filter((entry) => entry.tokens.every((token, index) => token === tokens[index]));
+  const isExact = exactEntries.length > 0;
+  const matchingEntries = isExact ? exactEntries : entries.filter((entry) => isPlausibleVariant(entry, tokens));
+  return { isExact, terms: matchingEntries.map((entry) => entry.term) };
+}
+
+/** Indexes `entries` by the variants of their tokens. */
+function buildTrie(entries) {
+  const createNode = () => ({ entries: [], children: new Map() });
+  const root = createNode();
+  for (const entry of entries) {
+    let node = root;
+    for (const variant of entry.tokens.map(getVariant)) {
+      if (!node.children.has(variant)) {
+        node.children.set(variant, createNode());
+      }
+      node = node.children.get(variant);
+    }
+    node.entries.push(entry);
+  }
+  return root;
+}
+
 export function createVocabulary() {
   const entries = loadEntries();
-  const entriesByText = Map.groupBy(entries, (entry) => entry.tokens.join(' '));
-  const entriesByVariant = Map.groupBy(entries, (entry) => entry.tokens.map(getVariant).join(' '));
-  const maxPhraseLength = Math.max(...entries.map((entry) => entry.tokens.length));
-
-  function matchPhrase(tokens, variants) {
-    const exactEntries = entriesByText.get(tokens.join(' '));
-    const variantEntries = entriesByVariant.get(variants.join(' ')) ?? [];
-    const matchingEntries = exactEntries ?? variantEntries.filter((entry) => isPlausibleVariant(entry, tokens));
-    return { isExact: Boolean(exactEntries), terms: matchingEntries.map((entry) => entry.term) };
-  }
+  const trie = buildTrie(entries);
 
   return {
     englishWords: entries.flatMap((entry) => entry.tokens).filter((token) => !isChinese(token)),
@@ -65,8 +86,10 @@ export function createVocabulary() {
       const variants = tokens.map(getVariant);
       const matches = [];
       for (let start = 0; start < tokens.length; start += 1) {
-        for (let end = start + 1; end <= Math.min(start + maxPhraseLength, tokens.length); end += 1) {
-          matches.push({ start, end, ...matchPhrase(tokens.slice(start, end), variants.slice(start, end)) });
+        let node = trie.children.get(variants[start]);
+        for (let end = start + 1; node; end += 1) {
+          matches.push({ start, end, ...matchEntries(node.entries, tokens.slice(start, end)) });
+          node = node.children.get(variants[end]);
         }
       }
       return matches.filter((match) => match.terms.length > 0);

@@ -11,8 +11,7 @@ const { formatDate, formatTime, formatMoney } = createFormatters('en-GB');
 const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const en = {
-  fallback:
-    "Sorry, I don't have an answer to that. I only know about vehicle services. Try one of these questions, or call the Highway Bureau on 0800-231-035.",
+  fallback: "Sorry, I can't answer that. Try one of these, or call the Highway Bureau on 0800-231-035.",
   denials: {
     restricted: 'Foreign nationals and companies can see these records on the vehicle-services website.',
     member_required: 'Sign in with your member account to see these records.',
