@@ -1,0 +1,37 @@
+import { readFileSync } from 'node:fs';
+import { describe, expect, it } from 'vitest';
+import { parse as parseYaml } from 'yaml';
+import { PERSONAL_ANSWERS } from '../../src/services/assistant/personalAnswers.js';
+import { matchTopic, topics } from '../../src/services/assistant/topicMatcher.js';
+
+const contract = parseYaml(readFileSync(new URL('../../openapi.yaml', import.meta.url), 'utf8'));
+
+describe('the topic files', () => {
+  it('give each topic its own id', () => {
+    expect(new Set(topics.map((topic) => topic.id)).size).toBe(topics.length);
+  });
+
+  it('have each question and answer in both languages', () => {
+    const localizedText = { zh: expect.any(String), en: expect.any(String) };
+
+    expect(topics).toMatchObject(topics.map(() => ({ question: localizedText, answer: localizedText })));
+  });
+
+  it("link only to the contract's screens", () => {
+    const screens = topics.flatMap((topic) => topic.screens);
+
+    expect(contract.components.schemas.ScreenName.enum).toEqual(expect.arrayContaining(screens));
+  });
+
+  it('name only personal answers that exist', () => {
+    const recordTypes = topics.flatMap((topic) => topic.records ?? topic.relatedRecords ?? []);
+
+    expect(new Set(recordTypes)).toEqual(new Set(Object.keys(PERSONAL_ANSWERS)));
+  });
+
+  it('have no phrasing that another topic answers', () => {
+    const misses = topics.flatMap((topic) => topic.phrasings.filter((text) => matchTopic(text).topic !== topic));
+
+    expect(misses).toEqual([]);
+  });
+});

@@ -1,0 +1,177 @@
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { openScreen } from '../../navigation/navigationRef';
+import { expireSession } from '../../stores/sessionStore';
+import { insertPerson, insertTicket } from '../../tests/support/records';
+import { readAsyncStorage, renderApp, restartApp, setOnline, setServerFault } from '../../tests/support/renderApp';
+import { enterText, pressButton, submitGuestForm } from '../../tests/support/userActions';
+
+const INPUT_LABEL = 'Ask a question';
+const TICKETS_QUESTION = 'Do I have unpaid tickets?';
+const TICKETS_ANSWER = /You have 1 unpaid ticket, for NT\$900/;
+
+async function askQuestion(text) {
+  await enterText(INPUT_LABEL, text);
+  await pressButton('Send');
+}
+
+async function openChatAsGuest() {
+  const guest = await insertPerson();
+  await insertTicket(guest, { amount: 900, offenceEn: 'Illegal parking' });
+  return { guest, device: await renderApp({ guest, path: 'assistant' }) };
+}
+
+async function askAboutTickets() {
+  await pressButton(TICKETS_QUESTION);
+  await screen.findByText(TICKETS_ANSWER);
+}
+
+describe('asking', () => {
+  it('answers a typed question without a session', async () => {
+    await renderApp({ path: 'assistant', locale: 'zh' });
+
+    await enterText('輸入你的問題', '燃料稅幾月繳');
+    await pressButton('送出');
+
+    expect(await screen.findByText(/每年 7 月繳一次/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('輸入你的問題')).toHaveDisplayValue('');
+  });
+
+  it('opens the screen that an answer links to', async () => {
+    await openChatAsGuest();
+    await askAboutTickets();
+
+    await pressButton('Open Tickets');
+
+    expect(await screen.findByText('Illegal parking')).toBeOnTheScreen();
+  });
+
+  it('sends a question that a declining answer suggests', async () => {
+    await openChatAsGuest();
+    await askQuestion('will it rain');
+
+    await pressButton(TICKETS_QUESTION);
+
+    expect(await screen.findByText(TICKETS_ANSWER)).toBeOnTheScreen();
+  });
+
+  it('calls the hotline from a declining answer', async () => {
+    await renderApp({ path: 'assistant' });
+    await askQuestion('will it rain');
+
+    await pressButton('Call the hotline');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:0800231035');
+  });
+
+  it('holds the next question while an answer is pending', async () => {
+    await openChatAsGuest();
+    await setServerFault({ mode: 'delay', delayMs: 1500 });
+    await pressButton(TICKETS_QUESTION);
+
+    await enterText(INPUT_LABEL, 'thanks');
+
+    expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    expect(await screen.findByRole('button', { name: 'Send', disabled: false })).toBeOnTheScreen();
+  });
+
+  it('retries a failed question without repeating it', async () => {
+    await openChatAsGuest();
+    await setServerFault({ mode: 'fail' });
+    await pressButton(TICKETS_QUESTION);
+    await screen.findByText(/Something went wrong/);
+    await setServerFault({ mode: 'none' });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText(TICKETS_ANSWER)).toBeOnTheScreen();
+    expect(screen.getAllByText(TICKETS_QUESTION)).toHaveLength(1);
+  });
+
+  it('says why it cannot send offline', async () => {
+    const device = await renderApp({ path: 'assistant' });
+    await enterText(INPUT_LABEL, 'hello');
+
+    await setOnline(device, false);
+
+    expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
+  it('says why it cannot send more than 500 characters', async () => {
+    await renderApp({ path: 'assistant' });
+
+    await enterText(INPUT_LABEL, 'a'.repeat(501));
+
+    expect(screen.getByText(/500 characters/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+});
+
+describe('the history', () => {
+  it('survives a restart', async () => {
+    const { device } = await openChatAsGuest();
+    await askAboutTickets();
+
+    await restartApp(device, { path: 'assistant' });
+
+    expect(await screen.findByText(TICKETS_ANSWER)).toBeOnTheScreen();
+  });
+
+  it('never holds a typed ID number', async () => {
+    const { guest } = await openChatAsGuest();
+
+    await askQuestion(`any tickets for ${guest.nationalId}`);
+
+    await screen.findByText(TICKETS_ANSWER);
+    expect(await readAsyncStorage()).toContain('any tickets for B•••••••••');
+    expect(await readAsyncStorage()).not.toContain(guest.nationalId);
+  });
+
+  it('is erased by "Clear"', async () => {
+    await openChatAsGuest();
+    await askAboutTickets();
+
+    await pressButton('Clear');
+    await pressButton('Yes, clear it');
+
+    expect(await screen.findByText('How can I help?')).toBeOnTheScreen();
+    expect(await readAsyncStorage()).not.toMatch(TICKETS_ANSWER);
+  });
+
+  it('is erased by sign-out', async () => {
+    await openChatAsGuest();
+    await askAboutTickets();
+    await act(() => openScreen('Settings'));
+
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
+
+    await screen.findByRole('button', { name: 'Sign in to check' });
+    expect(await readAsyncStorage()).not.toMatch(TICKETS_ANSWER);
+  });
+
+  it('is hidden after the session expires, while new questions show', async () => {
+    const { device } = await openChatAsGuest();
+    await askAboutTickets();
+    await act(expireSession);
+    await restartApp(device, { path: 'assistant' });
+
+    await askQuestion('thanks');
+
+    expect(await screen.findByText(/You're welcome/)).toBeOnTheScreen();
+    expect(screen.queryByText(TICKETS_ANSWER, { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
+
+  it('returns when the same person signs in again', async () => {
+    const { guest } = await openChatAsGuest();
+    await askAboutTickets();
+    await act(expireSession);
+    expect(screen.queryByText(TICKETS_ANSWER, { includeHiddenElements: true })).not.toBeOnTheScreen();
+
+    await submitGuestForm(guest);
+
+    expect(await screen.findByText(TICKETS_ANSWER)).toBeOnTheScreen();
+  });
+});
