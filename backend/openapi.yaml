@@ -132,7 +132,7 @@ paths:
     post:
       operationId: receivePaymentCallback
       summary: Receives an order's outcome from the payment gateway
-      description: A success with another amount than the payment's gets 409 `amount_mismatch`.
+      description: A success with another amount than the payment's settles no bill, and is exported as due for refund.
       x-access: gateway
       security:
         - gatewaySignature: []
@@ -502,6 +502,25 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   /authority/{recordType}:
+    get:
+      operationId: exportRecords
+      summary: Lists the payments, appointments, addresses or eslips that have changed
+      x-access: authority
+      security:
+        - authorityApiKey: []
+      parameters:
+        - $ref: '#/components/parameters/RecordType'
+        - name: since
+          in: query
+          description: The `nextSince` of the previous export. Without it, all records. Ignored with `cursor`.
+          allowReserved: true
+          schema: { type: string, format: date-time }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of records.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ExportPage' } } }
+        default: { $ref: '#/components/responses/Error' }
     put:
       operationId: putRecords
       summary: Inserts or updates a batch of the authority's records, all or nothing
@@ -510,7 +529,7 @@ paths:
       security:
         - authorityApiKey: []
       parameters:
-        - { name: recordType, in: path, required: true, schema: { type: string, maxLength: 40 } }
+        - $ref: '#/components/parameters/RecordType'
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/RecordBatch' } } }
@@ -535,6 +554,7 @@ components:
   parameters:
     Uuid: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
     Plate: { name: plate, in: path, required: true, schema: { $ref: '#/components/schemas/PlateInput' } }
+    RecordType: { name: recordType, in: path, required: true, schema: { type: string, maxLength: 40 } }
     Cursor:
       name: cursor
       in: query
@@ -776,6 +796,9 @@ components:
         id: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/PaymentStatus' }
         amount: { type: integer }
+        unmatchedAmount:
+          type: integer
+          description: Present if the gateway charged this instead of `amount`. It settled no bill, and is due for refund.
         paymentUrl: { type: string, nullable: true, description: Set while processing once the gateway has the order. }
         receiptNo: { type: string, nullable: true }
         paidAt: { type: string, format: date-time, nullable: true }
@@ -803,7 +826,7 @@ components:
       properties:
         orderId: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/PaymentStatus' }
-        amount: { type: integer }
+        amount: { type: integer, minimum: 0, maximum: 2000000000 }
         receiptNo: { type: string, nullable: true, maxLength: 64 }
 
     Licence:
@@ -1166,3 +1189,11 @@ components:
       required: [items]
       properties:
         items: { type: array, maxItems: 1000, items: { type: object, additionalProperties: true } }
+    ExportPage:
+      type: object
+      description: docs/records.md lists the fields of each type's items.
+      required: [items, nextCursor, nextSince]
+      properties:
+        items: { type: array, items: { type: object, additionalProperties: true } }
+        nextCursor: { type: string, nullable: true }
+        nextSince: { type: string, format: date-time, nullable: true, description: Set on the last page. }

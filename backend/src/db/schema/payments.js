@@ -12,6 +12,8 @@ export const payments = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     payerRef: personRef(),
     amount: integer().notNull(),
+    // What the gateway charged instead of `amount`, all due for refund. 0 once the gateway has corrected its report.
+    unmatchedAmount: integer(),
     status: paymentStatus().notNull(),
     returnUrl: text().notNull(),
     paymentUrl: text(),
@@ -25,6 +27,9 @@ export const payments = pgTable(
   (table) => [
     unique('payments_id_status_unique').on(table.id, table.status),
     index('payments_updated_at_index').on(table.updatedAt),
+    index('payments_unmatched_index')
+      .on(table.updatedAt)
+      .where(sql`unmatched_amount is not null`),
     index('payments_reconcile_at_index')
       .on(table.reconcileAt)
       .where(sql`reconcile_at is not null`),
