@@ -13,8 +13,10 @@ const splitPlate = (plate) =>
 
 /** The hyphen matters only where it tells two plates apart, as with FA-2233 and FA2-233. */
 function filterByPlate(candidates, plate) {
+  const plateParts = splitPlate(plate);
+  // Stored plates are normalized on import.
   const filterWithSeparator = (separator) =>
-    candidates.filter((vehicle) => splitPlate(vehicle.plate).join(separator) === splitPlate(plate).join(separator));
+    candidates.filter((vehicle) => vehicle.plate.replaceAll('-', separator) === plateParts.join(separator));
   const exactMatches = filterWithSeparator('-');
   return exactMatches.length > 0 ? exactMatches : filterWithSeparator('');
 }

@@ -67,7 +67,7 @@ function VehicleFuelFees({ fuelFees, selection }) {
 function StorePaymentNote() {
   const { t } = useLocale();
   return (
-    <Text variant="small" color="muted" className="px-4 pt-1 text-center">
+    <Text variant="small" color="muted" className="pt-1 text-center">
       {t('fuelFees.storePaymentNote')}
     </Text>
   );

@@ -3,6 +3,7 @@ import { Footer } from '../../components/Footer';
 import { CachedDataBanner } from '../../components/query/CachedDataBanner';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
 import { QueryState } from '../../components/query/QueryState';
+import { useIsOnline } from '../../components/query/useConnectivity';
 import { useRefreshControl } from '../../components/query/useRefreshControl';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -40,6 +41,7 @@ export function MileageScreen({ navigation, route }) {
 function VehicleMileage({ vehicle, vehiclesQuery, onSelect }) {
   const { t } = useLocale();
   const { kind, plate, nextInspection } = vehicle;
+  const isOnline = useIsOnline();
   const mileageQuery = useMileage(vehicle);
   const refreshControl = useRefreshControl(() => Promise.all([vehiclesQuery.refetch(), mileageQuery.refetch()]));
 
@@ -56,7 +58,8 @@ function VehicleMileage({ vehicle, vehiclesQuery, onSelect }) {
       {Boolean(nextInspection) && (
         <Footer>
           <Button
-            label={t('mileage.bookInspection')}
+            label={t(isOnline ? 'mileage.bookInspection' : 'mileage.connectToBook')}
+            isDisabled={!isOnline}
             onPress={() => openScreen('InspectionBooking', { plate, kind })}
           />
         </Footer>

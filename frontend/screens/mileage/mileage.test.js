@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { navigationRef } from '../../navigation/navigationRef';
 import { insertMileageReading, insertVehicle } from '../../tests/support/driverRecords';
 import { getRelativeDate, insertFuelFee, insertPerson, insertTicket } from '../../tests/support/records';
 import { renderApp, setOnline, setServerFault } from '../../tests/support/renderApp';
@@ -80,6 +81,29 @@ describe('the next inspection', () => {
     await renderApp({ guest: await insertOwner({ nextInspection }), path: 'mileage' });
 
     expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('opens the booking for the vehicle on screen', async () => {
+    const member = await insertOwner({ kind: 'car', nextInspection: getRelativeDate(10) });
+    const { plate } = await insertVehicle(member, { kind: 'motorcycle', nextInspection: getRelativeDate(90) });
+    await renderApp({ member, path: `mileage?plate=${plate}` });
+
+    await pressButton('Book an inspection');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'InspectionBooking',
+      params: { plate, kind: 'motorcycle' },
+    });
+  });
+
+  it('cannot be booked offline', async () => {
+    const guest = await insertOwner({ nextInspection: getRelativeDate(10) });
+    const device = await renderApp({ guest, path: 'mileage' });
+    await screen.findByRole('button', { name: 'Book an inspection' });
+
+    await setOnline(device, false);
+
+    expect(screen.getByRole('button', { name: 'Connect to book' })).toBeDisabled();
   });
 
   it('offers no booking for a vehicle without one', async () => {
