@@ -18,6 +18,10 @@ export function useGradedAttempt(attemptId) {
   return useMockHistoryStore((state) => state.attempts.find((attempt) => attempt.id === attemptId));
 }
 
+export function useHasMistakes(bankKey) {
+  return useMockHistoryStore((state) => state.mistakeIds[getBankId(bankKey)]?.length > 0);
+}
+
 /** The questions of `bank` that the user has yet to get right. */
 export function useMistakes(bankKey, bank) {
   const mistakeIds = new Set(useMockHistoryStore((state) => state.mistakeIds[getBankId(bankKey)]));

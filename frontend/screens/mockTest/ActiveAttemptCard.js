@@ -25,16 +25,14 @@ export function ActiveAttemptCard() {
   const questionCount = attempt.answers.length;
 
   function handleTimeout() {
-    if (isFocused) {
-      submitAttempt();
-      // On a cold start this runs before the container's ref, which openScreen uses, is ready.
-      navigation.navigate('MockResult', { attemptId: attempt.id });
-    }
+    submitAttempt();
+    // On a cold start this runs before the container's ref, which openScreen uses, is ready.
+    navigation.navigate('MockResult', { attemptId: attempt.id });
   }
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
+      <View className="min-h-14 flex-row items-center gap-3">
         <View accessible className="flex-1">
           <Text variant="title">{t('mockTest.active.title')}</Text>
           <Text variant="small" color="muted">
@@ -44,7 +42,7 @@ export function ActiveAttemptCard() {
             )}
           </Text>
         </View>
-        <TimerRing startedAt={attempt.startedAt} onTimeout={handleTimeout} />
+        {isFocused && <TimerRing startedAt={attempt.startedAt} onTimeout={handleTimeout} />}
       </View>
       <QuestionProgress fraction={answeredCount / questionCount} />
       <Text variant="small" color="muted">

@@ -5,7 +5,7 @@ import { useLocale } from '../../locales/useLocale';
 import { joinLabels } from '../../utils/formatters';
 import { QuestionImage } from './QuestionImage';
 
-// The padding offsets the border's width, so that selecting an option does not move its text.
+// The border and the padding add up to the same inset in every state.
 const IDLE_CLASS = 'border border-border bg-surface p-[13px]';
 const SELECTED_CLASS = 'border-2 border-primary bg-surface p-3';
 const VERDICTS = {

@@ -1,22 +1,16 @@
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
-import { CachedDataBanner } from '../../components/query/CachedDataBanner';
 import { SkeletonCards } from '../../components/Skeleton';
 import { useLocale } from '../../locales/useLocale';
-import { openScreen } from '../../navigation/navigationRef';
 import { useMistakes } from '../../stores/mockHistoryStore';
 import { formatNumber } from '../../utils/formatters';
+import { openPractice } from './openPractice';
 
 /** Says which questions are on the phone, and offers practice of those that the user got wrong. */
 export function BankStatus({ bankKey, query }) {
   const { t } = useLocale();
   if (query.data) {
-    return (
-      <>
-        <BankRows bankKey={bankKey} bank={query.data} />
-        <CachedDataBanner query={query} />
-      </>
-    );
+    return <BankRows bankKey={bankKey} bank={query.data} />;
   }
   if (query.isError) {
     return (
@@ -44,7 +38,7 @@ function BankRows({ bankKey, bank }) {
           tone="accent"
           title={t('mockTest.practice.title')}
           subtitle={t('mockTest.practice.remaining', { count: mistakeCount })}
-          onPress={() => openScreen('MockPractice', { class: bankKey.class, locale: bankKey.locale })}
+          onPress={() => openPractice(bankKey)}
         />
       )}
       <ListRow

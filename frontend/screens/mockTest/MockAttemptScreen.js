@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -7,6 +8,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useEndAttempt } from '../../hooks/useMockTest';
 import { useLocale } from '../../locales/useLocale';
 import { answerCurrentQuestion, setQuestionIndex, useMockAttemptStore } from '../../stores/mockAttemptStore';
+import { useGradedAttempt } from '../../stores/mockHistoryStore';
 import { AttemptHeader } from './AttemptHeader';
 import { AttemptQuestions } from './AttemptQuestions';
 import { LeaveGuard } from './LeaveGuard';
@@ -17,12 +19,20 @@ export function MockAttemptScreen({ navigation, route }) {
   const { attemptId } = route.params;
   const { attempt, questionIndex } = useMockAttemptStore();
   const isActive = attempt?.id === attemptId;
+  const isGraded = Boolean(useGradedAttempt(attemptId));
+  const isFocused = useIsFocused();
 
+  // Waits for focus, because `replace` acts on the top screen, and a link can open one above the test.
   useEffect(() => {
-    if (!isActive) {
-      navigation.replace('MockResult', { attemptId });
+    if (isActive || !isFocused) {
+      return;
     }
-  }, [isActive, attemptId, navigation]);
+    if (isGraded) {
+      navigation.replace('MockResult', { attemptId });
+    } else {
+      navigation.goBack();
+    }
+  }, [isActive, isFocused, isGraded, attemptId, navigation]);
 
   return <Screen>{isActive && <ActiveAttempt attempt={attempt} questionIndex={questionIndex} />}</Screen>;
 }

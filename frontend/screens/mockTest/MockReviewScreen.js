@@ -1,14 +1,17 @@
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
 import { Screen } from '../../components/Screen';
 import { useContentStyle } from '../../components/ScrollContent';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
-import { useGradedAttempt } from '../../stores/mockHistoryStore';
+import { useGradedAttempt, useHasMistakes } from '../../stores/mockHistoryStore';
 import { AnswerPill } from './AnswerPill';
 import { AttemptQuestions } from './AttemptQuestions';
+import { openPractice } from './openPractice';
 import { QuestionView } from './QuestionView';
 
 export function MockReviewScreen({ route }) {
@@ -27,6 +30,7 @@ export function MockReviewScreen({ route }) {
 function ReviewList({ attempt, questionSet: { items, images } }) {
   const { t } = useLocale();
   const contentStyle = useContentStyle();
+  const hasMistakes = useHasMistakes(attempt);
   const allRows = items.map((question, index) => ({ question, number: index + 1, answer: attempt.answers[index] }));
   const rowsByFilter = { mistakes: allRows.filter((row) => row.answer !== row.question.answerIndex), all: allRows };
   const [filter, setFilter] = useState(rowsByFilter.mistakes.length > 0 ? 'mistakes' : 'all');
@@ -59,6 +63,11 @@ function ReviewList({ attempt, questionSet: { items, images } }) {
         contentContainerStyle={contentStyle}
         ListEmptyComponent={<StatusMessage icon="checkmark" tone="success" title={t('mockTest.review.noMistakes')} />}
       />
+      {hasMistakes && (
+        <Footer>
+          <Button label={t('mockTest.practice.title')} icon="repeat" onPress={() => openPractice(attempt)} />
+        </Footer>
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Footer } from '../../components/Footer';
+import { CachedDataBanner } from '../../components/query/CachedDataBanner';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useQuestionBank, useStartAttempt } from '../../hooks/useMockTest';
@@ -29,6 +30,7 @@ export function MockTestScreen() {
           <ActiveAttemptCard />
         ) : (
           <>
+            {bankQuery.data && <CachedDataBanner query={bankQuery} />}
             <TestOptions options={options} />
             <BankStatus bankKey={options} query={bankQuery} />
           </>

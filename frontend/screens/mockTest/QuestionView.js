@@ -21,6 +21,7 @@ const SHORT_WINDOW_HEIGHT = 700;
 export function QuestionView({ question, images, locale, answer, isRevealed = false, onAnswer }) {
   const { t } = useLocale();
   const text = question.text || t('mockTest.question.imagePrompt', { lng: locale });
+  const isLong = text.length > MAX_TITLE_LENGTHS[locale] || Boolean(question.textAfterOptions);
 
   function getVerdict(optionIndex) {
     if (optionIndex === question.answerIndex) {
@@ -32,7 +33,7 @@ export function QuestionView({ question, images, locale, answer, isRevealed = fa
   return (
     <View className="gap-3">
       {question.imageIds.length > 0 && <Figures dataUris={question.imageIds.map((id) => images[id])} locale={locale} />}
-      <Text role="heading" variant={text.length > MAX_TITLE_LENGTHS[locale] ? 'heading' : 'title'} className="my-1">
+      <Text role="heading" variant={isLong ? 'heading' : 'title'} className="my-1">
         {text}
       </Text>
       <View role="radiogroup" className="gap-3">

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { navigationRef } from '../../navigation/navigationRef';
+import { navigationRef, openScreen } from '../../navigation/navigationRef';
 import { buildBank, fillAnswers, startTest, stubBankResponse, submitTest } from '../../tests/support/mockTests';
 import { renderApp, restartApp, setDeviceTime, setForeground } from '../../tests/support/renderApp';
 import { pressButton, pressOption, pressSegment } from '../../tests/support/userActions';
@@ -146,6 +146,19 @@ describe('the time limit', () => {
     advanceMinutes(30);
 
     expect(await screen.findByText('0 / 40')).toBeOnTheScreen();
+  });
+
+  it('shows the result only after a screen above the test has closed', async () => {
+    await renderAttempt();
+    await act(() => openScreen('Settings'));
+
+    await setForeground(false);
+    advanceMinutes(30);
+    await setForeground(true);
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Settings');
+    await act(() => navigationRef.goBack());
+    expect(await screen.findByLabelText('Time taken, 30:00')).toBeOnTheScreen();
   });
 
   it('submits a test that expired while the app was closed', async () => {

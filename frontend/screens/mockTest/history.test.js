@@ -40,6 +40,17 @@ describe('the review', () => {
     expect(screen.getByText('Article 53')).toBeOnTheScreen();
   });
 
+  it('says when the stored questions are unreadable', async () => {
+    const device = await renderWithOneMistake();
+    device.fileStorage.files.clear();
+    await restartApp(device, { path: 'mock-test' });
+
+    await pressButton(/^39 of 40 correct/);
+    await pressButton('Review answers');
+
+    expect(await screen.findByText("We can't open these questions")).toBeOnTheScreen();
+  });
+
   it('shows the original answer and image after the bank has changed', async () => {
     const oldImage = 'data:image/jpeg;base64,b2xk';
     const device = await renderWithOneMistake(buildBank({ imageIds: ['old'] }, { images: { old: oldImage } }));
@@ -55,6 +66,15 @@ describe('the review', () => {
 });
 
 describe('practice', () => {
+  it('starts from the review', async () => {
+    await renderWithOneMistake();
+    await openReview();
+
+    await pressButton('Practise mistakes');
+
+    expect(await screen.findByText('Question 1 of 1')).toBeOnTheScreen();
+  });
+
   it.each([
     ['removes a mistake after a right answer', '2, Stop', 'No mistakes are left to practise.'],
     ['keeps a mistake after a wrong answer', '3, Turn', '1 question still to get right'],
