@@ -24,10 +24,9 @@ export function groupSlotsByDay(slots) {
 export const getDayPeriod = ({ slotStart }) =>
   toTaipeiTime(slotStart).getHours() < NOON_HOUR ? 'morning' : 'afternoon';
 
-/** Keeps the offices that have an `earliestSlot`, sorted by its day. Within a day they keep their order. */
+/** Keeps the offices that have an `earliestSlot`, sorted by its `date`. Within a day they keep their order. */
 export function sortByEarliestSlot(offices) {
-  const getDate = (office) => getTaipeiDate(office.earliestSlot.slotStart);
   return offices
     .filter((office) => office.earliestSlot)
-    .sort((left, right) => getDate(left).localeCompare(getDate(right)));
+    .sort((left, right) => left.earliestSlot.date.localeCompare(right.earliestSlot.date));
 }

@@ -1,16 +1,22 @@
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Plate } from '../../components/Plate';
+import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
 import { spellOut } from '../../utils/formatters';
 
 export function BookingDetails({ type, slotStart, office, plate, replacedSlotStart }) {
   const { t, localizeField, formatWeekdayDateTime } = useLocale();
+  const officeName = localizeField(office, 'name');
   return (
     <Card className="gap-3.5">
       <DetailRow label={t('appointments.fields.type')} value={t(`appointments.types.${type}.title`)} />
       <DetailRow label={t('appointments.fields.time')} value={formatWeekdayDateTime(slotStart)} />
-      <DetailRow label={t('appointments.fields.office')} value={localizeField(office, 'name')} />
+      <DetailRow label={t('appointments.fields.office')} spokenValue={officeName}>
+        <Text variant="small" weight="bold" className="flex-1 text-right">
+          {officeName}
+        </Text>
+      </DetailRow>
       {Boolean(plate) && (
         <DetailRow label={t('common.plate')} spokenValue={spellOut(plate)}>
           <Plate plate={plate} />

@@ -5,7 +5,6 @@ import { ListRow } from '../../components/ListRow';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useLocale } from '../../locales/useLocale';
-import { getTaipeiDate } from '../../utils/dates';
 import { joinDetails, joinLabels } from '../../utils/formatters';
 import { formatDistance } from '../../utils/geography';
 import { sortByEarliestSlot } from '../../utils/slots';
@@ -79,7 +78,7 @@ export function BookingForm({ type, initialOfficeId, vehicle, vehicleRow, replac
         title={t('appointments.offices.earliest')}
         offices={sortByEarliestSlot(offices)}
         onSelect={({ id, earliestSlot }) =>
-          setSelection({ officeId: id, date: getTaipeiDate(earliestSlot.slotStart), slotId: earliestSlot.id })
+          setSelection({ officeId: id, date: earliestSlot.date, slotId: earliestSlot.id })
         }
       />
     </>

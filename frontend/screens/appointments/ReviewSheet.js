@@ -29,6 +29,7 @@ export function ReviewSheet({ draft: { slot, office, vehicle, replacedAppointmen
   const isOnline = useIsOnline();
   const creation = useCreateAppointment({ onCreated: finishBooking });
   const calendarRemoval = useRemoveFromCalendar();
+  const isSlotClosed = SLOT_ERROR_CODES.includes(creation.error?.code);
 
   function finishBooking(appointment) {
     if (replacedAppointment && replacedAppointment.id !== appointment.id) {
@@ -60,11 +61,11 @@ export function ReviewSheet({ draft: { slot, office, vehicle, replacedAppointmen
           plate={vehicle?.plate}
           replacedSlotStart={replacedAppointment?.slotStart}
         />
-        <BookingNotes slot={slot} vehicle={vehicle} />
+        {!isSlotClosed && <BookingNotes slot={slot} vehicle={vehicle} />}
       </ScrollView>
       <View className="mt-3 gap-3">
         <ErrorBanner error={creation.error} />
-        {SLOT_ERROR_CODES.includes(creation.error?.code) ? (
+        {isSlotClosed ? (
           <Button label={t('appointments.booking.chooseAnother')} onPress={onClose} />
         ) : (
           <Button

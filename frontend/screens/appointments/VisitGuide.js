@@ -39,7 +39,7 @@ export function OfficeContacts({ office }) {
   const { t, localizeField } = useLocale();
   return (
     <>
-      <SectionHeader title={localizeField(office, 'name')} />
+      <SectionHeader title={t('appointments.fields.office')} />
       <ListCard>
         <ListRow
           icon="navigate-outline"

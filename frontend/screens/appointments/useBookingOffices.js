@@ -1,16 +1,27 @@
+import { useMemo } from 'react';
 import { useEarliestSlots } from '../../hooks/useAppointments';
 import { useOffices } from '../../hooks/useOffices';
 import { combineQueries } from '../../utils/combineQueries';
+import { getTaipeiDate } from '../../utils/dates';
 import { sortByDistance } from '../../utils/geography';
 
-/** Every office with its `earliestSlot` of `type`, if any. With a `position` they have a `distanceKm`, nearest first. */
+function addEarliestSlots(offices, slots) {
+  const slotsByOfficeId = new Map(
+    slots.map((slot) => [slot.officeId, { ...slot, date: getTaipeiDate(slot.slotStart) }]),
+  );
+  return offices.map((office) => ({ ...office, earliestSlot: slotsByOfficeId.get(office.id) }));
+}
+
+/**
+ * Every office with its `earliestSlot` of `type`, if any, and that slot's `date`.
+ * With a `position` the offices have a `distanceKm`, and the nearest is first.
+ */
 export function useBookingOffices(type, position) {
   const query = combineQueries([useOffices(), useEarliestSlots(type)]);
-  if (!query.data) {
-    return { query, offices: [] };
-  }
-  const [officeList, slotList] = query.data;
-  const slotsByOfficeId = new Map(slotList.items.map((slot) => [slot.officeId, slot]));
-  const offices = officeList.items.map((office) => ({ ...office, earliestSlot: slotsByOfficeId.get(office.id) }));
+  const [officeList, slotList] = query.data ?? [];
+  const offices = useMemo(
+    () => (officeList ? addEarliestSlots(officeList.items, slotList.items) : []),
+    [officeList, slotList],
+  );
   return { query, offices: sortByDistance(offices, position) };
 }

@@ -10,7 +10,8 @@ export function useSlotSelection(type, defaultOfficeId) {
   const [{ officeId = defaultOfficeId, date, slotId }, setSelection] = useState({});
   const query = useOfficeSlots(type, officeId);
   const slots = query.data?.items;
-  const days = useMemo(() => groupSlotsByDay(slots?.filter((slot) => !hasStarted(slot, nowMs)) ?? []), [slots, nowMs]);
+  const startedCount = slots?.filter((slot) => hasStarted(slot, nowMs)).length;
+  const days = useMemo(() => groupSlotsByDay(slots?.slice(startedCount) ?? []), [slots, startedCount]);
 
   const openDays = days.filter(({ seatsLeft }) => seatsLeft > 0);
   const day = openDays.find((openDay) => openDay.date === date) ?? openDays[0];
