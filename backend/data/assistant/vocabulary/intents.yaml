@@ -11,7 +11,7 @@ method: |
   credit card, debit card, apple pay, line pay, google pay, bank transfer, cash, atm, visa card, bank account,
   bank card
 charged: |
-  扣款, 扣錢, 扣了, 被扣款, 刷了, 刷過, 扣走, 被扣錢, 已扣, 請款, 銀行扣款, 銀行已經扣款, 銀行顯示, 銀行通知, charged,
+  扣款, 扣錢, 扣了錢, 錢扣了, 被扣款, 刷了, 刷過, 扣走, 被扣錢, 已扣, 請款, 銀行扣款, 銀行已經扣款, 銀行顯示, 銀行通知, charged,
   debited, deducted, money was taken, took my money, money left, went through on, bank shows, bank says,
   bank statement, taken from, came out of
 processing: |
@@ -143,7 +143,7 @@ post: |
   寄, 寄到, 寄送, 郵寄, 寄來, 寄去, 信, 信件, 掛號, 掛號信, 公文, 收信, 郵件, mail, post, letter, send, sent, deliver,
   registered mail, registered letter, correspondence
 served: |
-  送達, 沒收到, 收不到, 沒有收到, 未收到, 寄存, 招領, 沒領, 沒人收, 沒來, 沒寄來, 還沒來, 還沒收到, served,
+  送達, 沒收到, 收不到, 沒有收到, 未收到, 寄存, 被退回, 招領, 沒領, 沒人收, 沒來, 沒寄來, 還沒來, 還沒收到, served,
   never received, never got, didnt receive, didnt get, not received, not receiving, not getting, havent received,
   never arrived, uncollected, hasnt arrived, didnt arrive, never came
 workplace: |

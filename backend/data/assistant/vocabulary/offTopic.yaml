@@ -26,7 +26,7 @@ food: |
   夜市, 麥當勞, 星巴克, 鼎泰豐, 食品, breakfast, lunch, dinner, restaurant, table, food, eat, recipe, cook, bake,
   coffee, tea, pizza, noodles, cake, dining, starbucks, mcdonalds, night market, boiling
 shopping: |
-  全聯, 好市多, 家樂福, 蝦皮, 淘寶, 網購, 購物, 百貨, 超市, 賣場, 屈臣氏, 集點, 紅利, 回饋, 兌換, 優惠, 折價, 會員卡,
+  全聯, 好市多, 家樂福, 蝦皮, 淘寶, 網購, 購物, 百貨, 超市, 賣場, 屈臣氏, 集點, 紅利, 回饋, 兌換, 優惠, 折價, 便宜, 會員卡,
   包裹, 快遞, 宅配, 訂單, 退貨, 收貨, 出貨, 取貨, 禮物, 衣服, 推薦, 哩程兌換, 7 11點數, 超商點數, 全家點數,
   信用卡點數, 團購, 拍賣, 免運, 門市, 超商取貨, momo, pchome, costco, ikea, amazon, shopee, shop, shopping,
   supermarket, mall, loyalty, reward, redeem, coupon, cashback, parcel, package, shipping, delivery, gift, clothes,
@@ -46,7 +46,7 @@ finance: |
   信用卡額度, 保險理賠, 所得, 健保費, 國民年金, 停電, 停水, 營業登記, 公司登記, 合約, 契約, 手機費, 月租費, 第四台,
   提款機, income tax, tax return, property tax, house tax, sales tax, taxes, vat, customs, electricity, electric bill,
   water, gas bill, phone bill, internet bill, credit card bill, utility, tuition, mortgage, loan, stock, shares, dow,
-  invest, exchange rate, interest rate, banking, bitcoin, crypto, pension, salary, life insurance, travel insurance,
+  invest, exchange rate, interest rate, online banking, bitcoin, crypto, pension, salary, life insurance, travel insurance,
   credit score, paypal, start a business, start a company, credit limit, new credit card, late fee on my credit card,
   irs, payroll, contract, fine print, pay rent, my rent, for rent
 government: |
@@ -84,7 +84,7 @@ housing: |
   chair, desk, fridge, elevator, moving company, movers, keys, door, toilet, roof, boiler, washing machine,
   air conditioner, building inspection, fire inspection
 motoring: |
-  油價, 加油, 加油站, 無鉛, 柴油, 汽油, 省油, 油耗, 機油, 輪胎, 保養, 洗車, 修車, 維修, 電瓶, 充電, 充電站, 停車場,
+  油價, 加油, 加油站, 無鉛, 柴油, 汽油, 省油, 油耗, 機油, 輪胎, 保養, 汽車保養, 機車保養, 洗車, 修車, 維修, 電瓶, 充電, 充電站, 停車場,
   停車位, 試駕, 試乘, 發不動, 拋錨, 租遊覽車, 包車旅遊, 車險, 車價, 新車價, 異音, 故障燈, 隔熱紙, 煞車皮, 雨刷,
   petrol, gasoline, diesel, gas, gas station, gas mileage, fuel price, fuel economy, fuel efficient, fuel consumption,
   fuel pump, fuel tank, oil, tyre, tire, battery, charging, car wash, repair, mechanic, test drive, car park,
