@@ -16,7 +16,8 @@ async function disconnectIfSessionEnded(socket, services) {
 }
 
 /**
- * A member connects with `auth: { token }`, and receives a `message` event when their inbox gets new messages.
+ * A member connects with `auth: { token }`. They receive `unreadCount` at once, which shows whether they missed any
+ * message, and a `message` event whenever their inbox gets new ones.
  *
  * @type {import('./index.js').SocketNamespace}
  */
@@ -30,6 +31,7 @@ export const memberNamespace = {
     const checkSession = () => disconnectIfSessionEnded(socket, services).catch(() => socket.conn.close());
     const interval = setInterval(checkSession, SESSION_CHECK_INTERVAL_MS);
     socket.on('disconnect', () => clearInterval(interval));
+    socket.emit('unreadCount', await services.messageService.countUnreadMessages(socket.data.room));
   },
 
   async handleNotification(namespace, payload, services) {

@@ -7,12 +7,22 @@ import { startTestSocketServer } from '../support/sockets.js';
 
 const POLL_OPTIONS = { timeout: 15_000 };
 
+/** `payloads` starts after the connection's `unreadCount` event. */
 async function connectMember(server) {
   const client = await createMemberClient();
   const connection = server.connectSocket('/members', { token: client.token });
-  await expect.poll(() => connection.socket.connected, POLL_OPTIONS).toBe(true);
+  await expect.poll(() => connection.payloads.shift(), POLL_OPTIONS).toBe(0);
   return { client, ...connection };
 }
+
+it('sends the unread count on connection', async () => {
+  const { userRef, token } = await createMemberClient();
+  await insertMessage({ ownerRef: userRef });
+
+  const { payloads } = (await startTestSocketServer()).connectSocket('/members', { token });
+
+  await expect.poll(() => payloads, POLL_OPTIONS).toEqual([1]);
+});
 
 it('sends the message about an imported ticket', async () => {
   const { client, payloads } = await connectMember(await startTestSocketServer());

@@ -103,6 +103,7 @@ function createBirthdayRule(today) {
     ownerRef: sql`recipient.user_ref`,
     key: [sql`${year}::integer`],
     texts: BIRTHDAY_TEXTS,
+    screen: 'Member',
   };
 }
 

@@ -1,0 +1,51 @@
+import { createPushGateway } from '../../device/pushGateway';
+import { api } from '../../services/api';
+import { getMessage } from '../../services/messageService';
+import { useSessionStore } from '../../stores/sessionStore';
+
+// AUTHORITY_API_KEY in backend/dev/dev.env.
+const AUTHORITY_HEADERS = { Authorization: 'Bearer dev-authority-api-key' };
+const EVENT_DELAY_MS = 7 * 24 * 60 * 60 * 1000;
+
+const SAMPLE_MESSAGES = {
+  event: {
+    title: '道路安全講習通知',
+    titleEn: 'Road safety course',
+    body: '請攜帶身分證與駕照，於開始前 20 分鐘報到。',
+    bodyEn: 'Please check in 20 minutes early with your ID card and your licence.',
+    eventStart: new Date(Date.now() + EVENT_DELAY_MS).toISOString(),
+  },
+  birthday: {
+    title: '生日快樂',
+    titleEn: 'Happy birthday',
+    body: '祝你新的一歲，一路平安。',
+    bodyEn: 'Wishing you a year of safe journeys.',
+  },
+};
+
+/** A PushGateway without a socket. It delivers only what `emitMessage` sends. */
+export function createFakePushGateway({ notifications }) {
+  let connectionListeners = null;
+
+  function openConnection(namespacePath, auth, listeners) {
+    connectionListeners = listeners;
+    return () => (connectionListeners = null);
+  }
+
+  /**
+   * Also stores the message on the development server, so that the inbox lists it.
+   *
+   * @param {keyof typeof SAMPLE_MESSAGES} sampleName
+   */
+  async function emitMessage(sampleName = 'event') {
+    if (!connectionListeners) {
+      throw new Error('The push gateway is not registered; sign in as a member first');
+    }
+    const { userRef } = useSessionStore.getState().session;
+    const record = { id: `fake-${Date.now()}`, ownerRef: userRef, ...SAMPLE_MESSAGES[sampleName] };
+    await api.put('/authority/messages', { items: [record] }, { headers: AUTHORITY_HEADERS });
+    connectionListeners.message(await getMessage(record.id));
+  }
+
+  return { ...createPushGateway({ notifications, openConnection }), emitMessage };
+}

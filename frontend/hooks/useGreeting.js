@@ -1,0 +1,14 @@
+import { useLocale } from '../locales/useLocale';
+import { toTaipeiTime } from '../utils/dates';
+import { getDayPeriod, getGreetingName } from '../utils/greeting';
+import { useNow } from './useNow';
+
+const GREETING_INTERVAL_MS = 10 * 60 * 1000;
+
+/** "Good morning, 怡君", or "Good morning" without a `name`. */
+export function useGreeting(name) {
+  const { t } = useLocale();
+  const hour = toTaipeiTime(useNow(GREETING_INTERVAL_MS)).getHours();
+  const greeting = t(`home.greetings.${getDayPeriod(hour)}`);
+  return name ? t('home.namedGreeting', { greeting, name: getGreetingName(name) }) : greeting;
+}

@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useIsOnline } from '../components/query/useConnectivity';
+import { setLocale, useSettingsStore } from '../stores/settingsStore';
+import { useUpdatePreferences } from './useProfile';
+
+/**
+ * Saves the language that was chosen on this phone to the member's profile. A phone without a choice adopts the
+ * profile's. A failed save is repeated at the next launch, sign-in or reconnection.
+ */
+export function useLocaleSync(preferences) {
+  const chosenLocale = useSettingsStore((state) => state.locale);
+  const { mutate: updatePreferences, isPending: isSaving } = useUpdatePreferences();
+  const isOnline = useIsOnline();
+  const canSync = isOnline && preferences !== undefined;
+
+  // The profile's language is no dependency: two phones with different choices would keep overwriting each other.
+  const syncLocale = useEffectEvent((locale) => {
+    if (!locale && preferences.locale) {
+      setLocale(preferences.locale);
+    } else if (locale && (isSaving || locale !== preferences.locale)) {
+      updatePreferences({ locale });
+    }
+  });
+
+  useEffect(() => {
+    if (canSync) {
+      syncLocale(chosenLocale);
+    }
+  }, [canSync, chosenLocale]);
+}

@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+import { getProfile, putAddresses, updatePreferences } from '../services/profileService';
+import { invalidatePersonalQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
+import { useScreenQuery } from './useScreenQuery';
+import { SUMMARY_QUERY } from './useSummary';
+
+const PROFILE_KEY = [PERSONAL_SCOPE, 'profile'];
+// Mutations of one scope run in series, so the last change is the one that the server keeps.
+const PREFERENCE_SCOPE = { id: 'preferences' };
+
+export function useProfile() {
+  return useScreenQuery({ queryKey: PROFILE_KEY, queryFn: getProfile });
+}
+
+export function useSaveAddresses() {
+  return useMutation({
+    mutationFn: putAddresses,
+    onMutate: () => queryClient.cancelQueries({ queryKey: PROFILE_KEY }),
+    onSuccess: (profile) => queryClient.setQueryData(PROFILE_KEY, profile),
+  });
+}
+
+/** The app reads the preferences from the summary, so that is the cache to update. */
+export function useUpdatePreferences() {
+  return useMutation({
+    scope: PREFERENCE_SCOPE,
+    mutationFn: updatePreferences,
+    onSuccess: (profile, changes) => {
+      queryClient.setQueryData(
+        SUMMARY_QUERY.queryKey,
+        (summary) => summary && { ...summary, preferences: { ...summary.preferences, ...changes } },
+      );
+      invalidatePersonalQueries('summary');
+    },
+  });
+}

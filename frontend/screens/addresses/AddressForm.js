@@ -1,0 +1,77 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { FieldError } from '../../components/FieldError';
+import { Footer } from '../../components/Footer';
+import { CachedDataBanner } from '../../components/query/CachedDataBanner';
+import { useIsOnline } from '../../components/query/useConnectivity';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useSaveAddresses } from '../../hooks/useProfile';
+import { useLocale } from '../../locales/useLocale';
+import { showToast } from '../../stores/toastStore';
+import { addressFormSchema, BLANK_ADDRESS } from '../../utils/addressSchema';
+import { AddressFields } from './AddressFields';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+import { WorkAddressSection } from './WorkAddressSection';
+
+const getFormValues = ({ residenceAddress = BLANK_ADDRESS, workAddress = BLANK_ADDRESS }) => ({
+  residenceAddress,
+  workAddress,
+});
+
+function getSubmitLabelKey({ isOnline, isDirty }) {
+  if (!isOnline) {
+    return 'addresses.offline';
+  }
+  return isDirty ? 'addresses.save' : 'addresses.unchanged';
+}
+
+export function AddressForm({ profileQuery }) {
+  const { t } = useLocale();
+  const isOnline = useIsOnline();
+  const { mutate: saveAddresses, isPending, error } = useSaveAddresses();
+  const form = useForm({
+    resolver: yupResolver(addressFormSchema),
+    values: getFormValues(profileQuery.data),
+    // A refetch of the profile must not overwrite what the user has typed.
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { isDirty, errors } = form.formState;
+
+  function handleSaved(profile) {
+    form.reset(getFormValues(profile), { keepDirtyValues: false });
+    showToast(t('addresses.saved'));
+  }
+
+  const submitForm = form.handleSubmit((addresses) => {
+    Keyboard.dismiss();
+    saveAddresses(addresses, { onSuccess: handleSaved });
+  });
+
+  return (
+    <>
+      <ScrollContent>
+        <CachedDataBanner query={profileQuery} />
+        <Banner title={t('addresses.legalNotice.title')} message={t('addresses.legalNotice.message')} />
+        <SectionHeader title={t('addresses.residenceAddress')} />
+        <AddressFields form={form} name="residenceAddress" />
+        <WorkAddressSection form={form} />
+      </ScrollContent>
+      <Footer>
+        <ErrorBanner error={error} />
+        {Object.keys(errors).length > 0 && <FieldError message={t('addresses.errors.summary')} />}
+        <Button
+          label={t(getSubmitLabelKey({ isOnline, isDirty }))}
+          isDisabled={!isOnline || !isDirty}
+          isLoading={isPending}
+          onPress={submitForm}
+        />
+      </Footer>
+      <UnsavedChangesGuard hasUnsavedChanges={isDirty} />
+    </>
+  );
+}

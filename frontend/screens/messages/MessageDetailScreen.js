@@ -1,0 +1,89 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { ErrorBanner } from '../../components/ErrorBanner';
+import { Footer } from '../../components/Footer';
+import { IconBadge } from '../../components/IconBadge';
+import { ListRow } from '../../components/ListRow';
+import { QueryScrollView } from '../../components/query/QueryScrollView';
+import { useIsOnline } from '../../components/query/useConnectivity';
+import { Screen } from '../../components/Screen';
+import { SkeletonCards } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { useMessage, useUpdateMessage } from '../../hooks/useMessages';
+import { useLocale } from '../../locales/useLocale';
+import { openScreen } from '../../navigation/navigationRef';
+import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
+import { describeMessage } from './describeMessage';
+
+export function MessageDetailScreen({ route }) {
+  const localizer = useLocale();
+  const { t } = localizer;
+  const query = useMessage(route.params.messageId);
+  const actionKey = query.data && describeMessage(query.data, localizer).actionKey;
+
+  return (
+    <Screen>
+      <QueryScrollView query={query} errorTitle={t('messages.detail.loadError')} skeleton={<SkeletonCards count={1} />}>
+        {(message) => <MessageContent key={message.id} message={message} />}
+      </QueryScrollView>
+      {Boolean(actionKey) && (
+        <Footer>
+          <Button label={t(actionKey)} onPress={() => openScreen(query.data.screen)} />
+        </Footer>
+      )}
+    </Screen>
+  );
+}
+
+/** After a failure the message stays unread, and is marked on reconnection or at the next visit. */
+function useMarkAsRead({ id, read }) {
+  const { mutate: updateMessage } = useUpdateMessage(id);
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (!read && isOnline) {
+      updateMessage({ read: true });
+    }
+  }, [read, isOnline, updateMessage]);
+}
+
+function MessageContent({ message }) {
+  const localizer = useLocale();
+  const { icon, tone, title, body } = describeMessage(message, localizer);
+  useMarkAsRead(message);
+
+  return (
+    <>
+      <Card className="gap-3">
+        <View className="flex-row items-center gap-3">
+          <IconBadge icon={icon} tone={tone} />
+          <Text variant="small" color="muted" className="flex-1">
+            {localizer.formatDateTime(message.receivedAt)}
+          </Text>
+        </View>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Divider />
+        <Text selectable>{body}</Text>
+      </Card>
+      {message.eventStart !== null && <EventCard message={message} title={title} notes={body} />}
+    </>
+  );
+}
+
+function EventCard({ message: { id, eventStart }, title, notes }) {
+  const { formatWeekdayDateTime, formatRelativeDay } = useLocale();
+  const { mutate: updateMessage, error } = useUpdateMessage(id);
+  const event = { link: `luban://messages/${encodeURIComponent(id)}`, startAt: eventStart, title, notes };
+
+  return (
+    <Card className="gap-2 pt-1">
+      <ListRow icon="time-outline" title={formatWeekdayDateTime(eventStart)} subtitle={formatRelativeDay(eventStart)} />
+      <ErrorBanner error={error} />
+      <AddToCalendarButton event={event} onAdded={() => updateMessage({ addedToCalendar: true })} />
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+/**
+ * Creates a mock notification adapter. `reminders` holds what the phone would have scheduled.
+ *
+ * @param {object} [options]
+ * @param {import('../../device/permissionState').PermissionState} [options.permission]
+ * @param {{ screen: string, params?: object }} [options.launchTarget] The target of a tap that launched the app.
+ */
+export function createTestNotifications({ permission = 'granted', launchTarget } = {}) {
+  const notifications = {
+    reminders: [],
+    getPermission: jest.fn(async () => permission),
+    requestPermission: jest.fn(async () => {
+      notifications.getPermission.mockResolvedValue('granted');
+    }),
+    openAppSettings: jest.fn(),
+    showNotification: jest.fn(),
+    replaceReminders: jest.fn(async (reminders) => {
+      notifications.reminders = reminders;
+    }),
+    clearNotifications: jest.fn(async () => {
+      notifications.reminders = [];
+    }),
+    subscribeToTaps: jest.fn((listener) => {
+      if (launchTarget) {
+        listener(launchTarget);
+      }
+      return () => {};
+    }),
+  };
+  return notifications;
+}
+
+/** Creates a mock PushGateway that never connects. */
+export function createTestPushGateway() {
+  return { register: jest.fn(() => () => {}), onMessage: jest.fn(() => () => {}), setOptIn: jest.fn() };
+}
