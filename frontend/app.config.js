@@ -34,6 +34,7 @@ module.exports = {
     'expo-localization',
     'expo-web-browser',
     ['expo-calendar', { calendarPermission: nativeTexts.ios.NSCalendarsUsageDescription, remindersPermission: false }],
+    ['expo-notifications', { icon: resolvePath('assets/notification-icon.png'), enableRemoteNotifications: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',

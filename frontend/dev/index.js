@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { App } from '../App';
+import { createFakePushGateway } from './fakes/fakePushGateway';
 import { getApiUrl, replaceLocalhost } from './serverAddress';
 
 // Each branch is required only on its platform: several native modules throw when a browser imports them.
@@ -16,5 +17,11 @@ const device = {
     openPage: (paymentUrl) => platformDevice.paymentBrowser.openPage(replaceLocalhost(paymentUrl)),
   },
 };
+
+if (process.env.EXPO_PUBLIC_FAKE_PUSH) {
+  device.pushGateway = createFakePushGateway(device);
+  // For the JavaScript console: emitMessage() or emitMessage('birthday').
+  globalThis.emitMessage = device.pushGateway.emitMessage;
+}
 
 registerRootComponent(() => <App apiUrl={getApiUrl()} device={device} />);

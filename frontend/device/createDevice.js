@@ -5,8 +5,10 @@ import { haptics } from './haptics';
 import { location } from './location';
 import { map } from './map';
 import { network } from './network';
+import { notifications } from './notifications';
 import { paymentBrowser } from './paymentBrowser';
 import { pdfSharer } from './pdfSharer';
+import { createPushGateway } from './pushGateway';
 import { tokenStorage } from './tokenStorage';
 
 /** @typedef {ReturnType<typeof createDevice>} Device */
@@ -21,8 +23,10 @@ export function createDevice({ sentryDsn }) {
     location,
     map,
     network,
+    notifications,
     paymentBrowser,
     pdfSharer,
+    pushGateway: createPushGateway({ notifications }),
     tokenStorage,
   };
 }

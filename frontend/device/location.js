@@ -1,22 +1,11 @@
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
-
-/** @typedef {'granted' | 'undecided' | 'denied' | 'blocked'} LocationPermission `blocked`: the system will not prompt again. */
+import { getPermissionState } from './permissionState';
 
 const MAX_POSITION_AGE_MS = 5 * 60 * 1000;
 
 export const location = {
-  /** @returns {Promise<LocationPermission>} */
-  async getPermission() {
-    const { granted, status, canAskAgain } = await Location.getForegroundPermissionsAsync();
-    if (granted) {
-      return 'granted';
-    }
-    if (status === Location.PermissionStatus.UNDETERMINED) {
-      return 'undecided';
-    }
-    return canAskAgain ? 'denied' : 'blocked';
-  },
+  getPermission: async () => getPermissionState(await Location.getForegroundPermissionsAsync()),
 
   requestPermission: () => Location.requestForegroundPermissionsAsync(),
 

@@ -5,10 +5,15 @@ import { personalStores, resetStores } from '../stores';
 
 /** Returns the one function that erases everything the phone holds about a person. */
 export function useClearPersonalData() {
-  const { pdfSharer } = useDevice();
+  const { notifications, pdfSharer } = useDevice();
 
   return async function clearPersonalData() {
     abortPendingWrites();
-    await Promise.all([removePersonalQueries(), resetStores(personalStores), pdfSharer.deletePdfs()]);
+    await Promise.all([
+      removePersonalQueries(),
+      resetStores(personalStores),
+      pdfSharer.deletePdfs(),
+      notifications.clearNotifications(),
+    ]);
   };
 }

@@ -3,11 +3,12 @@ import { getSummary } from '../services/summaryService';
 import { PROCESSING_POLL_INTERVAL_MS } from './useBills';
 import { useScreenQuery } from './useScreenQuery';
 
+export const SUMMARY_QUERY = { queryKey: [PERSONAL_SCOPE, 'summary'], queryFn: getSummary };
+
 /** @returns {import('@tanstack/react-query').UseQueryResult<import('../services/api-types').components['schemas']['Summary']>} */
 export function useSummary() {
   return useScreenQuery({
-    queryKey: [PERSONAL_SCOPE, 'summary'],
-    queryFn: getSummary,
+    ...SUMMARY_QUERY,
     refetchInterval: ({ state }) =>
       state.data?.notices.some((notice) => notice.type === 'payment_processing') && PROCESSING_POLL_INTERVAL_MS,
   });

@@ -1,8 +1,10 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { useSessionTimeout } from '../hooks/useSessionTimeout';
 import { useLocale } from '../locales/useLocale';
+import { MemberEffects } from '../screens/member/MemberEffects';
 import { recordUserActivity } from '../services/userActivity';
 import { useColors } from '../theme/useColors';
 import { linking } from './linking';
@@ -28,7 +30,13 @@ function observeTouch() {
 export function RootNavigator() {
   const { t } = useLocale();
   const theme = useNavigationTheme();
+  const [isReady, setIsReady] = useState(false);
   useSessionTimeout();
+
+  function handleReady() {
+    recordUserActivity();
+    setIsReady(true);
+  }
 
   const screenOptions = {
     headerStyle: { backgroundColor: theme.colors.background },
@@ -45,7 +53,7 @@ export function RootNavigator() {
         ref={navigationRef}
         linking={linking}
         theme={theme}
-        onReady={recordUserActivity}
+        onReady={handleReady}
         onStateChange={recordUserActivity}
       >
         <Stack.Navigator screenOptions={screenOptions}>
@@ -53,6 +61,7 @@ export function RootNavigator() {
           {renderRoutes(Stack.Screen, STACK_ROUTES, t)}
         </Stack.Navigator>
       </NavigationContainer>
+      {isReady && <MemberEffects />}
     </View>
   );
 }

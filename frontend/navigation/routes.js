@@ -1,3 +1,4 @@
+import { AddressesScreen } from '../screens/addresses/AddressesScreen';
 import { AnnouncementScreen } from '../screens/announcements/AnnouncementScreen';
 import { AppointmentDetailScreen } from '../screens/appointments/AppointmentDetailScreen';
 import { AppointmentsScreen } from '../screens/appointments/AppointmentsScreen';
@@ -11,7 +12,10 @@ import { EslipScreen } from '../screens/fuelFees/EslipScreen';
 import { FuelFeesScreen } from '../screens/fuelFees/FuelFeesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LearnerPermitScreen } from '../screens/learnerPermit/LearnerPermitScreen';
+import { BirthdayScreen } from '../screens/member/BirthdayScreen';
 import { MemberScreen } from '../screens/member/MemberScreen';
+import { MessageDetailScreen } from '../screens/messages/MessageDetailScreen';
+import { MessagesScreen } from '../screens/messages/MessagesScreen';
 import { MileageScreen } from '../screens/mileage/MileageScreen';
 import { MockAttemptScreen } from '../screens/mockTest/MockAttemptScreen';
 import { MockHistoryScreen } from '../screens/mockTest/MockHistoryScreen';
@@ -130,5 +134,26 @@ export const STACK_ROUTES = {
     titleKey: 'appointments.detail.title',
   },
   Assistant: { component: AssistantScreen, access: 'optional', titleKey: 'assistant.title', path: 'assistant' },
+  Birthday: {
+    component: BirthdayScreen,
+    access: 'member',
+    titleKey: 'member.birthday.title',
+    options: { ...NO_HEADER, animation: 'fade' },
+  },
+  Addresses: {
+    component: AddressesScreen,
+    access: 'member',
+    titleKey: 'addresses.title',
+    path: 'addresses',
+    // The back button's menu on iOS would bypass the guard for unsaved changes.
+    options: { headerBackButtonMenuEnabled: false },
+  },
+  Messages: { component: MessagesScreen, access: 'member', titleKey: 'messages.title', path: 'messages' },
+  MessageDetail: {
+    component: MessageDetailScreen,
+    access: 'member',
+    titleKey: 'messages.detail.title',
+    path: 'messages/:messageId',
+  },
   Settings: { component: SettingsScreen, access: 'public', titleKey: 'settings.title', path: 'settings' },
 };

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { Text } from '../components/Text';
+import { InboxButton } from './messages/InboxButton';
 
-/** The large title of a tab. `children` are its IconButtons. */
+/** The large title of a tab and the bell. `children` are further IconButtons. */
 export function TabHeader({ title, children }) {
   return (
     <View className="min-h-[60px] flex-row items-center gap-2 px-4 py-2">
@@ -9,6 +10,7 @@ export function TabHeader({ title, children }) {
         {title}
       </Text>
       {children}
+      <InboxButton />
     </View>
   );
 }

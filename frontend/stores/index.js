@@ -3,6 +3,7 @@ import { useMockAttemptStore } from './mockAttemptStore';
 import { useMockHistoryStore } from './mockHistoryStore';
 import { useMockOptionsStore } from './mockOptionsStore';
 import { usePendingPaymentStore } from './pendingPaymentStore';
+import { usePromptStore } from './promptStore';
 import { useRecentCoachStore } from './recentCoachStore';
 import { useRegionStore } from './regionStore';
 import { useSettingsStore } from './settingsStore';
@@ -16,6 +17,7 @@ export const deviceStores = [
   useMockHistoryStore,
   useMockOptionsStore,
   useRecentCoachStore,
+  usePromptStore,
   useRegionStore,
 ];
 

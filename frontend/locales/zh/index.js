@@ -1,3 +1,4 @@
+import addresses from './addresses.json';
 import announcements from './announcements.json';
 import appointments from './appointments.json';
 import assistant from './assistant.json';
@@ -11,9 +12,11 @@ import home from './home.json';
 import learnerPermit from './learnerPermit.json';
 import location from './location.json';
 import member from './member.json';
+import messages from './messages.json';
 import mileage from './mileage.json';
 import mockTest from './mockTest.json';
 import notices from './notices.json';
+import notifications from './notifications.json';
 import offices from './offices.json';
 import payment from './payment.json';
 import points from './points.json';
@@ -23,6 +26,7 @@ import tickets from './tickets.json';
 import vehicles from './vehicles.json';
 
 export const zh = {
+  addresses,
   appointments,
   assistant,
   announcements,
@@ -36,9 +40,11 @@ export const zh = {
   learnerPermit,
   location,
   member,
+  messages,
   mileage,
   mockTest,
   notices,
+  notifications,
   offices,
   payment,
   points,

@@ -3,12 +3,10 @@ import { QueryState } from '../../components/query/QueryState';
 import { useRefreshControl } from '../../components/query/useRefreshControl';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useNow } from '../../hooks/useNow';
+import { useGreeting } from '../../hooks/useGreeting';
 import { useSummary } from '../../hooks/useSummary';
 import { useLocale } from '../../locales/useLocale';
 import { useSession } from '../../stores/sessionStore';
-import { toTaipeiTime } from '../../utils/dates';
-import { getDayPeriod, getGreetingName } from '../../utils/greeting';
 import { NearbyAnnouncements } from '../announcements/NearbyAnnouncements';
 import { NoticeList } from '../notices/NoticeList';
 import { SignInCard } from '../signIn/SignInCard';
@@ -17,7 +15,6 @@ import { FunctionGrid } from './FunctionGrid';
 import { SummaryCard, SummarySkeleton } from './SummaryCard';
 
 const URGENT_NOTICE_COUNT = 2;
-const GREETING_INTERVAL_MS = 10 * 60 * 1000;
 
 export function HomeScreen() {
   const session = useSession();
@@ -37,10 +34,7 @@ export function HomeScreen() {
 }
 
 function GreetingHeader({ name }) {
-  const { t } = useLocale();
-  const hour = toTaipeiTime(useNow(GREETING_INTERVAL_MS)).getHours();
-  const greeting = t(`home.greetings.${getDayPeriod(hour)}`);
-  return <TabHeader title={name ? t('home.namedGreeting', { greeting, name: getGreetingName(name) }) : greeting} />;
+  return <TabHeader title={useGreeting(name)} />;
 }
 
 /** The most urgent notices, and the first inspection warning even if it ranks below them. */

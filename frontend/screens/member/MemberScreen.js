@@ -3,6 +3,8 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { useLicences } from '../../hooks/useLicences';
+import { useVehicles } from '../../hooks/useVehicles';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { useSession } from '../../stores/sessionStore';
@@ -10,30 +12,43 @@ import { SignInCard } from '../signIn/SignInCard';
 import { TabHeader } from '../TabHeader';
 import { ContactList } from './ContactList';
 import { IdentityCard } from './IdentityCard';
+import { MemberOverview } from './MemberOverview';
 
 export function MemberScreen() {
   const { t } = useLocale();
   const session = useSession();
+  const isMember = session?.mode === 'member';
   return (
     <Screen>
       <TabHeader title={t('member.title')}>
         <IconButton icon="settings-outline" label={t('settings.title')} onPress={() => openScreen('Settings')} />
       </TabHeader>
-      <ScrollContent>
-        {session ? <IdentityCard session={session} /> : <SignInCard />}
-        {session?.mode !== 'member' && (
-          <ListCard>
-            <ListRow
-              icon="person-outline"
-              tone="accent"
-              title={t('signIn.memberPrompt.action')}
-              subtitle={t('member.benefits')}
-              onPress={() => openScreen('SignIn', { mode: 'member' })}
-            />
-          </ListCard>
-        )}
-        <ContactList />
-      </ScrollContent>
+      {!isMember && <GuestOverview session={session} />}
+      {isMember && session.isForeignOrEntity && <MemberOverview session={session} />}
+      {isMember && !session.isForeignOrEntity && <NationalMemberOverview session={session} />}
     </Screen>
+  );
+}
+
+function NationalMemberOverview({ session }) {
+  return <MemberOverview session={session} licenceQuery={useLicences()} vehicleQuery={useVehicles()} />;
+}
+
+function GuestOverview({ session }) {
+  const { t } = useLocale();
+  return (
+    <ScrollContent>
+      {session ? <IdentityCard session={session} /> : <SignInCard />}
+      <ListCard>
+        <ListRow
+          icon="person-outline"
+          tone="accent"
+          title={t('signIn.memberPrompt.action')}
+          subtitle={t('member.benefits')}
+          onPress={() => openScreen('SignIn', { mode: 'member' })}
+        />
+      </ListCard>
+      <ContactList />
+    </ScrollContent>
   );
 }

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
 import { AccountSettings } from './AccountSettings';
 import { LanguageSettings } from './LanguageSettings';
+import { NotificationSettings } from './NotificationSettings';
 
 export function SettingsScreen() {
   const { t } = useLocale();
@@ -14,6 +15,7 @@ export function SettingsScreen() {
     <Screen>
       <ScrollContent>
         <LanguageSettings />
+        <NotificationSettings />
         <AccountSettings />
         <View className="grow items-center justify-end gap-2 pt-6">
           <Logo size={40} />

@@ -2,7 +2,7 @@
  * Creates a mock location adapter. With a `position`, permission is granted unless `permission` says otherwise.
  *
  * @param {object} [options]
- * @param {import('../../device/location').LocationPermission} [options.promptResult] The user's answer to the prompt.
+ * @param {import('../../device/permissionState').PermissionState} [options.promptResult] The user's answer to the prompt.
  */
 export function createTestLocation({
   position,

@@ -8,6 +8,7 @@ export const pressButton = (name) => pressControl('button', name);
 export const pressSegment = (name) => pressControl('tab', name);
 export const pressCheckbox = (name) => pressControl('checkbox', name);
 export const pressOption = (name) => pressControl('radio', name);
+export const pressSwitch = (name) => pressControl('switch', name);
 
 /** React Navigation gives a tab bar item the role "button" on iOS and "tab" on Android. */
 export const pressTab = (name) => pressControl(/^(button|tab)$/, name);
