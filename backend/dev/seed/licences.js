@@ -48,6 +48,7 @@ const LICENCES = [
     ownerRef: 'fleet',
     kind: 'motorcycle',
     ...MOTORCYCLE,
+    status: 'expired',
     expiresInDays: -12,
     entries: [{ dayOffset: -75, ...RED_LIGHT }],
   },

@@ -29,10 +29,8 @@ export function createLicenceService({ database, clock }) {
     .select({
       ...LICENCE_COLUMNS,
       expiresAt: licences.expiresAt,
-      status: sql`case
-        when ${licences.status} = 'valid' and ${licences.expiresAt} < ${today} then 'expired'
-        else ${licences.status}
-      end`,
+      // An ordinary licence stays valid after its printed date (Road Traffic Safety Rules, article 52).
+      status: licences.status,
     })
     .from(licences)
     .where(eq(licences.ownerRef, personRef))

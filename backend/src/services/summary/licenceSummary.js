@@ -27,7 +27,7 @@ export async function summarizeLicences({ session, today }, { licenceService }) 
   ]);
   const lastNoticeDate = addCalendarDays(today, EXPIRY_NOTICE_DAY_COUNT);
   const needsRenewal = ({ status, expiresAt }) =>
-    status === 'expired' || (status === 'valid' && expiresAt <= lastNoticeDate);
+    status === 'expired' || (status === 'valid' && expiresAt >= today && expiresAt <= lastNoticeDate);
 
   return {
     notices: [
