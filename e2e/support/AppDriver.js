@@ -1,14 +1,8 @@
-import path from 'node:path';
 import { createInstance } from 'i18next';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../backend/dev/testLogins';
 import { en } from '../../frontend/locales/en';
 import { zh } from '../../frontend/locales/zh';
-
-const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
-const PHONES = [
-  { viewport: { width: 320, height: 640 }, insets: { top: 24, bottom: 0 } },
-  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
-];
+import { captureVariants } from './captureVariants';
 
 /** Drives the browser preview. Controls are found by translation key, so one script serves both languages. */
 export class AppDriver {
@@ -83,30 +77,7 @@ export class AppDriver {
     return this.page.frameLocator('iframe').locator(`button[value=${outcome}]`).click();
   }
 
-  /** Saves the screen at both phone sizes in both themes, as screenshots/NAME.LOCALE.THEME.WIDTH.png. */
-  async captureScreen(name) {
-    this.devTools ??= await this.page.context().newCDPSession(this.page);
-    for (const { viewport, insets } of PHONES) {
-      await this.page.setViewportSize(viewport);
-      await this.devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-      for (const colorScheme of ['dark', 'light']) {
-        await this.page.emulateMedia({ colorScheme });
-        await this.page.evaluate(waitForStableFrame);
-        const fileName = `${name}.${this.locale}.${colorScheme}.${viewport.width}.png`;
-        await this.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
-      }
-    }
+  captureScreen(name) {
+    return captureVariants(this.page, `${name}.${this.locale}`);
   }
-}
-
-/** Runs in the page. The safe-area provider detects new insets at the end of a CSS transition. */
-async function waitForStableFrame() {
-  const waitForFrame = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-  await waitForFrame();
-  const finiteAnimations = document
-    .getAnimations()
-    .filter((animation) => animation.effect.getTiming().iterations !== Infinity);
-  await Promise.allSettled(finiteAnimations.map((animation) => animation.finished));
-  await waitForFrame();
-  await waitForFrame();
 }
