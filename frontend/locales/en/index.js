@@ -27,9 +27,9 @@ import vehicles from './vehicles.json';
 
 export const en = {
   addresses,
+  announcements,
   appointments,
   assistant,
-  announcements,
   bills,
   calendar,
   coaches,

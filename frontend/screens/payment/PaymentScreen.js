@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
 import { ResultScreen } from '../../components/ResultScreen';
@@ -8,6 +9,7 @@ import { useDevice } from '../../device/DeviceContext';
 import { usePayment } from '../../hooks/usePayments';
 import { useLocale } from '../../locales/useLocale';
 import { showToast } from '../../stores/toastStore';
+import { HOTLINE_NUMBER } from '../../utils/contacts';
 import { formatMoney } from '../../utils/formatters';
 import { PaymentCard } from './PaymentCard';
 import { ProcessingPayment } from './ProcessingPayment';
@@ -83,6 +85,15 @@ function FailedPayment({ payment, onBack }) {
       message={t('payment.failed.message')}
       actions={<Button label={t('payment.failed.action')} onPress={onBack} />}
     >
+      {payment.unmatchedAmount > 0 && (
+        <Banner
+          tone="warning"
+          message={t('payment.failed.unmatchedAmount', {
+            amount: formatMoney(payment.unmatchedAmount),
+            hotline: HOTLINE_NUMBER,
+          })}
+        />
+      )}
       <PaymentCard payment={payment} />
     </ResultScreen>
   );
