@@ -39,7 +39,7 @@ module.exports = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: require('./locales/native/en.json').ios.NSLocationWhenInUseUsageDescription,
+        locationWhenInUsePermission: nativeTexts.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,

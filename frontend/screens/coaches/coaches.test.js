@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Socket } from 'socket.io-client';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
-import { generateKey, putRecords } from '../../tests/support/records';
+import { insertCoach } from '../../tests/support/offices';
+import { generateKey } from '../../tests/support/records';
 import { renderApp, restartApp, setForeground, setOnline } from '../../tests/support/renderApp';
 import { enterText, pressButton } from '../../tests/support/userActions';
 
@@ -12,22 +13,7 @@ beforeEach(() => {
   plate = `KA-${generateKey()}`;
 });
 
-async function reportCoach(fields) {
-  const coach = {
-    plate,
-    operator: '山海通運',
-    operatorEn: 'Shanhai Coach Lines',
-    lat: 25.05,
-    lng: 121.52,
-    speedKmh: 60,
-    reportedAt: new Date().toISOString(),
-    inspectionValid: true,
-    insuranceValid: true,
-    ...fields,
-  };
-  await putRecords('coaches', [coach]);
-  return coach;
-}
+const reportCoach = (fields) => insertCoach({ plate, ...fields });
 
 async function renderCoach(fields) {
   await reportCoach(fields);

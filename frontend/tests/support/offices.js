@@ -47,3 +47,20 @@ export const generateRemotePosition = () => ({
   lat: randomInt(-5000, 1000) / 100,
   lng: randomInt(-17_000, 17_000) / 100,
 });
+
+export async function insertCoach(fields) {
+  const coach = {
+    plate: `${generateKey().slice(0, 3)}-${generateKey().slice(0, 4)}`,
+    operator: '山海通運',
+    operatorEn: 'Shanhai Coach Lines',
+    lat: 25.05,
+    lng: 121.52,
+    speedKmh: 60,
+    reportedAt: new Date().toISOString(),
+    inspectionValid: true,
+    insuranceValid: true,
+    ...fields,
+  };
+  await putRecords('coaches', [coach]);
+  return coach;
+}

@@ -58,6 +58,7 @@ export async function insertTicket(owner, fields = {}) {
     plate: 'BKR-2368',
     issuedAt: `${getRelativeDate(-10)}T09:30:00+08:00`,
     place: '臺北市大安區復興南路一段',
+    placeEn: 'Section 1, Fuxing South Road, Taipei',
     offence: '違規停車',
     offenceEn: 'Illegal parking',
     amount: 900,

@@ -1,3 +1,5 @@
+import timers from 'node:timers';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import * as ReactNative from 'react-native';
 
@@ -15,6 +17,15 @@ const LAZY_EXPORTS = [
   'TextInput',
 ];
 LAZY_EXPORTS.forEach((name) => Reflect.get(ReactNative, name));
+
+// The cache persister waits for its last save's time, which is far ahead after a test has moved the clock forward.
+// Its timers must not keep the process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => timers.setInterval(callback, delayMs).unref(),
+  clearTimeout: timers.clearTimeout,
+  clearInterval: timers.clearInterval,
+});
 
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -1,0 +1,46 @@
+import http from 'node:http';
+import { screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '../../services/queryClient';
+import { insertFuelFee, insertPerson, insertTicket } from '../../tests/support/records';
+import { renderApp, restartApp, setServerFault } from '../../tests/support/renderApp';
+import { createTestLocation } from '../../tests/support/testLocation';
+
+let member;
+
+beforeEach(async () => {
+  member = await insertPerson();
+  await insertTicket(member, { amount: 900 });
+  await insertFuelFee(member, { amount: 6180 });
+});
+
+it('totals tickets and fuel fees', async () => {
+  await renderApp({ member });
+
+  expect(await screen.findByText('NT$7,080')).toBeOnTheScreen();
+  expect(screen.getByText('1 ticket · 1 fuel fee')).toBeOnTheScreen();
+});
+
+it('loads with two requests', async () => {
+  const requestSpy = jest.spyOn(http, 'request');
+  const listReadPaths = () =>
+    requestSpy.mock.calls.filter(([{ method }]) => method === 'GET').map(([{ path }]) => path.split('?')[0]);
+
+  await renderApp({
+    member,
+    device: { location: createTestLocation({ permission: 'granted', position: { lat: 25.04, lng: 121.56 } }) },
+  });
+  await waitFor(() => expect(listReadPaths()).toContain('/announcements'));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+  expect(listReadPaths().sort()).toEqual(['/announcements', '/summary']);
+});
+
+it('paints from the cache after a restart, without waiting for the server', async () => {
+  const device = await renderApp({ member });
+  await screen.findByText('NT$7,080');
+  await setServerFault({ mode: 'fail' });
+
+  await restartApp(device);
+
+  expect(screen.getByText('NT$7,080')).toBeOnTheScreen();
+});
