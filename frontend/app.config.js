@@ -24,6 +24,14 @@ module.exports = {
     package: 'tw.luban.app',
     // A backup would copy the cached personal records off the phone.
     allowBackup: false,
+    // Added by the project template or by libraries, and not used by the app.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
     adaptiveIcon: {
       foregroundImage: resolvePath('assets/adaptive-icon.png'),
       monochromeImage: resolvePath('assets/adaptive-icon.png'),
