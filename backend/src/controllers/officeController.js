@@ -1,7 +1,7 @@
 export function createOfficeController({ officeService, announcementService }) {
   return {
     async listOffices(request, response) {
-      response.json(await officeService.listOffices());
+      response.type('json').send(await officeService.getOfficeListJson());
     },
 
     async listAnnouncements(request, response) {

@@ -1,20 +1,30 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { counters, offices } from '../db/schema/index.js';
 
+/** Aggregates the rows into a JSON array of objects that have the keys of `fields`. */
+function aggregateAsJson(fields, sortColumn) {
+  const pairs = Object.entries(fields).map(([key, value]) => sql`${key}::text, ${value}`);
+  return sql`coalesce(json_agg(json_build_object(${sql.join(pairs, sql`, `)}) order by ${sortColumn}), '[]')`;
+}
+
 export function createOfficeService({ database }) {
-  const selectOffices = database.select().from(offices).orderBy(offices.id).prepare('select_offices');
-  const { officeId, name, nameEn, waiting, updatedAt } = counters;
-  const selectCounters = database
-    .select({ officeId, counter: { name, nameEn, waiting, updatedAt } })
+  const { name, nameEn, waiting } = counters;
+  const updatedAt = sql`to_char(${counters.updatedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  const officeCounters = database
+    .select({ items: aggregateAsJson({ name, nameEn, waiting, updatedAt }, name) })
     .from(counters)
-    .orderBy(officeId, name)
-    .prepare('select_counters');
+    .where(eq(counters.officeId, offices.id));
+  const items = aggregateAsJson({ ...getTableColumns(offices), counters: officeCounters }, offices.id);
+  const selectOfficeList = database
+    .select({ json: sql`json_build_object('items', ${items})::text` })
+    .from(offices)
+    .prepare('select_office_list');
 
   return {
-    async listOffices() {
-      const [officeRows, counterRows] = await Promise.all([selectOffices.execute(), selectCounters.execute()]);
-      const rowsByOfficeId = Map.groupBy(counterRows, (row) => row.officeId);
-      const getCounters = (office) => rowsByOfficeId.get(office.id)?.map((row) => row.counter) ?? [];
-      return { items: officeRows.map((office) => ({ ...office, counters: getCounters(office) })) };
+    /** Returns `{ items }` as JSON text. Mapping its rows in Node takes several times the CPU. */
+    async getOfficeListJson() {
+      const [{ json }] = await selectOfficeList.execute();
+      return json;
     },
   };
 }
