@@ -1,4 +1,4 @@
-import { runTransactionWithClient } from '../db/database.js';
+import { runTransaction } from '../db/database.js';
 import { acquireTransactionLock, getImportLockName } from '../db/locks.js';
 import { createRowErrorReport } from './errors.js';
 import { parseRows } from './parseRows.js';
@@ -24,7 +24,7 @@ import { checkStagedRows } from './stagingChecks.js';
 export function importRecords({ database, clock, config, recordType, source, options = {}, onProgress }) {
   const context = { clock, config, options };
 
-  return runTransactionWithClient(database, async (transaction, client) => {
+  return runTransaction(database, async (transaction, client) => {
     const rowErrors = [];
     const rows = parseRows({ recordType, source, context, rowErrors });
     await createStagingTable(transaction, recordType);

@@ -1,4 +1,5 @@
 import { eq, not, sql } from 'drizzle-orm';
+import { runTransaction } from '../../db/database.js';
 import { acquireTransactionLock } from '../../db/locks.js';
 import { appointments, slots } from '../../db/schema/index.js';
 import { createApiError, createInvalidRequestError, createNotFoundError } from '../../utils/apiError.js';
@@ -68,7 +69,7 @@ export function createBookingService({ database, clock, appointmentService, vehi
 
   /** Runs one person's writes one at a time, so that a double tap sees the result of the first tap. */
   function runBookingTransaction(userRef, callback) {
-    return database.transaction(async (transaction) => {
+    return runTransaction(database, async (transaction) => {
       await blockSlotImports(transaction);
       await acquireTransactionLock(transaction, `booking:${userRef}`);
       return callback(transaction);

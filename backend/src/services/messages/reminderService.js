@@ -1,3 +1,4 @@
+import { runTransaction } from '../../db/database.js';
 import { acquireTransactionLock } from '../../db/locks.js';
 import { insertMessages } from './insertMessages.js';
 import { createReminderRules } from './reminderRules.js';
@@ -8,7 +9,7 @@ export function createReminderService({ database, clock }) {
     async createDueReminders() {
       const now = clock.now();
       for (const rule of createReminderRules(now)) {
-        await database.transaction(async (transaction) => {
+        await runTransaction(database, async (transaction) => {
           // Two processes that inserted the same IDs in different orders would deadlock.
           await acquireTransactionLock(transaction, `reminders:${rule.name}`);
           await insertMessages(transaction, rule, now);

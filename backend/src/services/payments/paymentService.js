@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { runTransaction } from '../../db/database.js';
 import { isConstraintViolation } from '../../db/errors.js';
 import { acquireTransactionLock } from '../../db/locks.js';
 import { paymentItems, payments } from '../../db/schema/index.js';
@@ -45,12 +46,14 @@ export function createPaymentService({ database, clock, config, logger, orderSer
   }
 
   async function getStoredPayment(payerRef, paymentId) {
-    const { id, status, amount, paymentUrl, receiptNo, paidAt, createdAt } = await getPaymentRow(payerRef, paymentId);
+    const payment = await getPaymentRow(payerRef, paymentId);
+    const { id, status, amount, unmatchedAmount, paymentUrl, receiptNo, paidAt, createdAt } = payment;
     const itemsByType = await Promise.all(itemQueries.map((query) => query.execute({ id })));
     return {
       id,
       status,
       amount,
+      unmatchedAmount: unmatchedAmount || undefined,
       paymentUrl: status === 'processing' ? paymentUrl : null,
       receiptNo,
       paidAt,
@@ -100,7 +103,9 @@ export function createPaymentService({ database, clock, config, logger, orderSer
       if (!config.isAllowedReturnUrl(paymentRequest.returnUrl)) {
         throw createInvalidRequestError(`returnUrl "${paymentRequest.returnUrl}" is not a return URL of the app`);
       }
-      const payment = await database.transaction((transaction) => insertPayment(transaction, payerRef, paymentRequest));
+      const payment = await runTransaction(database, (transaction) =>
+        insertPayment(transaction, payerRef, paymentRequest),
+      );
       await orderService.createOrder(payment);
       return getStoredPayment(payerRef, payment.id);
     },
