@@ -9,6 +9,7 @@ import { createJsonSource } from '../records/sources.js';
 import { RECORD_TYPES } from '../records/types/index.js';
 import { systemClock } from '../utils/time.js';
 import { importQuestions, QUESTIONS_USAGE } from './importQuestions.js';
+import { resolveArgumentPath } from './resolveArgumentPath.js';
 import { runCommand } from './runCommand.js';
 
 const PROGRESS_INTERVAL_ROWS = 50_000;
@@ -28,8 +29,7 @@ function parseArguments() {
     throw new Error(USAGE);
   }
 
-  // npm runs a script in the package's directory, and passes the caller's directory as INIT_CWD.
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', fileName);
+  const filePath = resolveArgumentPath(fileName);
   const createSource = path.extname(filePath).toLowerCase() === '.json' ? createJsonSource : createCsvSource;
   return { recordType: RECORD_TYPES.get(recordTypeName), source: createSource(filePath, encoding), options };
 }

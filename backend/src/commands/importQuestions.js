@@ -1,10 +1,10 @@
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { loadDatabaseConfig, readEnvironment } from '../config/settings.js';
 import { runWithDatabase } from '../db/database.js';
 import { questionBanks } from '../db/schema/index.js';
 import { importQuestionBank } from '../questions/importQuestionBank.js';
 import { InvalidRecordsError } from '../records/errors.js';
+import { resolveArgumentPath } from './resolveArgumentPath.js';
 
 const CLASSES = questionBanks.class.enumValues;
 const LOCALES = questionBanks.locale.enumValues;
@@ -21,7 +21,7 @@ function parseArguments(args) {
   if (positionals.length !== 1 || !CLASSES.includes(bankKey.class) || !LOCALES.includes(bankKey.locale)) {
     throw new Error(`Usage: ${QUESTIONS_USAGE}`);
   }
-  return { bankKey, encoding, filePath: path.resolve(process.env.INIT_CWD ?? '', positionals[0]) };
+  return { bankKey, encoding, filePath: resolveArgumentPath(positionals[0]) };
 }
 
 /** @param {string[]} args The command-line arguments after `questions`. */

@@ -7,16 +7,18 @@ export const PAGE_SIZE = 20;
 const FIRST_PAGE_CURSOR = { cursorTimestamp: 'infinity', cursorKey: '' };
 const CURSOR_PATTERN = /^(?<cursorTimestamp>\d{4}-\d\d-\d\dT[\d:.]{12}Z) (?<cursorKey>.+)$/s;
 
-/** @returns {{ cursorTimestamp: string, cursorKey: string }} The exclusive upper bound of the page. */
-export function decodeCursor(cursor) {
-  if (cursor === undefined) {
-    return FIRST_PAGE_CURSOR;
-  }
-  const match = CURSOR_PATTERN.exec(Buffer.from(cursor, 'base64url').toString());
+/** Returns the named groups of `pattern` in the base64url text `cursor`. */
+export function parseCursor(cursor, pattern) {
+  const match = pattern.exec(Buffer.from(cursor, 'base64url').toString());
   if (!match) {
     throw createInvalidRequestError(`cursor "${cursor}" is malformed; expected the nextCursor of the previous page`);
   }
   return match.groups;
+}
+
+/** @returns {{ cursorTimestamp: string, cursorKey: string }} The exclusive upper bound of the page. */
+export function decodeCursor(cursor) {
+  return cursor === undefined ? FIRST_PAGE_CURSOR : parseCursor(cursor, CURSOR_PATTERN);
 }
 
 /**

@@ -20,6 +20,11 @@ export function getTaipeiDate(instant) {
   return formatUtcDate(instant.getTime() + TAIPEI_OFFSET_MS);
 }
 
+/** Returns the time in Taipei at `instant`, as YYYY-MM-DD HH:mm:ss. */
+export function formatTaipeiTimestamp(instant) {
+  return new Date(instant.getTime() + TAIPEI_OFFSET_MS).toISOString().slice(0, 19).replace('T', ' ');
+}
+
 /** Adds `dayCount` days to a YYYY-MM-DD `date`. */
 export function addCalendarDays(date, dayCount) {
   return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
