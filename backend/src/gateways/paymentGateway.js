@@ -17,6 +17,7 @@ function isOrder(body, orderId) {
     body?.orderId === orderId &&
     paymentStatus.enumValues.includes(body.status) &&
     Number.isInteger(body.amount) &&
+    body.amount >= 0 &&
     typeof (body.receiptNo ?? '') === 'string'
   );
 }

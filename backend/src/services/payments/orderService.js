@@ -1,11 +1,13 @@
 import { addHours } from 'date-fns/addHours';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { payments } from '../../db/schema/index.js';
-import { createApiError, createNotFoundError } from '../../utils/apiError.js';
+import { createNotFoundError } from '../../utils/apiError.js';
 import { getSourceStatuses } from './paymentTransitions.js';
 
 const FINAL_QUERY_DELAY_HOURS = 24;
 const ORDER_DESCRIPTION = '交通罰鍰及規費 Traffic fines and fees';
+// Not null, so that the export withdraws the refund that it has reported.
+const CORRECTED_UNMATCHED_AMOUNT = sql`case when ${payments.unmatchedAmount} is not null then 0 end`;
 
 /** Keeps a payment consistent with its order at the gateway. No other module changes a payment's status. */
 export function createOrderService({ database, paymentGateway, clock, config, logger }) {
@@ -14,7 +16,7 @@ export function createOrderService({ database, paymentGateway, clock, config, lo
     const now = clock.now();
     const outcomeColumns =
       status === 'succeeded'
-        ? { receiptNo, paidAt: now, reconcileAt: null }
+        ? { receiptNo, paidAt: now, reconcileAt: null, unmatchedAmount: CORRECTED_UNMATCHED_AMOUNT }
         : { reconcileAt: addHours(now, FINAL_QUERY_DELAY_HOURS) };
     await database
       .update(payments)
@@ -22,14 +24,27 @@ export function createOrderService({ database, paymentGateway, clock, config, lo
       .where(and(eq(payments.id, payment.id), inArray(payments.status, getSourceStatuses(status))));
   }
 
+  /**
+   * Money that does not match the payment cannot be divided among its bills. It is recorded as due for refund, and then
+   * the payment fails, so that the bills can be paid before their due dates.
+   */
+  async function rejectUnmatchedOrder(payment, { amount, receiptNo }) {
+    const isNewReport = sql`${payments.unmatchedAmount} is distinct from ${amount}`;
+    await database
+      .update(payments)
+      .set({ unmatchedAmount: amount, receiptNo, paidAt: clock.now(), updatedAt: sql`now()` })
+      .where(and(eq(payments.id, payment.id), ne(payments.status, 'succeeded'), isNewReport));
+    logger.error({ paymentId: payment.id, amount, expectedAmount: payment.amount }, 'payment amount mismatch');
+    await updateStatus(payment, 'failed');
+  }
+
   async function applyOrder(payment, order) {
     if (order.status === 'processing') {
       return;
     }
     if (order.status === 'succeeded' && order.amount !== payment.amount) {
-      const message = `orderId ${payment.id} succeeded with amount ${order.amount}; expected ${payment.amount}`;
-      logger.error({ paymentId: payment.id }, message);
-      throw createApiError(409, 'amount_mismatch', message);
+      await rejectUnmatchedOrder(payment, order);
+      return;
     }
     await updateStatus(payment, order.status, order.receiptNo);
   }
