@@ -38,7 +38,7 @@ export function startServer({ httpServer, wrapApp = (app) => app, ...dependencie
   const { services } = app.locals;
 
   httpServer.on('request', wrapApp(app));
-  const socketServer = startSocketServer({ httpServer, database, services, config, logger });
+  const socketServer = startSocketServer({ httpServer, database, services, logger });
   const scheduler = scheduleJobs({ services, logger });
   logger.info({ port: httpServer.address().port }, 'server started');
 

@@ -1,6 +1,4 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { closeDatabase, createDatabase } from '../db/database.js';
 import { startNotificationListener } from '../db/notificationListener.js';
 import { SOCKET_NAMESPACES } from './index.js';
 
@@ -32,15 +30,10 @@ function addNamespace(io, { path, findRoom, handleConnection }, { services, logE
 }
 
 /** Serves the namespaces over WebSocket. Call it after `httpServer` has its request listener, which socket.io wraps. */
-export function startSocketServer({ httpServer, database, services, config, logger }) {
+export function startSocketServer({ httpServer, database, services, logger }) {
   const logError = (error) => logger.error({ error }, 'socket operation failed');
 
-  // An adapter that is closed while it connects never releases its client. Its own pool keeps that from blocking shutdown.
-  const adapterDatabase = createDatabase(config.databaseUrl, logger);
-  adapterDatabase.$client.on('acquire', (client) => client.unref());
-
   const io = new Server(httpServer, {
-    adapter: createAdapter(adapterDatabase.$client, { errorHandler: logError }),
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
@@ -64,7 +57,6 @@ export function startSocketServer({ httpServer, database, services, config, logg
     /** Also closes `httpServer`. */
     async stop() {
       await Promise.all([io.close(), listener.stop()]);
-      closeDatabase(adapterDatabase).catch(logError);
     },
   };
 }
