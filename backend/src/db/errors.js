@@ -2,8 +2,9 @@ import { DrizzleQueryError } from 'drizzle-orm';
 
 // SQLSTATEs: number out of range, invalid date, date out of range, NUL character, invalid text representation.
 const INVALID_VALUE_CODES = new Set(['22003', '22007', '22008', '22021', '22P02']);
-// SQLSTATEs: connection exception, insufficient resources, operator intervention, missing or closed database.
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08...|53...|57...|3D000|55000)$/;
+// SQLSTATEs: connection exception, insufficient resources, operator intervention, missing or closed database, lock
+// not available.
+const UNAVAILABLE_SQLSTATE_PATTERN = /^(08...|53...|57...|3D000|55000|55P03)$/;
 const SOCKET_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)$/;
 // pg gives these errors no code.
 const CONNECTION_MESSAGE_PATTERN = /^Connection terminated|timeout exceeded when trying to connect|is not queryable/;

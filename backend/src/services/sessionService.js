@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
-import { eq, lte, sql } from 'drizzle-orm';
-import { sessions } from '../db/schema/index.js';
+import { and, eq, lte, sql } from 'drizzle-orm';
+import { people, sessions } from '../db/schema/index.js';
 import { MINUTE_MS } from '../utils/time.js';
 
 /** @typedef {typeof sessions.$inferSelect} Session */
@@ -13,7 +13,33 @@ const TOKEN_BYTE_COUNT = 32;
 
 const hashToken = (token) => hash('sha256', token);
 
+/** A change of any of these columns of `people` ends the person's sessions. */
+export const CREDENTIAL_COLUMN_NAMES = ['nationalIdHash', 'birthDate', 'username', 'passwordHash'];
+
+/**
+ * The row lock makes an import of the person wait, and then see the session. If the import came first, the insert fails
+ * at once: sign-ins that waited for a long import would use up the pool.
+ */
+function prepareSessionInsert(database) {
+  const conditions = CREDENTIAL_COLUMN_NAMES.map(
+    (name) => sql`${people[name]} is not distinct from ${sql.placeholder(name)}`,
+  );
+  const newSession = database
+    .select({
+      tokenHash: sql`${sql.placeholder('tokenHash')}`,
+      userRef: people.userRef,
+      mode: sql`${sql.placeholder('mode')}`,
+      isForeignOrEntity: people.isForeignOrEntity,
+      expiresAt: sql`${sql.placeholder('expiresAt')}`,
+    })
+    .from(people)
+    .where(and(eq(people.userRef, sql.placeholder('userRef')), ...conditions))
+    .for('share', { noWait: true });
+  return database.insert(sessions).select(newSession).prepare('insert_session');
+}
+
 export function createSessionService({ database, clock }) {
+  const insertSession = prepareSessionInsert(database);
   const hasTokenHash = eq(sessions.tokenHash, sql.placeholder('tokenHash'));
   const selectSession = database.select().from(sessions).where(hasTokenHash).prepare('select_session');
   const updateExpiry = database
@@ -23,11 +49,13 @@ export function createSessionService({ database, clock }) {
     .prepare('update_session_expiry');
 
   return {
-    async createSession({ userRef, isForeignOrEntity }, mode) {
+    /** Returns null if the stored credentials are no longer those of `person`, a row of `people`. */
+    async createSession(person, mode) {
+      const { userRef, isForeignOrEntity } = person;
       const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
       const session = { mode, userRef, isForeignOrEntity, expiresAt: addMinutes(clock.now(), IDLE_TIMEOUT_MINUTES) };
-      await database.insert(sessions).values({ ...session, tokenHash: hashToken(token) });
-      return { ...session, token };
+      const { rowCount } = await insertSession.execute({ ...person, ...session, tokenHash: hashToken(token) });
+      return rowCount > 0 ? { ...session, token } : null;
     },
 
     /** @returns {Promise<Session | null>} null if `token` is unknown or expired. */

@@ -9,6 +9,8 @@ import { getSecondsUntil, MINUTE_MS } from '../utils/time.js';
 const MAX_ATTEMPT_COUNT = 5;
 const LOCK_DURATION_MS = 15 * MINUTE_MS;
 
+const createMismatchError = () => createApiError(401, 'credentials_mismatch', 'The credentials do not match a person');
+
 export function createSignInService({ database, clock, config, rateLimitService, sessionService }) {
   const selectPeople = (condition) => database.select().from(people).where(condition);
   const isMember = and(isNotNull(people.username), isNotNull(people.passwordHash));
@@ -58,7 +60,7 @@ export function createSignInService({ database, clock, config, rateLimitService,
     if (hitCount === MAX_ATTEMPT_COUNT) {
       throw createLockedError(await rateLimitService.restartWindow(lockKey, LOCK_DURATION_MS));
     }
-    throw createApiError(401, 'credentials_mismatch', 'The credentials do not match a person');
+    throw createMismatchError();
   }
 
   function verifyCredentials(credentials) {
@@ -74,6 +76,9 @@ export function createSignInService({ database, clock, config, rateLimitService,
     async signIn(credentials) {
       const person = await verifyCredentials(credentials);
       const session = await sessionService.createSession(person, credentials.mode);
+      if (!session) {
+        throw createMismatchError();
+      }
       const name = session.mode === 'member' ? person.name : maskName(person.name);
       return { ...session, name, maskedNationalId: person.maskedNationalId };
     },

@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { isBan, isIdCardNumber } from 'taiwan-id-validator';
 import { people } from '../../db/schema/index.js';
+import { CREDENTIAL_COLUMN_NAMES } from '../../services/sessionService.js';
 import { computeHmac } from '../../utils/crypto.js';
 import { maskIdNumber, normalizeNationalId, normalizeUsername } from '../../utils/identity.js';
+import { areColumnsDistinct } from '../columnSql.js';
 import { parseDate } from '../dateFields.js';
 import { FieldError } from '../errors.js';
 import { createTextParser, defineOptional, defineRequired, parseKey } from '../fields.js';
@@ -48,12 +50,12 @@ function convertToRow({ nationalId, ...person }, { config }) {
 }
 
 async function deleteSessionsOfChangedCredentials(transaction) {
-  await transaction.execute(sql`
-    delete from sessions
-    using incoming join people stored using (user_ref)
-    where sessions.user_ref = incoming.user_ref
-      and (stored.national_id_hash, stored.birth_date, stored.username, stored.password_hash)
-        is distinct from (incoming.national_id_hash, incoming.birth_date, incoming.username, incoming.password_hash)`);
+  const changedPeople = sql`
+    select user_ref from people stored join incoming using (user_ref)
+    where ${areColumnsDistinct(CREDENTIAL_COLUMN_NAMES, 'stored', 'incoming')}`;
+  // A statement of its own, so that the deletion sees the sessions of the sign-ins that it waited for.
+  await transaction.execute(sql`select count(*) from (${changedPeople} for no key update of stored) locked`);
+  await transaction.execute(sql`delete from sessions where user_ref in (${changedPeople})`);
 }
 
 /** @type {import('./index.js').RecordType} */
