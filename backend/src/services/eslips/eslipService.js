@@ -1,3 +1,4 @@
+import { eq, sql } from 'drizzle-orm';
 import { eslips } from '../../db/schema/index.js';
 import { createApiError } from '../../utils/apiError.js';
 import { resolveVehicle } from '../vehicleService.js';
@@ -30,14 +31,18 @@ export function createEslipService({ database, clock, logger, mailer, vehicleSer
         throw createApiError(409, 'nothing_due', `plate ${plate} has no fuel fee with status "unpaid" or "overdue"`);
       }
 
-      const requestedAt = clock.now();
-      const status = await sendMessage({ to: email, ...buildEslipMessage({ kind, plate }, dueFees, locale) });
-      const eslip = { kind, plate, email, requestedAt, status };
+      // Recorded first, so that the request survives a crash during the delivery.
+      const eslip = { kind, plate, email, requestedAt: clock.now() };
       const [{ id }] = await database
         .insert(eslips)
-        .values({ ...eslip, ownerRef: userRef })
+        .values({ ...eslip, ownerRef: userRef, status: 'failed' })
         .returning({ id: eslips.id });
-      return { id, ...eslip };
+      const status = await sendMessage({ to: email, ...buildEslipMessage({ kind, plate }, dueFees, locale) });
+      await database
+        .update(eslips)
+        .set({ status, updatedAt: sql`now()` })
+        .where(eq(eslips.id, id));
+      return { id, ...eslip, status };
     },
   };
 }
