@@ -1,14 +1,12 @@
-import { readFileSync } from 'node:fs';
 import express from 'express';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { parse as parseYaml } from 'yaml';
 import { createAccessMiddleware } from '../src/middleware/access.js';
 import { createErrorHandler } from '../src/middleware/errorHandler.js';
-import { OPENAPI_PATH } from '../src/middleware/openApiValidator.js';
 import { createRouter } from '../src/routes/index.js';
 import { createGuestClient, createMemberClient } from './support/clients.js';
 import { clock } from './support/clock.js';
+import { OPERATIONS } from './support/operations.js';
 import { RESIDENT_ID } from './support/people.js';
 import { config, logger, services } from './support/testApp.js';
 
@@ -44,11 +42,7 @@ function sendUserRef(request, response) {
   response.json({ userRef: request.session?.userRef ?? null });
 }
 
-const operations = Object.entries(parseYaml(readFileSync(OPENAPI_PATH, 'utf8')).paths).flatMap(([path, pathItem]) =>
-  Object.entries(pathItem)
-    .filter(([, operation]) => operation.responses)
-    .map(([method, operation]) => [method, path, operation['x-access']]),
-);
+const operations = OPERATIONS.map(({ method, path, accessLevel }) => [method, path, accessLevel]);
 
 describe.each(operations.filter(([, , level]) => level !== 'public'))('%s %s (x-access: %s)', (method, path, level) => {
   it.each(Object.entries(REJECTION_CODES_BY_ACCESS[level]))('rejects %s with %s', async (callerName, expectedCode) => {

@@ -1,29 +1,15 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { text as readText } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createFakeMailer } from '../dev/fakeMailer.js';
 import { createMailer } from '../src/gateways/mailer.js';
 import { createTemporaryDirectory } from './support/processes.js';
+import { startSmtpServer } from './support/smtp.js';
 
 const SENDER = 'Luban <eslip@example.com>';
 const MESSAGE = { to: 'driver@example.com', subject: 'E-slip', text: 'Total: NT$6,180' };
 const MIME_PATTERN = /From: Luban <eslip@example\.com>.*To: driver@example\.com.*Total: NT\$6,180/s;
-
-/** Starts an SMTP server with `handlers` for the current test, and returns its URL. */
-async function startSmtpServer(handlers) {
-  const smtpServer = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    ...handlers,
-  });
-  await new Promise((resolve) => smtpServer.listen(0, '127.0.0.1', resolve));
-  onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
-  return `smtp://127.0.0.1:${smtpServer.server.address().port}`;
-}
 
 describe('the SMTP mailer', () => {
   it('delivers the message from the configured sender', async () => {
