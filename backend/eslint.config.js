@@ -11,6 +11,7 @@ const HTTP_IMPORTS = {
   message: 'Imports run from routes to controllers to services.',
 };
 const DATABASE_IMPORTS = { group: ['drizzle-orm', '**/db/**'], message: 'Queries belong in a service.' };
+const POOL_TRANSACTION = { object: 'database', property: 'transaction', message: 'Use runTransaction.' };
 
 const restrictImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
@@ -23,6 +24,7 @@ export default defineConfig([
       eqeqeq: 'error',
       'no-console': 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-properties': ['error', POOL_TRANSACTION],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
       'object-shorthand': 'error',
       'prefer-const': 'error',

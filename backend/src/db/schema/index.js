@@ -8,5 +8,4 @@ export * from './payments.js';
 export * from './people.js';
 export * from './questions.js';
 export * from './rateLimits.js';
-export * from './sockets.js';
 export * from './vehicles.js';
