@@ -1,5 +1,6 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { learnerPermits, licences, pointEntries } from '../db/schema/index.js';
+import { aggregateAsJson } from '../utils/sqlJson.js';
 import { getTaipeiDate } from '../utils/time.js';
 
 const LICENCE_COLUMNS = {
@@ -9,15 +10,19 @@ const LICENCE_COLUMNS = {
   classEn: licences.classEn,
 };
 
+export function sumPoints(entries) {
+  const pointSum = entries.filter((entry) => entry.isCounted).reduce((sum, entry) => sum + entry.points, 0);
+  // A course's deduction can outlast the points that it removed.
+  return Math.max(pointSum, 0);
+}
+
 /** `rows` holds one licence, joined with each of its entries. */
 function buildLicencePoints(rows) {
   const [{ licence }] = rows;
   const entries = rows
     .filter((row) => row.entry)
     .map(({ entry, isCounted }) => ({ ...entry, licenceNo: licence.licenceNo, isCounted }));
-  const pointSum = entries.filter((entry) => entry.isCounted).reduce((sum, entry) => sum + entry.points, 0);
-  // A course's deduction can outlast the points that it removed.
-  return { ...licence, totalPoints: Math.max(pointSum, 0), entries };
+  return { ...licence, totalPoints: sumPoints(entries), entries };
 }
 
 export function createLicenceService({ database, clock }) {
@@ -37,6 +42,12 @@ export function createLicenceService({ database, clock }) {
     .orderBy(licences.kind)
     .prepare('select_licences');
 
+  const isCounted = sql`${pointEntries.expiresAt} >= ${today} and ${pointEntries.date} >= ${today} - interval '12 months'`;
+  const isEntryOfLicence = and(
+    eq(pointEntries.ownerRef, licences.ownerRef),
+    eq(pointEntries.kind, licences.kind),
+    isNull(pointEntries.voidedAt),
+  );
   const selectPointEntries = database
     .select({
       licence: LICENCE_COLUMNS,
@@ -48,20 +59,23 @@ export function createLicenceService({ database, clock }) {
         reasonEn: pointEntries.reasonEn,
         expiresAt: pointEntries.expiresAt,
       },
-      isCounted: sql`${pointEntries.expiresAt} >= ${today} and ${pointEntries.date} >= ${today} - interval '12 months'`,
+      isCounted,
     })
     .from(licences)
-    .leftJoin(
-      pointEntries,
-      and(
-        eq(pointEntries.ownerRef, licences.ownerRef),
-        eq(pointEntries.kind, licences.kind),
-        isNull(pointEntries.voidedAt),
-      ),
-    )
+    .leftJoin(pointEntries, isEntryOfLicence)
     .where(eq(licences.ownerRef, personRef))
     .orderBy(licences.kind, desc(pointEntries.date), pointEntries.id)
     .prepare('select_point_entries');
+
+  const { kind, status, expiresAt } = licences;
+  const entries = database
+    .select({ items: aggregateAsJson({ points: pointEntries.points, isCounted }, pointEntries.date) })
+    .from(pointEntries)
+    .where(isEntryOfLicence);
+  const summarySubquery = database
+    .select({ items: aggregateAsJson({ kind, status, expiresAt, entries }, kind) })
+    .from(licences)
+    .where(eq(licences.ownerRef, personRef));
 
   const selectLearnerPermits = database
     .select({
@@ -78,6 +92,7 @@ export function createLicenceService({ database, clock }) {
     .prepare('select_learner_permits');
 
   return {
+    summarySubquery,
     listLicences: (userRef) => selectLicences.execute(getParameters(userRef)),
     listLearnerPermits: (userRef) => selectLearnerPermits.execute(getParameters(userRef)),
 

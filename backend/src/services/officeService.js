@@ -1,11 +1,6 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { counters, offices } from '../db/schema/index.js';
-
-/** Aggregates the rows into a JSON array of objects that have the keys of `fields`. */
-function aggregateAsJson(fields, sortColumn) {
-  const pairs = Object.entries(fields).map(([key, value]) => sql`${key}::text, ${value}`);
-  return sql`coalesce(json_agg(json_build_object(${sql.join(pairs, sql`, `)}) order by ${sortColumn}), '[]')`;
-}
+import { aggregateAsJson } from '../utils/sqlJson.js';
 
 export function createOfficeService({ database }) {
   const { name, nameEn, waiting } = counters;

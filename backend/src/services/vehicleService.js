@@ -1,8 +1,21 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { mileageReadings, vehicles } from '../db/schema/index.js';
 import { createApiError, createInvalidRequestError, createNotFoundError } from '../utils/apiError.js';
+import { aggregateAsJson } from '../utils/sqlJson.js';
 
 const READING_COUNT = 2;
+
+const VEHICLE_COLUMNS = {
+  kind: vehicles.kind,
+  plate: vehicles.plate,
+  ownerRef: vehicles.ownerRef,
+  nextInspection: vehicles.nextInspection,
+  // A deadline before nextInspection is left from the previous inspection, by an import that omitted the column.
+  inspectionDeadline: sql`case
+    when ${vehicles.inspectionDeadline} >= ${vehicles.nextInspection} then ${vehicles.inspectionDeadline}
+    else (${vehicles.nextInspection} + interval '1 month')::date
+  end`,
+};
 
 const splitPlate = (plate) =>
   plate
@@ -41,20 +54,9 @@ export function resolveVehicle(candidates, { plate, kind }) {
 }
 
 export function createVehicleService({ database }) {
-  const selectVehicles = database
-    .select({
-      kind: vehicles.kind,
-      plate: vehicles.plate,
-      ownerRef: vehicles.ownerRef,
-      nextInspection: vehicles.nextInspection,
-      // A deadline before nextInspection is left from the previous inspection, by an import that omitted the column.
-      inspectionDeadline: sql`case
-        when ${vehicles.inspectionDeadline} >= ${vehicles.nextInspection} then ${vehicles.inspectionDeadline}
-        else (${vehicles.nextInspection} + interval '1 month')::date
-      end`,
-    })
-    .from(vehicles)
-    .where(and(eq(vehicles.ownerRef, sql.placeholder('userRef')), isNull(vehicles.voidedAt)))
+  const isOwned = and(eq(vehicles.ownerRef, sql.placeholder('userRef')), isNull(vehicles.voidedAt));
+  const selectOwnVehicles = (columns) => database.select(columns).from(vehicles).where(isOwned);
+  const selectVehicles = selectOwnVehicles(VEHICLE_COLUMNS)
     .orderBy(vehicles.kind, vehicles.plate)
     .prepare('select_vehicles');
 
@@ -83,6 +85,7 @@ export function createVehicleService({ database }) {
   }
 
   return {
+    summarySubquery: selectOwnVehicles({ items: aggregateAsJson(VEHICLE_COLUMNS, vehicles.kind, vehicles.plate) }),
     listVehicles,
     getOwnVehicle,
 

@@ -2,6 +2,7 @@ import { and, desc, eq, gt, ne, not, or, sql } from 'drizzle-orm';
 import { appointments, offices, slots } from '../../db/schema/index.js';
 import { createNotFoundError } from '../../utils/apiError.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
+import { aggregateAsJson } from '../../utils/sqlJson.js';
 import { assertMember } from '../accessRules.js';
 import { OFFICE_LOCATION_COLUMNS } from './slotService.js';
 
@@ -40,12 +41,6 @@ export function createAppointmentService({ database, clock }) {
   const selectUpcoming = selectAppointments(database, personRef, isVisible, isUpcoming)
     .orderBy(slots.slotStart, appointments.type)
     .prepare('select_upcoming_appointments');
-  const selectUpcomingAndWithdrawn = selectAppointments(
-    database,
-    personRef,
-    isVisible,
-    or(isUpcoming, isWithdrawn),
-  ).prepare('select_upcoming_and_withdrawn_appointments');
   const selectPast = selectAppointments(database, personRef, isVisible, not(isUpcoming), isAfterCursor)
     .orderBy(desc(slots.slotStart), desc(sql`${appointments.id}::text`))
     .limit(PAGE_SIZE + 1)
@@ -53,6 +48,18 @@ export function createAppointmentService({ database, clock }) {
   const selectById = selectAppointments(database, personRef, eq(appointments.id, sql.placeholder('id'))).prepare(
     'select_appointment',
   );
+
+  const summaryColumns = {
+    id: appointments.id,
+    type: appointments.type,
+    status: appointments.status,
+    slotStart: slots.slotStart,
+  };
+  const summarySubquery = database
+    .select({ items: aggregateAsJson(summaryColumns, slots.slotStart) })
+    .from(appointments)
+    .innerJoin(slots, eq(slots.id, appointments.slotId))
+    .where(and(eq(appointments.ownerRef, personRef), isVisible, or(isUpcoming, isWithdrawn)));
 
   const getParameters = ({ userRef, mode }) => ({ userRef, isMember: mode === 'member', now: clock.now() });
 
@@ -66,10 +73,8 @@ export function createAppointmentService({ database, clock }) {
   }
 
   return {
+    summarySubquery,
     listUpcomingAppointments,
-
-    /** Like `listUpcomingAppointments`, with the future bookings whose slot was withdrawn, in no order. */
-    listUpcomingAndWithdrawnAppointments: (session) => selectUpcomingAndWithdrawn.execute(getParameters(session)),
 
     async listAppointments(session, { period, cursor }) {
       if (period !== 'past') {

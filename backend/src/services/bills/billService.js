@@ -2,6 +2,7 @@ import { and, desc, eq, inArray, not, sql } from 'drizzle-orm';
 import { paymentItems } from '../../db/schema/index.js';
 import { createNotFoundError } from '../../utils/apiError.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
+import { aggregateAsJson } from '../../utils/sqlJson.js';
 import { getTaipeiDate } from '../../utils/time.js';
 import { deriveBillState } from './billState.js';
 
@@ -21,9 +22,18 @@ export function createBillService(billType, { database, clock }) {
       .where(and(isVisible, ...conditions));
 
   const isOwned = eq(table.ownerRef, personRef);
-  const selectUnpaidBills = selectBills(database, isOwned, not(isSettled))
+  const isUnpaid = and(isOwned, not(isSettled));
+  const selectUnpaidBills = selectBills(database, isUnpaid)
     .orderBy(table.dueDate, keyColumn)
     .prepare(`select_unpaid_${name}s`);
+
+  const { balance, dueDate, status } = fields;
+  const { isPayableOnline } = detailColumns;
+  const summarySubquery = database
+    .select({ items: aggregateAsJson({ balance, dueDate, status, isPayableOnline }, dueDate) })
+    .from(table)
+    .crossJoinLateral(ledger)
+    .where(and(isVisible, isUnpaid));
 
   // A bill that was reassigned after its payment stays in the payer's history.
   const ownedKeys = database.select({ key: keyColumn }).from(table).where(isOwned);
@@ -51,6 +61,7 @@ export function createBillService(billType, { database, clock }) {
 
   return {
     billType,
+    summarySubquery,
     listUnpaidBills,
 
     async listBills(userRef, { status, cursor }) {

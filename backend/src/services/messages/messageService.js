@@ -18,11 +18,8 @@ export function createMessageService({ database }) {
     .orderBy(desc(messages.receivedAt), desc(messages.id))
     .limit(PAGE_SIZE + 1)
     .prepare('select_messages');
-  const selectUnreadCount = database
-    .select({ unreadCount: count() })
-    .from(messages)
-    .where(isOwnedAndUnread)
-    .prepare('select_unread_message_count');
+  const unreadCountQuery = database.select({ unreadCount: count() }).from(messages).where(isOwnedAndUnread);
+  const selectUnreadCount = unreadCountQuery.prepare('select_unread_message_count');
 
   async function getMessage(userRef, id) {
     const [message] = await selectMessage.execute({ userRef, id });
@@ -33,6 +30,7 @@ export function createMessageService({ database }) {
   }
 
   return {
+    summarySubquery: unreadCountQuery,
     getMessage,
 
     async listMessages(userRef, { cursor }) {

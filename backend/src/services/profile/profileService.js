@@ -1,34 +1,33 @@
 import { eq, sql } from 'drizzle-orm';
 import { addresses, people, preferences } from '../../db/schema/index.js';
+import { buildJsonObject } from '../../utils/sqlJson.js';
 import { parseAddress } from './parseAddress.js';
 
 const DEFAULT_LOCALE = 'zh';
 
+// `locale` and each address are null until the member sets them.
+const MEMBER_COLUMNS = {
+  name: people.name,
+  birthDate: people.birthDate,
+  locale: preferences.locale,
+  pushOptIn: sql`coalesce(${preferences.pushOptIn}, ${preferences.pushOptIn.default})`,
+  reminderOptIn: sql`coalesce(${preferences.reminderOptIn}, ${preferences.reminderOptIn.default})`,
+};
+const ADDRESS_COLUMNS = { residenceAddress: addresses.residenceAddress, workAddress: addresses.workAddress };
+
 export function createProfileService({ database }) {
-  const selectMember = database
-    .select({
-      name: people.name,
-      birthDate: people.birthDate,
-      residenceAddress: addresses.residenceAddress,
-      workAddress: addresses.workAddress,
-      locale: preferences.locale,
-      pushOptIn: sql`coalesce(${preferences.pushOptIn}, ${preferences.pushOptIn.default})`,
-      reminderOptIn: sql`coalesce(${preferences.reminderOptIn}, ${preferences.reminderOptIn.default})`,
-    })
-    .from(people)
+  const selectMember = (columns) =>
+    database
+      .select(columns)
+      .from(people)
+      .leftJoin(preferences, eq(preferences.userRef, people.userRef))
+      .where(eq(people.userRef, sql.placeholder('userRef')));
+  const selectProfile = selectMember({ ...MEMBER_COLUMNS, ...ADDRESS_COLUMNS })
     .leftJoin(addresses, eq(addresses.userRef, people.userRef))
-    .leftJoin(preferences, eq(preferences.userRef, people.userRef))
-    .where(eq(people.userRef, sql.placeholder('userRef')))
     .prepare('select_profile');
 
-  /** `locale` and each address are null until the member sets them. */
-  async function getMember(userRef) {
-    const [member] = await selectMember.execute({ userRef });
-    return member;
-  }
-
   async function getProfile(userRef) {
-    const { locale, residenceAddress, workAddress, ...member } = await getMember(userRef);
+    const [{ locale, residenceAddress, workAddress, ...member }] = await selectProfile.execute({ userRef });
     return {
       ...member,
       locale: locale ?? DEFAULT_LOCALE,
@@ -38,7 +37,7 @@ export function createProfileService({ database }) {
   }
 
   return {
-    getMember,
+    summarySubquery: selectMember({ member: buildJsonObject(MEMBER_COLUMNS) }),
     getProfile,
 
     async replaceAddresses(userRef, { residenceAddress, workAddress }) {

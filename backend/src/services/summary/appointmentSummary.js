@@ -1,7 +1,6 @@
 import { addCalendarDays, getTaipeiDate } from '../../utils/time.js';
 
-function createAppointmentNotice({ id, type, status, slotStart }, today) {
-  const date = getTaipeiDate(slotStart);
+function createAppointmentNotice({ id, type, status, date }, today) {
   const fields = { id: `appointment:${id}`, screen: 'Appointments', appointmentType: type, date };
   if (status === 'cancelled') {
     return { ...fields, type: 'appointment_withdrawn', severity: 'danger' };
@@ -9,15 +8,18 @@ function createAppointmentNotice({ id, type, status, slotStart }, today) {
   return { ...fields, type: 'appointment_upcoming', severity: date <= addCalendarDays(today, 1) ? 'warning' : 'info' };
 }
 
-export async function summarizeAppointments({ session, today }, { appointmentService }) {
+export function summarizeAppointments({ session, today, records }) {
   if (session.isForeignOrEntity) {
     return {};
   }
-  const appointments = await appointmentService.listUpcomingAndWithdrawnAppointments(session);
+  const appointments = records.appointments.map((appointment) => ({
+    ...appointment,
+    date: getTaipeiDate(new Date(appointment.slotStart)),
+  }));
   const { booked = [], cancelled = [] } = Object.groupBy(appointments, ({ status }) => status);
   const notRebooked = cancelled.filter(({ type }) => !booked.some((booking) => booking.type === type));
   return {
     notices: [...notRebooked, ...booked].map((appointment) => createAppointmentNotice(appointment, today)),
-    upcomingDates: booked.map(({ slotStart }) => ({ type: 'appointment', date: getTaipeiDate(slotStart) })),
+    upcomingDates: booked.map(({ date }) => ({ type: 'appointment', date })),
   };
 }

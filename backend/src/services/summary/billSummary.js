@@ -25,12 +25,10 @@ function createPaymentNotice({ id, amount }) {
   return { id: `${type}:${id}`, type, severity: 'info', screen: 'Payment', amount, paymentId: id };
 }
 
-export async function summarizeBills({ session, today }, { ticketService, fuelFeeService, paymentService }) {
+export async function summarizeBills({ session, today, records }, { paymentService }) {
   const { userRef, isForeignOrEntity } = session;
-  const [tickets, fuelFees] = await Promise.all([
-    ticketService.listUnpaidBills(userRef),
-    isForeignOrEntity ? [] : fuelFeeService.listUnpaidBills(userRef),
-  ]);
+  const { tickets } = records;
+  const fuelFees = isForeignOrEntity ? [] : records.fuelFees;
   const bills = [...tickets, ...fuelFees];
   const payableBills = isForeignOrEntity ? [] : bills.filter((bill) => bill.isPayableOnline && !isProcessing(bill));
   const openPayments = bills.some(isProcessing) ? await paymentService.listOpenPayments(userRef) : [];

@@ -1,15 +1,12 @@
 import { getNextBirthday } from '../../utils/birthday.js';
 
-export async function summarizeMember({ session, today }, { profileService, messageService }) {
+export function summarizeMember({ session, today, records }) {
   if (session.mode !== 'member') {
     return {};
   }
-  const [{ birthDate, locale, pushOptIn, reminderOptIn }, unreadCount] = await Promise.all([
-    profileService.getMember(session.userRef),
-    messageService.countUnreadMessages(session.userRef),
-  ]);
+  const { birthDate, locale, pushOptIn, reminderOptIn } = records.member;
   return {
-    unreadCount,
+    unreadCount: records.unreadCount,
     preferences: { locale: locale ?? undefined, pushOptIn, reminderOptIn },
     upcomingDates: birthDate ? [{ type: 'birthday', date: getNextBirthday(birthDate, today) }] : [],
   };

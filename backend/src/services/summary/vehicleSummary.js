@@ -17,12 +17,11 @@ function createInspectionNotice({ kind, plate, nextInspection, inspectionDeadlin
   };
 }
 
-export async function summarizeVehicles({ session, today }, { vehicleService }) {
+export function summarizeVehicles({ session, today, records: { vehicles } }) {
   if (session.isForeignOrEntity) {
     return {};
   }
   const lastNoticeDate = addCalendarDays(today, INSPECTION_NOTICE_DAY_COUNT);
-  const vehicles = await vehicleService.listVehicles(session.userRef);
   return {
     notices: vehicles
       .filter(({ nextInspection }) => nextInspection && nextInspection <= lastNoticeDate)
