@@ -23,7 +23,7 @@ export function SwitchRow({ title, subtitle, isOn, onChange }) {
       <View aria-hidden style={{ pointerEvents: 'none' }}>
         <Switch
           value={isOn}
-          trackColor={{ true: colors.link, false: colors.muted }}
+          trackColor={{ true: colors.success, false: colors.muted }}
           ios_backgroundColor={colors.muted}
           thumbColor={colors.onInverse}
         />

@@ -6,7 +6,7 @@ import { RoadCard } from '../../components/RoadCard';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
-import { joinDetails, joinLabels } from '../../utils/formatters';
+import { joinLabels } from '../../utils/formatters';
 import { IdentityCard } from './IdentityCard';
 
 const STATUS_TONES = { valid: 'success', suspended: 'warning', revoked: 'danger', expired: 'danger' };
@@ -53,11 +53,7 @@ export function LicenceSection({ session, licences }) {
 function LicenceCard({ name, licence }) {
   const { title, licenceClass, expiry, status } = describeLicence(licence, useLocale());
   return (
-    <RoadCard
-      accessible
-      aria-label={joinLabels(title, status.label, licenceClass, expiry)}
-      className="min-h-36 justify-between gap-4"
-    >
+    <RoadCard accessible aria-label={joinLabels(title, status.label, licenceClass, expiry)} className="gap-3">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <Text variant="small" color="onInverseMuted">
           {title}
@@ -69,7 +65,12 @@ function LicenceCard({ name, licence }) {
           {name}
         </Text>
         <Text variant="small" color="onInverseMuted">
-          {joinDetails(licenceClass, licence.licenceNo)}
+          {licence.licenceNo}
+        </Text>
+      </View>
+      <View className="-mx-5 -mb-5 flex-row flex-wrap justify-between gap-x-4 border-t border-road bg-surfaceInverse px-5 py-3">
+        <Text variant="small" weight="bold" color="onInverse" className="shrink">
+          {licenceClass}
         </Text>
         <Text variant="small" color="onInverseMuted">
           {expiry}
@@ -85,7 +86,7 @@ function LicenceRow({ licence }) {
     <ListCard>
       <ListRow
         title={title}
-        subtitle={joinDetails(licenceClass, expiry)}
+        subtitle={`${licenceClass}\n${expiry}`}
         trailing={<Pill {...status} />}
         label={joinLabels(title, status.label, licenceClass, expiry)}
       />

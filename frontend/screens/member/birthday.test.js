@@ -1,0 +1,18 @@
+import { screen } from '@testing-library/react-native';
+import { insertMember } from '../../tests/support/members';
+import { renderApp, restartApp, setDeviceTime } from '../../tests/support/renderApp';
+import { pressButton, pressTab, submitMemberForm } from '../../tests/support/userActions';
+
+it('greets a second member with the same birthday on the same phone', async () => {
+  const member = await insertMember({ birthDate: '1989-07-02' });
+  const secondMember = await insertMember({ name: '陳怡婷', birthDate: '1989-07-02' });
+  setDeviceTime('2025-07-02T12:00:00+08:00');
+  const device = await renderApp({ member, path: 'member' });
+  await pressButton('Thank you');
+
+  await restartApp(device, { path: 'sign-in' });
+  await submitMemberForm(secondMember);
+  await pressTab('Me');
+
+  expect(await screen.findByRole('heading', { name: 'Happy birthday, 怡婷' })).toBeOnTheScreen();
+});

@@ -1,0 +1,75 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '../../navigation/navigationRef';
+import { insertMember, insertMessage, requestAsMember } from '../../tests/support/members';
+import { insertTicket } from '../../tests/support/records';
+import { renderApp } from '../../tests/support/renderApp';
+import { createTestCalendar } from '../../tests/support/testCalendar';
+import { pressButton } from '../../tests/support/userActions';
+
+const goBack = () => act(() => navigationRef.goBack());
+
+async function renderInbox() {
+  const member = await insertMember();
+  await insertMessage(member, { titleEn: 'First notice' });
+  await insertMessage(member, { titleEn: 'Second notice' });
+  await renderApp({ member, path: 'messages' });
+}
+
+async function renderEventMessage(calendar) {
+  const member = await insertMember();
+  const message = await insertMessage(member, { eventStart: '2040-03-01T14:00:00+08:00' });
+  await renderApp({ member, path: `messages/${message.id}`, device: { calendar } });
+  return message;
+}
+
+it('shows an opened message as read in the inbox', async () => {
+  await renderInbox();
+
+  await pressButton(/^Unread, First notice/);
+  await goBack();
+
+  expect(await screen.findByRole('button', { name: /^First notice/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: '1 unread' })).toBeOnTheScreen();
+});
+
+it('clears the bell when all messages are marked as read', async () => {
+  await renderInbox();
+
+  await pressButton('Mark all as read');
+  await goBack();
+
+  expect(await screen.findByRole('button', { name: 'Messages' })).toBeOnTheScreen();
+});
+
+it('leads from the message about a new ticket to the tickets', async () => {
+  const member = await insertMember();
+  await insertTicket(member, { offenceEn: 'Illegal parking' });
+  await renderApp({ member, path: 'messages' });
+
+  await pressButton(/You have a new ticket/);
+  await pressButton('View tickets');
+
+  expect(await screen.findByText('Illegal parking')).toBeOnTheScreen();
+});
+
+it('creates one calendar event for two presses', async () => {
+  const calendar = createTestCalendar();
+  await renderEventMessage(calendar);
+
+  await pressButton('Add to calendar');
+  await screen.findByText('Added to your calendar');
+  await pressButton(/calendar/);
+
+  await waitFor(() => expect(calendar.requestPermission).toHaveBeenCalledTimes(2));
+  await screen.findByRole('button', { name: /calendar/, disabled: false });
+  expect(calendar.events).toHaveLength(1);
+});
+
+it('explains a refused calendar permission and leaves the message unflagged', async () => {
+  const { id } = await renderEventMessage(createTestCalendar({ promptResult: 'blocked' }));
+
+  await pressButton('Add to calendar');
+
+  expect(await screen.findByRole('button', { name: /settings/i })).toBeOnTheScreen();
+  expect(await requestAsMember(`/messages/${id}`)).toMatchObject({ addedToCalendar: false });
+});
