@@ -22,9 +22,10 @@ LAZY_EXPORTS.forEach((name) => Reflect.get(ReactNative, name));
 // Its timers must not keep the process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => timers.setInterval(callback, delayMs).unref(),
   clearTimeout: timers.clearTimeout,
-  clearInterval: timers.clearInterval,
+  // Polling uses the global functions, which fake timers replace.
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (intervalId) => clearInterval(intervalId),
 });
 
 configure({ asyncUtilTimeout: 15_000 });
