@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { insertLicence, insertVehicle } from '../../tests/support/driverRecords';
 import { insertMember } from '../../tests/support/members';
 import { generateIdNumber, getRelativeDate, insertTicket } from '../../tests/support/records';
-import { renderApp, restartApp } from '../../tests/support/renderApp';
+import { renderApp, restartApp, setServerFault } from '../../tests/support/renderApp';
 import { createTestNotifications } from '../../tests/support/testNotifications';
-import { pressButton, submitMemberForm } from '../../tests/support/userActions';
+import { pressButton, pressTab, submitMemberForm } from '../../tests/support/userActions';
 
 it("shows the server's status for a licence whose printed date has passed", async () => {
   const member = await insertMember();
@@ -41,6 +41,18 @@ it('shows a foreign resident no licences, vehicles or inspection booking', async
 
   expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();
   expect(screen.queryByText(/licence|My vehicles|inspection/)).not.toBeOnTheScreen();
+});
+
+it('loads the records on retry after a server error', async () => {
+  await renderApp({ member: await insertMember() });
+  await setServerFault({ mode: 'fail' });
+  await pressTab('Me');
+  await screen.findByText('Could not load your records');
+  await setServerFault({ mode: 'none' });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('No vehicles in your name')).toBeOnTheScreen();
 });
 
 it('offers a guest member sign-in', async () => {
