@@ -41,14 +41,17 @@ export function buildNotificationQuery(newMessages, now) {
 export async function insertMessages(executor, rule, now) {
   const { name, source, condition = sql`true`, ownerRef, key, texts } = rule;
   const { isNationalOnly = false, eventStart = null, screen = null } = rule;
+  const id = sql`${`${name}-`}::text || md5(json_build_array(${sql.join([ownerRef, ...key], sql`, `)})::text)`;
+  // NOT EXISTS skips building the texts of a stored message. ON CONFLICT covers a concurrent insert.
   await executor.execute(sql`
     with inserted as (
       insert into messages (id, owner_ref, title, title_en, body, body_en, event_start, screen)
-      select ${`${name}-`}::text || md5(json_build_array(${sql.join([ownerRef, ...key], sql`, `)})::text), ${ownerRef},
+      select ${id}, ${ownerRef},
         ${texts.title}, ${texts.titleEn}, ${texts.body}, ${texts.bodyEn}, ${eventStart}, ${screen}
       from ${source} join people on people.user_ref = ${ownerRef}
       where (${condition}) and people.username is not null and people.password_hash is not null
         and not (${isNationalOnly} and people.is_foreign_or_entity)
+        and not exists (select from messages where messages.id = ${id})
       on conflict (id) do nothing
       returning id, owner_ref
     )
