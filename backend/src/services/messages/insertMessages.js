@@ -43,6 +43,7 @@ export async function insertMessages(executor, rule, now) {
   const { isNationalOnly = false, eventStart = null, screen = null } = rule;
   const id = sql`${`${name}-`}::text || md5(json_build_array(${sql.join([ownerRef, ...key], sql`, `)})::text)`;
   // NOT EXISTS skips building the texts of a stored message. ON CONFLICT covers a concurrent insert.
+  // ORDER BY completes that check before the first insert: a plan for an empty table would rescan every inserted row.
   await executor.execute(sql`
     with inserted as (
       insert into messages (id, owner_ref, title, title_en, body, body_en, event_start, screen)
@@ -52,6 +53,7 @@ export async function insertMessages(executor, rule, now) {
       where (${condition}) and people.username is not null and people.password_hash is not null
         and not (${isNationalOnly} and people.is_foreign_or_entity)
         and not exists (select from messages where messages.id = ${id})
+      order by 1
       on conflict (id) do nothing
       returning id, owner_ref
     )
