@@ -136,7 +136,8 @@ export const STACK_ROUTES = {
   Assistant: { component: AssistantScreen, access: 'optional', titleKey: 'assistant.title', path: 'assistant' },
   Birthday: {
     component: BirthdayScreen,
-    access: 'member',
+    // It closes itself when the session ends. Behind the guard it would stay, and greet whoever signs in next.
+    access: 'public',
     titleKey: 'member.birthday.title',
     options: { ...NO_HEADER, animation: 'fade' },
   },

@@ -1,3 +1,4 @@
+import { useAddressDraftStore } from './addressDraftStore';
 import { useChatStore } from './chatStore';
 import { useMockAttemptStore } from './mockAttemptStore';
 import { useMockHistoryStore } from './mockHistoryStore';
@@ -9,7 +10,7 @@ import { useRegionStore } from './regionStore';
 import { useSettingsStore } from './settingsStore';
 
 /** Belong to the signed-in person, and are reset with the rest of their data. */
-export const personalStores = [useChatStore, usePendingPaymentStore];
+export const personalStores = [useAddressDraftStore, useChatStore, usePendingPaymentStore];
 
 /** Belong to the phone, and are reset only by "Clear local data". */
 export const deviceStores = [

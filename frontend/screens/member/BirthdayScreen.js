@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -13,9 +14,18 @@ import { Confetti } from './Confetti';
 
 export function BirthdayScreen({ navigation }) {
   const { t } = useLocale();
-  const { name } = useSession();
+  const session = useSession();
   const isFocused = useIsFocused();
 
+  useEffect(() => {
+    if (!session && isFocused) {
+      navigation.goBack();
+    }
+  }, [session, isFocused, navigation]);
+
+  if (!session) {
+    return null;
+  }
   return (
     <Screen className="bg-onAccent">
       {isFocused && <StatusBar style="light" />}
@@ -28,7 +38,7 @@ export function BirthdayScreen({ navigation }) {
             <Icon name="gift-outline" size={60} color="onAccent" />
           </View>
           <Text role="heading" variant="display" color="onInverse" className="text-center">
-            {t('member.birthday.greeting', { name: getGreetingName(name) })}
+            {t('member.birthday.greeting', { name: getGreetingName(session.name) })}
           </Text>
           <Text color="onInverseMuted" className="text-center">
             {t('member.birthday.wish')}

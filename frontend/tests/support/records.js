@@ -31,14 +31,17 @@ export function generateIdNumber(prefix) {
   return [...'0123456789'].map((checkDigit) => stem + checkDigit).find((candidate) => isIdCardNumber(candidate));
 }
 
-/** Inserts a national who can sign in both as a guest and as a member. */
+/**
+ * Inserts a national who can sign in both as a guest and as a member. The birthday is half a year away, so that no
+ * greeting interrupts a test, and the birth year is a leap year, so that every day exists in it.
+ */
 export async function insertPerson(fields = {}) {
   const userRef = generateKey();
   const person = {
     userRef,
     nationalId: generateIdNumber('B2'),
     name: '陳怡君',
-    birthDate: '1989-07-02',
+    birthDate: `1992-${getRelativeDate(180).slice(5)}`,
     username: userRef,
     ...fields,
   };
