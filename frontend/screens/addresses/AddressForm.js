@@ -6,16 +6,18 @@ import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { FieldError } from '../../components/FieldError';
 import { Footer } from '../../components/Footer';
+import { LeaveGuard } from '../../components/LeaveGuard';
 import { CachedDataBanner } from '../../components/query/CachedDataBanner';
 import { useIsOnline } from '../../components/query/useConnectivity';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useSaveAddresses } from '../../hooks/useProfile';
 import { useLocale } from '../../locales/useLocale';
+import { clearAddressDraft } from '../../stores/addressDraftStore';
 import { showToast } from '../../stores/toastStore';
 import { addressFormSchema, BLANK_ADDRESS } from '../../utils/addressSchema';
 import { AddressFields } from './AddressFields';
-import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+import { useAddressDraft } from './useAddressDraft';
 import { WorkAddressSection } from './WorkAddressSection';
 
 const getFormValues = ({ residenceAddress = BLANK_ADDRESS, workAddress = BLANK_ADDRESS }) => ({
@@ -33,7 +35,7 @@ function getSubmitLabelKey({ isOnline, isDirty }) {
 export function AddressForm({ profileQuery }) {
   const { t } = useLocale();
   const isOnline = useIsOnline();
-  const { mutate: saveAddresses, isPending, error } = useSaveAddresses();
+  const { mutate: saveAddresses, isPending, isSuccess, error } = useSaveAddresses();
   const form = useForm({
     resolver: yupResolver(addressFormSchema),
     values: getFormValues(profileQuery.data),
@@ -41,6 +43,7 @@ export function AddressForm({ profileQuery }) {
     resetOptions: { keepDirtyValues: true },
   });
   const { isDirty, errors } = form.formState;
+  const isDraftRestored = useAddressDraft(form);
 
   function handleSaved(profile) {
     form.reset(getFormValues(profile), { keepDirtyValues: false });
@@ -56,6 +59,7 @@ export function AddressForm({ profileQuery }) {
     <>
       <ScrollContent>
         <CachedDataBanner query={profileQuery} />
+        {isDraftRestored && isDirty && !isSuccess && <Banner tone="warning" message={t('addresses.draftRestored')} />}
         <Banner title={t('addresses.legalNotice.title')} message={t('addresses.legalNotice.message')} />
         <SectionHeader title={t('addresses.residenceAddress')} />
         <AddressFields form={form} name="residenceAddress" />
@@ -71,7 +75,15 @@ export function AddressForm({ profileQuery }) {
           onPress={submitForm}
         />
       </Footer>
-      <UnsavedChangesGuard hasUnsavedChanges={isDirty} />
+      <LeaveGuard
+        isEnabled={isDirty}
+        title={t('addresses.discard.title')}
+        message={t('addresses.discard.message')}
+        confirmLabel={t('addresses.discard.confirm')}
+        cancelLabel={t('addresses.discard.cancel')}
+        isDestructive
+        onLeave={clearAddressDraft}
+      />
     </>
   );
 }

@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { navigationRef } from '../../navigation/navigationRef';
+import { navigationRef, openScreen } from '../../navigation/navigationRef';
+import { useAddressDraftStore } from '../../stores/addressDraftStore';
+import { expireSession } from '../../stores/sessionStore';
 import { insertMember, requestAsMember } from '../../tests/support/members';
-import { renderApp, setOnline, setServerFault } from '../../tests/support/renderApp';
-import { enterText, pressButton, pressOption } from '../../tests/support/userActions';
+import { renderApp, restartApp, setOnline, setServerFault } from '../../tests/support/renderApp';
+import { enterText, pressButton, pressOption, submitMemberForm } from '../../tests/support/userActions';
 
 const RESIDENCE_ADDRESS = { postcode: '106', city: '臺北市', district: '大安區', street: '復興南路一段 1 號' };
 const WORK_ADDRESS = { postcode: '220', city: '新北市', district: '板橋區', street: '縣民大道二段 7 號' };
@@ -12,13 +14,14 @@ const POSTCODE_LABEL = 'Residence, Postcode';
 const goBack = () => act(() => navigationRef.goBack());
 
 async function openAddresses(storedAddresses) {
-  const device = await renderApp({ member: await insertMember() });
+  const member = await insertMember();
+  const device = await renderApp({ member });
   if (storedAddresses) {
     await act(() => requestAsMember('/profile/addresses', { method: 'put', data: storedAddresses }));
   }
   await pressButton(/^Address/);
   await screen.findByLabelText(STREET_LABEL);
-  return device;
+  return { device, member };
 }
 
 /** Returns the profile that the server then has. */
@@ -81,9 +84,9 @@ it('removes the workplace', async () => {
 
 describe('with an unsaved street', () => {
   async function editStreet() {
-    const device = await openAddresses({ residenceAddress: RESIDENCE_ADDRESS });
+    const { device, member } = await openAddresses({ residenceAddress: RESIDENCE_ADDRESS });
     await enterText(STREET_LABEL, '和平東路 2 號');
-    return device;
+    return { device, member };
   }
 
   it('keeps the text when the save fails', async () => {
@@ -97,7 +100,9 @@ describe('with an unsaved street', () => {
   });
 
   it('disables saving offline', async () => {
-    await setOnline(await editStreet(), false);
+    const { device } = await editStreet();
+
+    await setOnline(device, false);
 
     expect(screen.getByRole('button', { name: 'Go online to save' })).toBeDisabled();
   });
@@ -118,6 +123,77 @@ describe('with an unsaved street', () => {
     await pressButton('Discard changes');
 
     expect(screen.queryByLabelText(STREET_LABEL)).not.toBeOnTheScreen();
+  });
+
+  it('returns to the form to ask when a screen above it opens a tab', async () => {
+    await editStreet();
+    await act(() => openScreen('Messages'));
+
+    await act(() => openScreen('Tickets'));
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Addresses');
+    await pressButton('Discard changes');
+    expect(await screen.findByText('No outstanding tickets')).toBeOnTheScreen();
+  });
+
+  it('saves the text after a session timeout and a new sign-in', async () => {
+    const { member } = await editStreet();
+
+    await act(expireSession);
+    await submitMemberForm(member);
+
+    expect((await saveAddresses()).residenceAddress.street).toBe('和平東路 2 號');
+  });
+
+  it('does not show the text to another member', async () => {
+    await editStreet();
+
+    await act(expireSession);
+    await submitMemberForm(await insertMember());
+
+    expect(await screen.findByLabelText(STREET_LABEL)).toHaveDisplayValue('');
+  });
+
+  it('shows the text as unsaved after a restart', async () => {
+    const { device } = await editStreet();
+
+    await restartApp(device, { path: 'addresses' });
+
+    expect(await screen.findByText(/It is not saved yet/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(STREET_LABEL)).toHaveDisplayValue('和平東路 2 號');
+  });
+
+  it('keeps a workplace that was saved elsewhere in the meantime', async () => {
+    const { member } = await editStreet();
+    const data = { residenceAddress: RESIDENCE_ADDRESS, workAddress: WORK_ADDRESS };
+    await requestAsMember('/profile/addresses', { method: 'put', data });
+
+    await act(expireSession);
+    await submitMemberForm(member);
+    await screen.findByDisplayValue(WORK_ADDRESS.street);
+
+    expect(await saveAddresses()).toMatchObject({
+      residenceAddress: { street: '和平東路 2 號' },
+      workAddress: WORK_ADDRESS,
+    });
+  });
+
+  it('does not restore discarded text', async () => {
+    await editStreet();
+    await goBack();
+    await pressButton('Discard changes');
+
+    await pressButton(/^Address/);
+
+    expect(await screen.findByLabelText(STREET_LABEL)).toHaveDisplayValue(RESIDENCE_ADDRESS.street);
+  });
+
+  it('keeps no draft after saving', async () => {
+    await editStreet();
+
+    await saveAddresses();
+
+    expect(useAddressDraftStore.getState().draft).toEqual({});
   });
 
   it('leaves without a question after saving', async () => {

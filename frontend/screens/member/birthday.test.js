@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { expireSession } from '../../stores/sessionStore';
 import { insertMember } from '../../tests/support/members';
 import { renderApp, restartApp, setDeviceTime } from '../../tests/support/renderApp';
 import { pressButton, pressTab, submitMemberForm } from '../../tests/support/userActions';
@@ -15,4 +16,18 @@ it('greets a second member with the same birthday on the same phone', async () =
   await pressTab('Me');
 
   expect(await screen.findByRole('heading', { name: 'Happy birthday, 怡婷' })).toBeOnTheScreen();
+});
+
+it('does not greet another member who signs in after a session timeout', async () => {
+  const member = await insertMember({ birthDate: '1989-07-02' });
+  const otherMember = await insertMember({ birthDate: '1990-01-15' });
+  setDeviceTime('2025-07-02T12:00:00+08:00');
+  await renderApp({ member, path: 'member' });
+  await screen.findByRole('button', { name: 'Thank you' });
+
+  await act(expireSession);
+  await submitMemberForm(otherMember);
+
+  expect(await screen.findByRole('heading', { name: 'To do' })).toBeOnTheScreen();
+  expect(screen.queryByText(/Happy birthday/)).not.toBeOnTheScreen();
 });

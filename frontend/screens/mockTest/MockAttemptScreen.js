@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
+import { LeaveGuard } from '../../components/LeaveGuard';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useEndAttempt } from '../../hooks/useMockTest';
@@ -11,7 +12,6 @@ import { answerCurrentQuestion, setQuestionIndex, useMockAttemptStore } from '..
 import { useGradedAttempt } from '../../stores/mockHistoryStore';
 import { AttemptHeader } from './AttemptHeader';
 import { AttemptQuestions } from './AttemptQuestions';
-import { LeaveGuard } from './LeaveGuard';
 import { OverviewSheet } from './OverviewSheet';
 import { QuestionView } from './QuestionView';
 
@@ -101,7 +101,12 @@ function ActiveAttempt({ attempt, questionIndex }) {
         onSubmit={sheet.isConfirming ? submitAttempt : requestSubmit}
         onClose={() => setSheet({ ...sheet, isVisible: false })}
       />
-      <LeaveGuard />
+      <LeaveGuard
+        title={t('mockTest.leave.title')}
+        message={t('mockTest.active.hint')}
+        confirmLabel={t('mockTest.leave.confirm')}
+        cancelLabel={t('mockTest.attempt.keepAnswering')}
+      />
     </>
   );
 }
