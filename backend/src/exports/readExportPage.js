@@ -35,10 +35,11 @@ export async function startExport(database, since) {
 
 /** Pages are in key order, not time order, because all the rows of an import have the same `updatedAt`. */
 async function selectChangedKeys(database, changeSources, { since, afterKey }) {
+  const isAfterKey = (column) => column && afterKey && gt(column, afterKey);
   const queries = changeSources.map(
-    ({ from, key, updatedAt, condition }) => sql`(
+    ({ from, key, joinedKey, updatedAt, condition }) => sql`(
       select distinct ${key} as key from ${from}
-      where ${and(gte(updatedAt, since), afterKey && gt(key, afterKey), condition)}
+      where ${and(gte(updatedAt, since), isAfterKey(key), isAfterKey(joinedKey), condition)}
       order by key limit ${EXPORT_PAGE_SIZE}
     )`,
   );

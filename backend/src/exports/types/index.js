@@ -9,6 +9,8 @@ import { paymentExportType } from './payments.js';
  * @typedef {object} ChangeSource
  * @property {import('drizzle-orm').SQLWrapper} from The FROM clause.
  * @property {import('drizzle-orm').SQLWrapper} key
+ * @property {import('drizzle-orm').Column} [joinedKey] The other side of a join on `key`. PostgreSQL does not carry the
+ *   page's lower bound across a join, and would scan that side from its start for every page.
  * @property {import('drizzle-orm').Column} updatedAt Every writer must set it with PostgreSQL's `now()`.
  * @property {import('drizzle-orm').SQL} [condition]
  *

@@ -26,6 +26,7 @@ const PAYMENT_CHANGES = {
 const BILL_CHANGES = BILL_TYPES.map(({ name, table, keyField }) => ({
   from: sql`${table} join ${paymentItems} on ${eq(paymentItems.billKey, table[keyField])}`,
   key: paymentItems.billKey,
+  joinedKey: table[keyField],
   updatedAt: table.updatedAt,
   condition: and(eq(paymentItems.billType, name), isSucceeded),
 }));
