@@ -18,7 +18,7 @@ const TIME_PATTERN =
 
 /** Returns the Western year. */
 export function parseYear(text) {
-  const digits = text.normalize('NFKC');
+  const digits = text.normalize('NFKC').replace(/\.00?$/, '');
   const year = Number(digits) + (digits.length < 4 ? ROC_YEAR_OFFSET : 0);
   if (!/^\d{3,4}$/.test(digits) || year < MIN_YEAR || year > MAX_YEAR) {
     throw new FieldError(`expected a year from ${MIN_YEAR} to ${MAX_YEAR}, or a three-digit ROC year`);

@@ -10,7 +10,8 @@ import { FieldError } from './errors.js';
 const MAX_AMOUNT = 100_000_000;
 const INTEGER_PATTERN = /^-?(\d+|\d{1,3}([, ]\d{3})+)(\.00?)?$/;
 const DECIMAL_PATTERN = /^[+-]?\d+(\.\d+)?$/;
-const SCIENTIFIC_NOTATION_PATTERN = /^\d(\.\d+)?E\+\d+$/i;
+// Such as 1.23457E+11 and 123.0. The conversion may have lost digits or leading zeros.
+const CONVERTED_KEY_PATTERN = /^(\d(\.\d+)?E\+\d+|\d+\.00?)$/i;
 const CURRENCY_PATTERN = /^(NT\$|NTD|TWD|\$|新[臺台]幣)\s*|\s*(元|NTD|TWD)$/gi;
 const TRUE_WORDS = new Set(['true', 't', 'yes', 'y', '1', '是']);
 const FALSE_WORDS = new Set(['false', 'f', 'no', 'n', '0', '否']);
@@ -62,8 +63,10 @@ export const parseText = createTextParser(500);
 const parseKeyText = createTextParser(64);
 
 export function parseKey(text) {
-  if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
-    throw new FieldError('the key is in scientific notation; format the spreadsheet column as text');
+  if (CONVERTED_KEY_PATTERN.test(text)) {
+    throw new FieldError(
+      'the key was saved as a decimal number or in scientific notation; format the spreadsheet column as text',
+    );
   }
   return parseKeyText(text.normalize('NFKC'));
 }

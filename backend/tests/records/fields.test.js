@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { parseDate, parseTimestamp } from '../../src/records/dateFields.js';
+import { parseDate, parseTimestamp, parseYear } from '../../src/records/dateFields.js';
 import {
   createDecimalParser,
   parseAmount,
@@ -81,6 +81,14 @@ describe('the other parsers', () => {
 
   it('rejects a key that a spreadsheet rounded to scientific notation', () => {
     expect(() => parseKey('1.23457E+11')).toThrow('scientific notation');
+  });
+
+  it('rejects a key that was saved as a decimal number', () => {
+    expect(() => parseKey('20260715001.0')).toThrow('saved as a decimal number');
+  });
+
+  it.each(['2026', '115', '2026.0'])('reads the year %s', (text) => {
+    expect(parseYear(text)).toBe(2026);
   });
 
   it('keeps Chinese punctuation in free text', () => {

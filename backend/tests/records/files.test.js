@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { tickets } from '../../src/db/schema/index.js';
 import { createCsvSource } from '../../src/records/csvSource.js';
@@ -77,8 +78,9 @@ describe('a CSV file', () => {
 });
 
 describe('the import command', () => {
+  const environment = { DATABASE_URL: config.databaseUrl, NATIONAL_ID_HMAC_KEY: config.nationalIdHmacKey };
+
   function runImport(...args) {
-    const environment = { DATABASE_URL: config.databaseUrl, NATIONAL_ID_HMAC_KEY: config.nationalIdHmacKey };
     return runScript('src/commands/import.js', { args, environment });
   }
 
@@ -95,6 +97,23 @@ describe('the import command', () => {
     await runImport('tickets', writeTemporaryFile('tickets.csv', BIG5_CSV), '--encoding', 'big5');
 
     expect(await database.select().from(tickets)).toMatchObject([EXPECTED_TICKET]);
+  });
+
+  it('names the usual encodings if --encoding is unknown', async () => {
+    const { output } = await runImport('tickets', writeTemporaryFile('tickets.csv', BIG5_CSV), '--encoding', 'cp950');
+
+    expect(output).toContain('--encoding is "cp950"; expected a name such as utf-8, big5');
+  });
+
+  it('resolves a relative path from the directory in which npm was called', async () => {
+    const callerDirectory = path.dirname(writeTemporaryFile('tickets.csv', CSV));
+
+    await runScript('src/commands/import.js', {
+      args: ['tickets', 'tickets.csv'],
+      environment: { ...environment, INIT_CWD: callerDirectory },
+    });
+
+    expect(await database.$count(tickets)).toBe(1);
   });
 
   it('reads a JSON array', async () => {
