@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { TONES } from '../theme/tones';
+import { getBorderClass, TONES } from '../theme/tones';
 import { joinLabels } from '../utils/formatters';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,9 +15,10 @@ const DEFAULT_ICONS = {
 /** An inline notice with a `title`, a `message` or both. `children` is an optional action at its end. */
 export function Banner({ tone = 'info', icon = DEFAULT_ICONS[tone], title, message, children }) {
   const { background, color } = TONES[tone];
-  const borderClass = tone === 'neutral' ? 'border-border' : 'border-transparent';
   return (
-    <View className={`flex-row items-center gap-3 rounded-2xl border px-3.5 py-3 ${background} ${borderClass}`}>
+    <View
+      className={`flex-row items-center gap-3 rounded-2xl border px-3.5 py-3 ${background} ${getBorderClass(tone)}`}
+    >
       <View accessible role="alert" aria-label={joinLabels(title, message)} className="flex-1 flex-row gap-2.5">
         <Icon name={icon} size={20} color={color} />
         <View className="flex-1">

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
@@ -17,9 +18,11 @@ const SHEET_MARGIN = 16;
  * Content that can be tall must be a ScrollView or a FlatList.
  */
 export function BottomSheet({ isVisible, title, onClose, children }) {
+  // A Modal is above every screen, so it would cover one that an expired session or a notification opens.
+  const isFocused = useIsFocused();
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

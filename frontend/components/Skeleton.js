@@ -25,7 +25,7 @@ export function Skeleton({ children }) {
 
 /** `className` sets the size. */
 export function SkeletonBlock({ className }) {
-  return <View className={`rounded-lg bg-surfaceSubtle ${className}`} />;
+  return <View className={`rounded-lg bg-border ${className}`} />;
 }
 
 /** `count` cards, each holding `children`: by default a title and two lines. */

@@ -10,3 +10,6 @@ export const TONES = {
   info: { background: 'bg-infoTint', color: 'info' },
   accent: { background: 'bg-accent', color: 'onAccent' },
 };
+
+/** The neutral tint is close to the screen's background, so only that tone has a visible border. */
+export const getBorderClass = (tone) => (tone === 'neutral' ? 'border-border' : 'border-transparent');
