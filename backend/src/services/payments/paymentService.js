@@ -45,8 +45,7 @@ export function createPaymentService({ database, clock, config, logger, orderSer
     return payment;
   }
 
-  async function getStoredPayment(payerRef, paymentId) {
-    const payment = await getPaymentRow(payerRef, paymentId);
+  async function loadPaymentDetails(payment) {
     const { id, status, amount, unmatchedAmount, paymentUrl, receiptNo, paidAt, createdAt } = payment;
     const itemsByType = await Promise.all(itemQueries.map((query) => query.execute({ id })));
     return {
@@ -60,6 +59,10 @@ export function createPaymentService({ database, clock, config, logger, orderSer
       createdAt,
       items: itemsByType.flat(),
     };
+  }
+
+  async function getStoredPayment(payerRef, id) {
+    return loadPaymentDetails(await getPaymentRow(payerRef, id));
   }
 
   async function insertItems(transaction, { id: paymentId, status, payerRef }, items) {
@@ -112,9 +115,10 @@ export function createPaymentService({ database, clock, config, logger, orderSer
 
     async getPayment(payerRef, id) {
       const payment = await getPaymentRow(payerRef, id);
-      if (payment.status === 'processing') {
-        await refreshOpenPayment(payment);
+      if (payment.status !== 'processing') {
+        return loadPaymentDetails(payment);
       }
+      await refreshOpenPayment(payment);
       return getStoredPayment(payerRef, id);
     },
 
