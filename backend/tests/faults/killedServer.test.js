@@ -16,6 +16,8 @@ import { startSmtpServer } from '../support/smtp.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
 import { config, database, gatewayInterceptor } from '../support/testApp.js';
 
+// Each test starts a process of its own.
+const TEST_TIMEOUT_MS = 60_000;
 const CONNECTION_RESET = { code: 'ECONNRESET' };
 
 const databaseProxy = await startTcpProxy(config.databaseUrl);
@@ -28,7 +30,7 @@ async function createAgentKilledAt(sqlText, client) {
   return server.createAgent(client);
 }
 
-describe('a server process that is killed', () => {
+describe('a server process that is killed', { timeout: TEST_TIMEOUT_MS }, () => {
   it('before it commits a payment leaves the ticket payable', async () => {
     const { client, ticket } = await setUpUnpaidTicket();
     const agent = await createAgentKilledAt('commit', client);

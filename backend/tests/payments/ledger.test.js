@@ -21,6 +21,7 @@ const ACTION = fc.oneof(
   },
   { weight: 1, arbitrary: defineAction('failOrder', { paymentIndex: index }) },
   { weight: 2, arbitrary: defineAction('cancelPayment', { paymentIndex: index }) },
+  { weight: 1, arbitrary: defineAction('payTwice', { paymentIndex: index }) },
   { weight: 1, arbitrary: defineAction('runJobAfter', { minutes: fc.constantFrom(10, 30) }) },
   {
     weight: 3,

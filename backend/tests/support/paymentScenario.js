@@ -78,6 +78,15 @@ export async function createPaymentScenario() {
 
   const cancelPayment = ({ client, id }) => client.post(`/payments/${id}/cancel`).expect(200);
 
+  /** The payer cancels and pays again, and the gateway charges both orders. */
+  async function payTwice(payment) {
+    await cancelPayment(payment);
+    await pay({ billIndexes: [0, 1] });
+    for (const chargedPayment of [payments[0], payment]) {
+      await chargeOrder(chargedPayment, { amountError: 0, hasCallback: true });
+    }
+  }
+
   async function runJobAfter(duration) {
     clock.advanceTime(duration);
     await reconciliationJob.run(services);
@@ -100,6 +109,7 @@ export async function createPaymentScenario() {
     chargeOrder: bindToPayment(chargeOrder),
     failOrder: bindToPayment(failOrder),
     cancelPayment: bindToPayment(cancelPayment),
+    payTwice: bindToPayment(payTwice),
     runJobAfter,
     importBill,
     listOpenPayments: async () => (await Promise.all(payerRefs.map(services.paymentService.listOpenPayments))).flat(),
