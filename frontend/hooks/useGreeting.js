@@ -1,5 +1,5 @@
 import { useLocale } from '../locales/useLocale';
-import { toTaipeiTime } from '../utils/dates';
+import { toTaipeiFields } from '../utils/dates';
 import { getDayPeriod, getGreetingName } from '../utils/greeting';
 import { useNow } from './useNow';
 
@@ -8,7 +8,7 @@ const GREETING_INTERVAL_MS = 10 * 60 * 1000;
 /** "Good morning, 怡君", or "Good morning" without a `name`. */
 export function useGreeting(name) {
   const { t } = useLocale();
-  const hour = toTaipeiTime(useNow(GREETING_INTERVAL_MS)).getHours();
+  const hour = toTaipeiFields(useNow(GREETING_INTERVAL_MS)).getHours();
   const greeting = t(`home.greetings.${getDayPeriod(hour)}`);
   return name ? t('home.namedGreeting', { greeting, name: getGreetingName(name) }) : greeting;
 }

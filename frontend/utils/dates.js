@@ -1,28 +1,36 @@
 import { TZDate } from '@date-fns/tz';
+import { UTCDate } from '@date-fns/utc';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
 // Hermes cannot resolve 'Asia/Taipei' without polyfills. Taiwan has no daylight saving time.
 const TAIPEI_OFFSET = '+08:00';
+const TAIPEI_OFFSET_MS = 8 * 60 * 60 * 1000;
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
-/** @typedef {string | number | Date} DateValue A `YYYY-MM-DD` date, an ISO timestamp, milliseconds or a Date. */
+/** @typedef {string | number | Date} DateValue An ISO timestamp, milliseconds, a Date, or `YYYY-MM-DD` for midnight in Taipei. */
+
+const toEpochMs = (value) => new Date(DATE_PATTERN.test(value) ? `${value}T00:00:00${TAIPEI_OFFSET}` : value).getTime();
+
+/** @returns {TZDate} The same instant, for date-fns arithmetic in Taipei time. */
+export function toTaipeiTime(value) {
+  return new TZDate(toEpochMs(value), TAIPEI_OFFSET);
+}
 
 /**
- * @param {DateValue} value A date without a time means midnight in Taipei.
- * @returns {TZDate} A Date whose fields date-fns reads in Taipei time.
+ * For reading and formatting Taipei's date and time fields; it is not the same instant. Lists use this instead of
+ * `toTaipeiTime`, because on Android each TZDate operation throws and catches an Intl error.
  */
-export function toTaipeiTime(value) {
-  const instant = new Date(DATE_PATTERN.test(value) ? `${value}T00:00:00${TAIPEI_OFFSET}` : value);
-  return new TZDate(instant.getTime(), TAIPEI_OFFSET);
+export function toTaipeiFields(value) {
+  return new UTCDate(toEpochMs(value) + TAIPEI_OFFSET_MS);
 }
 
 /** @returns {string} The calendar day in Taipei as `YYYY-MM-DD`; today by default. */
 export function getTaipeiDate(value = Date.now()) {
-  return lightFormat(toTaipeiTime(value), 'yyyy-MM-dd');
+  return lightFormat(toTaipeiFields(value), 'yyyy-MM-dd');
 }
 
 /** @returns {number} Calendar days in Taipei; negative when `value` is past. */
 export function countDaysUntil(value, now = Date.now()) {
-  return differenceInCalendarDays(toTaipeiTime(value), toTaipeiTime(now));
+  return differenceInCalendarDays(toTaipeiFields(value), toTaipeiFields(now));
 }

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { zhTW } from 'date-fns/locale/zh-TW';
-import { toTaipeiTime } from './dates';
+import { toTaipeiFields } from './dates';
 
 const LOCALES = {
   zh: {
@@ -35,7 +35,7 @@ const LOCALES = {
  */
 export function createLocaleFormatters(locale) {
   const { dateFnsLocale, ...patterns } = LOCALES[locale];
-  const createFormatter = (pattern) => (value) => format(toTaipeiTime(value), pattern, { locale: dateFnsLocale });
+  const createFormatter = (pattern) => (value) => format(toTaipeiFields(value), pattern, { locale: dateFnsLocale });
 
   return {
     formatDate: createFormatter(patterns.date),

@@ -1,4 +1,4 @@
-import { getTaipeiDate, toTaipeiTime } from './dates';
+import { getTaipeiDate, toTaipeiFields } from './dates';
 
 /** @typedef {import('../services/api-types').components['schemas']['Slot']} Slot */
 /** @typedef {{ date: string, slots: Slot[], seatsLeft: number }} SlotDay */
@@ -22,7 +22,7 @@ export function groupSlotsByDay(slots) {
 }
 
 export const getDayPeriod = ({ slotStart }) =>
-  toTaipeiTime(slotStart).getHours() < NOON_HOUR ? 'morning' : 'afternoon';
+  toTaipeiFields(slotStart).getHours() < NOON_HOUR ? 'morning' : 'afternoon';
 
 /** Keeps the offices that have an `earliestSlot`, sorted by its `date`. Within a day they keep their order. */
 export function sortByEarliestSlot(offices) {
