@@ -61,6 +61,15 @@ paths:
         '204': { description: The session has ended. }
         default: { $ref: '#/components/responses/Error' }
 
+  /session/extend:
+    post:
+      operationId: extendSession
+      summary: Extends the session of a user who is active without making other requests
+      x-access: session
+      responses:
+        '204': { description: The session is extended. }
+        default: { $ref: '#/components/responses/Error' }
+
   /summary:
     get:
       operationId: getSummary

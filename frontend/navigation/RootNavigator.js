@@ -5,6 +5,7 @@ import { useColorScheme, View } from 'react-native';
 import { useSessionTimeout } from '../hooks/useSessionTimeout';
 import { useLocale } from '../locales/useLocale';
 import { MemberEffects } from '../screens/member/MemberEffects';
+import { extendSessionIfDue } from '../services/sessionExtension';
 import { recordUserActivity } from '../services/userActivity';
 import { useColors } from '../theme/useColors';
 import { linking } from './linking';
@@ -21,9 +22,14 @@ function useNavigationTheme() {
   return { ...baseTheme, colors: { primary, background, border, card: surface, text: primary, notification: signal } };
 }
 
+function handleUserActivity() {
+  recordUserActivity();
+  extendSessionIfDue();
+}
+
 /** Observes a touch without becoming its responder. */
 function observeTouch() {
-  recordUserActivity();
+  handleUserActivity();
   return false;
 }
 
@@ -54,7 +60,7 @@ export function RootNavigator() {
         linking={linking}
         theme={theme}
         onReady={handleReady}
-        onStateChange={recordUserActivity}
+        onStateChange={handleUserActivity}
       >
         <Stack.Navigator screenOptions={screenOptions}>
           <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { getSessionToken } from '../stores/sessionStore';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getSessionToken, useSessionStore } from '../stores/sessionStore';
 import { insertForeignResident, insertPerson, insertTicket } from '../tests/support/records';
 import {
   readAsyncStorage,
@@ -64,6 +65,29 @@ it('hides the tickets and opens Sign in after 30 idle minutes', async () => {
 
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
   expect(screen.queryByText('Illegal parking', { includeHiddenElements: true })).toBeNull();
+});
+
+it('extends the session when the user is active without loading data', async () => {
+  await renderTicketList();
+  await returnFromBackground(29 * MINUTE_MS);
+
+  await pressTab('Offices');
+
+  await waitFor(() => expect(useSessionStore.getState().expiresAtMs).toBeGreaterThan(Date.now() + 25 * MINUTE_MS));
+});
+
+it('writes no personal query to the phone during sign-out', async () => {
+  const { ticket, device } = await renderTicketList();
+  await pressTab('Home');
+  await screen.findByText('Total due');
+  await restartApp(device, { path: 'settings' });
+  await pressButton('Sign out');
+  AsyncStorage.setItem.mockClear();
+
+  await pressButton('Yes, sign out');
+  await screen.findByText('Signed out');
+
+  expect(JSON.stringify(AsyncStorage.setItem.mock.calls)).not.toMatch(new RegExp(`amountDue|${ticket.ticketNo}`));
 });
 
 it('keeps the session across a restart', async () => {

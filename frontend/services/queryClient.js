@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { useSessionStore } from '../stores/sessionStore';
 
 const STORAGE_KEY = 'luban.queries';
 const STALE_TIME_MS = 30_000;
@@ -24,6 +25,13 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Unlike the default, this keeps a query whose refetch failed, which is when its data is needed most. */
+function shouldPersistQuery({ queryKey, state, meta }) {
+  // Queries are removed one at a time at sign-out, and the first removal starts a save that would include the others.
+  const hasNoOwner = queryKey[0] === PERSONAL_SCOPE && useSessionStore.getState().cacheOwner === null;
+  return state.data !== undefined && !meta?.isMemoryOnly && !hasNoOwner;
+}
+
 /**
  * Restores the cache from the phone and saves its changes, except queries with `meta: { isMemoryOnly: true }`.
  *
@@ -34,10 +42,7 @@ export function persistQueries() {
     queryClient,
     persister: createAsyncStoragePersister({ storage: AsyncStorage, key: STORAGE_KEY }),
     maxAge: MAX_CACHE_AGE_MS,
-    dehydrateOptions: {
-      // The default drops a query whose refetch failed, which is when its data is needed most.
-      shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isMemoryOnly,
-    },
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
   });
 }
 

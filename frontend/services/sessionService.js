@@ -8,4 +8,6 @@ import { api } from './api';
  */
 export const createSession = (credentials) => api.post('/session', credentials);
 
+export const extendSession = () => api.post('/session/extend');
+
 export const deleteSession = (token) => api.delete('/session', { headers: { Authorization: `Bearer ${token}` } });

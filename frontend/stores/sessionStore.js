@@ -3,7 +3,7 @@ import { create } from 'zustand';
 /** @typedef {import('../services/api-types').components['schemas']['Session']} Session */
 
 const STORAGE_KEY = 'luban.session';
-const IDLE_TIMEOUT_MS = 30 * 60 * 1000;
+export const IDLE_TIMEOUT_MS = 30 * 60 * 1000;
 const EXPIRY_TOLERANCE_MS = 5000;
 
 export const useSessionStore = create(() => ({

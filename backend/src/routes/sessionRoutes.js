@@ -17,5 +17,6 @@ export function addSessionRoutes(router, context) {
   const limitFailedSignIns = createRateLimiter(context, FAILED_SIGN_IN_LIMIT);
 
   router.post('/session', limitFailedSignIns, controller.createSession);
+  router.post('/session/extend', access.requireSession, controller.confirmExtension);
   router.delete('/session', access.requireSession, controller.deleteSession);
 }
