@@ -1,5 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { Text } from './Text';
+
+// VoiceOver has no trait for the tab role, and would not announce a segment as a control.
+export const SEGMENT_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 /** @param {{ options: { value: string, label: string }[], value: string, onChange: (value: string) => void }} props */
 export function SegmentedTabs({ options, value, onChange, className = '' }) {
@@ -10,7 +13,7 @@ export function SegmentedTabs({ options, value, onChange, className = '' }) {
         return (
           <Pressable
             key={option.value}
-            role="tab"
+            role={SEGMENT_ROLE}
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}

@@ -1,8 +1,10 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useDevice } from '../device/DeviceContext';
+import { useLocale } from '../locales/useLocale';
 import { cancelPayment, createPayment, getPayment } from '../services/paymentService';
 import { invalidatePersonalQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
 import { setPendingPaymentId } from '../stores/pendingPaymentStore';
+import { showToast } from '../stores/toastStore';
 import { buildPaymentRequest } from '../utils/bills';
 import { useScreenQuery } from './useScreenQuery';
 
@@ -54,13 +56,17 @@ export function useCancelPayment() {
 
 /** Takes a payment, opens its page and asks the server for the outcome once the user is back. */
 export function useOpenPaymentPage() {
+  const { t } = useLocale();
   const { paymentBrowser } = useDevice();
   return useMutation({
     mutationKey: PAYMENT_PAGE_KEY,
+    // It outlives the component that starts it. Until it settles, garbage collection is retried at this interval.
+    gcTime: 60_000,
     mutationFn: (payment) => {
       setPendingPaymentId(payment.id);
       return paymentBrowser.openPage(payment.paymentUrl);
     },
+    onError: () => showToast(t('common.cannotOpenLink')),
     onSettled: () => {
       setPendingPaymentId(null);
       return invalidatePersonalQueries('payment');

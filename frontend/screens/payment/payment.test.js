@@ -63,6 +63,15 @@ it('makes the ticket payable again after a failure', async () => {
   expect(await screen.findByRole('button', { name: 'Pay 1 · NT$900' })).toBeEnabled();
 });
 
+it('says so when the payment page cannot be opened', async () => {
+  const device = await renderApp({ guest, path: 'checkout' });
+  device.paymentBrowser.openPage.mockRejectedValue(new Error('No browser is installed'));
+
+  await pressButton('Pay 1 · NT$900');
+
+  expect(await screen.findByText('No app on this phone can open that')).toBeOnTheScreen();
+});
+
 describe('a succeeded payment', () => {
   let device;
 

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { ASCII_KEYBOARD } from '../../components/keyboardTypes';
 import { TextButton } from '../../components/TextButton';
 import { TextField } from '../../components/TextField';
 import { useLocale } from '../../locales/useLocale';
@@ -41,7 +42,7 @@ export function GuestFields({ form, onSubmit }) {
         label={t('signIn.nationalId')}
         placeholder={t('signIn.nationalIdPlaceholder')}
         mask={maskNationalId}
-        keyboardType="ascii-capable"
+        keyboardType={ASCII_KEYBOARD}
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { SEGMENT_ROLE } from '../../components/SegmentedTabs';
 
 async function pressControl(role, name) {
   await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export const pressButton = (name) => pressControl('button', name);
-export const pressSegment = (name) => pressControl('tab', name);
+export const pressSegment = (name) => pressControl(SEGMENT_ROLE, name);
 export const pressCheckbox = (name) => pressControl('checkbox', name);
 export const pressOption = (name) => pressControl('radio', name);
 export const pressSwitch = (name) => pressControl('switch', name);
