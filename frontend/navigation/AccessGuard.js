@@ -9,9 +9,10 @@ import { getAccessDenial, getSignInMode } from '../utils/access';
  * Renders a screen only for a session that may use it. The route stays in the navigation state while Sign in covers it,
  * so closing Sign in returns to the same screen with the same parameters.
  *
- * @param {{ access: import('../utils/access').AccessLevel }} props
+ * @param {{ access: import('../utils/access').AccessLevel, tabTitleKey?: string }} props A tab has no native
+ *   header, so the sign-in prompt draws its title.
  */
-export function AccessGuard({ access, navigation, children }) {
+export function AccessGuard({ access, tabTitleKey, navigation, children }) {
   const session = useSession();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const isFocused = useIsFocused();
@@ -33,5 +34,5 @@ export function AccessGuard({ access, navigation, children }) {
   if (denial === 'restricted') {
     return <RestrictionNoticeScreen />;
   }
-  return denial ? <SignInPrompt mode={signInMode} /> : children;
+  return denial ? <SignInPrompt mode={signInMode} tabTitleKey={tabTitleKey} /> : children;
 }

@@ -6,14 +6,14 @@ import { AccessGuard } from './AccessGuard';
  * @param {Record<string, import('./routes').Route>} routes
  */
 export function renderRoutes(ScreenComponent, routes, t) {
-  return Object.entries(routes).map(([name, { component, access, titleKey, options }]) => (
+  return Object.entries(routes).map(([name, { component, access, titleKey, icon, options }]) => (
     <ScreenComponent
       key={name}
       name={name}
       component={component}
       options={{ title: t(titleKey), ...options }}
       layout={({ navigation, children }) => (
-        <AccessGuard access={access} navigation={navigation}>
+        <AccessGuard access={access} tabTitleKey={icon && titleKey} navigation={navigation}>
           {children}
         </AccessGuard>
       )}

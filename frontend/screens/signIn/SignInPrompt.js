@@ -4,13 +4,15 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
+import { TabHeader } from '../TabHeader';
 
 /** What a protected screen shows without the session that it needs. `mode` is 'member' for a members' screen. */
-export function SignInPrompt({ mode }) {
+export function SignInPrompt({ mode, tabTitleKey }) {
   const { t } = useLocale();
   const textKey = mode === 'member' ? 'signIn.memberPrompt' : 'signIn.prompt';
   return (
     <Screen>
+      {tabTitleKey && <TabHeader title={t(tabTitleKey)} />}
       <ScrollContent>
         <StatusMessage
           icon="lock-closed-outline"
