@@ -1,8 +1,7 @@
 import * as Calendar from 'expo-calendar/legacy';
 import { Linking, Platform } from 'react-native';
 import { palettes } from '../theme/palettes';
-
-/** @typedef {'granted' | 'denied' | 'blocked'} CalendarPermission `blocked`: the system will not prompt again. */
+import { getPermissionState } from './permissionState';
 
 const LOCAL_CALENDAR_NAME = 'Luban';
 const ALARM_OFFSET_MINUTES = -120;
@@ -36,16 +35,9 @@ async function getTargetCalendarId() {
 }
 
 export const calendar = {
-  hasPermission: async () => (await Calendar.getCalendarPermissionsAsync()).granted,
+  getPermission: async () => getPermissionState(await Calendar.getCalendarPermissionsAsync()),
 
-  /** @returns {Promise<CalendarPermission>} */
-  async requestPermission() {
-    const { granted, canAskAgain } = await Calendar.requestCalendarPermissionsAsync();
-    if (granted) {
-      return 'granted';
-    }
-    return canAskAgain ? 'denied' : 'blocked';
-  },
+  requestPermission: async () => getPermissionState(await Calendar.requestCalendarPermissionsAsync()),
 
   /** @returns {Promise<{ id: string, notes?: string }[]>} */
   async listEvents(startDate, endDate) {

@@ -20,6 +20,8 @@ const CALENDAR_SCOPE = { id: 'calendar' };
 
 const getEventKey = ({ link }) => [PERSONAL_SCOPE, 'calendar', link];
 
+const hasPermission = async (calendar) => (await calendar.getPermission()) === 'granted';
+
 async function findEvent(calendar, { link, startAt }) {
   const startMs = Date.parse(startAt);
   const events = await calendar.listEvents(new Date(startMs - SEARCH_MARGIN_MS), new Date(startMs + SEARCH_MARGIN_MS));
@@ -41,22 +43,26 @@ async function addEventOnce(calendar, event) {
 }
 
 /**
- * It never prompts: without permission the result is false.
+ * It never prompts: without permission `isAdded` is false.
  *
  * @param {CalendarEvent} event
+ * @returns {{ isGranted: boolean, isAdded: boolean }}
  */
-export function useIsInCalendar(event) {
+export function useCalendarStatus(event) {
   const { calendar } = useDevice();
   const query = useScreenQuery({
     queryKey: getEventKey(event),
-    queryFn: async () => (await calendar.hasPermission()) && Boolean(await findEvent(calendar, event)),
+    queryFn: async () => {
+      const isGranted = await hasPermission(calendar);
+      return { isGranted, isAdded: isGranted && Boolean(await findEvent(calendar, event)) };
+    },
     staleTime: 0,
     meta: { isMemoryOnly: true },
   });
-  return query.data === true;
+  return query.data ?? { isGranted: false, isAdded: false };
 }
 
-/** Takes a CalendarEvent and resolves to the CalendarPermission. If that is `granted`, the event exists exactly once. */
+/** Takes a CalendarEvent and resolves to the PermissionState. If that is `granted`, the event exists exactly once. */
 export function useAddToCalendar({ onAdded }) {
   const { calendar } = useDevice();
   return useMutation({
@@ -67,7 +73,7 @@ export function useAddToCalendar({ onAdded }) {
         await addEventOnce(calendar, event);
         // Closing the system's prompt starts a refetch, which may have read the calendar before the write.
         await queryClient.cancelQueries({ queryKey: getEventKey(event) });
-        queryClient.setQueryData(getEventKey(event), true);
+        queryClient.setQueryData(getEventKey(event), { isGranted: true, isAdded: true });
         onAdded();
       }
       return permission;
@@ -81,7 +87,7 @@ export function useRemoveFromCalendar() {
   return useMutation({
     scope: CALENDAR_SCOPE,
     mutationFn: async (event) => {
-      const storedEvent = (await calendar.hasPermission()) && (await findEvent(calendar, event));
+      const storedEvent = (await hasPermission(calendar)) && (await findEvent(calendar, event));
       if (storedEvent) {
         await calendar.deleteEvent(storedEvent.id);
       }

@@ -1,14 +1,14 @@
 const PERMISSION_KEY = 'fakeCalendar';
 const EVENTS_KEY = 'fakeCalendarEvents';
 
-const getPermission = () => localStorage.getItem(PERMISSION_KEY) ?? 'granted';
+const getPermission = async () => localStorage.getItem(PERMISSION_KEY) ?? 'granted';
 const readEvents = () => JSON.parse(localStorage.getItem(EVENTS_KEY) ?? '[]');
 const writeEvents = (events) => localStorage.setItem(EVENTS_KEY, JSON.stringify(events));
 
 /** Set `localStorage.fakeCalendar` to denied or blocked to preview that state. */
 export const fakeCalendar = {
-  hasPermission: async () => getPermission() === 'granted',
-  requestPermission: async () => getPermission(),
+  getPermission,
+  requestPermission: getPermission,
   listEvents: async () => readEvents(),
   createEvent: async (details) => writeEvents([...readEvents(), { ...details, id: String(Date.now()) }]),
   deleteEvent: async (eventId) => writeEvents(readEvents().filter(({ id }) => id !== eventId)),

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useDevice } from '../../device/DeviceContext';
-import { useAddToCalendar, useIsInCalendar } from '../../hooks/useCalendar';
+import { useAddToCalendar, useCalendarStatus } from '../../hooks/useCalendar';
 import { useLocale } from '../../locales/useLocale';
 import { showToast } from '../../stores/toastStore';
 
@@ -15,24 +15,26 @@ import { showToast } from '../../stores/toastStore';
  * @param {import('../../hooks/useCalendar').CalendarEvent} props.event
  * @param {() => void} [props.onAdded] Called after each press that leaves the event in the calendar.
  */
-export function AddToCalendarButton({ event, variant = 'secondary', onAdded }) {
+export function AddToCalendarButton({ event, onAdded }) {
   const { t } = useLocale();
-  const isAdded = useIsInCalendar(event);
+  const { isGranted, isAdded } = useCalendarStatus(event);
   const addition = useAddToCalendar({
     onAdded: () => {
       showToast(t('calendar.added'));
       onAdded?.();
     },
   });
-  const outcome = addition.isError ? 'failed' : addition.data;
 
   return (
     <View className="gap-2">
-      {outcome && outcome !== 'granted' && <CalendarFailure reason={outcome} />}
+      {addition.isError && <CalendarFailure reason="failed" />}
+      {addition.isSuccess && !isGranted && (
+        <CalendarFailure reason={addition.data === 'blocked' ? 'blocked' : 'denied'} />
+      )}
       <Button
         label={t(isAdded ? 'calendar.inCalendar' : 'calendar.add')}
         icon={isAdded ? 'checkmark-circle' : 'calendar-outline'}
-        variant={isAdded ? 'secondary' : variant}
+        variant="secondary"
         isLoading={addition.isPending}
         onPress={() => addition.mutate(event)}
       />

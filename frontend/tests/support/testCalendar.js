@@ -2,15 +2,15 @@
  * Creates a mock calendar adapter. `events` holds what the phone's calendar would.
  *
  * @param {object} [options]
- * @param {import('../../device/calendar').CalendarPermission} [options.promptResult] The user's answer to the prompt.
+ * @param {import('../../device/permissionState').PermissionState} [options.promptResult] The user's answer.
  */
 export function createTestCalendar({ promptResult = 'granted' } = {}) {
   let lastEventId = 0;
   const calendar = {
     events: [],
-    hasPermission: jest.fn(async () => false),
+    getPermission: jest.fn(async () => 'undecided'),
     requestPermission: jest.fn(async () => {
-      calendar.hasPermission.mockResolvedValue(promptResult === 'granted');
+      calendar.getPermission.mockResolvedValue(promptResult);
       return promptResult;
     }),
     listEvents: jest.fn(async (startDate, endDate) =>
