@@ -7,7 +7,9 @@ import {
   listSlots,
 } from '../services/appointmentService';
 import { invalidatePersonalQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
+import { DEADLINE_CHECK_INTERVAL_MS, hasStarted, isBeforeCancellationDeadline } from '../utils/appointments';
 import { useListedItemQuery } from './useListedItemQuery';
+import { useNow } from './useNow';
 import { usePagedScreenQuery, useScreenQuery } from './useScreenQuery';
 
 const LIST_KEY = [PERSONAL_SCOPE, 'appointments', 'list'];
@@ -33,6 +35,17 @@ export function useOfficeSlots(type, officeId) {
 
 export function useUpcomingAppointments() {
   return useScreenQuery({ queryKey: UPCOMING_KEY, queryFn: () => listAppointments({ period: 'upcoming' }) });
+}
+
+/** `activeBooking` is the person's one appointment of `type` that has not started, if any. */
+export function useActiveBooking(type) {
+  const nowMs = useNow(DEADLINE_CHECK_INTERVAL_MS);
+  const query = useUpcomingAppointments();
+  const activeBooking = query.data?.items.find(
+    (appointment) => appointment.type === type && !hasStarted(appointment, nowMs),
+  );
+  const canChange = Boolean(activeBooking) && isBeforeCancellationDeadline(activeBooking, nowMs);
+  return { query, activeBooking, canChange };
 }
 
 export function usePastAppointments() {

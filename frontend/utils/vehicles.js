@@ -9,6 +9,8 @@ export const VEHICLE_ICONS = { car: 'car-outline', motorcycle: 'bicycle-outline'
 /** A car and a motorcycle can share a plate. */
 export const getVehicleKey = ({ kind, plate }) => `${kind}:${plate}`;
 
+export const isSameVehicle = (left, right) => getVehicleKey(left) === getVehicleKey(right);
+
 /**
  * Returns the vehicle that a route's `{ plate, kind }` names, else the first one.
  *

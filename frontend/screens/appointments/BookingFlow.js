@@ -3,10 +3,8 @@ import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
 import { StatusMessage } from '../../components/StatusMessage';
-import { useUpcomingAppointments } from '../../hooks/useAppointments';
-import { useNow } from '../../hooks/useNow';
+import { useActiveBooking } from '../../hooks/useAppointments';
 import { useLocale } from '../../locales/useLocale';
-import { DEADLINE_CHECK_INTERVAL_MS, hasStarted, isBeforeCancellationDeadline } from '../../utils/appointments';
 import { AppointmentCard } from './AppointmentCard';
 import { BookingForm } from './BookingForm';
 import { openAppointment } from './bookingNavigation';
@@ -17,20 +15,10 @@ import { openAppointment } from './bookingNavigation';
  */
 export function BookingFlow({ type, ...formProps }) {
   const { officeId, replacesId } = useRoute().params ?? {};
-  const nowMs = useNow(DEADLINE_CHECK_INTERVAL_MS);
-  const query = useUpcomingAppointments();
-  const activeBooking = query.data?.items.find(
-    (appointment) => appointment.type === type && !hasStarted(appointment, nowMs),
-  );
+  const { query, activeBooking, canChange } = useActiveBooking(type);
 
-  if (activeBooking && activeBooking.id !== replacesId) {
-    return (
-      <BlockedBooking
-        appointment={activeBooking}
-        query={query}
-        canChange={isBeforeCancellationDeadline(activeBooking, nowMs)}
-      />
-    );
+  if (activeBooking && (activeBooking.id !== replacesId || !canChange)) {
+    return <BlockedBooking appointment={activeBooking} query={query} canChange={canChange} />;
   }
   return <BookingForm {...formProps} type={type} initialOfficeId={officeId} replacedAppointment={activeBooking} />;
 }

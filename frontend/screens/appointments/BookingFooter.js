@@ -5,16 +5,26 @@ import { useIsLive, useIsOnline } from '../../components/query/useConnectivity';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { useSession } from '../../stores/sessionStore';
+import { isSameVehicle } from '../../utils/vehicles';
 import { ReviewSheet } from './ReviewSheet';
 
-function getDisabledLabelKey({ isOnline, isLive, office, slot }) {
+const isUnchanged = ({ slot, vehicle, replacedAppointment }) =>
+  slot.id === replacedAppointment?.slotId && (!vehicle || isSameVehicle(vehicle, replacedAppointment));
+
+function getDisabledLabelKey(draft, { isOnline, isLive, hasNoOpenSlots }) {
   if (!isLive) {
     return isOnline ? 'appointments.booking.refreshToBook' : 'appointments.booking.connectToBook';
   }
-  if (!office) {
+  if (hasNoOpenSlots) {
+    return 'appointments.offices.noSlots';
+  }
+  if (!draft.office) {
     return 'appointments.booking.chooseOffice';
   }
-  return slot ? null : 'appointments.booking.chooseTime';
+  if (!draft.slot) {
+    return 'appointments.booking.chooseTime';
+  }
+  return isUnchanged(draft) ? 'appointments.booking.unchanged' : null;
 }
 
 /**
@@ -22,14 +32,19 @@ function getDisabledLabelKey({ isOnline, isLive, office, slot }) {
  *
  * @param {{ draft: Partial<import('./ReviewSheet').BookingDraft> }} props
  */
-export function BookingFooter({ draft, query }) {
+export function BookingFooter({ draft, query, hasNoOpenSlots }) {
   const { t, formatWeekdayDateTime } = useLocale();
   const session = useSession();
   const isOnline = useIsOnline();
   const isLive = useIsLive(query);
   // A copy, so that polling cannot change what the user is about to confirm.
   const [reviewedDraft, setReviewedDraft] = useState(null);
-  const disabledLabelKey = getDisabledLabelKey({ isOnline, isLive, ...draft });
+  const disabledLabelKey = getDisabledLabelKey(draft, { isOnline, isLive, hasNoOpenSlots });
+
+  // The draft can hold the replaced appointment, and the next session can be another person's.
+  if (reviewedDraft && !session) {
+    setReviewedDraft(null);
+  }
 
   function getButtonProps() {
     if (disabledLabelKey) {
@@ -50,7 +65,7 @@ export function BookingFooter({ draft, query }) {
       <Footer>
         <Button {...getButtonProps()} />
       </Footer>
-      {reviewedDraft && session && <ReviewSheet draft={reviewedDraft} onClose={() => setReviewedDraft(null)} />}
+      {reviewedDraft && <ReviewSheet draft={reviewedDraft} onClose={() => setReviewedDraft(null)} />}
     </>
   );
 }

@@ -27,6 +27,7 @@ export function BookingForm({ type, initialOfficeId, vehicle, vehicleRow, replac
   const { slot, setSelection } = selection;
   const office = offices.find(({ id }) => id === selection.officeId);
   const query = office ? selection.query : officesQuery;
+  const hasNoOpenSlots = Boolean(query.data) && !(office ? selection.day : firstOpenOffice);
 
   const openEarliestSlots = () => setOpenSheet('earliest');
   const sheetProps = { query: officesQuery, origin, onClose: () => setOpenSheet(null) };
@@ -64,7 +65,11 @@ export function BookingForm({ type, initialOfficeId, vehicle, vehicleRow, replac
           )
         }
       </QueryScrollView>
-      <BookingFooter draft={{ slot, office, vehicle, replacedAppointment }} query={query} />
+      <BookingFooter
+        draft={{ slot, office, vehicle, replacedAppointment }}
+        query={query}
+        hasNoOpenSlots={hasNoOpenSlots}
+      />
       <OfficeSheet
         {...sheetProps}
         isVisible={openSheet === 'offices'}

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { expireSession } from '../../stores/sessionStore';
 import {
   getSlotStart,
   getSlotStartInHours,
@@ -9,9 +10,9 @@ import {
   withdrawSlot,
 } from '../../tests/support/appointments';
 import { insertPerson } from '../../tests/support/records';
-import { renderApp, restartApp, setOnline } from '../../tests/support/renderApp';
+import { renderApp, restartApp, setForeground, setOnline } from '../../tests/support/renderApp';
 import { createTestCalendar } from '../../tests/support/testCalendar';
-import { pressButton, pressOption, pressSegment } from '../../tests/support/userActions';
+import { pressButton, pressOption, pressSegment, submitGuestForm } from '../../tests/support/userActions';
 
 async function openAppointment({ slotFields, adapters } = {}) {
   const guest = await insertPerson();
@@ -27,11 +28,15 @@ async function cancelBooking() {
   await pressButton('Yes, cancel it');
 }
 
-async function changeTime(office, time) {
+async function reviewNewTime(office, time) {
   await insertSlot(office, { slotStart: getSlotStart(5, time) });
   await pressButton('Change time');
   await pressOption(`${time}, 3 left`);
   await pressButton(/^Change to /);
+}
+
+async function changeTime(office, time) {
+  await reviewNewTime(office, time);
   await pressButton('Confirm booking');
   await pressButton('Done');
 }
@@ -112,6 +117,48 @@ describe('an appointment', () => {
   });
 });
 
+describe('Change time', () => {
+  it('is disabled for the time that is already booked', async () => {
+    await openAppointment();
+    await pressButton('Change time');
+
+    await pressOption('09:30, 2 left');
+
+    expect(screen.getByRole('button', { name: 'You already have this time' })).toBeDisabled();
+  });
+
+  it('is disabled at an office with no open slot', async () => {
+    await openAppointment({ slotFields: { capacity: 1 } });
+
+    await pressButton('Change time');
+
+    expect(await screen.findByRole('button', { name: 'No open slots' })).toBeDisabled();
+  });
+
+  it('hides an open sheet while Sign in covers the form', async () => {
+    await openAppointment();
+    await pressButton('Change time');
+    await pressButton('Find the earliest slot');
+    await screen.findByText('Earliest slots');
+
+    await act(expireSession);
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(screen.queryByText('Earliest slots', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
+
+  it("does not show an expired session's review to the next person", async () => {
+    const { office } = await openAppointment();
+    await reviewNewTime(office, '14:30');
+
+    await act(expireSession);
+    await submitGuestForm(await insertPerson());
+
+    await screen.findByRole('button', { name: /^Book .* 14:30$/ });
+    expect(screen.queryByText('Check your booking')).not.toBeOnTheScreen();
+  });
+});
+
 describe('Add to calendar', () => {
   it("creates an event at the appointment's time and address", async () => {
     const { device, office, slot } = await openAppointment();
@@ -141,6 +188,19 @@ describe('Add to calendar', () => {
 
     expect(calendar.openAppSettings).toHaveBeenCalled();
     expect(calendar.events).toEqual([]);
+  });
+
+  it("hides the warning after access is allowed in the phone's settings", async () => {
+    const calendar = createTestCalendar({ promptResult: 'blocked' });
+    await openAppointment({ adapters: { calendar } });
+    await pressButton('Add to calendar');
+    await screen.findByText('Calendar access is off');
+
+    await setForeground(false);
+    calendar.getPermission.mockResolvedValue('granted');
+    await setForeground(true);
+
+    await waitFor(() => expect(screen.queryByText('Calendar access is off')).not.toBeOnTheScreen());
   });
 
   it('says when the calendar rejects the event', async () => {

@@ -1,6 +1,6 @@
 import { navigationRef, openScreen } from '../../navigation/navigationRef';
 
-const BOOKING_FLOW_SCREENS = ['Booking', 'InspectionBooking', 'AppointmentDetail'];
+const BOOKING_FLOW_SCREENS = ['Booking', 'InspectionBooking', 'BookingConfirmation', 'AppointmentDetail'];
 
 export const openAppointment = ({ id }) => openScreen('AppointmentDetail', { appointmentId: id });
 

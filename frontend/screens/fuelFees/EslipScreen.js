@@ -16,6 +16,7 @@ import { useLocale } from '../../locales/useLocale';
 import { isPayable } from '../../utils/bills';
 import { ANTI_FRAUD_NUMBER } from '../../utils/contacts';
 import { eslipFormSchema } from '../../utils/eslipSchema';
+import { isSameVehicle } from '../../utils/vehicles';
 import { EslipPreview } from './EslipPreview';
 import { NoFuelFees } from './UnpaidFuelFeeList';
 
@@ -29,7 +30,7 @@ export function EslipScreen({ navigation, route }) {
   const query = useUnpaidBills('fuel_fee');
   const form = useForm({ resolver: yupResolver(eslipFormSchema), defaultValues: { email: '' } });
   const createEslip = useCreateEslip();
-  const fuelFees = query.data?.items.filter((fee) => fee.kind === kind && fee.plate === plate && isPayable(fee)) ?? [];
+  const fuelFees = query.data?.items.filter((fee) => isSameVehicle(fee, route.params) && isPayable(fee)) ?? [];
   const error = createEslip.data?.status === 'failed' ? DELIVERY_ERROR : createEslip.error;
 
   const submitForm = form.handleSubmit(({ email }) => {

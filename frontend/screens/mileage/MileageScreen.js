@@ -1,19 +1,16 @@
-import { Button } from '../../components/Button';
-import { Footer } from '../../components/Footer';
 import { CachedDataBanner } from '../../components/query/CachedDataBanner';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
 import { QueryState } from '../../components/query/QueryState';
-import { useIsOnline } from '../../components/query/useConnectivity';
 import { useRefreshControl } from '../../components/query/useRefreshControl';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useMileage, useVehicles } from '../../hooks/useVehicles';
 import { useLocale } from '../../locales/useLocale';
-import { openScreen } from '../../navigation/navigationRef';
 import { getSelectedVehicle } from '../../utils/vehicles';
 import { VehiclePicker } from '../vehicles/VehiclePicker';
 import { InspectionCard } from './InspectionCard';
+import { InspectionFooter } from './InspectionFooter';
 import { Readings, ReadingsSkeleton } from './Readings';
 
 /** Shows the vehicle that the optional route parameters `plate` and `kind` name, else the first. */
@@ -40,8 +37,6 @@ export function MileageScreen({ navigation, route }) {
 /** The inspection date comes with the vehicle, so it does not wait for the readings. */
 function VehicleMileage({ vehicle, vehiclesQuery, onSelect }) {
   const { t } = useLocale();
-  const { kind, plate, nextInspection } = vehicle;
-  const isOnline = useIsOnline();
   const mileageQuery = useMileage(vehicle);
   const refreshControl = useRefreshControl(() => Promise.all([vehiclesQuery.refetch(), mileageQuery.refetch()]));
 
@@ -55,15 +50,7 @@ function VehicleMileage({ vehicle, vehiclesQuery, onSelect }) {
         </QueryState>
         <InspectionCard vehicle={vehicle} />
       </ScrollContent>
-      {Boolean(nextInspection) && (
-        <Footer>
-          <Button
-            label={t(isOnline ? 'mileage.bookInspection' : 'mileage.connectToBook')}
-            isDisabled={!isOnline}
-            onPress={() => openScreen('InspectionBooking', { plate, kind })}
-          />
-        </Footer>
-      )}
+      {Boolean(vehicle.nextInspection) && <InspectionFooter vehicle={vehicle} />}
     </>
   );
 }

@@ -57,6 +57,11 @@ function ReadingComparison({ latestReading, previousReading }) {
         <Reading name={t('mileage.previous')} reading={previousReading}>
           <ProgressBar fraction={previousReading.km / maxKm} />
         </Reading>
+        {anomaly && (
+          <Text variant="small" color="muted">
+            {t('mileage.correctionAdvice')}
+          </Text>
+        )}
       </Card>
     </>
   );

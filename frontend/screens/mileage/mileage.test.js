@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { navigationRef } from '../../navigation/navigationRef';
+import { insertBooking } from '../../tests/support/appointments';
 import { insertMileageReading, insertVehicle } from '../../tests/support/driverRecords';
 import { getRelativeDate, insertFuelFee, insertPerson, insertTicket } from '../../tests/support/records';
 import { renderApp, setOnline, setServerFault } from '../../tests/support/renderApp';
-import { pressButton, pressOption } from '../../tests/support/userActions';
+import { pressButton, pressOption, submitMemberForm } from '../../tests/support/userActions';
+import { spellOut } from '../../utils/formatters';
 
 async function insertOwner({ readings = [], ...vehicleFields } = {}) {
   const guest = await insertPerson();
@@ -96,10 +98,46 @@ describe('the next inspection', () => {
     });
   });
 
+  it('takes a guest through member sign-in to the booking for that vehicle', async () => {
+    const guest = await insertOwner({ nextInspection: getRelativeDate(10) });
+    const { plate } = await insertVehicle(guest, { nextInspection: getRelativeDate(20) });
+    await renderApp({ guest, path: `mileage?plate=${plate}` });
+
+    await pressButton('Book an inspection as a member');
+    await submitMemberForm(guest);
+
+    const name = new RegExp(`^Choose a vehicle, ${spellOut(plate)}, Car · Due`);
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  it("opens the vehicle's booking once it has one", async () => {
+    const member = await insertPerson();
+    const { plate } = await insertVehicle(member, { nextInspection: getRelativeDate(10) });
+    await insertBooking(member, { type: 'inspection', plate });
+    await renderApp({ member, path: 'mileage' });
+
+    await pressButton(/^Booked: .* 09:30$/);
+
+    expect(await screen.findByRole('button', { name: 'Cancel booking' })).toBeOnTheScreen();
+  });
+
+  it("does not show another vehicle's booking", async () => {
+    const member = await insertOwner({ kind: 'motorcycle', nextInspection: getRelativeDate(20) });
+    const { plate } = await insertVehicle(member, { nextInspection: getRelativeDate(10) });
+    await insertBooking(member, { type: 'inspection', plate });
+    await renderApp({ member, path: `mileage?plate=${plate}` });
+    await screen.findByRole('button', { name: /^Booked: / });
+
+    await pressButton(/^Choose a vehicle, Car/);
+    await pressOption(/^Motorcycle/);
+
+    expect(screen.getByRole('button', { name: 'Book an inspection' })).toBeEnabled();
+  });
+
   it('cannot be booked offline', async () => {
     const guest = await insertOwner({ nextInspection: getRelativeDate(10) });
     const device = await renderApp({ guest, path: 'mileage' });
-    await screen.findByRole('button', { name: 'Book an inspection' });
+    await screen.findByRole('button', { name: /^Book an inspection/ });
 
     await setOnline(device, false);
 
@@ -110,7 +148,7 @@ describe('the next inspection', () => {
     await renderApp({ guest: await insertOwner({ nextInspection: null }), path: 'mileage' });
 
     expect(await screen.findByText('None scheduled')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Book an inspection' })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Book an inspection/ })).not.toBeOnTheScreen();
   });
 
   it('still shows when the readings fail to load', async () => {
