@@ -67,6 +67,8 @@ test('booking confirmation', async ({ app, page }) => {
   await app.pressButton('common.done');
   await app.pressButton('home.tiles.InspectionBooking');
   await captureAfterText(app, 'appointments.booking.viewBooking', 'booking-blocked');
+  await app.openPath('mileage');
+  await captureAfterText(app, 'mileage.empty.title', 'mileage-booked');
 });
 
 test('booking while signed out', async ({ app, page }) => {

@@ -68,6 +68,17 @@ test('vehicle sheet', async ({ app }) => {
   await app.captureScreen('mileage-vehicle-sheet');
 });
 
+test('mileage of a guest', async ({ app }) => {
+  await app.signIn('yijun', { asGuest: true });
+  await app.pressButton('home.tiles.Mileage');
+  await app.waitForText('mileage.abnormal');
+  await app.captureScreen('mileage-guest');
+  await app.pressButton('mileage.signInToBook');
+  await app.pressButton('common.close');
+  await app.waitForText('signIn.memberPrompt.title');
+  await app.captureScreen('booking-guest');
+});
+
 test('fuel fee history', async ({ app }) => {
   await app.signIn('yijun');
   await app.pressButton('home.tiles.FuelFees');

@@ -1,11 +1,13 @@
 import { QueryScrollView } from '../../components/query/QueryScrollView';
 import { Screen } from '../../components/Screen';
+import { SkeletonCards } from '../../components/Skeleton';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useVehicles } from '../../hooks/useVehicles';
 import { useLocale } from '../../locales/useLocale';
 import { getSelectedVehicle } from '../../utils/vehicles';
 import { BookingFlow } from './BookingFlow';
 import { SelectedVehicleRow } from './SelectedVehicleRow';
+import { SlotPickerSkeleton } from './SlotPicker';
 
 const LAST_DATE = '9999-12-31';
 
@@ -28,7 +30,7 @@ export function InspectionBookingScreen({ navigation, route }) {
           vehicleRow={<SelectedVehicleRow vehicles={vehicles} vehicle={vehicle} onSelect={navigation.setParams} />}
         />
       ) : (
-        <QueryScrollView query={query} errorTitle={t('vehicles.loadError')}>
+        <QueryScrollView query={query} errorTitle={t('vehicles.loadError')} skeleton={<FormSkeleton />}>
           {() => (
             <StatusMessage
               icon="car-outline"
@@ -39,5 +41,14 @@ export function InspectionBookingScreen({ navigation, route }) {
         </QueryScrollView>
       )}
     </Screen>
+  );
+}
+
+function FormSkeleton() {
+  return (
+    <>
+      <SkeletonCards count={1} />
+      <SlotPickerSkeleton />
+    </>
   );
 }

@@ -1,6 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StatusMessage } from '../../components/StatusMessage';
@@ -75,12 +74,13 @@ export function SlotPickerSkeleton() {
   return (
     <Skeleton>
       {[4, 3, 3].map((columnCount, rowIndex) => (
-        <View key={rowIndex} className="mt-9 flex-row gap-2">
-          {Array.from({ length: columnCount }, (_, columnIndex) => (
-            <Card key={columnIndex} className="flex-1">
-              <SkeletonBlock className={rowIndex === 0 ? 'h-11' : 'h-6'} />
-            </Card>
-          ))}
+        <View key={rowIndex} className="mt-3 gap-4">
+          <SkeletonBlock className="h-5 w-16" />
+          <View className="flex-row gap-2">
+            {Array.from({ length: columnCount }, (_, columnIndex) => (
+              <SkeletonBlock key={columnIndex} className={rowIndex === 0 ? 'h-20 flex-1' : 'h-14 flex-1'} />
+            ))}
+          </View>
         </View>
       ))}
     </Skeleton>

@@ -4,6 +4,7 @@ import { QueryState } from '../../components/query/QueryState';
 import { useRefreshControl } from '../../components/query/useRefreshControl';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { SkeletonBlock, SkeletonCards } from '../../components/Skeleton';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useMileage, useVehicles } from '../../hooks/useVehicles';
 import { useLocale } from '../../locales/useLocale';
@@ -24,13 +25,25 @@ export function MileageScreen({ navigation, route }) {
       {vehicle ? (
         <VehicleMileage vehicle={vehicle} vehiclesQuery={vehiclesQuery} onSelect={navigation.setParams} />
       ) : (
-        <QueryScrollView query={vehiclesQuery} errorTitle={t('vehicles.loadError')}>
+        <QueryScrollView query={vehiclesQuery} errorTitle={t('vehicles.loadError')} skeleton={<MileageSkeleton />}>
           {() => (
             <StatusMessage icon="car-outline" title={t('vehicles.empty.title')} message={t('vehicles.empty.message')} />
           )}
         </QueryScrollView>
       )}
     </Screen>
+  );
+}
+
+function MileageSkeleton() {
+  return (
+    <>
+      <SkeletonCards count={1}>
+        <SkeletonBlock className="h-9 w-2/5" />
+      </SkeletonCards>
+      <ReadingsSkeleton />
+      <SkeletonCards count={1} />
+    </>
   );
 }
 
