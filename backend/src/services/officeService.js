@@ -3,16 +3,19 @@ import { counters, offices } from '../db/schema/index.js';
 import { aggregateAsJson } from '../utils/sqlJson.js';
 
 export function createOfficeService({ database }) {
-  const { name, nameEn, waiting } = counters;
+  const { officeId, name, nameEn, waiting } = counters;
   const updatedAt = sql`to_char(${counters.updatedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
   const officeCounters = database
-    .select({ items: aggregateAsJson({ name, nameEn, waiting, updatedAt }, name) })
+    .select({ officeId, items: aggregateAsJson({ name, nameEn, waiting, updatedAt }, name).as('items') })
     .from(counters)
-    .where(eq(counters.officeId, offices.id));
-  const items = aggregateAsJson({ ...getTableColumns(offices), counters: officeCounters }, offices.id);
+    .groupBy(officeId)
+    .as('office_counters');
+  const officeFields = { ...getTableColumns(offices), counters: sql`coalesce(${officeCounters.items}, '[]')` };
+  const items = aggregateAsJson(officeFields, offices.id);
   const selectOfficeList = database
     .select({ json: sql`json_build_object('items', ${items})::text` })
     .from(offices)
+    .leftJoin(officeCounters, eq(officeCounters.officeId, offices.id))
     .prepare('select_office_list');
 
   return {
