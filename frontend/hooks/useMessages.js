@@ -2,17 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { getMessage, listMessages, markAllMessagesRead, updateMessage } from '../services/messageService';
 import { invalidatePersonalQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
 import { useSession } from '../stores/sessionStore';
+import { useListedItemQuery } from './useListedItemQuery';
 import { usePagedScreenQuery, useScreenQuery } from './useScreenQuery';
 import { SUMMARY_QUERY } from './useSummary';
 
 const INBOX_KEY = [PERSONAL_SCOPE, 'messages', 'inbox'];
 
 const getMessageKey = (messageId) => [PERSONAL_SCOPE, 'messages', 'detail', messageId];
-
-function findListedMessage(messageId) {
-  const pages = queryClient.getQueryData(INBOX_KEY)?.pages ?? [];
-  return pages.flatMap((page) => page.items).find(({ id }) => id === messageId);
-}
 
 /** Shows a saved change in the inbox at once. The refetch brings the unread count and any newer message. */
 function updateInbox(mapMessage) {
@@ -35,15 +31,12 @@ export function useMessages() {
   return usePagedScreenQuery({ queryKey: INBOX_KEY, fetchPage: listMessages });
 }
 
-/** Starts from the inbox's copy, so that the detail screen does not wait. */
 export function useMessage(messageId) {
-  return useScreenQuery({
+  return useListedItemQuery({
     queryKey: getMessageKey(messageId),
     queryFn: () => getMessage(messageId),
-    initialData: () => findListedMessage(messageId),
-    initialDataUpdatedAt: () => queryClient.getQueryState(INBOX_KEY)?.dataUpdatedAt,
-    gcTime: 0,
-    meta: { isMemoryOnly: true },
+    listKey: INBOX_KEY,
+    isMatch: ({ id }) => id === messageId,
   });
 }
 
