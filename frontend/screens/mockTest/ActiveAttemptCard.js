@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useEndAttempt } from '../../hooks/useMockTest';
@@ -10,7 +11,6 @@ import { useLocale } from '../../locales/useLocale';
 import { useMockAttemptStore } from '../../stores/mockAttemptStore';
 import { joinDetails } from '../../utils/formatters';
 import { countAnswered } from '../../utils/mockTest';
-import { QuestionProgress } from './QuestionProgress';
 import { TimerRing } from './TimerRing';
 
 /** A test that the user has left. Its time keeps running, so this card submits it too. */
@@ -44,7 +44,7 @@ export function ActiveAttemptCard() {
         </View>
         {isFocused && <TimerRing startedAt={attempt.startedAt} onTimeout={handleTimeout} />}
       </View>
-      <QuestionProgress fraction={answeredCount / questionCount} />
+      <ProgressBar fraction={answeredCount / questionCount} className="h-1" />
       <Text variant="small" color="muted">
         {t('mockTest.active.hint')}
       </Text>

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useLocale } from '../../locales/useLocale';
 import { joinLabels } from '../../utils/formatters';
-import { QuestionProgress } from './QuestionProgress';
 import { TimerRing } from './TimerRing';
 
 export function AttemptHeader({ attempt, questionIndex, onOpenOverview, onTimeout }) {
@@ -41,7 +41,7 @@ export function AttemptHeader({ attempt, questionIndex, onOpenOverview, onTimeou
         </Pressable>
         <TimerRing startedAt={attempt.startedAt} onTimeout={onTimeout} />
       </View>
-      <QuestionProgress fraction={number / questionCount} />
+      <ProgressBar fraction={number / questionCount} className="h-1" />
     </View>
   );
 }

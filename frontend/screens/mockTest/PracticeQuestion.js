@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useLocale } from '../../locales/useLocale';
 import { AnswerPill } from './AnswerPill';
-import { QuestionProgress } from './QuestionProgress';
 import { QuestionView } from './QuestionView';
 
 /** Takes one answer, reveals the right one and calls `onResult(isCorrect)`. */
@@ -42,7 +42,7 @@ export function PracticeQuestion({ question, images, locale, number, questionCou
           </Text>
           {isAnswered && <AnswerPill question={question} answer={answer} />}
         </View>
-        <QuestionProgress fraction={number / questionCount} />
+        <ProgressBar fraction={number / questionCount} className="h-1" />
       </View>
       <ScrollContent ref={scrollRef} onContentSizeChange={scrollToExplanation}>
         <QuestionView
