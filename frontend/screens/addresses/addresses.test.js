@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { navigationRef, openScreen } from '../../navigation/navigationRef';
 import { useAddressDraftStore } from '../../stores/addressDraftStore';
 import { expireSession } from '../../stores/sessionStore';
-import { insertMember, requestAsMember } from '../../tests/support/members';
+import { requestAsMember } from '../../tests/support/members';
+import { insertPerson } from '../../tests/support/records';
 import { renderApp, restartApp, setOnline, setServerFault } from '../../tests/support/renderApp';
 import { enterText, pressButton, pressOption, submitMemberForm } from '../../tests/support/userActions';
 
@@ -14,7 +15,7 @@ const POSTCODE_LABEL = 'Residence, Postcode';
 const goBack = () => act(() => navigationRef.goBack());
 
 async function openAddresses(storedAddresses) {
-  const member = await insertMember();
+  const member = await insertPerson();
   const device = await renderApp({ member });
   if (storedAddresses) {
     await act(() => requestAsMember('/profile/addresses', { method: 'put', data: storedAddresses }));
@@ -149,7 +150,7 @@ describe('with an unsaved street', () => {
     await editStreet();
 
     await act(expireSession);
-    await submitMemberForm(await insertMember());
+    await submitMemberForm(await insertPerson());
 
     expect(await screen.findByLabelText(STREET_LABEL)).toHaveDisplayValue('');
   });

@@ -1,12 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { expireSession } from '../../stores/sessionStore';
-import { insertMember } from '../../tests/support/members';
+import { insertPerson } from '../../tests/support/records';
 import { renderApp, restartApp, setDeviceTime } from '../../tests/support/renderApp';
 import { pressButton, pressTab, submitMemberForm } from '../../tests/support/userActions';
 
 it('greets a second member with the same birthday on the same phone', async () => {
-  const member = await insertMember({ birthDate: '1989-07-02' });
-  const secondMember = await insertMember({ name: '陳怡婷', birthDate: '1989-07-02' });
+  const member = await insertPerson({ birthDate: '1989-07-02' });
+  const secondMember = await insertPerson({ name: '陳怡婷', birthDate: '1989-07-02' });
   setDeviceTime('2025-07-02T12:00:00+08:00');
   const device = await renderApp({ member, path: 'member' });
   await pressButton('Thank you');
@@ -19,8 +19,8 @@ it('greets a second member with the same birthday on the same phone', async () =
 });
 
 it('does not greet another member who signs in after a session timeout', async () => {
-  const member = await insertMember({ birthDate: '1989-07-02' });
-  const otherMember = await insertMember({ birthDate: '1990-01-15' });
+  const member = await insertPerson({ birthDate: '1989-07-02' });
+  const otherMember = await insertPerson({ birthDate: '1990-01-15' });
   setDeviceTime('2025-07-02T12:00:00+08:00');
   await renderApp({ member, path: 'member' });
   await screen.findByRole('button', { name: 'Thank you' });

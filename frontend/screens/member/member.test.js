@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { insertLicence, insertVehicle } from '../../tests/support/driverRecords';
-import { insertMember } from '../../tests/support/members';
-import { generateIdNumber, getRelativeDate, insertTicket } from '../../tests/support/records';
+import { generateIdNumber, getRelativeDate, insertPerson, insertTicket } from '../../tests/support/records';
 import { renderApp, restartApp, setServerFault } from '../../tests/support/renderApp';
 import { createTestNotifications } from '../../tests/support/testNotifications';
 import { pressButton, pressTab, submitMemberForm } from '../../tests/support/userActions';
 
 it("shows the server's status for a licence whose printed date has passed", async () => {
-  const member = await insertMember();
+  const member = await insertPerson();
   await insertLicence(member, { expiresAt: '2015-07-02', status: 'valid' });
 
   await renderApp({ member, path: 'member' });
@@ -16,7 +15,7 @@ it("shows the server's status for a licence whose printed date has passed", asyn
 });
 
 it("lists the member's vehicles", async () => {
-  const member = await insertMember();
+  const member = await insertPerson();
   const { plate } = await insertVehicle(member);
 
   await renderApp({ member, path: 'member' });
@@ -25,7 +24,7 @@ it("lists the member's vehicles", async () => {
 });
 
 it('leads from a notice to the screen that resolves it', async () => {
-  const member = await insertMember();
+  const member = await insertPerson();
   await insertTicket(member, { offenceEn: 'Illegal parking', dueDate: getRelativeDate(-2) });
   await renderApp({ member, path: 'member' });
 
@@ -35,7 +34,7 @@ it('leads from a notice to the screen that resolves it', async () => {
 });
 
 it('shows a foreign resident no licences, vehicles or inspection booking', async () => {
-  const member = await insertMember({ nationalId: generateIdNumber('B8') });
+  const member = await insertPerson({ nationalId: generateIdNumber('B8') });
 
   await renderApp({ member, path: 'member' });
 
@@ -44,7 +43,7 @@ it('shows a foreign resident no licences, vehicles or inspection booking', async
 });
 
 it('loads the records on retry after a server error', async () => {
-  await renderApp({ member: await insertMember() });
+  await renderApp({ member: await insertPerson() });
   await setServerFault({ mode: 'fail' });
   await pressTab('Me');
   await screen.findByText('Could not load your records');
@@ -56,7 +55,7 @@ it('loads the records on retry after a server error', async () => {
 });
 
 it('offers a guest member sign-in', async () => {
-  const member = await insertMember();
+  const member = await insertPerson();
   await renderApp({ guest: member, path: 'member' });
 
   await pressButton(/See your licences and vehicles/);
@@ -68,7 +67,7 @@ it('offers a guest member sign-in', async () => {
 describe('the notification prompt', () => {
   async function renderUndecided() {
     const notifications = createTestNotifications({ permission: 'undecided' });
-    const device = await renderApp({ member: await insertMember(), path: 'member', device: { notifications } });
+    const device = await renderApp({ member: await insertPerson(), path: 'member', device: { notifications } });
     await screen.findByText('Never miss a deadline');
     return device;
   }

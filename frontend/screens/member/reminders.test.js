@@ -1,9 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { expireSession } from '../../stores/sessionStore';
 import { insertBooking } from '../../tests/support/appointments';
-import { insertMember } from '../../tests/support/members';
 import { setPaymentOutcome } from '../../tests/support/paymentPage';
-import { getRelativeDate, insertTicket } from '../../tests/support/records';
+import { getRelativeDate, insertPerson, insertTicket } from '../../tests/support/records';
 import { renderApp } from '../../tests/support/renderApp';
 import { pressButton, pressSwitch, submitGuestForm } from '../../tests/support/userActions';
 
@@ -16,7 +15,7 @@ const waitForReminderScreens = (device, expectedScreens) =>
 
 /** Waits until two reminders of a ticket and one of the birthday are scheduled. */
 async function renderWithReminders(path) {
-  const member = await insertMember();
+  const member = await insertPerson();
   await insertTicket(member, { dueDate: getRelativeDate(20) });
   const device = await renderApp({ member, path });
   await waitForReminderScreens(device, SCHEDULED_SCREENS);
@@ -43,7 +42,7 @@ it("cancels a ticket's reminders when it is paid", async () => {
 });
 
 it("cancels an appointment's reminder when it is cancelled", async () => {
-  const member = await insertMember();
+  const member = await insertPerson();
   const { appointment } = await insertBooking(member);
   const device = await renderApp({ member, path: `appointments/${appointment.id}` });
   await waitForReminderScreens(device, ['Appointments', 'Member']);
@@ -74,7 +73,7 @@ it('cancels the reminders at sign-out', async () => {
 it('cancels the reminders when another person signs in', async () => {
   const device = await renderWithReminders('sign-in');
 
-  await submitGuestForm(await insertMember());
+  await submitGuestForm(await insertPerson());
 
   await waitForReminderScreens(device, []);
 });

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../navigation/navigationRef';
-import { insertMember, insertMessage, requestAsMember } from '../../tests/support/members';
-import { insertTicket } from '../../tests/support/records';
+import { insertMessage, requestAsMember } from '../../tests/support/members';
+import { insertPerson, insertTicket } from '../../tests/support/records';
 import { renderApp } from '../../tests/support/renderApp';
 import { createTestCalendar } from '../../tests/support/testCalendar';
 import { pressButton } from '../../tests/support/userActions';
@@ -9,14 +9,14 @@ import { pressButton } from '../../tests/support/userActions';
 const goBack = () => act(() => navigationRef.goBack());
 
 async function renderInbox() {
-  const member = await insertMember();
+  const member = await insertPerson();
   await insertMessage(member, { titleEn: 'First notice' });
   await insertMessage(member, { titleEn: 'Second notice' });
   await renderApp({ member, path: 'messages' });
 }
 
 async function renderEventMessage(calendar) {
-  const member = await insertMember();
+  const member = await insertPerson();
   const message = await insertMessage(member, { eventStart: '2040-03-01T14:00:00+08:00' });
   await renderApp({ member, path: `messages/${message.id}`, device: { calendar } });
   return message;
@@ -42,7 +42,7 @@ it('clears the bell when all messages are marked as read', async () => {
 });
 
 it('leads from the message about a new ticket to the tickets', async () => {
-  const member = await insertMember();
+  const member = await insertPerson();
   await insertTicket(member, { offenceEn: 'Illegal parking' });
   await renderApp({ member, path: 'messages' });
 

@@ -3,15 +3,15 @@ import { createFakePushGateway } from '../../dev/fakes/fakePushGateway';
 import { createPushGateway } from '../../device/pushGateway';
 import { openSocket } from '../../services/socket';
 import { expireSession } from '../../stores/sessionStore';
-import { insertMember, insertMessage } from '../../tests/support/members';
-import { insertTicket } from '../../tests/support/records';
+import { insertMessage } from '../../tests/support/members';
+import { insertPerson, insertTicket } from '../../tests/support/records';
 import { renderApp, setForeground } from '../../tests/support/renderApp';
 import { createTestNotifications } from '../../tests/support/testNotifications';
 import { pressButton, pressSwitch, submitMemberForm } from '../../tests/support/userActions';
 
 /** Renders the app with the production gateway, and waits until its socket is in the member's room. */
 async function renderConnected(path) {
-  const member = await insertMember();
+  const member = await insertPerson();
   const notifications = createTestNotifications();
   const socketListeners = { connect: jest.fn(), disconnect: jest.fn() };
   const pushGateway = createPushGateway({
@@ -91,7 +91,7 @@ it('catches up on a message that arrived in the background', async () => {
 });
 
 it('lists the messages when the server refuses the registration', async () => {
-  const member = await insertMember();
+  const member = await insertPerson();
   await insertMessage(member, { titleEn: 'Road safety course' });
   const handleRefusal = jest.fn();
   const pushGateway = createPushGateway({
@@ -107,7 +107,7 @@ it('lists the messages when the server refuses the registration', async () => {
 });
 
 it('opens the message of a tap that launched the app, through sign-in', async () => {
-  const member = await insertMember();
+  const member = await insertPerson();
   const { id } = await insertMessage(member, { bodyEn: 'Bring your licence.' });
   const launchTarget = { screen: 'MessageDetail', params: { messageId: id } };
   await renderApp({ device: { notifications: createTestNotifications({ launchTarget }) } });
@@ -119,7 +119,7 @@ it('opens the message of a tap that launched the app, through sign-in', async ()
 
 it('receives a birthday message from the fake gateway', async () => {
   const pushGateway = createFakePushGateway({ notifications: createTestNotifications() });
-  await renderApp({ member: await insertMember(), path: 'messages', device: { pushGateway } });
+  await renderApp({ member: await insertPerson(), path: 'messages', device: { pushGateway } });
   await screen.findByText('No messages yet');
 
   await pushGateway.emitMessage('birthday');

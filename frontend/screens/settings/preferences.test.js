@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { insertMember, requestAsMember } from '../../tests/support/members';
+import { requestAsMember } from '../../tests/support/members';
+import { insertPerson } from '../../tests/support/records';
 import { renderApp, setServerFault } from '../../tests/support/renderApp';
 import { createTestNotifications } from '../../tests/support/testNotifications';
 import { pressButton, pressOption, pressSwitch } from '../../tests/support/userActions';
@@ -8,7 +9,7 @@ const waitForProfile = (expectedFields) =>
   waitFor(async () => expect(await requestAsMember('/profile')).toMatchObject(expectedFields));
 
 it('saves a switch to the profile', async () => {
-  await renderApp({ member: await insertMember(), path: 'settings' });
+  await renderApp({ member: await insertPerson(), path: 'settings' });
 
   await pressSwitch(/^New message alerts/);
 
@@ -16,7 +17,7 @@ it('saves a switch to the profile', async () => {
 });
 
 it('moves a switch back and says so when the save fails', async () => {
-  await renderApp({ member: await insertMember(), path: 'settings' });
+  await renderApp({ member: await insertPerson(), path: 'settings' });
   await screen.findByRole('switch', { name: /^Reminders/ });
   await setServerFault({ mode: 'fail' });
 
@@ -27,7 +28,7 @@ it('moves a switch back and says so when the save fails', async () => {
 });
 
 it("applies the member's language on another phone", async () => {
-  const member = await insertMember();
+  const member = await insertPerson();
   await renderApp({ member, path: 'settings', locale: 'zh' });
   await pressOption('English');
   await waitForProfile({ locale: 'en' });
@@ -40,7 +41,7 @@ it("applies the member's language on another phone", async () => {
 
 it("leads to the phone's settings when notifications are blocked", async () => {
   const notifications = createTestNotifications({ permission: 'blocked' });
-  await renderApp({ member: await insertMember(), path: 'settings', device: { notifications } });
+  await renderApp({ member: await insertPerson(), path: 'settings', device: { notifications } });
 
   await pressButton('Open phone settings');
 

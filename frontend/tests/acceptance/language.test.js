@@ -11,8 +11,7 @@ import {
   insertPointEntry,
   insertVehicle,
 } from '../support/driverRecords';
-import { insertMember } from '../support/members';
-import { insertFuelFee, insertTicket } from '../support/records';
+import { insertFuelFee, insertPerson, insertTicket } from '../support/records';
 import { renderApp } from '../support/renderApp';
 import { openRoute } from '../support/screenOpeners';
 import { pressOption } from '../support/userActions';
@@ -34,7 +33,7 @@ function listTexts(element) {
 }
 
 async function insertMemberWithRecords() {
-  const member = await insertMember({ name: 'Chen Yi-chun' });
+  const member = await insertPerson({ name: 'Chen Yi-chun' });
   await insertTicket(member);
   await insertFuelFee(member);
   await insertLearnerPermit(member);

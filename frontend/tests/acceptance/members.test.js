@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { insertMember, insertMessage, requestAsMember } from '../support/members';
+import { insertMessage, requestAsMember } from '../support/members';
+import { insertPerson } from '../support/records';
 import { renderApp, restartApp, setDeviceTime } from '../support/renderApp';
 import { pressButton, pressTab } from '../support/userActions';
 
 it('acceptance 10: shows the birthday screen once on the birthday', async () => {
-  const member = await insertMember({ name: '陳怡君', birthDate: '1989-07-02' });
+  const member = await insertPerson({ name: '陳怡君', birthDate: '1989-07-02' });
   setDeviceTime('2025-07-02T00:30:00+08:00');
   const device = await renderApp({ member });
 
@@ -19,7 +20,7 @@ it('acceptance 10: shows the birthday screen once on the birthday', async () => 
 });
 
 it('acceptance 11: adds a message to the calendar and flags it', async () => {
-  const member = await insertMember();
+  const member = await insertPerson();
   const { id } = await insertMessage(member, {
     titleEn: 'Road safety course',
     eventStart: '2040-03-01T14:00:00+08:00',

@@ -1,10 +1,5 @@
 import { getSessionToken } from '../../stores/sessionStore';
-import { authorityClient, generateKey, getRelativeDate, insertPerson, putRecords } from './records';
-
-/** The birthday is half a year away, so no greeting interrupts a test on any date. */
-export function insertMember(fields = {}) {
-  return insertPerson({ birthDate: `1992-${getRelativeDate(180).slice(5)}`, ...fields });
-}
+import { authorityClient, generateKey, putRecords } from './records';
 
 export async function insertMessage(owner, fields = {}) {
   const message = {
