@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { useMessage, useUpdateMessage } from '../../hooks/useMessages';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
+import { joinDetails } from '../../utils/formatters';
 import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
 import { describeMessage } from './describeMessage';
 
@@ -22,16 +23,16 @@ export function MessageDetailScreen({ route }) {
   const localizer = useLocale();
   const { t } = localizer;
   const query = useMessage(route.params.messageId);
-  const actionKey = query.data && describeMessage(query.data, localizer).actionKey;
+  const actionLabel = query.data && describeMessage(query.data, localizer).actionLabel;
 
   return (
     <Screen>
       <QueryScrollView query={query} errorTitle={t('messages.detail.loadError')} skeleton={<SkeletonCards count={1} />}>
         {(message) => <MessageContent key={message.id} message={message} />}
       </QueryScrollView>
-      {Boolean(actionKey) && (
+      {Boolean(actionLabel) && (
         <Footer>
-          <Button label={t(actionKey)} onPress={() => openScreen(query.data.screen)} />
+          <Button label={actionLabel} onPress={() => openScreen(query.data.screen)} />
         </Footer>
       )}
     </Screen>
@@ -69,19 +70,30 @@ function MessageContent({ message }) {
         <Divider />
         <Text selectable>{body}</Text>
       </Card>
-      {message.eventStart !== null && <EventCard message={message} title={title} notes={body} />}
+      {message.eventStart !== null && <EventCard message={message} />}
     </>
   );
 }
 
-function EventCard({ message: { id, eventStart }, title, notes }) {
-  const { formatWeekdayDateTime, formatRelativeDay } = useLocale();
+function EventCard({ message }) {
+  const localizer = useLocale();
+  const { id, eventStart } = message;
+  const { title, body, eventName } = describeMessage(message, localizer);
   const { mutate: updateMessage, error } = useUpdateMessage(id);
-  const event = { link: `luban://messages/${encodeURIComponent(id)}`, startAt: eventStart, title, notes };
+  const event = {
+    link: `luban://messages/${encodeURIComponent(id)}`,
+    startAt: eventStart,
+    title: eventName ?? title,
+    notes: body,
+  };
 
   return (
     <Card className="gap-2 pt-1">
-      <ListRow icon="time-outline" title={formatWeekdayDateTime(eventStart)} subtitle={formatRelativeDay(eventStart)} />
+      <ListRow
+        icon="time-outline"
+        title={localizer.formatWeekdayDateTime(eventStart)}
+        subtitle={joinDetails(eventName, localizer.formatRelativeDay(eventStart))}
+      />
       <ErrorBanner error={error} />
       <AddToCalendarButton event={event} onAdded={() => updateMessage({ addedToCalendar: true })} />
     </Card>

@@ -2,24 +2,33 @@ import { SCREEN_ICONS } from '../../navigation/screenIcons';
 
 // By the screen that a message is about. The authority's own messages have none.
 const CATEGORIES = {
-  Tickets: { icon: SCREEN_ICONS.Tickets, tone: 'danger', actionKey: 'messages.actions.tickets' },
-  FuelFees: { icon: SCREEN_ICONS.FuelFees, tone: 'warning', actionKey: 'messages.actions.fuelFees' },
-  InspectionBooking: { icon: SCREEN_ICONS.InspectionBooking, tone: 'warning', actionKey: 'member.inspection.title' },
-  Appointments: { icon: SCREEN_ICONS.Appointments, tone: 'info', actionKey: 'messages.actions.appointments' },
+  Tickets: { icon: SCREEN_ICONS.Tickets, tone: 'danger', textKey: 'messages.categories.tickets' },
+  FuelFees: { icon: SCREEN_ICONS.FuelFees, tone: 'warning', textKey: 'messages.categories.fuelFees' },
+  InspectionBooking: {
+    icon: SCREEN_ICONS.InspectionBooking,
+    tone: 'warning',
+    textKey: 'messages.categories.inspection',
+  },
+  Appointments: { icon: SCREEN_ICONS.Appointments, tone: 'info', textKey: 'messages.categories.appointments' },
   Member: { icon: 'gift-outline', tone: 'accent' },
 };
 const DEFAULT_CATEGORY = { icon: 'megaphone-outline', tone: 'info' };
 
 /**
- * `actionKey` labels the button that opens `message.screen`, if there is one.
+ * A message about a record also has `actionLabel`, for the button that opens `message.screen`, and `eventName`, which
+ * says what happens at `message.eventStart`.
  *
  * @param {import('../../services/messageService').Message} message
  * @param {import('../../locales/useLocale').Localizer} localizer
  */
-export function describeMessage(message, { localizeField }) {
+export function describeMessage(message, { t, localizeField }) {
+  const { icon, tone, textKey } = CATEGORIES[message.screen] ?? DEFAULT_CATEGORY;
   return {
-    ...(CATEGORIES[message.screen] ?? DEFAULT_CATEGORY),
+    icon,
+    tone,
     title: localizeField(message, 'title'),
     body: localizeField(message, 'body'),
+    actionLabel: textKey && t(`${textKey}.action`),
+    eventName: textKey && t(`${textKey}.event`),
   };
 }

@@ -52,6 +52,17 @@ it('leads from the message about a new ticket to the tickets', async () => {
   expect(await screen.findByText('Illegal parking')).toBeOnTheScreen();
 });
 
+it('names the calendar event of a new ticket after its due date', async () => {
+  const member = await insertPerson();
+  await insertTicket(member);
+  const { calendar } = await renderApp({ member, path: 'messages' });
+  await pressButton(/You have a new ticket/);
+
+  await pressButton('Add to calendar');
+
+  await waitFor(() => expect(calendar.events).toMatchObject([{ title: 'Ticket payment due' }]));
+});
+
 it('creates one calendar event for two presses', async () => {
   const calendar = createTestCalendar();
   await renderEventMessage(calendar);
