@@ -1,5 +1,6 @@
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { QueryList } from '../../components/query/QueryList';
+import { useIsOnline } from '../../components/query/useConnectivity';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonCards } from '../../components/Skeleton';
@@ -35,6 +36,7 @@ export function MessagesScreen() {
 
 function InboxHeader() {
   const { t } = useLocale();
+  const isOnline = useIsOnline();
   const unreadCount = useUnreadCount();
   const { mutate: markAllRead, error } = useMarkAllMessagesRead();
   if (unreadCount === 0) {
@@ -45,7 +47,7 @@ function InboxHeader() {
       <ErrorBanner error={error} />
       <SectionHeader
         title={t('messages.unreadCount', { unreadCount })}
-        actionLabel={t('messages.markAllRead')}
+        actionLabel={isOnline && t('messages.markAllRead')}
         onAction={() => markAllRead()}
       />
     </>

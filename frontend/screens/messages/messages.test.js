@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../navigation/navigationRef';
 import { insertMessage, requestAsMember } from '../../tests/support/members';
 import { insertPerson, insertTicket } from '../../tests/support/records';
-import { renderApp } from '../../tests/support/renderApp';
+import { renderApp, setOnline } from '../../tests/support/renderApp';
 import { createTestCalendar } from '../../tests/support/testCalendar';
 import { pressButton } from '../../tests/support/userActions';
 
@@ -12,7 +12,7 @@ async function renderInbox() {
   const member = await insertPerson();
   await insertMessage(member, { titleEn: 'First notice' });
   await insertMessage(member, { titleEn: 'Second notice' });
-  await renderApp({ member, path: 'messages' });
+  return renderApp({ member, path: 'messages' });
 }
 
 async function renderEventMessage(calendar) {
@@ -39,6 +39,15 @@ it('clears the bell when all messages are marked as read', async () => {
   await goBack();
 
   expect(await screen.findByRole('button', { name: 'Messages' })).toBeOnTheScreen();
+});
+
+it('is read-only offline', async () => {
+  const device = await renderInbox();
+  await screen.findByRole('button', { name: 'Mark all as read' });
+
+  await setOnline(device, false);
+
+  expect(screen.queryByRole('button', { name: 'Mark all as read' })).not.toBeOnTheScreen();
 });
 
 it('leads from the message about a new ticket to the tickets', async () => {
