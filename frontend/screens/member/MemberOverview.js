@@ -11,14 +11,13 @@ import { Text } from '../../components/Text';
 import { useProfile } from '../../hooks/useProfile';
 import { useSummary } from '../../hooks/useSummary';
 import { useLocale } from '../../locales/useLocale';
-import { openScreen } from '../../navigation/navigationRef';
-import { SCREEN_ICONS } from '../../navigation/screenIcons';
 import { combineQueries } from '../../utils/combineQueries';
 import { NoticeList } from '../notices/NoticeList';
 import { ContactList } from './ContactList';
 import { IdentityCard } from './IdentityCard';
 import { LicenceSection } from './LicenceSection';
 import { NotificationPrompt } from './NotificationPrompt';
+import { ServiceList } from './ServiceList';
 import { useMemberGreeting } from './useMemberGreeting';
 import { VehicleSection } from './VehicleSection';
 
@@ -41,7 +40,7 @@ export function MemberOverview({ session, licenceQuery, vehicleQuery }) {
       {query.data && <NotificationPrompt />}
       {vehicles && <VehicleSection vehicles={vehicles} />}
       {!query.data && !query.isError && <SkeletonCards count={2} />}
-      <ServiceList canBookInspection={vehicles?.length > 0} />
+      <ServiceList canBookInspection={vehicles?.length > 0} isRestricted={session.isForeignOrEntity} />
       <ContactList />
     </ScrollContent>
   );
@@ -74,27 +73,5 @@ function NoticeSection({ notices }) {
         </ListCard>
       )}
     </>
-  );
-}
-
-function ServiceList({ canBookInspection }) {
-  const { t } = useLocale();
-  return (
-    <ListCard>
-      {canBookInspection && (
-        <ListRow
-          icon={SCREEN_ICONS.InspectionBooking}
-          title={t('member.inspection.title')}
-          subtitle={t('member.inspection.detail')}
-          onPress={() => openScreen('InspectionBooking')}
-        />
-      )}
-      <ListRow
-        icon="home-outline"
-        title={t('member.addresses.title')}
-        subtitle={t('member.addresses.detail')}
-        onPress={() => openScreen('Addresses')}
-      />
-    </ListCard>
   );
 }

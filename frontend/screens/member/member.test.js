@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { navigationRef } from '../../navigation/navigationRef';
 import { insertLicence, insertVehicle } from '../../tests/support/driverRecords';
-import { generateIdNumber, getRelativeDate, insertPerson, insertTicket } from '../../tests/support/records';
+import { getRelativeDate, insertForeignResident, insertPerson, insertTicket } from '../../tests/support/records';
 import { renderApp, restartApp, setServerFault } from '../../tests/support/renderApp';
 import { createTestNotifications } from '../../tests/support/testNotifications';
 import { pressButton, pressTab, submitMemberForm } from '../../tests/support/userActions';
@@ -34,12 +35,20 @@ it('leads from a notice to the screen that resolves it', async () => {
 });
 
 it('shows a foreign resident no licences, vehicles or inspection booking', async () => {
-  const member = await insertPerson({ nationalId: generateIdNumber('B8') });
+  const member = await insertForeignResident();
 
   await renderApp({ member, path: 'member' });
 
   expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();
   expect(screen.queryByText(/licence|My vehicles|inspection/)).not.toBeOnTheScreen();
+});
+
+it('points a foreign resident to the website for licences and vehicles', async () => {
+  await renderApp({ member: await insertForeignResident(), path: 'member' });
+
+  await pressButton(/^Licences and vehicles/);
+
+  expect(navigationRef.getCurrentRoute().name).toBe('RestrictionNotice');
 });
 
 it('loads the records on retry after a server error', async () => {
