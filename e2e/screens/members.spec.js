@@ -21,9 +21,17 @@ async function captureOffline(app, name) {
   await app.captureScreen(name);
 }
 
+test('member page without a member', async ({ app }) => {
+  await captureLoadedPath(app, 'member', 'member.benefits', 'member-signed-out');
+  await app.signIn('yijun', { asGuest: true });
+  await captureLoadedPath(app, 'member', 'member.modes.id_birthday', 'member-guest');
+});
+
 test('member page', async ({ app }) => {
   await app.signIn('yijun');
-  await captureLoadedPath(app, 'member', 'notifications.prompt.title', 'member-prompt');
+  await app.openPath('member');
+  await app.page.getByText(app.t('notifications.prompt.dismiss')).scrollIntoViewIfNeeded();
+  await app.captureScreen('member-prompt');
   await app.pressButton('notifications.allow');
   await captureLoadedPath(app, 'member', 'member.vehicles.title', 'member-page');
   await captureOffline(app, 'member-offline');
@@ -116,6 +124,7 @@ test('addresses', async ({ app }) => {
   await app.waitForText('addresses.discard.title');
   await app.captureScreen('addresses-discard');
   await app.pressButton('addresses.discard.cancel');
+  await captureLoadedPath(app, 'addresses', 'addresses.draftRestored', 'addresses-draft');
   await captureOffline(app, 'addresses-offline');
 });
 
