@@ -43,9 +43,9 @@
     zh: 生日要填民國還是西元？
     en: How do I enter my birth date?
   answer:
-    zh: 生日填民國或西元都可以，在欄位旁切換。民國 78 年 7 月 2 日請輸入 0780702，西元則是 19890702。須年滿 15 歲。
-    en: 'Year, month, day, in either calendar: 19890702, or 0780702 in ROC years. Switch beside the field. You must be
-      at least 15.'
+    zh: 民國或西元都可以，按欄位旁的「改用西元」或「改用民國」切換。民國 78 年 7 月 2 日請輸入 0780702，西元則是 19890702。須年滿 15 歲。
+    en: Enter the year, month and day, such as 19890702. For ROC years, tap "Use ROC year" and enter 0780702. You must
+      be at least 15.
   examples: 出生日期格式, 登入時生日一直錯誤, is the date of birth in ROC years, login rejects my birthday
 
 - id: forgot-password
@@ -55,8 +55,8 @@
     en: I forgot my password. What now?
   answer:
     zh: 在登入的「會員帳號」按「註冊或忘記密碼」，到監理服務網重設。急著查詢或繳費，可以先用身分證字號和生日登入。
-    en: Reset it on the vehicle-services website, linked from the member tab of Sign in. Meanwhile your ID number and
-      birth date are enough to check and pay.
+    en: On the "Member account" tab of Sign in, tap "Register or reset your password" to reset it on the website.
+      Meanwhile your ID number and birth date are enough to check and pay.
   examples: |
     重設密碼, 想改密碼, 帳號想不起來, 監理服務網密碼, change my password, forgot my username, forgot my login details
 
@@ -67,7 +67,7 @@
     en: How do I register as a member?
   answer:
     zh: 會員帳號在監理服務網 www.mvdis.gov.tw 註冊，再回到路伴用「會員帳號」登入。
-    en: Register on the vehicle-services website, www.mvdis.gov.tw, then sign in here on the member tab.
+    en: Register on the vehicle-services website, www.mvdis.gov.tw, then sign in here under "Member account".
   examples: 加入會員, 申請帳號, 註冊, 會員要錢嗎, create an account, sign up for membership, sign up for an account
 
 - id: member-benefits
@@ -125,9 +125,9 @@
     zh: 公司名下的車可以用路伴嗎？
     en: Can I use Luban for company vehicles?
   answer:
-    zh: 公司行號用會員帳號登入後可以查看罰單。繳費、預約和車籍資料，請使用監理服務網。
-    en: A company can sign in with its member account to view tickets. For paying, booking and vehicle records, use the
-      vehicle-services website.
+    zh: 公司行號用會員帳號登入後，可以查看罰單、接收訊息和設定通訊地址。繳費、預約和車籍資料，請使用監理服務網。
+    en: A company can sign in with its member account to view tickets, get messages and set addresses. For paying,
+      booking and vehicle records, use the vehicle-services website.
   examples: |
     法人, 用統編登入, 公司車的罰單怎麼繳, 公司車燃料費, 公司的車預約驗車, 企業帳號的功能, pay fines for a company car,
     log in with a business number, fuel fees for our fleet, corporate account, 公司車的里程和記點

@@ -17,9 +17,9 @@
     zh: 公路養管費怎麼繳？
     en: How do I pay the fuel fee?
   answer:
-    zh: 在「養管費」勾選車輛和年度，按繳費，再到監理機關的繳費頁面完成。不需要紙本繳費單。
-    en: Select the vehicle and year in Fuel fees, tap Pay, and finish on the authority's payment page. You don't need
-      the paper slip.
+    zh: 在「養管費」勾選要繳的項目，按下方的「繳納」，再到監理機關的繳費頁面完成。不需要紙本繳費單。
+    en: Select the fees in Fuel fees, tap Pay, and finish on the authority's payment page. You don't need the paper
+      slip.
   examples: |
     我要繳機車燃料稅, 汽燃費可以線上刷卡嗎, 燃料費去哪裡繳, 燃料稅可以在超商繳嗎, pay my scooter's fuel tax online,
     兩台車的燃料費一起繳
@@ -96,9 +96,9 @@
     zh: 怎麼把繳款單寄到電子信箱？
     en: How do I get the payment slip by email?
   answer:
-    zh: 在「養管費」申請電子繳款單，選車牌、填電子郵件就好。信裡有單號、金額和期限，不會有繳費連結。
-    en: 'Request an e-slip in Fuel fees: choose the plate and enter your email address. It lists the bill numbers,
-      amounts and due dates, and never has a payment link.'
+    zh: 有未繳的養管費時，在「養管費」按車牌旁的「申請電子繳款單」，填電子郵件就會寄出一封。信裡有單號、金額和期限，不含任何連結；沒收到請查看垃圾郵件。
+    en: In Fuel fees, tap "Request e-slip" beside a plate that has a fee to pay. You get one email with the bill
+      numbers, amounts and due dates, and no links. Check your spam folder if it doesn't arrive.
   examples: |
     電子繳費單, 汽燃費改用電子帳單, 燃料稅單寄email, 不想收紙本繳費單, 電子繳款單沒收到, request an electronic slip,
     send the fuel fee bill to my email, go paperless
@@ -120,9 +120,9 @@
     zh: 養管費的繳費紀錄在哪裡？
     en: Where is my fuel fee history?
   answer:
-    zh: 在「養管費」切到「繳納紀錄」，就有各年度的紀錄和收據。在超商繳的要 1 到 3 天才會入帳。
-    en: Switch to the history tab in Fuel fees for each year's payment and receipt. A store payment takes 1 to 3 days to
-      show.
+    zh: 在「養管費」切到「繳納紀錄」，就有各年度的紀錄，點開可以看收據號碼。在超商繳的要 1 到 3 天才會入帳。
+    en: Switch to "History" in Fuel fees, and open a payment for its receipt number. A store payment takes 1 to 3 days
+      to show.
   examples: |
     燃料稅收據, 汽燃費在超商繳了還顯示未繳, 燃料費扣款了還在處理中, receipt for last year's fuel tax,
     paid the fuel fee but it still shows

@@ -15,9 +15,9 @@
     zh: App 一直出現錯誤怎麼辦？
     en: What if the app keeps showing an error?
   answer:
-    zh: 請確認網路，下拉重新整理，或重開路伴。仍然不行，可以在「設定」清除本機資料；急件請撥 0800-231-035。
-    en: Check your connection, then pull to refresh or reopen Luban. If that fails, clear local data in Settings. For
-      anything urgent, call 0800-231-035.
+    zh: 請確認網路，下拉重新整理，或重開路伴。仍然不行，可以在「設定」按「清除本機資料」，但模擬考紀錄和對話也會刪除。急件請撥 0800-231-035。
+    en: Check your connection, then pull to refresh or reopen Luban. If that fails, try "Clear local data" in Settings,
+      which also erases your mock test scores and this chat. For anything urgent, call 0800-231-035.
   examples: 路伴閃退, 畫面跑不出來, 系統連不上, the app is not working
 
 - id: capabilities

@@ -56,8 +56,9 @@
     zh: 我的預約是什麼時候？
     en: When is my appointment?
   answer:
-    zh: 登入後，「預約服務」會列出即將到來和過去的預約，包含時間、地點和狀態。
-    en: Sign in to see your upcoming and past appointments, with their time, place and status.
+    zh: 登入後，首頁的「考照預約」會列出即將到來和過去的預約，包含時間、地點和狀態。驗車預約要以會員身分登入才看得到。
+    en: Sign in and open "Licence booking" on Home for your upcoming and past appointments. Inspection bookings show
+      only when you sign in as a member.
   examples: |
     查預約, 我有報名成功嗎, 我的路考是哪一天, 我約幾點, 預約紀錄, show my bookings, when is my driving test,
     where is my appointment, 查我的驗車預約是哪天, have I booked a driving test, did my booking go through,
@@ -69,9 +70,9 @@
     zh: 怎麼報名考照？
     en: How do I book a driving test?
   answer:
-    zh: 選汽車或機車、監理站和日期，挑一個還有名額的時段，確認就完成。用身分證字號和生日登入即可報名。
-    en: Choose car or motorcycle, an office and a date, pick an open slot and confirm. Your ID number and birth date are
-      enough to sign up.
+    zh: 在首頁按「考照預約」，選「汽車考照」或「機車考照」，再挑監理站和還有名額的時段，確認就完成。用身分證字號和生日登入即可報名。
+    en: Open "Licence booking" on Home, choose the car or motorcycle test, pick an office and an open slot, and confirm.
+      Your ID number and birth date are enough to sign up.
   examples: |
     考駕照, 預約, 我要考機車駕照, 汽車路考線上預約, 報名筆試, 在監理站預約考試, 考照費用,
     sign up for the scooter licence exam, book the written test, make an appointment, 我想報考,
@@ -83,9 +84,9 @@
     zh: 考照名額都滿了怎麼辦？
     en: How do I find the earliest test slot?
   answer:
-    zh: 用「找最早時段」，一次列出各監理站最快的名額和距離。有人取消時名額會馬上釋出，可以常回來看。
-    en: '"Find the earliest slot" lists the first open slots across all offices, with their distances. A cancelled seat
-      opens again at once, so check back.'
+    zh: 選好要預約的項目後按「找最早時段」，就會列出各監理站最快的名額。有人取消時名額會馬上釋出，可以常回來看。
+    en: Choose what to book, then tap "Find the earliest slot" for each office's first open slot. A cancelled seat opens
+      again at once, so check back.
   examples: |
     哪裡還有路考名額, 最快什麼時候能考機車駕照, 都約不到, 台北監理站考試還有位子嗎, 可以候補嗎,
     everything is fully booked, driving test availability in Taipei, which office has open slots,
@@ -97,9 +98,9 @@
     zh: 怎麼取消預約？
     en: How do I cancel an appointment?
   answer:
-    zh: 在「預約服務」打開那筆預約並取消，最晚在開始前 24 小時。之後就不能線上取消，請直接聯絡監理站。
-    en: Open it in Appointments and cancel, until 24 hours before it starts. After that it can't be cancelled here, so
-      call the office.
+    zh: 在「考照預約」打開那筆預約，按「取消預約」，最晚在開始前 24 小時。之後就不能線上取消，請直接聯絡監理站。
+    en: Open it in "Licence booking" and tap "Cancel booking", until 24 hours before it starts. After that it can't be
+      cancelled here, so call the office.
   examples: |
     取消考照報名, 路考那天不能去, 最晚何時可以取消, 為什麼不能取消預約, cancel my driving test,
     how late can I cancel a booking, 取消我的預約, 可以取消嗎
@@ -110,9 +111,9 @@
     zh: 預約可以改時間嗎？
     en: Can I change my appointment time?
   answer:
-    zh: 最晚在開始前 24 小時，可以在「預約服務」選更改時間；新時段訂到之前，原本的名額會保留。
-    en: Until 24 hours before it starts, you can choose "Change time" in Appointments. You keep your old seat until the
-      new one is booked.
+    zh: 在「考照預約」打開那筆預約，按「更改時間」，最晚在開始前 24 小時。新時段確認前，原本的名額會保留。
+    en: Open it in "Licence booking" and tap "Change time", until 24 hours before it starts. You keep your old seat
+      until the new one is confirmed.
   examples: |
     路考改期, 考試想換一天, 預約換別的監理站, move my driving test to another date, reschedule, 更換時段,
     switch to a different slot, 約好的考試想延後
@@ -133,8 +134,8 @@
     zh: 預約了沒去會怎樣？
     en: What if I miss my appointment?
   answer:
-    zh: 那筆預約會記為未到。時間過了以後，就可以在路伴重新預約。
-    en: It's recorded as a no-show. Once its time has passed you can book again here.
+    zh: 監理站登錄後，那筆預約會在「過去紀錄」顯示「未報到」。預約的時間一過，就可以重新預約。
+    en: It shows as "Missed" under "Past" once the office records it. You can book again as soon as its time has passed.
   examples: 考照遲到, 錯過路考, I didn't show up for my driving test
 
 - id: withdrawn-slot
@@ -155,9 +156,9 @@
     zh: 考駕照要準備哪些證件？
     en: Which documents do I need for the licence test?
   answer:
-    zh: 身分證、體檢合格的駕照申請書，和 3 張兩年內的 1 吋彩色照片。考汽車還要帶學習駕照。
-    en: Your ID card, the application form with a passed medical check, and three 1-inch colour photos from the last two
-      years. For a car, bring your learner permit too.
+    zh: 身分證、體檢合格的駕駛執照登記書、3 張兩年內的 1 吋彩色照片，以及報名費和規費。考汽車還要帶學習駕照，考機車請帶安全帽。
+    en: Your ID card, the application form with a passed medical check, three 1-inch colour photos from the last two
+      years, and the fees. Bring your learner permit for a car test, or a helmet for a motorcycle test.
   examples: |
     路考要帶身分證嗎, 考機車要帶幾張照片, 筆試要帶什麼, what to bring to the scooter test,
     what do I bring to my appointment, what do I need for the test
@@ -215,9 +216,9 @@
     zh: 職業大客車駕駛怎麼預約回訓？
     en: How do bus drivers book periodic training?
   answer:
-    zh: 在「預約服務」選大客車駕駛定期訓練，再選監理站、日期和時段。開始前 24 小時都可以取消或改時間。
-    en: Choose bus driver training in Appointments, then an office, date and slot. You can cancel or change it until 24
-      hours before.
+    zh: 在「考照預約」選「大客車駕駛定期訓練」，再選監理站、日期和時段。要取消或改時間，最晚在開始前 24 小時。
+    en: Choose "Bus driver training" in "Licence booking", then an office, date and slot. You can cancel or change it
+      until 24 hours before.
   examples: |
     定期訓練, 回訓還有名額嗎, 客運司機受訓, 遊覽車駕駛要上的課程, 取消回訓, 大客車講習,
     professional driver training dates, refresher course for coach drivers, 遊覽車司機報名訓練

@@ -30,9 +30,9 @@
     zh: 會員頁面有什麼？
     en: What is on the member page?
   answer:
-    zh: 「我的」會依急迫程度列出待辦提醒，還有你的駕照、車輛和通訊地址，點一下就能去處理。
-    en: Me lists what needs your attention, most urgent first, with your licences, vehicles and addresses. Tap one to
-      deal with it.
+    zh: 會員登入後，「我的」會顯示駕照、車輛，和依急迫程度排列的「待辦提醒」，也能從這裡預約驗車、設定地址。
+    en: For members, Me shows your licences, your vehicles and a "To do" list, most urgent first. It also leads to
+      inspection booking and your addresses.
   examples: |
     我有什麼待辦事項, 個人頁面在哪, open my profile, does anything need my attention, 我有什麼快到期,
     what deadlines do I have, 查看會員資料, my member information
@@ -54,8 +54,8 @@
     zh: 搬家了，怎麼改通訊地址？
     en: I moved. How do I change my address?
   answer:
-    zh: 用會員帳號登入，在「通訊地址」選縣市和鄉鎮市區、填街道後儲存。之後的通知會寄到這裡；這不會變更戶籍地址。
-    en: Sign in as a member, open Addresses, choose the city and district, enter the street and save. Notices then go
+    zh: 用會員帳號登入，在首頁按「通訊地址」，填好「住居所」後按「儲存地址」。之後的通知會寄到這裡；這不會變更戶籍地址。
+    en: Sign in as a member, open "Addresses" on Home, fill in "Residence" and tap "Save addresses". Notices then go
       there. It doesn't change your household registration.
   examples: |
     地址, 變更住址, 設定住居所, 查我的地址, 駕照地址變更, 地址填錯了, update my mailing address,
@@ -68,8 +68,9 @@
     zh: 罰單可以不要寄到戶籍地嗎？
     en: Can tickets be posted to where I live now?
   answer:
-    zh: 設定住居所或就業處所地址後，罰單和通知會優先寄到那裡，而不是戶籍地。
-    en: Once you set a residence or workplace address, tickets and notices go there ahead of your household address.
+    zh: 會員在「通訊地址」設定住居所或就業處所後，罰單和通知會優先寄到那裡，而不是戶籍地。
+    en: Members can set a residence and a workplace in Addresses. Tickets and notices then go there ahead of your
+      household address.
   examples: |
     信都寄到老家, 紅單改寄到租屋處, 通知單寄去爸媽家, 罰單會寄到哪裡, 燃料稅單寄到舊地址,
     letters go to my old address, send my notices somewhere else, where is my post sent, 通知寄到哪裡, 信寄錯地方
@@ -80,9 +81,9 @@
     zh: 通知可以寄到上班的地方嗎？
     en: Can I add my work address?
   answer:
-    zh: 在「通訊地址」可以填就業處所。住居所是你實際住的地方，就業處所是上班的地方，後者可以不填。
-    en: You can add a workplace in Addresses. The residence is where you actually live and the workplace is where you
-      work. The workplace is optional.
+    zh: 在「通訊地址」按「新增就業處所」，不需要時按「移除」，再儲存。住居所是你實際住的地方，一定要填；就業處所是上班的地方，可以不填。
+    en: In Addresses, tap "Add a workplace", or "Remove" to delete it, then save. The residence is where you actually
+      live, and is required. The workplace is optional.
   examples: |
     新增就業處所, 罰單寄到公司, 住居所和就業處所的差別, 刪除工作地址, send letters to my office,
     difference between residence and workplace address, remove my workplace, 怎麼填就業處所地址
@@ -106,8 +107,9 @@
     zh: 郵遞區號要填幾碼？
     en: Which postcode do I enter?
   answer:
-    zh: 選好縣市和鄉鎮市區，路伴會自動填前 3 碼。3 到 6 碼都可以。
-    en: Choose the city and district, and Luban fills in the first 3 digits. Anything from 3 to 6 digits is accepted.
+    zh: 選好縣市和鄉鎮市區，路伴會自動填前 3 碼。3 到 6 碼都可以，但前 3 碼要和所選地區相符。
+    en: Choose the city and district, and Luban fills in the first 3 digits. You can enter up to 6, as long as the first
+      3 match the district.
   examples: 地址的郵遞區號錯誤, my address postcode is rejected
 
 - id: messages
@@ -116,8 +118,9 @@
     zh: 監理訊息在哪裡看？
     en: Where do I read my messages?
   answer:
-    zh: 會員按右上角的鈴鐺就能看訊息，包括新罰單、繳費期限、驗車和預約提醒。
-    en: Members tap the bell at the top for messages about new tickets, due dates, inspections and appointments.
+    zh: 會員按首頁右上角的鈴鐺就能看訊息，包括新罰單、繳費期限、驗車和預約提醒。鈴鐺上的數字是未讀則數。
+    en: Members tap the bell at the top of Home for messages about new tickets, due dates, inspections and appointments.
+      Its number is how many are unread.
   examples: |
     收件匣, 我有未讀訊息嗎, 之前的推播在哪裡, 查看通知, 通知紀錄, 監理站傳給我的訊息, 剛剛的通知不小心滑掉了,
     any new messages, see past notifications, find a notification that I dismissed, 訊息中心在哪裡,
@@ -129,8 +132,8 @@
     zh: 怎麼把訊息加入行事曆？
     en: How do I add a message to my calendar?
   answer:
-    zh: 打開有日期的訊息，按「加入行事曆」並允許權限。預約完成的畫面也有同樣的按鈕。
-    en: Open a message that has a date, tap "Add to calendar" and allow access. A booking's confirmation has the same
+    zh: 打開有日期的訊息，按「加入行事曆」並允許權限。即將到來的預約也有同樣的按鈕。
+    en: Open a message that has a date, tap "Add to calendar" and allow access. An upcoming appointment has the same
       button.
   examples: |
     行事曆, 提醒同步到手機日曆, 把驗車日期存到行事曆, put the reminder in my calendar,
@@ -142,7 +145,7 @@
     zh: 為什麼無法加入行事曆？
     en: Why can't I add to my calendar?
   answer:
-    zh: 請到手機的設定，允許路伴使用行事曆，再回來按一次。沒有日期的訊息不能加入。
-    en: Allow Luban to use the calendar in your phone's settings, then try again. A message without a date can't be
-      added.
+    zh: 請到手機設定，允許路伴完整取用行事曆，再回來按一次。沒有日期的訊息不會出現「加入行事曆」。
+    en: Give Luban full access to your calendar in your phone's settings, then try again. A message without a date has
+      no "Add to calendar" button.
   examples: 行事曆權限被拒絕, calendar permission denied

@@ -31,9 +31,9 @@
     zh: 筆試有幾題、考多久？
     en: How long is the written test?
   answer:
-    zh: 模擬考預設 40 題、限時 30 分鐘，時間到自動交卷。正式筆試已改為 50 題，模擬考也可以選 50 題。
-    en: A mock test has 40 questions and 30 minutes, then submits itself. The real test has moved to 50 questions, and
-      you can choose that length too.
+    zh: 模擬考預設 40 題、限時 30 分鐘，中途離開也不會暫停，時間到自動交卷。正式筆試已改為 50 題，模擬考也可以選 50 題。
+    en: A mock test has 40 questions and submits itself after 30 minutes. The clock keeps running if you leave. The real
+      test has moved to 50 questions, and you can choose that length too.
   examples: |
     模擬考限時幾分鐘, 筆試題數, 模擬考時間到會怎樣, 模擬考可以暫停嗎, number of questions in the theory test,
     mock test time limit
@@ -54,8 +54,9 @@
     zh: 答錯的題目在哪裡看？
     en: Can I review my wrong answers?
   answer:
-    zh: 交卷後可以看每一題錯題的正確答案和說明，也可以只練習答錯過的題目。
-    en: After a test you see the right answer to each one that you missed, and you can practise just those questions.
+    zh: 交卷後按「檢討答案」，可以看每一題的正確答案。「錯題練習」則只出你答錯過的題目。
+    en: After a test, "Review answers" shows the right answer to each question. "Practise mistakes" asks only those that
+      you got wrong.
   examples: 複習錯題, 模擬考有詳解嗎, see the questions I got wrong in the mock test
 
 - id: mock-test-history
@@ -64,9 +65,9 @@
     zh: 以前的模擬考成績在哪裡？
     en: Where are my past mock test scores?
   answer:
-    zh: 「模擬考」會列出歷次成績和趨勢。紀錄只存在這支手機，清除本機資料時會一起刪除。
-    en: Mock test lists your attempts and their trend. They are kept only on this phone, and go when you clear local
-      data.
+    zh: 「模擬考」的「成績紀錄」有最近 50 次的成績和趨勢。紀錄只存在這支手機，清除本機資料時會一起刪除。
+    en: '"Your scores" in Mock test has your latest 50 tests and their trend. They are kept only on this phone, and go
+      when you clear local data.'
   examples: 模擬考紀錄, 上次練習的分數, practice test history
 
 - id: mock-test-offline

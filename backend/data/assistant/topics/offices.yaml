@@ -66,9 +66,9 @@
     zh: 監理站的公告在哪裡？
     en: Where are the office announcements?
   answer:
-    zh: 首頁會顯示 20 公里內監理站的公告，由近到遠最多 10 則。不想開定位，也可以自己選地區。
-    en: Home shows up to 10 announcements from offices within 20 km, nearest first. You can pick a region instead of
-      sharing your location.
+    zh: 首頁的「附近公告」會顯示 20 公里內監理站的公告，由近到遠最多 10 則。不想開定位，也可以自己選地區。
+    en: '"News nearby" on Home shows up to 10 announcements from offices within 20 km, nearest first. You can choose an
+      area instead of sharing your location.'
   examples: 公告, 附近監理所的最新消息, 監理站颱風停班嗎, any announcements near me
 
 - id: sell-vehicle
@@ -202,9 +202,9 @@
     zh: 高齡駕駛怎麼換照？
     en: How do older drivers renew a licence?
   answer:
-    zh: 滿 70 歲要體檢合格並完成道安講習，換發到 75 歲的駕照。滿 75 歲後每 3 年換一次，還要通過認知功能測驗。
+    zh: 滿 70 歲要體檢合格並完成道安講習，換發到 75 歲的駕照。滿 75 歲後每 3 年換一次，除了體檢和講習，還要通過認知功能測驗。
     en: At 70 you need a medical check and a road safety course for a licence that lasts to 75. From 75 you renew every
-      3 years and also take a cognitive test.
+      3 years, with the check, the course and a cognitive test.
   examples: 阿公75歲駕照要換嗎, 老人換照體檢, senior licence renewal
 
 - id: change-name
@@ -238,7 +238,8 @@
     zh: 外國駕照可以換台灣駕照嗎？
     en: Can I exchange a foreign licence?
   answer:
-    zh: 駕照有效，且獲准停留或居留 6 個月以上，可依互惠原則免考換照。各國規定不同，請先洽監理站。
+    zh: 駕照有效，且獲准停留或居留 6 個月以上，可依互惠原則免考換照，但要先體檢，原駕照也要經過驗證。各國規定不同，請先洽監理站。
     en: With a valid licence and permission to stay 6 months or more, you can exchange it without a test where your
-      country does the same. Ask a vehicle office about yours.
+      country does the same. You need a medical check, and the licence must be authenticated. Ask a vehicle office about
+      yours.
   examples: 國外駕照換照, convert my overseas licence to a Taiwanese licence

@@ -15,7 +15,7 @@
     zh: 罰單怎麼繳？
     en: How do I pay a ticket?
   answer:
-    zh: 在「罰單」勾選要繳的項目，按繳費，再到監理機關的繳費頁面完成。成功後馬上有收據。
+    zh: 在「罰單」勾選要繳的項目，按下方的「繳納」，再到監理機關的繳費頁面完成。成功後馬上有收據。
     en: Select it in Tickets, tap Pay, and finish on the authority's payment page. You get a receipt straight away.
   examples: |
     我要繳罰單, 紅單可以線上繳嗎, 罰款去哪裡繳, 怎麼繳費, 繳超速罰單, 違停罰單要怎麼付, 闖紅燈被開單要去哪繳,
@@ -51,9 +51,10 @@
     zh: 已經扣款，為什麼還在處理中？
     en: I was charged. Why is it still processing?
   answer:
-    zh: 請不要再繳一次。路伴正在等繳費系統確認，10 分鐘後會自動再查。點開那筆款項可以看進度；30 分鐘後仍沒結果，請撥 0800-231-035。
-    en: Please don't pay again. Luban is waiting for the payment service to confirm, and asks again after 10 minutes.
-      Open the item to see its progress. If nothing changes in 30 minutes, call 0800-231-035.
+    zh: 已經付款就請不要再繳一次。顯示「繳費確認中」時，路伴正在等繳費系統回覆，10 分鐘後會自動再查。還沒付款可以點開它，繼續或取消。30 分鐘後仍沒結果，請撥 0800-231-035。
+    en: If you have paid, don't pay again. "Confirming payment" means that Luban is waiting for the payment service, and
+      it asks again after 10 minutes. If you haven't paid, open the item to continue or cancel. If nothing changes in 30
+      minutes, call 0800-231-035.
   examples: |
     罰單顯示處理中, 繳費卡住了, 錢扣了卻沒成功, 繳到一半畫面關掉, 付款後一直轉圈, payment stuck on pending,
     money was taken but the fine is unpaid, I closed the payment page halfway, did my payment go through,
@@ -103,9 +104,9 @@
     zh: 怎麼取得繳費收據？
     en: How do I get a receipt?
   answer:
-    zh: 在罰單或公路養管費的「繳納紀錄」點開一筆，就能看收據。在路伴繳的，還可以分享成 PDF。
-    en: Open an item in the payment history of Tickets or Fuel fees. A payment made in Luban has a receipt that you can
-      share as a PDF.
+    zh: 在罰單或養管費的「繳納紀錄」點開一筆。在路伴繳的有完整收據，按「分享收據」就能存成 PDF；在別處繳的，請保留當時拿到的收據。
+    en: Open an item under "History" in Tickets or Fuel fees. A payment made in Luban has a receipt, which "Share
+      receipt" saves as a PDF. If you paid elsewhere, keep the receipt that you got there.
   examples: |
     罰單收據, 需要繳費證明報帳, 列印收據, 收據號碼, download the receipt for a fine that I paid, proof of payment,
     我的收據在哪裡, find my receipts, evidence of payment, prove that I paid
@@ -116,6 +117,6 @@
     zh: 以前繳過的罰單在哪裡？
     en: Where are the tickets that I have paid?
   answer:
-    zh: 在「罰單」切到「繳納紀錄」，就有每張已繳罰單的日期、金額和收據號碼。
-    en: Switch to the history tab in Tickets for each paid ticket's date, amount and receipt number.
+    zh: 在「罰單」切到「繳納紀錄」，就有每張已繳罰單的日期和金額，點開可以看收據號碼。
+    en: Switch to "History" in Tickets for each paid ticket's date and amount. Open one for its receipt number.
   examples: 繳費紀錄, 查罰單繳納紀錄, 去年繳了多少罰單, payment history, see my past fines

@@ -15,8 +15,9 @@
     zh: 怎麼開啟或關閉通知？
     en: How do I turn notifications on or off?
   answer:
-    zh: 在「設定」可以分別開關推播和提醒。關掉之後，訊息仍會留在收件匣。
-    en: Settings has the switches for push messages and reminders. With them off, messages still reach your inbox.
+    zh: 會員可以在「設定」分別開關「到期提醒」（含生日）和「新訊息通知」。關掉之後，按鈴鐺仍然看得到訊息。
+    en: Members have two switches in Settings. "Reminders" covers due dates and your birthday, and "New message alerts"
+      covers messages. With both off, you can still read your messages under the bell.
   examples: |
     關掉推播, 不想收到提醒, 通知設定, 打開通知, 不要再傳訊息給我, 關閉生日推播, disable push alerts,
     stop sending me reminders, too many notifications, enable notifications, 通知一直跳, I keep getting alerts,
@@ -28,9 +29,10 @@
     zh: 到期前會提醒我嗎？
     en: Will I be reminded before a deadline?
   answer:
-    zh: 會員開啟通知後，繳費期限、驗車和預約前都會提醒，App 關著也一樣。新罰單則要打開路伴才會出現。
-    en: Members with notifications on are reminded of due dates, inspections and appointments, even with the app closed.
-      A new ticket shows only once you open Luban.
+    zh: 會員開啟「到期提醒」後，繳費期限前 3 天、驗車日前 30 天和 7 天、預約前一晚都會提醒，App 關著也一樣。新罰單則要打開路伴並登入才會出現。
+    en: With "Reminders" on, members are reminded 3 days before a payment is due, 30 and 7 days before an inspection,
+      and the evening before an appointment, even with the app closed. A new ticket shows only once you open Luban and
+      sign in.
   examples: 有新罰單會通知嗎, 驗車前可以提醒我嗎, notify me when I get a ticket
 
 - id: missing-notifications
@@ -39,9 +41,9 @@
     zh: 為什麼收不到通知？
     en: Why am I not getting notifications?
   answer:
-    zh: 通知只提供給會員。請確認路伴的「設定」和手機設定都允許通知。App 關著時只會提醒已知的日期，新訊息要打開路伴才會出現。
-    en: Notifications are for members. Check that both Luban's Settings and your phone allow them. With the app closed
-      you get reminders of known dates only, and new messages arrive when you open it.
+    zh: 通知只提供給會員，登出後就會停止。請確認路伴的「設定」和手機設定都允許通知。App 關著時只會提醒已知的日期，新訊息要打開路伴並登入才會出現。
+    en: Notifications are for members, and stop when you sign out. Check that both Luban's Settings and your phone allow
+      them. With the app closed you get reminders of known dates only, and new messages arrive when you next sign in.
   examples: 推播都沒收到, push notifications are not working
 
 - id: sign-out
@@ -84,9 +86,9 @@
     zh: 不開定位也能用嗎？
     en: Do I have to share my location?
   answer:
-    zh: 定位只用來找附近的公告和監理站，送出前會先降低精確度。不開定位時，在首頁自己選地區就好。
+    zh: 定位只用來找附近的公告和監理站，送出前會先降低精確度。也可以按首頁「附近公告」旁的地區，自己選擇或更換。
     en: Your location is used only to find nearby announcements and offices, and is rounded before it leaves the phone.
-      You can pick a region on Home instead.
+      You can choose or change an area instead, beside "News nearby" on Home.
   examples: |
     為什麼要定位權限, 更改首頁的地區, why does the app need GPS, change my region, I denied location permission
 
@@ -106,6 +108,6 @@
     zh: 設定在哪裡？
     en: Where are the settings?
   answer:
-    zh: 在「我的」按右上角的齒輪，可以切換語言、調整通知、登出或清除本機資料。
-    en: Tap the gear at the top of Me for language, notifications, sign-out and clearing local data.
+    zh: 在「我的」按右上角的齒輪，可以切換語言、調整通知、登出或清除本機資料，最下方是 App 版本。
+    en: Tap the gear at the top of Me for language, notifications, sign-out, clearing local data and the app's version.
   examples: 打開設定, app版本, app settings

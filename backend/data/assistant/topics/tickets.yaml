@@ -23,9 +23,9 @@
     zh: 被拍之後多久查得到罰單？
     en: How soon does a new ticket show up?
   answer:
-    zh: 違規後 2 個月內都可能被舉發，所以現在查不到，不代表沒被拍到。過幾週再查一次；會員有新罰單時會收到訊息。
+    zh: 違規後 2 個月內都可能被舉發，所以現在查不到，不代表沒被拍到。路伴關著時不會通知新罰單，建議每隔一兩週登入看看。
     en: A ticket can be issued up to 2 months after the offence, so an empty list doesn't mean that you weren't caught.
-      Check again in a few weeks. Members get a message about each new ticket.
+      Luban can't alert you to a new ticket while it's closed, so sign in every week or two.
   examples: |
     好像被拍了, 剛剛經過測速照相閃了一下, 昨天闖紅燈不知道有沒有被照到, 超速被拍多久會收到, 被警察開單了怎麼查不到,
     罰單幾天會出現, 我是不是被檢舉了, I think a speed camera caught me, my ticket is not showing yet,
