@@ -97,7 +97,8 @@ async function answerLearnerPermits({ session, replies }, { licenceService }) {
 async function answerAppointments({ session, replies }, { appointmentService }) {
   assertNational(session);
   const appointments = await appointmentService.listUpcomingAppointments(session);
-  return { text: describeRecords(appointments, replies.appointments, replies) };
+  const text = describeRecords(appointments, replies.appointments, replies);
+  return { text: session.mode === 'member' ? text : `${text}\n${replies.appointments.guestNote}` };
 }
 
 /**

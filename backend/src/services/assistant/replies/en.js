@@ -70,6 +70,7 @@ export const en = {
   },
   appointments: {
     none: 'You have no upcoming appointments.',
+    guestNote: 'Inspection bookings show only when you sign in as a member.',
     describeRecord: ({ type, slotStart, office }) =>
       `Your ${APPOINTMENT_TYPES[type]} is on ${formatDate(slotStart)} at ${formatTime(slotStart)}, at ${office.nameEn ?? office.name}.`,
   },

@@ -9,7 +9,10 @@ const APPOINTMENT_TYPES = {
   inspection: '驗車',
 };
 
-const { formatDate, formatTime, formatMoney } = createFormatters('zh-TW');
+const { formatDate: formatUnspacedDate, formatTime, formatMoney } = createFormatters('zh-TW');
+
+/** 2026 年 8 月 31 日, as the app writes it. */
+const formatDate = (value) => formatUnspacedDate(value).replace(/\d+/g, ' $& ').trimStart();
 
 export const zh = {
   fallback: '抱歉，這個問題我答不上來，我只熟悉監理業務。可以試試下面的問題，或撥公路局專線 0800-231-035。',
@@ -71,6 +74,7 @@ export const zh = {
   },
   appointments: {
     none: '你目前沒有即將到來的預約。',
+    guestNote: '驗車預約要以會員身分登入才查得到。',
     describeRecord: ({ type, slotStart, office }) =>
       `你預約了 ${formatDate(slotStart)} ${formatTime(slotStart)} 在${office.name}的${APPOINTMENT_TYPES[type]}。`,
   },
