@@ -8,11 +8,10 @@ import { TextButton } from '../../components/TextButton';
 import { useAssistant } from '../../hooks/useAssistant';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
-import { clearChat } from '../../stores/chatStore';
+import { clearChat, useVisibleTurns } from '../../stores/chatStore';
 import { ChatComposer } from './ChatComposer';
 import { ChatList } from './ChatList';
 import { ChatWelcome } from './ChatWelcome';
-import { useVisibleTurns } from './useVisibleTurns';
 
 export function AssistantScreen({ navigation }) {
   const { t } = useLocale();
