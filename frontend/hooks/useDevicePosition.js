@@ -1,4 +1,5 @@
 import { useDevice } from '../device/DeviceContext';
+import { queryClient } from '../services/queryClient';
 import { useScreenQuery } from './useScreenQuery';
 
 /**
@@ -7,6 +8,7 @@ import { useScreenQuery } from './useScreenQuery';
  */
 
 const POSITION_TIMEOUT_MS = 8000;
+const POSITION_KEY = ['location', 'position'];
 const MEMORY_ONLY = { isMemoryOnly: true };
 
 async function getAccess(location) {
@@ -33,7 +35,8 @@ function getStatus(accessQuery, positionQuery) {
   if (positionQuery.data) {
     return 'available';
   }
-  return positionQuery.isError ? 'unavailable' : 'locating';
+  // A refetch clears `isError`, so each automatic retry would replace the region picker with a skeleton.
+  return positionQuery.errorUpdateCount > 0 ? 'unavailable' : 'locating';
 }
 
 /** The phone's position, kept in memory only. Nothing prompts the user until `requestPosition` is called. */
@@ -48,7 +51,7 @@ export function useDevicePosition() {
   });
   const isGranted = accessQuery.data === 'granted';
   const positionQuery = useScreenQuery({
-    queryKey: ['location', 'position'],
+    queryKey: POSITION_KEY,
     queryFn: () => getPositionWithTimeout(location),
     enabled: isGranted,
     meta: MEMORY_ONLY,
@@ -61,8 +64,10 @@ export function useDevicePosition() {
       await location.openAppSettings();
     } else if (status === 'disabled') {
       await location.openServiceSettings();
-    } else if (isGranted) {
+    } else if (status === 'available') {
       await positionQuery.refetch();
+    } else if (isGranted) {
+      await queryClient.resetQueries({ queryKey: POSITION_KEY });
     } else {
       await location.requestPermission();
     }

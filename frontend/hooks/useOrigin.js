@@ -11,7 +11,8 @@ import { useDevicePosition } from './useDevicePosition';
 export function useOrigin() {
   const { status, position: devicePosition, requestPosition } = useDevicePosition();
   const { regionNames, isRegionPreferred } = useRegionStore();
-  const region = isRegionPreferred || !devicePosition ? findRegion(regionNames) : undefined;
+  const isPositionExpected = ['checking', 'locating', 'available'].includes(status);
+  const region = isRegionPreferred || !isPositionExpected ? findRegion(regionNames) : undefined;
 
   function selectRegion({ city, district }) {
     useRegionStore.setState({ regionNames: { city, district }, isRegionPreferred: true });

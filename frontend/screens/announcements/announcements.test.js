@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { api } from '../../services/api';
 import { generateRemotePosition, insertAnnouncement, insertOffice } from '../../tests/support/offices';
 import {
@@ -142,6 +142,35 @@ describe('without a position', () => {
   });
 });
 
+describe('after locating has failed', () => {
+  let location;
+  let resolvePosition;
+
+  beforeEach(async () => {
+    location = createTestLocation({ position: new Promise((resolve) => (resolvePosition = resolve)) });
+    location.getPosition.mockRejectedValueOnce(new Error('No signal'));
+    await renderApp({ device: { location } });
+    await screen.findByText("We couldn't find your location");
+  });
+
+  afterEach(() => act(async () => resolvePosition(position)));
+
+  it('keeps the region picker during an automatic retry', async () => {
+    await setForeground(false);
+
+    await setForeground(true);
+
+    await waitFor(() => expect(location.getPosition).toHaveBeenCalledTimes(2));
+    expect(screen.getByRole('button', { name: 'City' })).toBeOnTheScreen();
+  });
+
+  it('shows progress during a retry that the user requested', async () => {
+    await pressButton('Locate me again');
+
+    expect(await screen.findByText('Locating…')).toBeOnTheScreen();
+  });
+});
+
 describe('a chosen region', () => {
   beforeEach(async () => {
     const wuqiuOffice = await insertOffice({ id: 'wuqiu', lat: 24.99, lng: 119.45 });
@@ -172,5 +201,20 @@ describe('a chosen region', () => {
     await pressButton('Use my location');
 
     expect(await screen.findByText(announcement.titleEn)).toBeOnTheScreen();
+  });
+
+  it('is not requested at startup once the user has switched back', async () => {
+    const device = await renderHome({ position });
+    await chooseWuqiu('Change area: My location');
+    await pressButton('Change area: Wuqiu Township');
+    await pressButton('Use my location');
+    await screen.findByText(announcement.titleEn);
+    setDeviceTime(Date.now() + 60_000);
+    requestSpy.mockClear();
+
+    await restartApp(device);
+
+    await waitFor(() => expect(requestSpy).toHaveBeenCalled());
+    expect(requestSpy.mock.calls).toEqual([['/announcements', { params: position }]]);
   });
 });

@@ -7,7 +7,21 @@ import { RegionSheet } from '../../components/region/RegionSheet';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
 
-const SETTINGS_STATUSES = ['blocked', 'disabled'];
+const STATUS_HINT_KEYS = {
+  blocked: 'location.needsSettings',
+  disabled: 'location.needsSettings',
+  unavailable: 'location.states.unavailable.title',
+};
+
+function getOriginName({ position, region, locationStatus }, { t, localizeField }) {
+  if (region) {
+    return localizeField(region, 'district');
+  }
+  if (position) {
+    return t('location.currentPosition');
+  }
+  return locationStatus === 'locating' ? t('location.locating') : undefined;
+}
 
 /**
  * Names the point that distances are measured from, and opens a sheet to change it.
@@ -15,10 +29,12 @@ const SETTINGS_STATUSES = ['blocked', 'disabled'];
  * @param {{ origin: import('../../hooks/useOrigin').Origin }} props
  */
 export function OriginButton({ origin }) {
-  const { t, localizeField } = useLocale();
+  const localizer = useLocale();
+  const { t } = localizer;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { position, region, locationStatus } = origin;
-  const name = region ? localizeField(region, 'district') : t('location.currentPosition');
+  const name = getOriginName(origin, localizer);
+  const hintKey = STATUS_HINT_KEYS[locationStatus];
 
   function selectDevicePosition() {
     setIsSheetVisible(false);
@@ -29,13 +45,13 @@ export function OriginButton({ origin }) {
     <>
       <Pressable
         role="button"
-        aria-label={position ? t('location.changeOrigin', { name }) : t('location.chooseRegion')}
+        aria-label={name ? t('location.changeOrigin', { name }) : t('location.chooseRegion')}
         onPress={() => setIsSheetVisible(true)}
         className="min-h-11 shrink flex-row items-center gap-1 active:opacity-70"
       >
         <Icon name={position && !region ? 'navigate' : 'location-outline'} size={16} color="link" />
         <Text variant="small" weight="bold" color="link" className="shrink">
-          {position ? name : t('location.chooseRegion')}
+          {name ?? t('location.chooseRegion')}
         </Text>
         <Icon name="chevron-down" size={14} color="link" />
       </Pressable>
@@ -50,7 +66,7 @@ export function OriginButton({ origin }) {
               icon="navigate-outline"
               tone="info"
               title={t('location.usePosition')}
-              subtitle={SETTINGS_STATUSES.includes(locationStatus) ? t('location.needsSettings') : undefined}
+              subtitle={hintKey && t(hintKey)}
               onPress={selectDevicePosition}
             />
             <Divider />
