@@ -35,7 +35,7 @@ test('coach search, live position and recent searches', async ({ app, page, cont
 for (const [name, plate, textKey] of [
   ['coach-lapsed', '568-TT', 'coaches.lapseAdvice'],
   ['coach-stale', 'KAB-2078', 'coaches.detail.staleTitle'],
-  ['coach-error', 'ZZZ-0000', 'coaches.detail.loadError'],
+  ['coach-not-found', 'ZZZ-0000', 'coaches.detail.notFoundMessage'],
 ]) {
   test(name, async ({ app }) => {
     await app.openPath(`coaches/${plate}`);
@@ -44,9 +44,13 @@ for (const [name, plate, textKey] of [
   });
 }
 
-test('coach loading', async ({ app }) => {
+test('coach loading and error', async ({ app }) => {
   await app.interceptApi('/coaches/', 'hang');
   await app.openPath('coaches/ZZZ-0000');
   await app.waitForText('coaches.detail.title');
   await app.captureScreen('coach-loading');
+  await app.interceptApi('/coaches/', 'fail');
+  await app.openPath('coaches/ZZZ-0000');
+  await app.waitForText('coaches.detail.loadError');
+  await app.captureScreen('coach-error');
 });

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Divider } from '../../components/Divider';
@@ -8,7 +9,9 @@ import { Plate } from '../../components/Plate';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
 import { useIsLive } from '../../components/query/useConnectivity';
 import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
 import { SkeletonBlock, SkeletonCards } from '../../components/Skeleton';
+import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
 import { useCoach } from '../../hooks/useCoaches';
 import { useNow } from '../../hooks/useNow';
@@ -19,12 +22,16 @@ import { CoachMap } from './CoachMap';
 const STALENESS_CHECK_INTERVAL_MS = 5000;
 const SECOND_MS = 1000;
 
-export function CoachDetailScreen({ route }) {
+export function CoachDetailScreen({ navigation, route }) {
   const { t } = useLocale();
   const query = useCoach(route.params.plate);
   const nowMs = useNow(STALENESS_CHECK_INTERVAL_MS);
   const isStale = query.data !== undefined && isPositionStale(query.data, nowMs);
   const isLive = useIsLive(query) && !isStale;
+
+  if (query.error?.code === 'not_found') {
+    return <CoachNotFound onSearch={() => navigation.popTo('Coaches')} />;
+  }
 
   // The map stays outside the scroll view, which would compete with it for drags.
   return (
@@ -48,6 +55,19 @@ export function CoachDetailScreen({ route }) {
           )}
         </QueryScrollView>
       </View>
+    </Screen>
+  );
+}
+
+function CoachNotFound({ onSearch }) {
+  const { t } = useLocale();
+  return (
+    <Screen>
+      <ScrollContent>
+        <StatusMessage icon="bus-outline" title={t('coaches.emptyTitle')} message={t('coaches.detail.notFoundMessage')}>
+          <Button label={t('coaches.detail.searchAgain')} icon="search-outline" onPress={onSearch} />
+        </StatusMessage>
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,8 +1,5 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
-import { Plate } from '../../components/Plate';
 import { QueryState } from '../../components/query/QueryState';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -14,7 +11,7 @@ import { cacheCoachReport, useCoachSearch } from '../../hooks/useCoaches';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { addRecentCoach, clearRecentCoaches, useRecentCoachStore } from '../../stores/recentCoachStore';
-import { joinLabels, spellOut } from '../../utils/formatters';
+import { CoachList } from './CoachList';
 
 function openCoach(coach) {
   Keyboard.dismiss();
@@ -83,22 +80,5 @@ function RecentCoaches() {
       <SectionHeader title={t('coaches.recent')} actionLabel={t('coaches.clearRecent')} onAction={clearRecentCoaches} />
       <CoachList coaches={coaches} onPressCoach={openCoach} />
     </>
-  );
-}
-
-function CoachList({ coaches, onPressCoach }) {
-  const { localizeField } = useLocale();
-  return (
-    <ListCard>
-      {coaches.map((coach) => (
-        <ListRow
-          key={coach.plate}
-          leading={<Plate plate={coach.plate} isCoach />}
-          title={localizeField(coach, 'operator')}
-          label={joinLabels(spellOut(coach.plate), localizeField(coach, 'operator'))}
-          onPress={() => onPressCoach(coach)}
-        />
-      ))}
-    </ListCard>
   );
 }

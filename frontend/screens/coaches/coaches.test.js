@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Socket } from 'socket.io-client';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
+import { addRecentCoach } from '../../stores/recentCoachStore';
 import { insertCoach } from '../../tests/support/offices';
 import { generateKey } from '../../tests/support/records';
 import { renderApp, restartApp, setForeground, setOnline } from '../../tests/support/renderApp';
@@ -43,16 +44,30 @@ describe('the search', () => {
     expect(await screen.findByText('No coach with that plate')).toBeOnTheScreen();
   });
 
-  it('keeps recent searches across a restart, until they are cleared', async () => {
+  it('keeps recent searches across a restart', async () => {
     await enterText('Search by plate', plate);
     await pressButton(/Shanhai Coach Lines/);
 
     await restartApp(device, { path: 'coaches' });
-    await screen.findByText(plate);
+
+    expect(await screen.findByText(plate)).toBeOnTheScreen();
+  });
+
+  it('clears recent searches', async () => {
+    await act(async () => addRecentCoach({ plate, operator: '山海通運' }));
+
     await pressButton('Clear');
 
     expect(await screen.findByText('Check before you board')).toBeOnTheScreen();
   });
+});
+
+it('leads from a link with an unknown plate to the search', async () => {
+  await renderApp({ path: `coaches/${plate}` });
+
+  await pressButton('Search for a coach');
+
+  expect(await screen.findByLabelText('Search by plate')).toBeOnTheScreen();
 });
 
 describe('a coach', () => {
