@@ -26,7 +26,8 @@ export function OfficeMap({ query, offices, origin, isFiltered, nowMs }) {
   const { t, localizeField } = useLocale();
   const { MapView, Marker } = useDevice().map;
   const [selectedId, setSelectedId] = useState(null);
-  const [isZoomedOut, setIsZoomedOut] = useState(false);
+  const viewport = getViewport(offices, origin.position, isFiltered);
+  const [isZoomedOut, setIsZoomedOut] = useState(viewport.latSpan > MAX_PIN_SPAN_DEGREES);
   const selectedOffice = offices.find((office) => office.id === selectedId) ?? offices[0];
 
   function renderMarker(office) {
@@ -55,7 +56,7 @@ export function OfficeMap({ query, offices, origin, isFiltered, nowMs }) {
       <CachedDataBanner query={query} />
       <View className="flex-1 overflow-hidden rounded-2xl border border-border">
         <MapView
-          viewport={getViewport(offices, origin.position, isFiltered)}
+          viewport={viewport}
           onTouch={Keyboard.dismiss}
           onZoom={(latSpan) => setIsZoomedOut(latSpan > MAX_PIN_SPAN_DEGREES)}
         >

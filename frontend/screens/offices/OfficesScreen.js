@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useOfficeQueues } from '../../hooks/useOffices';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useLocale } from '../../locales/useLocale';
+import { joinDetails } from '../../utils/formatters';
 import { sortByDistance } from '../../utils/geography';
 import { filterOffices } from '../../utils/officeSearch';
 import { OriginButton } from '../location/OriginButton';
@@ -19,7 +20,7 @@ import { OfficeMap } from './OfficeMap';
 const VIEWS = ['list', 'map'];
 
 export function OfficesScreen() {
-  const { t } = useLocale();
+  const { t, formatTime } = useLocale();
   const [view, setView] = useState('list');
   const [searchText, setSearchText] = useState('');
   const filterText = useDeferredValue(searchText.trim());
@@ -43,7 +44,7 @@ export function OfficesScreen() {
         />
         <View className="flex-row items-center gap-3">
           <Text variant="caption" color="muted" className="flex-1">
-            {t(`offices.captions.${view}`)}
+            {joinDetails(t(`offices.captions.${view}`), query.data && formatTime(query.dataUpdatedAt))}
           </Text>
           <View className="max-w-[60%]">
             <OriginButton origin={origin} />
