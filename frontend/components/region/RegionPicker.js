@@ -1,11 +1,13 @@
 import { useState } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, Pressable, useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../locales/useLocale';
 import { joinLabels } from '../../utils/formatters';
 import { FieldError } from '../FieldError';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { RegionSheet } from './RegionSheet';
+
+const MIN_FIELD_WIDTH = 110;
 
 /**
  * A city field and a district field.
@@ -27,7 +29,7 @@ export function RegionPicker({ value, onChange, hasPostcodes, errorMessage }) {
 
   return (
     <View className="gap-2">
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {['city', 'district'].map((field) => (
           <RegionField
             key={field}
@@ -52,12 +54,14 @@ export function RegionPicker({ value, onChange, hasPostcodes, errorMessage }) {
 }
 
 function RegionField({ label, value, hasError, onPress }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Pressable
       role="button"
       aria-label={joinLabels(label, value)}
       onPress={onPress}
-      className={`min-h-14 flex-1 flex-row items-center gap-1 rounded-2xl border bg-field px-3 py-2 active:opacity-70 ${hasError ? 'border-danger' : 'border-border'}`}
+      className={`min-h-14 shrink grow flex-row items-center gap-1 rounded-2xl border bg-field px-3 py-2 active:opacity-70 ${hasError ? 'border-danger' : 'border-border'}`}
+      style={{ flexBasis: MIN_FIELD_WIDTH * fontScale }}
     >
       <View className="flex-1">
         <Text variant={value ? 'caption' : 'body'} color="muted">

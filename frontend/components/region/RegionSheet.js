@@ -1,10 +1,13 @@
 import { useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../locales/useLocale';
 import { CITIES, findCity } from '../../utils/regions';
 import { BottomSheet } from '../BottomSheet';
 import { SectionHeader } from '../SectionHeader';
 import { Text } from '../Text';
+
+const OPTION_WIDTH_CLASSES = { zh: { normal: 'w-1/3', large: 'w-1/2' }, en: { normal: 'w-1/2', large: 'w-full' } };
+const LARGE_FONT_SCALE = 1.5;
 
 /**
  * Asks for a city and then a district, and closes after the district.
@@ -84,8 +87,9 @@ function OptionGrid({ children }) {
 
 function GridOption({ label, caption, isSelected, onPress }) {
   const { locale } = useLocale();
+  const textSize = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 'large' : 'normal';
   return (
-    <View className={`p-1 ${locale === 'zh' ? 'w-1/3' : 'w-1/2'}`}>
+    <View className={`p-1 ${OPTION_WIDTH_CLASSES[locale][textSize]}`}>
       <Pressable
         role="radio"
         aria-label={label}

@@ -4,6 +4,8 @@ import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { joinDetails } from '../../utils/formatters';
 
+const preventLineBreaks = (text) => text.replaceAll(' ', '\u00A0');
+
 export function AnnouncementList({ announcements, nearestOffice }) {
   const { t, localizeField, formatShortDate } = useLocale();
   return (
@@ -15,8 +17,8 @@ export function AnnouncementList({ announcements, nearestOffice }) {
           title={localizeField(announcement, 'title')}
           subtitle={joinDetails(
             localizeField(announcement, 'officeName'),
-            t('location.approximateDistance', { distance: announcement.distanceKm }),
-            formatShortDate(announcement.publishedAt),
+            preventLineBreaks(t('location.approximateDistance', { distance: announcement.distanceKm })),
+            preventLineBreaks(formatShortDate(announcement.publishedAt)),
           )}
           onPress={() => openScreen('Announcement', { announcement })}
         />

@@ -18,7 +18,7 @@ export function QuestionBubble({ text, hasFailed, error, onRetry }) {
         </Text>
       </View>
       {hasFailed && (
-        <View className="max-w-[85%] flex-row items-center gap-3">
+        <View className="max-w-[85%] flex-row flex-wrap items-center justify-end gap-x-3">
           <Text variant="small" color="danger" className="shrink text-right">
             {errorMessage ?? t('assistant.notSent')}
           </Text>

@@ -38,7 +38,11 @@ export function OfficeDetailScreen({ route }) {
               <OfficeContacts office={office} />
             </>
           ) : (
-            <StatusMessage icon="business-outline" title={t('offices.detail.notFound')}>
+            <StatusMessage
+              icon="business-outline"
+              title={t('offices.detail.notFound')}
+              message={t('offices.detail.notFoundMessage')}
+            >
               <Button label={t('offices.detail.viewAll')} onPress={() => openScreen('Offices')} />
             </StatusMessage>
           )
@@ -106,12 +110,13 @@ function OfficeFooter({ office }) {
           label={t('offices.detail.call')}
           icon="call-outline"
           onPress={() => openExternalUrl(buildPhoneUrl(office.phone))}
+          className="grow"
         />
         <Button
           label={t('offices.detail.directions')}
           icon="navigate-outline"
           onPress={() => openExternalUrl(buildDirectionsUrl(office.address))}
-          className="grow"
+          className="grow-[4]"
         />
       </View>
     </Footer>
