@@ -60,9 +60,9 @@ function QuestionCell({ number, isAnswered, isCurrent, onPress }) {
       aria-label={joinLabels(t('mockTest.question.number', { number }), status)}
       aria-selected={isCurrent}
       onPress={onPress}
-      className="w-1/5 p-1 active:opacity-70"
+      className={`w-1/5 rounded-2xl border-2 p-0.5 active:opacity-70 ${borderClass}`}
     >
-      <View className={`min-h-10 items-center justify-center rounded-xl border-2 ${fillClass} ${borderClass}`}>
+      <View className={`min-h-10 items-center justify-center rounded-xl ${fillClass}`}>
         <Text weight="bold" color={isAnswered ? 'onPrimary' : 'primary'} isTabular>
           {number}
         </Text>
