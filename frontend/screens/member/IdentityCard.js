@@ -11,7 +11,7 @@ export function IdentityCard({ session }) {
       <Text variant="small" color="onInverseMuted">
         {t(`member.modes.${session.mode}`)}
       </Text>
-      <View className="w-2/3">
+      <View className="w-3/4">
         <Text variant="title" color="onInverse">
           {session.name}
         </Text>

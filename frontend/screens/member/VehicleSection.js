@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Plate } from '../../components/Plate';
@@ -50,8 +51,12 @@ function VehicleRow({ vehicle }) {
   const kindName = t(`common.vehicleKinds.${vehicle.kind}`);
   return (
     <ListRow
-      leading={<Plate plate={vehicle.plate} />}
-      title={<Text color="muted">{kindName}</Text>}
+      leading={
+        <View className="shrink flex-row flex-wrap items-center gap-x-3">
+          <Plate plate={vehicle.plate} />
+          <Text color="muted">{kindName}</Text>
+        </View>
+      }
       label={joinLabels(kindName, spellOut(vehicle.plate))}
       onPress={() => openVehicle(vehicle)}
     />
