@@ -69,13 +69,14 @@ export function useAddToCalendar({ onAdded }) {
     scope: CALENDAR_SCOPE,
     mutationFn: async (event) => {
       const permission = await calendar.requestPermission();
-      if (permission === 'granted') {
+      const isGranted = permission === 'granted';
+      if (isGranted) {
         await addEventOnce(calendar, event);
-        // Closing the system's prompt starts a refetch, which may have read the calendar before the write.
-        await queryClient.cancelQueries({ queryKey: getEventKey(event) });
-        queryClient.setQueryData(getEventKey(event), { isGranted: true, isAdded: true });
         onAdded();
       }
+      // Closing the system's prompt starts a refetch, which may have read the calendar before the write.
+      await queryClient.cancelQueries({ queryKey: getEventKey(event) });
+      queryClient.setQueryData(getEventKey(event), { isGranted, isAdded: isGranted });
       return permission;
     },
   });
