@@ -108,6 +108,12 @@ describe('an appointment', () => {
     expect(screen.getByRole('button', { name: 'Connect to cancel or change' })).toBeDisabled();
   });
 
+  it('says that a link with a malformed id is not valid', async () => {
+    await renderApp({ guest: await insertPerson(), path: 'appointments/abc' });
+
+    expect(await screen.findByText(/^This link or these details aren't valid/)).toBeOnTheScreen();
+  });
+
   it('opens directions to the office', async () => {
     const { office } = await openAppointment();
 
