@@ -13,6 +13,8 @@ import { joinDetails, joinLabels, spellOut } from '../../utils/formatters';
 import { getPermitStatus } from '../../utils/learnerPermits';
 
 const STATUS_TONES = { valid: 'success', expiring: 'warning', expired: 'danger' };
+// At a larger scale, "motorcycle" breaks within the word on a 320-point screen.
+const MAX_CLASS_FONT_SCALE = 1.4;
 
 /** @param {{ permit: import('../../utils/learnerPermits').LearnerPermit }} props */
 export function PermitDetails({ permit }) {
@@ -31,8 +33,8 @@ export function PermitDetails({ permit }) {
           </Text>
           <Pill label={statusLabel} tone={STATUS_TONES[status]} />
         </View>
-        <View className="gap-0.5 pr-20">
-          <Text variant="title" color="onInverse">
+        <View className="gap-0.5 pr-16">
+          <Text variant="title" color="onInverse" maxFontSizeMultiplier={MAX_CLASS_FONT_SCALE}>
             {permitClass}
           </Text>
           <Text variant="small" color="onInverseMuted">

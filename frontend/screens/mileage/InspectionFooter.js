@@ -27,7 +27,6 @@ export function InspectionFooter({ vehicle }) {
       return {
         label: t('mileage.booked', { time: formatWeekdayDateTime(activeBooking.slotStart) }),
         variant: 'secondary',
-        icon: 'calendar-outline',
         onPress: () => openAppointment(activeBooking),
       };
     }

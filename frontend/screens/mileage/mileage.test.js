@@ -103,7 +103,7 @@ describe('the next inspection', () => {
     const { plate } = await insertVehicle(guest, { nextInspection: getRelativeDate(20) });
     await renderApp({ guest, path: `mileage?plate=${plate}` });
 
-    await pressButton('Book an inspection as a member');
+    await pressButton('Sign in as a member to book');
     await submitMemberForm(guest);
 
     const name = new RegExp(`^Choose a vehicle, ${spellOut(plate)}, Car · Due`);
@@ -137,7 +137,7 @@ describe('the next inspection', () => {
   it('cannot be booked offline', async () => {
     const guest = await insertOwner({ nextInspection: getRelativeDate(10) });
     const device = await renderApp({ guest, path: 'mileage' });
-    await screen.findByRole('button', { name: /^Book an inspection/ });
+    await screen.findByRole('button', { name: 'Sign in as a member to book' });
 
     await setOnline(device, false);
 
@@ -148,7 +148,7 @@ describe('the next inspection', () => {
     await renderApp({ guest: await insertOwner({ nextInspection: null }), path: 'mileage' });
 
     expect(await screen.findByText('None scheduled')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^Book an inspection/ })).not.toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Sign in as a member to book' })).not.toBeOnTheScreen();
   });
 
   it('still shows when the readings fail to load', async () => {
