@@ -1,9 +1,5 @@
-const path = require('node:path');
 const nativeTexts = require('./locales/native/en.json');
 const { palettes } = require('./theme/palettes');
-
-// Expo resolves paths from the project that it runs in, which is this directory or dev/.
-const resolvePath = (filePath) => `./${path.relative(process.cwd(), path.join(__dirname, filePath))}`;
 
 module.exports = {
   name: 'Luban',
@@ -13,8 +9,8 @@ module.exports = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  icon: resolvePath('assets/icon.png'),
-  locales: { 'zh-Hant': resolvePath('locales/native/zh.json'), en: resolvePath('locales/native/en.json') },
+  icon: './assets/icon.png',
+  locales: { 'zh-Hant': './locales/native/zh.json', en: './locales/native/en.json' },
   ios: {
     bundleIdentifier: 'tw.luban.app',
     config: { usesNonExemptEncryption: false },
@@ -33,8 +29,8 @@ module.exports = {
       'com.google.android.c2dm.permission.RECEIVE',
     ],
     adaptiveIcon: {
-      foregroundImage: resolvePath('assets/adaptive-icon.png'),
-      monochromeImage: resolvePath('assets/adaptive-icon.png'),
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: palettes.light.surfaceInverse,
     },
   },
@@ -42,7 +38,7 @@ module.exports = {
     'expo-localization',
     'expo-web-browser',
     ['expo-calendar', { calendarPermission: nativeTexts.ios.NSCalendarsUsageDescription, remindersPermission: false }],
-    ['expo-notifications', { icon: resolvePath('assets/notification-icon.png'), enableRemoteNotifications: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', enableRemoteNotifications: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',
@@ -58,7 +54,7 @@ module.exports = {
     [
       'expo-splash-screen',
       {
-        image: resolvePath('assets/adaptive-icon.png'),
+        image: './assets/adaptive-icon.png',
         imageWidth: 240,
         backgroundColor: palettes.light.surfaceInverse,
       },

@@ -1,3 +1,13 @@
-const appConfig = require('../app.config');
+const { name, slug, scheme, version, orientation, userInterfaceStyle } = require('../app.config');
 
-module.exports = { ...appConfig, platforms: [...appConfig.platforms, 'web'], web: { favicon: appConfig.icon } };
+// Expo Go and the browser use none of the native settings.
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/icon.png' },
+};
