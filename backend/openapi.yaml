@@ -1120,7 +1120,7 @@ components:
         reminderOptIn: { type: boolean }
     Message:
       type: object
-      required: [id, title, titleEn, body, bodyEn, eventStart, screen, receivedAt, read, addedToCalendar]
+      required: [id, title, titleEn, body, bodyEn, eventStart, screen, appointmentId, receivedAt, read, addedToCalendar]
       properties:
         id: { type: string }
         title: { type: string }
@@ -1129,6 +1129,7 @@ components:
         bodyEn: { type: string, nullable: true }
         eventStart: { type: string, format: date-time, nullable: true }
         screen: { type: string, nullable: true, description: The ScreenName of the screen that it is about. }
+        appointmentId: { type: string, format: uuid, nullable: true }
         receivedAt: { type: string, format: date-time }
         read: { type: boolean }
         addedToCalendar: { type: boolean }

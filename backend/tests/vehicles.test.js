@@ -23,13 +23,16 @@ describe('GET /vehicles', () => {
     ['absent', null, '2026-09-30'],
     ['the inspection date', '2026-08-31', '2026-08-31'],
     ['left from the previous inspection', '2026-02-28', '2026-09-30'],
-  ])('returns the inspectionDeadline when the stored one is %s', async (_case, inspectionDeadline, expectedDeadline) => {
-    const { client } = await setUpVehicle({ nextInspection: '2026-08-31', inspectionDeadline });
+  ])(
+    'returns the inspectionDeadline when the stored one is %s',
+    async (_case, inspectionDeadline, expectedDeadline) => {
+      const { client } = await setUpVehicle({ nextInspection: '2026-08-31', inspectionDeadline });
 
-    const { body } = await client.get('/vehicles');
+      const { body } = await client.get('/vehicles');
 
-    expect(body.items[0].inspectionDeadline).toBe(expectedDeadline);
-  });
+      expect(body.items[0].inspectionDeadline).toBe(expectedDeadline);
+    },
+  );
 });
 
 describe('GET /vehicles/{plate}/mileage', () => {

@@ -85,6 +85,13 @@ describe('reminders of an appointment on 20 July at 09:30', () => {
     expect(await runJobAndListReminders(client)).toHaveLength(expectedCount);
   });
 
+  it('names the appointment', async () => {
+    const { client, appointment } = await setUpAppointment();
+    clock.setTime('2026-07-19T12:00+08:00');
+
+    expect(await runJobAndListReminders(client)).toMatchObject([{ appointmentId: appointment.id }]);
+  });
+
   it('creates none after the member cancels', async () => {
     const { client, appointment } = await setUpAppointment();
     await client.delete(`/appointments/${appointment.id}`);

@@ -17,7 +17,7 @@ import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { joinDetails } from '../../utils/formatters';
 import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
-import { describeMessage } from './describeMessage';
+import { describeMessage, getMessageEventKey } from './describeMessage';
 
 export function MessageDetailScreen({ route }) {
   const localizer = useLocale();
@@ -80,12 +80,7 @@ function EventCard({ message }) {
   const { id, eventStart } = message;
   const { title, body, eventName } = describeMessage(message, localizer);
   const { mutate: updateMessage, error } = useUpdateMessage(id);
-  const event = {
-    link: `luban://messages/${encodeURIComponent(id)}`,
-    startAt: eventStart,
-    title: eventName ?? title,
-    notes: body,
-  };
+  const event = { ...getMessageEventKey(message), title: eventName ?? title, notes: body };
 
   return (
     <Card className="gap-2 pt-1">

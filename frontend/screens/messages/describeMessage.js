@@ -1,4 +1,5 @@
 import { SCREEN_ICONS } from '../../navigation/screenIcons';
+import { getCalendarEventKey } from '../appointments/describeAppointment';
 
 // By the screen that a message is about. The authority's own messages have none.
 const CATEGORIES = {
@@ -31,4 +32,11 @@ export function describeMessage(message, { t, localizeField }) {
     actionLabel: textKey && t(`${textKey}.action`),
     eventName: textKey && t(`${textKey}.event`),
   };
+}
+
+/** An appointment and its reminder share one calendar event, so it is added once and removed on cancellation. */
+export function getMessageEventKey({ id, appointmentId, eventStart }) {
+  return appointmentId
+    ? getCalendarEventKey({ id: appointmentId, slotStart: eventStart })
+    : { link: `luban://messages/${encodeURIComponent(id)}`, startAt: eventStart };
 }

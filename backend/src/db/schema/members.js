@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, jsonb, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from './columns.js';
 import { personRef } from './people.js';
 
@@ -37,6 +37,7 @@ export const messages = pgTable(
     bodyEn: text(),
     eventStart: timestamptz(),
     screen: text(),
+    appointmentId: uuid(),
     receivedAt: timestamptz().notNull().defaultNow(),
     read: boolean().notNull().default(false),
     addedToCalendar: boolean().notNull().default(false),

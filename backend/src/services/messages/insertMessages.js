@@ -17,6 +17,7 @@ export const MESSAGE_CHANNEL = 'message_created';
  * @property {import('./messageTexts.js').MessageTexts} texts
  * @property {import('drizzle-orm').SQLWrapper} [eventStart]
  * @property {string} [screen]
+ * @property {import('drizzle-orm').SQLWrapper} [appointmentId]
  */
 
 /**
@@ -40,15 +41,15 @@ export function buildNotificationQuery(newMessages, now) {
  */
 export async function insertMessages(executor, rule, now) {
   const { name, source, condition = sql`true`, ownerRef, key, texts } = rule;
-  const { isNationalOnly = false, eventStart = null, screen = null } = rule;
+  const { isNationalOnly = false, eventStart = null, screen = null, appointmentId = null } = rule;
   const id = sql`${`${name}-`}::text || md5(json_build_array(${sql.join([ownerRef, ...key], sql`, `)})::text)`;
   // NOT EXISTS skips building the texts of a stored message. ON CONFLICT covers a concurrent insert.
   // ORDER BY completes that check before the first insert: a plan for an empty table would rescan every inserted row.
   await executor.execute(sql`
     with inserted as (
-      insert into messages (id, owner_ref, title, title_en, body, body_en, event_start, screen)
+      insert into messages (id, owner_ref, title, title_en, body, body_en, event_start, screen, appointment_id)
       select ${id}, ${ownerRef},
-        ${texts.title}, ${texts.titleEn}, ${texts.body}, ${texts.bodyEn}, ${eventStart}, ${screen}
+        ${texts.title}, ${texts.titleEn}, ${texts.body}, ${texts.bodyEn}, ${eventStart}, ${screen}, ${appointmentId}
       from ${source} join people on people.user_ref = ${ownerRef}
       where (${condition}) and people.username is not null and people.password_hash is not null
         and not (${isNationalOnly} and people.is_foreign_or_entity)

@@ -69,6 +69,7 @@ function createAppointmentRule({ buildTexts, condition, ...properties }, now) {
       officeNameEn: offices.nameEn,
     }),
     screen: 'Appointments',
+    appointmentId: appointments.id,
     ...properties,
   };
 }

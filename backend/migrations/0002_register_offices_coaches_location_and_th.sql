@@ -1,5 +1,0 @@
-CREATE TABLE "socket_io_attachments" (
-	"id" bigserial PRIMARY KEY NOT NULL,
-	"created_at" timestamp (3) with time zone DEFAULT now(),
-	"payload" "bytea"
-);

@@ -1,2 +1,0 @@
-ALTER TABLE "payments" ADD COLUMN "unmatched_amount" integer;--> statement-breakpoint
-CREATE INDEX "payments_unmatched_index" ON "payments" USING btree ("updated_at") WHERE unmatched_amount is not null;
