@@ -4,10 +4,14 @@ import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
 import { useLocale } from '../../locales/useLocale';
+import { openExternalUrl } from '../../navigation/openExternalUrl';
 import { AccountSettings } from './AccountSettings';
 import { LanguageSettings } from './LanguageSettings';
 import { NotificationSettings } from './NotificationSettings';
+
+const PRIVACY_POLICY_URL = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
 
 export function SettingsScreen() {
   const { t } = useLocale();
@@ -22,6 +26,9 @@ export function SettingsScreen() {
           <Text variant="caption" color="muted">
             {t('settings.version', { version: Constants.expoConfig.version })}
           </Text>
+          {Boolean(PRIVACY_POLICY_URL) && (
+            <TextButton label={t('settings.privacyPolicy')} onPress={() => openExternalUrl(PRIVACY_POLICY_URL)} />
+          )}
         </View>
       </ScrollContent>
     </Screen>
