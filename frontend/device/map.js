@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import NativeMapView, { Marker as NativeMarker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -55,7 +55,8 @@ function Marker({ position, label, zIndex, onPress, children }) {
       coordinate={{ latitude: position.lat, longitude: position.lng }}
       anchor={{ x: 0.5, y: 0.5 }}
       accessibilityLabel={label}
-      zIndex={zIndex}
+      // On iOS a changed zIndex removes and adds every marker, which makes them blink.
+      zIndex={Platform.OS === 'ios' ? undefined : zIndex}
       onPress={onPress}
     >
       {children}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
+import { ASCII_KEYBOARD } from '../../components/keyboardTypes';
 import { QueryState } from '../../components/query/QueryState';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -37,7 +38,7 @@ export function CoachesScreen() {
           value={searchText}
           onChangeText={setSearchText}
           autoCapitalize="characters"
-          keyboardType="ascii-capable"
+          keyboardType={ASCII_KEYBOARD}
         />
       </View>
       <ScrollContent keyboardDismissMode="on-drag">
