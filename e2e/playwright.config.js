@@ -23,6 +23,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'flows', testDir: './flows', use: { locale: 'en-US' } },
+    { name: 'benchmarks', testDir: './benchmarks', use: { locale: 'en-US' } },
     { name: 'screenshots-zh', testDir: './screens', use: { locale: 'zh-TW' } },
     { name: 'screenshots-en', testDir: './screens', use: { locale: 'en-US' } },
   ],

@@ -50,7 +50,7 @@ export function QueryList({
       refreshControl={useRefreshControl(query.refetch)}
       ListHeaderComponent={hasHeader ? listHeader : null}
       ListHeaderComponentStyle={{ gap: contentStyle.gap, flexGrow: isEmpty ? 1 : 0 }}
-      ListFooterComponent={query.hasNextPage && isLive ? <SkeletonCards count={1} /> : null}
+      ListFooterComponent={query.isFetchingNextPage ? <SkeletonCards count={1} /> : null}
       onEndReached={loadNextPage}
       {...listProps}
     />
