@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { people, sessions } from '../db/schema/index.js';
@@ -38,10 +39,27 @@ function prepareSessionInsert(database) {
   return database.insert(sessions).select(newSession).prepare('insert_session');
 }
 
+/** The requests of one event loop iteration share one query. Nothing is cached: each lookup reads the table. */
+function createSessionLoader(database) {
+  const selectSessions = database
+    .select()
+    .from(sessions)
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .prepare('select_sessions');
+
+  async function loadSessions(tokenHashes) {
+    const rows = await selectSessions.execute({ tokenHashes });
+    const sessionsByHash = new Map(rows.map((session) => [session.tokenHash, session]));
+    return tokenHashes.map((tokenHash) => sessionsByHash.get(tokenHash));
+  }
+
+  return new DataLoader(loadSessions, { cache: false, batchScheduleFn: setImmediate });
+}
+
 export function createSessionService({ database, clock }) {
   const insertSession = prepareSessionInsert(database);
   const hasTokenHash = eq(sessions.tokenHash, sql.placeholder('tokenHash'));
-  const selectSession = database.select().from(sessions).where(hasTokenHash).prepare('select_session');
+  const sessionLoader = createSessionLoader(database);
   const updateExpiry = database
     .update(sessions)
     .set({ expiresAt: sql.placeholder('expiresAt') })
@@ -61,7 +79,7 @@ export function createSessionService({ database, clock }) {
     /** @returns {Promise<Session | null>} null if `token` is unknown or expired. */
     async findSession(token, { shouldExtend = false } = {}) {
       const now = clock.now();
-      const [session] = await selectSession.execute({ tokenHash: hashToken(token) });
+      const session = await sessionLoader.load(hashToken(token));
       if (!session || session.expiresAt <= now) {
         return null;
       }
