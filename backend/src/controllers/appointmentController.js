@@ -1,7 +1,7 @@
 export function createAppointmentController({ slotService, appointmentService, bookingService }) {
   return {
     async listSlots(request, response) {
-      response.json(await slotService.listSlots(request.query));
+      response.type('json').send(await slotService.getSlotListJson(request.query));
     },
 
     async listAppointments(request, response) {

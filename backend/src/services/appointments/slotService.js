@@ -1,14 +1,15 @@
 import { and, eq, gt, isNull, lt, sql } from 'drizzle-orm';
 import { offices, slots } from '../../db/schema/index.js';
+import { aggregateAsListJson, buildJsonObject, formatIsoTimestamp } from '../../utils/sqlJson.js';
 
 const { name, nameEn, address, addressEn, phone, lat, lng } = offices;
 export const OFFICE_LOCATION_COLUMNS = { name, nameEn, address, addressEn, phone, lat, lng };
 
-const pickSlotColumns = ({ id, type, officeId, slotStart, seatsLeft }) => ({
+const getSlotFields = ({ id, type, officeId, slotStart, seatsLeft }) => ({
   id,
   type,
   officeId,
-  slotStart,
+  slotStart: formatIsoTimestamp(slotStart),
   seatsLeft,
 });
 
@@ -16,7 +17,7 @@ export function createSlotService({ database, clock }) {
   const seatsLeft = sql`${slots.capacity} - ${slots.bookedCount}`.as('seats_left');
   const selectFutureSlots = (...conditions) =>
     database
-      .select(pickSlotColumns({ ...slots, seatsLeft }))
+      .select({ id: slots.id, type: slots.type, officeId: slots.officeId, slotStart: slots.slotStart, seatsLeft })
       .from(slots)
       .where(
         and(
@@ -28,24 +29,28 @@ export function createSlotService({ database, clock }) {
       )
       .orderBy(slots.slotStart, slots.id);
 
-  const selectOfficeSlots = selectFutureSlots(eq(slots.officeId, sql.placeholder('officeId'))).prepare(
-    'select_office_slots',
-  );
+  const officeSlot = selectFutureSlots(eq(slots.officeId, sql.placeholder('officeId'))).as('office_slot');
+  const selectOfficeSlots = database
+    .select({ json: aggregateAsListJson(getSlotFields(officeSlot), officeSlot.slotStart, officeSlot.id) })
+    .from(officeSlot)
+    .prepare('select_office_slots');
 
+  // With the limit as a parameter, PostgreSQL would plan this statement again for every request.
   const firstOpenSlot = selectFutureSlots(eq(slots.officeId, offices.id), lt(slots.bookedCount, slots.capacity))
-    .limit(1)
+    .limit(sql`1`)
     .as('first_open_slot');
+  const firstOpenSlotFields = { ...getSlotFields(firstOpenSlot), office: buildJsonObject(OFFICE_LOCATION_COLUMNS) };
   const selectFirstOpenSlots = database
-    .select({ ...pickSlotColumns(firstOpenSlot), office: OFFICE_LOCATION_COLUMNS })
+    .select({ json: aggregateAsListJson(firstOpenSlotFields, firstOpenSlot.slotStart, offices.id) })
     .from(offices)
     .crossJoinLateral(firstOpenSlot)
-    .orderBy(firstOpenSlot.slotStart, offices.id)
     .prepare('select_first_open_slots');
 
   return {
-    async listSlots({ type, officeId }) {
+    async getSlotListJson({ type, officeId }) {
       const statement = officeId === undefined ? selectFirstOpenSlots : selectOfficeSlots;
-      return { items: await statement.execute({ type, officeId, now: clock.now() }) };
+      const [{ json }] = await statement.execute({ type, officeId, now: clock.now() });
+      return json;
     },
   };
 }
