@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import * as paymentService from '../../services/paymentService';
 import { setPaymentOutcome, submitPaymentPage } from '../../tests/support/paymentPage';
 import { insertFuelFee, insertPerson, insertTicket } from '../../tests/support/records';
 import { renderApp, restartApp, setServerFault } from '../../tests/support/renderApp';
@@ -61,6 +62,16 @@ it('makes the ticket payable again after a failure', async () => {
   await pressButton('Go back and try again');
 
   expect(await screen.findByRole('button', { name: 'Pay 1 · NT$900' })).toBeEnabled();
+});
+
+it('explains the refund when the gateway has charged the wrong amount', async () => {
+  const payment = { id: 'payment-1', status: 'failed', amount: 900, unmatchedAmount: 9000, items: [] };
+  const getPaymentSpy = jest.spyOn(paymentService, 'getPayment').mockResolvedValue(payment);
+
+  await renderApp({ guest, path: `payments/${payment.id}` });
+
+  expect(await screen.findByText(/charged NT\$9,000, which is the wrong amount/)).toBeOnTheScreen();
+  getPaymentSpy.mockRestore();
 });
 
 it('says so when the payment page cannot be opened', async () => {

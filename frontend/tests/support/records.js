@@ -26,7 +26,7 @@ export const getRelativeDate = (dayOffset) => getTaipeiDate(Date.now() + dayOffs
 /** Test files share one database, so every record needs a key of its own. */
 export const generateKey = () => randomUUID().replaceAll('-', '').slice(0, 9).toUpperCase();
 
-export function generateIdNumber(prefix) {
+function generateIdNumber(prefix) {
   const stem = `${prefix}${randomInt(1_000_000, 10_000_000)}`;
   return [...'0123456789'].map((checkDigit) => stem + checkDigit).find((candidate) => isIdCardNumber(candidate));
 }
