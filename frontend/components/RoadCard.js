@@ -12,7 +12,7 @@ export function RoadCard({ className = '', children, ...props }) {
   const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_MARKINGS;
   return (
     <View className={`overflow-hidden rounded-3xl bg-surfaceInverse p-5 ${className}`} {...props}>
-      <View aria-hidden className="absolute bottom-0 right-0 top-0 w-40">
+      <View aria-hidden className="absolute bottom-0 right-0 top-0 w-[45%]">
         <Svg width="100%" height="100%" viewBox="-4 0 160 180" preserveAspectRatio="xMinYMid slice">
           <Path d={ROAD_PATH} stroke={colors.road} strokeWidth={60} fill="none" />
           <Path

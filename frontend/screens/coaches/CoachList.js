@@ -27,7 +27,7 @@ function CoachRow({ coach, onPress }) {
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-3 py-3 active:opacity-70"
     >
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+      <View className="flex-1 items-start gap-1">
         <Plate plate={coach.plate} isCoach />
         <Text weight="bold" className="shrink">
           {operator}

@@ -55,7 +55,7 @@ it('loads the records on retry after a server error', async () => {
   await renderApp({ member: await insertPerson() });
   await setServerFault({ mode: 'fail' });
   await pressTab('Me');
-  await screen.findByText('Could not load your records');
+  await screen.findByText("We couldn't load your records");
   await setServerFault({ mode: 'none' });
 
   await pressButton('Try again');
