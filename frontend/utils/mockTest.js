@@ -1,3 +1,5 @@
+import { groupBy } from './groupBy';
+
 /**
  * @typedef {import('../services/api-types').components['schemas']} Schemas
  * @typedef {{ class: Schemas['VehicleKind'], locale: Schemas['Locale'] }} BankKey
@@ -57,10 +59,7 @@ export const shuffleQuestions = (questions) =>
  * @returns {QuestionSet}
  */
 export function drawQuestions(bank, questionCount) {
-  const questionsByTopic = new Map(bank.items.map((question) => [question.topic, []]));
-  for (const question of bank.items) {
-    questionsByTopic.get(question.topic).push(question);
-  }
+  const questionsByTopic = groupBy(bank.items, (question) => question.topic);
 
   // Each topic's ranks are spaced evenly from 0 to 1, so the lowest ranks are a proportional sample.
   const entries = [...questionsByTopic.values()].flatMap((questions) =>

@@ -1,4 +1,5 @@
 import { getTaipeiDate, toTaipeiFields } from './dates';
+import { groupBy } from './groupBy';
 
 /** @typedef {import('../services/api-types').components['schemas']['Slot']} Slot */
 /** @typedef {{ date: string, slots: Slot[], seatsLeft: number }} SlotDay */
@@ -10,15 +11,12 @@ const NOON_HOUR = 12;
  * @returns {SlotDay[]}
  */
 export function groupSlotsByDay(slots) {
-  const daysByDate = new Map();
-  for (const slot of slots) {
-    const date = getTaipeiDate(slot.slotStart);
-    const day = daysByDate.get(date) ?? { date, slots: [], seatsLeft: 0 };
-    day.slots.push(slot);
-    day.seatsLeft += slot.seatsLeft;
-    daysByDate.set(date, day);
-  }
-  return [...daysByDate.values()];
+  const slotsByDate = groupBy(slots, (slot) => getTaipeiDate(slot.slotStart));
+  return [...slotsByDate].map(([date, daySlots]) => ({
+    date,
+    slots: daySlots,
+    seatsLeft: daySlots.reduce((total, slot) => total + slot.seatsLeft, 0),
+  }));
 }
 
 export const getDayPeriod = ({ slotStart }) =>

@@ -7,7 +7,7 @@ import { TextButton } from '../../components/TextButton';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { isPayable } from '../../utils/bills';
-import { groupFeesByVehicle } from '../../utils/fuelFees';
+import { groupBy } from '../../utils/groupBy';
 import { getVehicleKey } from '../../utils/vehicles';
 import { BillSkeleton } from '../bills/BillSkeleton';
 import { SelectableBillCard } from '../bills/SelectableBillCard';
@@ -21,7 +21,7 @@ export function UnpaidFuelFeeList({ query, selection }) {
     <>
       <QueryList
         query={query}
-        items={[...groupFeesByVehicle(fuelFees).values()]}
+        items={[...groupBy(fuelFees, getVehicleKey).values()]}
         errorTitle={t('fuelFees.loadError')}
         skeleton={<BillSkeleton />}
         empty={<NoFuelFees />}
