@@ -60,6 +60,8 @@ export function createEnumParser(values) {
 
 export const parseText = createTextParser(500);
 
+export const parseLongText = createTextParser(5000);
+
 const parseKeyText = createTextParser(64);
 
 export function parseKey(text) {

@@ -1,8 +1,6 @@
 import { announcements } from '../../db/schema/index.js';
 import { parseTimestamp } from '../dateFields.js';
-import { createTextParser, defineOptional, defineRequired, parseKey, parseText } from '../fields.js';
-
-const parseBody = createTextParser(5000);
+import { defineOptional, defineRequired, parseKey, parseLongText, parseText } from '../fields.js';
 
 /** @type {import('./index.js').RecordType} */
 export const announcementRecordType = {
@@ -14,8 +12,8 @@ export const announcementRecordType = {
     officeId: defineRequired(parseKey),
     title: defineRequired(parseText),
     titleEn: defineOptional(parseText),
-    body: defineRequired(parseBody),
-    bodyEn: defineOptional(parseBody),
+    body: defineRequired(parseLongText),
+    bodyEn: defineOptional(parseLongText),
     publishedAt: defineRequired(parseTimestamp),
     expiresAt: defineOptional(parseTimestamp),
   },

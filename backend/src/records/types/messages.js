@@ -2,9 +2,7 @@ import { sql } from 'drizzle-orm';
 import { messages } from '../../db/schema/index.js';
 import { buildNotificationQuery } from '../../services/messages/insertMessages.js';
 import { parseTimestamp } from '../dateFields.js';
-import { createTextParser, defineOptional, defineRequired, parseKey, parseText } from '../fields.js';
-
-const parseBody = createTextParser(5000);
+import { defineOptional, defineRequired, parseKey, parseLongText, parseText } from '../fields.js';
 
 // The stored row has the first recipient's flags, so another recipient would never see it as unread.
 const RECIPIENT_CHECK = {
@@ -31,8 +29,8 @@ export const messageRecordType = {
     ownerRef: defineRequired(parseKey),
     title: defineRequired(parseText),
     titleEn: defineOptional(parseText),
-    body: defineRequired(parseBody),
-    bodyEn: defineOptional(parseBody),
+    body: defineRequired(parseLongText),
+    bodyEn: defineOptional(parseLongText),
     eventStart: defineOptional(parseTimestamp),
   },
   checks: [RECIPIENT_CHECK],

@@ -1,5 +1,4 @@
-const numberFormat = new Intl.NumberFormat('en-US');
-const formatMoney = (amount) => `NT$${numberFormat.format(amount)}`;
+import { formatMoney } from '../../utils/money.js';
 
 // Neither text may contain a link or a domain name, which mail apps turn into a link: scams imitate these messages.
 const TEMPLATES = {

@@ -1,3 +1,5 @@
+import { formatMoney } from '../../../utils/money.js';
+
 const TIME_ZONE = 'Asia/Taipei';
 
 export function createFormatters(languageTag) {
@@ -7,6 +9,6 @@ export function createFormatters(languageTag) {
     /** @param {Date | string} value An instant, or YYYY-MM-DD, whose UTC midnight is the same day in Taipei. */
     formatDate: (value) => dateFormat.format(new Date(value)),
     formatTime: (value) => timeFormat.format(new Date(value)),
-    formatMoney: (amount) => `NT$${amount.toLocaleString(languageTag)}`,
+    formatMoney,
   };
 }

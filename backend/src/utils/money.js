@@ -1,0 +1,4 @@
+const numberFormat = new Intl.NumberFormat('en-US');
+
+/** NT$2,500, in both languages. */
+export const formatMoney = (amount) => `NT$${numberFormat.format(amount)}`;
