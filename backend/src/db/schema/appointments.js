@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from './columns.js';
-import { officeRef } from './offices.js';
-import { personRef } from './people.js';
+import { createOfficeReference } from './offices.js';
+import { createPersonReference } from './people.js';
 import { vehicleKind } from './vehicles.js';
 
 export const appointmentType = pgEnum('appointment_type', [
@@ -19,7 +19,7 @@ export const slots = pgTable(
   {
     id: text().primaryKey(),
     type: appointmentType().notNull(),
-    officeId: officeRef(),
+    officeId: createOfficeReference(),
     slotStart: timestamptz().notNull(),
     capacity: integer().notNull(),
     bookedCount: integer().notNull().default(0),
@@ -35,7 +35,7 @@ export const appointments = pgTable(
   'appointments',
   {
     id: uuid().primaryKey().defaultRandom(),
-    ownerRef: personRef(),
+    ownerRef: createPersonReference(),
     slotId: text()
       .notNull()
       .references(() => slots.id),

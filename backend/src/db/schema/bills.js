@@ -1,11 +1,11 @@
 import { boolean, date, index, integer, pgTable, smallint, text } from 'drizzle-orm/pg-core';
 import { timestamptz } from './columns.js';
-import { personRef } from './people.js';
+import { createPersonReference } from './people.js';
 import { vehicleKind } from './vehicles.js';
 
 // A bill is a ticket or a fuel fee. Only the authority writes these tables; payments made here are in payment_items.
 const createBillColumns = () => ({
-  ownerRef: personRef(),
+  ownerRef: createPersonReference(),
   amount: integer().notNull(),
   dueDate: date().notNull(),
   paidAt: timestamptz(),

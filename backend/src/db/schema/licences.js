@@ -1,6 +1,6 @@
 import { date, foreignKey, index, pgEnum, pgTable, primaryKey, smallint, text } from 'drizzle-orm/pg-core';
 import { timestamptz } from './columns.js';
-import { personRef } from './people.js';
+import { createPersonReference } from './people.js';
 import { vehicleKind } from './vehicles.js';
 
 export const licenceStatus = pgEnum('licence_status', ['valid', 'suspended', 'revoked', 'expired']);
@@ -8,7 +8,7 @@ export const licenceStatus = pgEnum('licence_status', ['valid', 'suspended', 're
 export const licences = pgTable(
   'licences',
   {
-    ownerRef: personRef(),
+    ownerRef: createPersonReference(),
     kind: vehicleKind().notNull(),
     // Masked on import, because a licence number can be its holder's national ID.
     licenceNo: text().notNull(),
@@ -48,7 +48,7 @@ export const learnerPermits = pgTable(
   'learner_permits',
   {
     permitNo: text().primaryKey(),
-    ownerRef: personRef(),
+    ownerRef: createPersonReference(),
     class: text().notNull(),
     classEn: text(),
     issuedAt: date().notNull(),

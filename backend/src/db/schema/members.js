@@ -1,13 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from './columns.js';
-import { personRef } from './people.js';
+import { createPersonReference } from './people.js';
 
 export const locale = pgEnum('locale', ['zh', 'en']);
 
 /** A member without a row has the defaults. */
 export const preferences = pgTable('preferences', {
-  userRef: personRef().primaryKey(),
+  userRef: createPersonReference().primaryKey(),
   // Null until the member chooses a language, so that a default never overrides the phone's.
   locale: locale(),
   pushOptIn: boolean().notNull().default(true),
@@ -17,7 +17,7 @@ export const preferences = pgTable('preferences', {
 export const addresses = pgTable(
   'addresses',
   {
-    userRef: personRef().primaryKey(),
+    userRef: createPersonReference().primaryKey(),
     residenceAddress: jsonb().notNull(),
     workAddress: jsonb(),
     updatedAt: timestamptz().notNull().defaultNow(),
@@ -30,10 +30,13 @@ export const messages = pgTable(
   {
     // A message that the server creates has an ID derived from its cause, so that it is inserted exactly once.
     id: text().primaryKey(),
-    ownerRef: personRef(),
-    title: text().notNull(),
+    ownerRef: createPersonReference(),
+    // A generated message has a type and its params, and is rendered on read. Any other has its text.
+    type: text(),
+    params: jsonb(),
+    title: text(),
     titleEn: text(),
-    body: text().notNull(),
+    body: text(),
     bodyEn: text(),
     eventStart: timestamptz(),
     screen: text(),

@@ -16,7 +16,7 @@ export const offices = pgTable('offices', {
   hoursEn: text(),
 });
 
-export const officeRef = () =>
+export const createOfficeReference = () =>
   text()
     .notNull()
     .references(() => offices.id);
@@ -24,7 +24,7 @@ export const officeRef = () =>
 export const counters = pgTable(
   'counters',
   {
-    officeId: officeRef(),
+    officeId: createOfficeReference(),
     name: text().notNull(),
     nameEn: text(),
     waiting: integer().notNull(),
@@ -37,7 +37,7 @@ export const announcements = pgTable(
   'announcements',
   {
     id: text().primaryKey(),
-    officeId: officeRef(),
+    officeId: createOfficeReference(),
     title: text().notNull(),
     titleEn: text(),
     body: text().notNull(),

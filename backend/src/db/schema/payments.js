@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { foreignKey, index, integer, pgEnum, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from './columns.js';
-import { personRef } from './people.js';
+import { createPersonReference } from './people.js';
 
 export const paymentStatus = pgEnum('payment_status', ['processing', 'succeeded', 'cancelled', 'failed']);
 export const billType = pgEnum('bill_type', ['ticket', 'fuel_fee']);
@@ -10,7 +10,7 @@ export const payments = pgTable(
   'payments',
   {
     id: uuid().primaryKey().defaultRandom(),
-    payerRef: personRef(),
+    payerRef: createPersonReference(),
     amount: integer().notNull(),
     // What the gateway charged instead of `amount`, all due for refund. 0 once the gateway has corrected its report.
     unmatchedAmount: integer(),

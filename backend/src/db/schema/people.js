@@ -20,7 +20,7 @@ export const people = pgTable(
   () => [index('people_birthday_index').on(sql`extract(month from birth_date)`, sql`extract(day from birth_date)`)],
 );
 
-export const personRef = () =>
+export const createPersonReference = () =>
   text()
     .notNull()
     .references(() => people.userRef);
@@ -29,7 +29,7 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userRef: personRef(),
+    userRef: createPersonReference(),
     mode: sessionMode().notNull(),
     // A copy of people.is_foreign_or_entity. It cannot go stale: a changed ID number deletes the person's sessions.
     isForeignOrEntity: boolean().notNull(),

@@ -1,6 +1,6 @@
 import { date, foreignKey, index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from './columns.js';
-import { personRef } from './people.js';
+import { createPersonReference } from './people.js';
 
 export const vehicleKind = pgEnum('vehicle_kind', ['car', 'motorcycle']);
 export const eslipStatus = pgEnum('eslip_status', ['sent', 'failed']);
@@ -10,7 +10,7 @@ export const vehicles = pgTable(
   {
     kind: vehicleKind().notNull(),
     plate: text().notNull(),
-    ownerRef: personRef(),
+    ownerRef: createPersonReference(),
     nextInspection: date(),
     // Null means one month after nextInspection.
     inspectionDeadline: date(),
@@ -48,7 +48,7 @@ export const eslips = pgTable(
   'eslips',
   {
     id: uuid().primaryKey().defaultRandom(),
-    ownerRef: personRef(),
+    ownerRef: createPersonReference(),
     kind: vehicleKind().notNull(),
     plate: text().notNull(),
     email: text().notNull(),
