@@ -1,5 +1,6 @@
 import { boolean, date, index, integer, pgTable, smallint, text } from 'drizzle-orm/pg-core';
 import { timestamptz } from './columns.js';
+import { offices } from './offices.js';
 import { createPersonReference } from './people.js';
 import { vehicleKind } from './vehicles.js';
 
@@ -10,6 +11,11 @@ const createBillColumns = () => ({
   dueDate: date().notNull(),
   paidAt: timestamptz(),
   receiptNo: text(),
+  // What the authority received outside Luban.
+  paidAmount: integer(),
+  barcode1: text(),
+  barcode2: text(),
+  barcode3: text(),
   voidedAt: timestamptz(),
   updatedAt: timestamptz().notNull().defaultNow(),
 });
@@ -18,6 +24,7 @@ export const tickets = pgTable(
   'tickets',
   {
     ticketNo: text().primaryKey(),
+    kind: vehicleKind(),
     plate: text(),
     issuedAt: timestamptz().notNull(),
     place: text().notNull(),
@@ -25,6 +32,16 @@ export const tickets = pgTable(
     offence: text().notNull(),
     offenceEn: text(),
     isPayableOnline: boolean().notNull().default(true),
+    article: text(),
+    issuer: text(),
+    officeId: text().references(() => offices.id),
+    points: smallint(),
+    speedLimitKmh: smallint(),
+    measuredSpeedKmh: smallint(),
+    photoCount: smallint(),
+    amountWithin30Days: integer(),
+    amountWithin60Days: integer(),
+    amountAfter60Days: integer(),
     ...createBillColumns(),
   },
   (table) => [

@@ -1,8 +1,11 @@
-import { doublePrecision, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { doublePrecision, index, integer, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { timestamptz } from './columns.js';
+
+export const officeKind = pgEnum('office_kind', ['vehicle', 'adjudication']);
 
 export const offices = pgTable('offices', {
   id: text().primaryKey(),
+  kind: officeKind().notNull().default('vehicle'),
   name: text().notNull(),
   nameEn: text(),
   address: text().notNull(),

@@ -11,6 +11,8 @@ export const vehicles = pgTable(
     kind: vehicleKind().notNull(),
     plate: text().notNull(),
     ownerRef: createPersonReference(),
+    // YYYY-MM.
+    manufactureMonth: text(),
     nextInspection: date(),
     // Null means one month after nextInspection.
     inspectionDeadline: date(),
