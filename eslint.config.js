@@ -2,16 +2,52 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const restrictImports = (...directories) => [
+// The directories of frontend/, highest layer first. A directory imports only its own layer and those below it.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['hooks'],
+  ['device'],
+  ['services'],
+  ['components', 'stores'],
+  ['utils', 'locales', 'theme'],
+];
+// These import no screen, so screens may import them.
+const NAVIGATION_HELPERS = ['navigationRef', 'openExternalUrl', 'screenIcons'];
+
+const buildDirectoryPattern = (directory) => `^[./]+/${directory}(/|$)`;
+
+const DEVELOPMENT_PATTERNS = ['dev', 'tests'].map(buildDirectoryPattern);
+const NAVIGATOR_PATTERN = `^[./]+/navigation/(?!(${NAVIGATION_HELPERS.join('|')})$)`;
+// Relative to screens/shared/<topic>/, `../../<area>` is an area's directory.
+const SCREEN_AREA_PATTERN = String.raw`^\.\./\.\./\w`;
+
+const restrictImports = (patterns = []) => [
   'error',
   {
     paths: ['@expo/vector-icons', 'date-fns', 'date-fns/locale'].map((name) => ({
       name,
       message: 'Import by path: the package index adds every module to the bundle.',
     })),
-    patterns: [{ regex: `^[./]+/(${directories.join('|')})(/|$)`, message: 'See the layers in docs/architecture.md.' }],
+    patterns: [...DEVELOPMENT_PATTERNS, ...patterns].map((regex) => ({
+      regex,
+      caseSensitive: true,
+      message: 'See the layers in docs/architecture.md.',
+    })),
   },
 ];
+
+const createLayerConfig = (directory, restrictedPatterns) => ({
+  name: `Imports of ${directory}/`,
+  files: [`frontend/${directory}/**/*.js`],
+  ignores: ['**/*.test.js'],
+  rules: { 'no-restricted-imports': restrictImports(restrictedPatterns) },
+});
+
+const layerConfigs = LAYERS.flatMap((directories, layerIndex) => {
+  const higherLayerPatterns = LAYERS.slice(0, layerIndex).flat().map(buildDirectoryPattern);
+  return directories.map((directory) => createLayerConfig(directory, higherLayerPatterns));
+});
 
 module.exports = defineConfig([
   globalIgnores(['backend/', '**/dist/', '**/.expo/', 'screenshots/', 'test-results/', '**/*.d.ts']),
@@ -40,7 +76,7 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage'],
-      'no-restricted-imports': restrictImports('dev', 'tests'),
+      'no-restricted-imports': restrictImports(),
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
@@ -50,10 +86,8 @@ module.exports = defineConfig([
       ],
     },
   },
-  {
-    name: 'The lowest layers',
-    files: ['frontend/components/**/*.js', 'frontend/utils/**/*.js'],
-    ignores: ['**/*.test.js'],
-    rules: { 'no-restricted-imports': restrictImports('dev', 'tests', 'screens', 'hooks', 'services') },
-  },
+  layerConfigs,
+  // These replace the entry for screens/ in layerConfigs.
+  createLayerConfig('screens', [NAVIGATOR_PATTERN]),
+  createLayerConfig('screens/shared', [NAVIGATOR_PATTERN, SCREEN_AREA_PATTERN]),
 ]);

@@ -1,11 +1,11 @@
 import { useLocale } from '../locales/useLocale';
 import { Banner } from './Banner';
-import { useAnnouncement } from './useAnnouncement';
+import { useScreenReaderMessage } from './useScreenReaderMessage';
 
 /** Shows and announces why a write failed. It renders nothing without an `error`. */
 export function ErrorBanner({ error }) {
   const { describeError } = useLocale();
   const message = error ? describeError(error) : null;
-  useAnnouncement(message);
+  useScreenReaderMessage(message);
   return message && <Banner tone="danger" message={message} />;
 }

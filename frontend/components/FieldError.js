@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useScreenReaderMessage } from './useScreenReaderMessage';
 
 export function FieldError({ message }) {
-  useAnnouncement(message);
+  useScreenReaderMessage(message);
   return (
     <View className="flex-row gap-1.5">
       <Icon name="alert-circle" size={18} color="danger" />

@@ -3,11 +3,11 @@ import { Footer } from './Footer';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 import { StatusMessage } from './StatusMessage';
-import { useAnnouncement } from './useAnnouncement';
+import { useScreenReaderMessage } from './useScreenReaderMessage';
 
 /** The end of a task. `figure` is its headline value, `children` its details and `actions` the footer's buttons. */
 export function ResultScreen({ icon, tone, title, message, figure, actions, children }) {
-  useAnnouncement(title);
+  useScreenReaderMessage(title);
   return (
     <Screen>
       <ScrollContent>

@@ -4,7 +4,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToastStore } from '../stores/toastStore';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { useScreenReaderMessage } from './useScreenReaderMessage';
 
 const TOAST_DURATION_MS = 4000;
 // Clears the tab bar and a footer with one button.
@@ -14,7 +14,7 @@ const BOTTOM_OFFSET = 152;
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
-  useAnnouncement(toast?.message);
+  useScreenReaderMessage(toast?.message);
 
   useEffect(() => {
     const timeout = toast && setTimeout(hideToast, TOAST_DURATION_MS);

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useIsOnline } from '../components/query/useConnectivity';
+import { useIsOnline } from '../stores/connectivity';
 import { setLocale, useSettingsStore } from '../stores/settingsStore';
 import { useUpdatePreferences } from './useProfile';
 

@@ -1,5 +1,3 @@
-import { groupBy } from './groupBy';
-
 /**
  * @typedef {import('../services/api-types').components['schemas']} Schemas
  * @typedef {{ class: Schemas['VehicleKind'], locale: Schemas['Locale'] }} BankKey
@@ -59,7 +57,7 @@ export const shuffleQuestions = (questions) =>
  * @returns {QuestionSet}
  */
 export function drawQuestions(bank, questionCount) {
-  const questionsByTopic = groupBy(bank.items, (question) => question.topic);
+  const questionsByTopic = Map.groupBy(bank.items, (question) => question.topic);
 
   // Each topic's ranks are spaced evenly from 0 to 1, so the lowest ranks are a proportional sample.
   const entries = [...questionsByTopic.values()].flatMap((questions) =>

@@ -1,5 +1,4 @@
 import { getTaipeiDate, toTaipeiFields } from './dates';
-import { groupBy } from './groupBy';
 
 /** @typedef {import('../services/api-types').components['schemas']['Slot']} Slot */
 /** @typedef {{ date: string, slots: Slot[], seatsLeft: number }} SlotDay */
@@ -11,7 +10,7 @@ const NOON_HOUR = 12;
  * @returns {SlotDay[]}
  */
 export function groupSlotsByDay(slots) {
-  const slotsByDate = groupBy(slots, (slot) => getTaipeiDate(slot.slotStart));
+  const slotsByDate = Map.groupBy(slots, (slot) => getTaipeiDate(slot.slotStart));
   return [...slotsByDate].map(([date, daySlots]) => ({
     date,
     slots: daySlots,

@@ -1,10 +1,10 @@
 import { ActivityIndicator } from 'react-native';
 import { useLocale } from '../../locales/useLocale';
+import { useIsLive, useIsOnline } from '../../stores/connectivity';
 import { useColors } from '../../theme/useColors';
 import { countDaysUntil } from '../../utils/dates';
 import { Banner } from '../Banner';
 import { IconButton } from '../IconButton';
-import { useIsLive, useIsOnline } from './useConnectivity';
 
 /** Says when the data was fetched, while the phone is offline or the last refetch has failed. */
 export function CachedDataBanner({ query }) {

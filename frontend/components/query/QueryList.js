@@ -1,8 +1,8 @@
 import { FlatList } from 'react-native';
+import { useIsLive } from '../../stores/connectivity';
 import { useContentStyle } from '../ScrollContent';
 import { SkeletonCards } from '../Skeleton';
 import { QueryState } from './QueryState';
-import { useIsLive } from './useConnectivity';
 import { useRefreshControl } from './useRefreshControl';
 
 const NO_ITEMS = [];

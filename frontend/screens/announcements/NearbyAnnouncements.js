@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import { QueryState } from '../../components/query/QueryState';
-import { useIsOnline } from '../../components/query/useConnectivity';
 import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useAnnouncements } from '../../hooks/useAnnouncements';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useLocale } from '../../locales/useLocale';
-import { LocationPrompt } from '../location/LocationPrompt';
-import { OriginButton } from '../location/OriginButton';
+import { useIsOnline } from '../../stores/connectivity';
+import { LocationPrompt } from '../shared/location/LocationPrompt';
+import { OriginButton } from '../shared/location/OriginButton';
 import { AnnouncementList } from './AnnouncementList';
 
 export function NearbyAnnouncements() {

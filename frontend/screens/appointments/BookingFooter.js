@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
-import { useIsLive, useIsOnline } from '../../components/query/useConnectivity';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
+import { useIsLive, useIsOnline } from '../../stores/connectivity';
 import { useSession } from '../../stores/sessionStore';
 import { isSameVehicle } from '../../utils/vehicles';
 import { ReviewSheet } from './ReviewSheet';

@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
 import { joinDetails, joinLabels, spellOut } from '../../utils/formatters';
 import { VEHICLE_ICONS } from '../../utils/vehicles';
-import { VehicleSheet } from '../vehicles/VehicleSheet';
+import { VehicleSheet } from '../shared/vehicles/VehicleSheet';
 
 export function SelectedVehicleRow({ vehicles, vehicle, onSelect }) {
   const { t, formatDate } = useLocale();

@@ -9,7 +9,7 @@ import { useLocale } from '../../locales/useLocale';
 import { openExternalUrl } from '../../navigation/openExternalUrl';
 import { buildPhoneUrl } from '../../utils/contacts';
 import { buildDirectionsUrl } from '../../utils/directions';
-import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
+import { AddToCalendarButton } from '../shared/calendar/AddToCalendarButton';
 import { buildCalendarEvent, listRequiredItems } from './describeAppointment';
 
 /** How to prepare for an upcoming `appointment`: the calendar event and what to bring. */

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { useScreenReaderMessage } from '../../components/useScreenReaderMessage';
 import { AnswerBubble, PendingAnswerBubble } from './AnswerBubble';
 import { QuestionBubble } from './QuestionBubble';
 
@@ -13,7 +13,7 @@ export function ChatList({ turns, banner, isSending, error, onSend }) {
   const newestFirstTurns = [...turns].reverse();
   const [latestTurn] = newestFirstTurns;
   const [initialTurn] = useState(latestTurn);
-  useAnnouncement(latestTurn.role === 'bot' && latestTurn !== initialTurn ? latestTurn.text : null);
+  useScreenReaderMessage(latestTurn.role === 'bot' && latestTurn !== initialTurn ? latestTurn.text : null);
 
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });

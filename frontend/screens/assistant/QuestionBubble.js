@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { useScreenReaderMessage } from '../../components/useScreenReaderMessage';
 import { useLocale } from '../../locales/useLocale';
 
 /** `error` is the cause of the failure, where it is still known. */
 export function QuestionBubble({ text, hasFailed, error, onRetry }) {
   const { t, describeError } = useLocale();
   const errorMessage = error ? describeError(error) : null;
-  useAnnouncement(errorMessage);
+  useScreenReaderMessage(errorMessage);
 
   return (
     <View className="items-end gap-1">

@@ -7,7 +7,6 @@ import { Divider } from '../../components/Divider';
 import { Pill } from '../../components/Pill';
 import { Plate } from '../../components/Plate';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
-import { useIsLive } from '../../components/query/useConnectivity';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SkeletonBlock, SkeletonCards } from '../../components/Skeleton';
@@ -16,6 +15,7 @@ import { Text } from '../../components/Text';
 import { useCoach } from '../../hooks/useCoaches';
 import { useNow } from '../../hooks/useNow';
 import { useLocale } from '../../locales/useLocale';
+import { useIsLive } from '../../stores/connectivity';
 import { detectLapse, isPositionStale } from '../../utils/coaches';
 import { CoachMap } from './CoachMap';
 

@@ -6,7 +6,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useLocale } from '../../locales/useLocale';
 import { sumBalances } from '../../utils/bills';
 import { formatMoney, spellOut } from '../../utils/formatters';
-import { getBillTitle } from '../bills/describeBill';
+import { getBillTitle } from '../shared/bills/describeBill';
 
 /** @param {{ fuelFees: import('../../utils/fuelFees').FuelFee[] }} props The fees of one vehicle. */
 export function EslipPreview({ fuelFees }) {

@@ -8,8 +8,8 @@ import { Plate } from '../../components/Plate';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { formatMoney, spellOut } from '../../utils/formatters';
-import { BillHistoryList } from '../bills/BillHistoryList';
-import { getBillTitle } from '../bills/describeBill';
+import { BillHistoryList } from '../shared/bills/BillHistoryList';
+import { getBillTitle } from '../shared/bills/describeBill';
 
 /** A fee that was paid in the app opens its receipt. One that was paid elsewhere opens the authority's record. */
 export function FuelFeeHistory() {

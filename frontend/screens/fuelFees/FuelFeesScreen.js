@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Screen } from '../../components/Screen';
 import { useUnpaidBills } from '../../hooks/useBills';
-import { BillTabs } from '../bills/BillTabs';
-import { useBillSelection } from '../bills/useBillSelection';
+import { BillTabs } from '../shared/bills/BillTabs';
+import { useBillSelection } from '../shared/bills/useBillSelection';
 import { FuelFeeHistory } from './FuelFeeHistory';
 import { UnpaidFuelFeeList } from './UnpaidFuelFeeList';
 

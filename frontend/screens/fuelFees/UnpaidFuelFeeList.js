@@ -7,11 +7,10 @@ import { TextButton } from '../../components/TextButton';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { isPayable } from '../../utils/bills';
-import { groupBy } from '../../utils/groupBy';
 import { getVehicleKey } from '../../utils/vehicles';
-import { BillSkeleton } from '../bills/BillSkeleton';
-import { SelectableBillCard } from '../bills/SelectableBillCard';
-import { SelectionFooter } from '../bills/SelectionFooter';
+import { BillSkeleton } from '../shared/bills/BillSkeleton';
+import { SelectableBillCard } from '../shared/bills/SelectableBillCard';
+import { SelectionFooter } from '../shared/bills/SelectionFooter';
 
 export function UnpaidFuelFeeList({ query, selection }) {
   const { t } = useLocale();
@@ -21,7 +20,7 @@ export function UnpaidFuelFeeList({ query, selection }) {
     <>
       <QueryList
         query={query}
-        items={[...groupBy(fuelFees, getVehicleKey).values()]}
+        items={[...Map.groupBy(fuelFees, getVehicleKey).values()]}
         errorTitle={t('fuelFees.loadError')}
         skeleton={<BillSkeleton />}
         empty={<NoFuelFees />}

@@ -8,9 +8,9 @@ import { useSummary } from '../../hooks/useSummary';
 import { useLocale } from '../../locales/useLocale';
 import { useSession } from '../../stores/sessionStore';
 import { NearbyAnnouncements } from '../announcements/NearbyAnnouncements';
-import { NoticeList } from '../notices/NoticeList';
+import { TabHeader } from '../shared/header/TabHeader';
+import { NoticeList } from '../shared/notices/NoticeList';
 import { SignInCard } from '../signIn/SignInCard';
-import { TabHeader } from '../TabHeader';
 import { FunctionGrid } from './FunctionGrid';
 import { SummaryCard, SummarySkeleton } from './SummaryCard';
 

@@ -12,7 +12,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { useSummary } from '../../hooks/useSummary';
 import { useLocale } from '../../locales/useLocale';
 import { combineQueries } from '../../utils/combineQueries';
-import { NoticeList } from '../notices/NoticeList';
+import { NoticeList } from '../shared/notices/NoticeList';
 import { ContactList } from './ContactList';
 import { IdentityCard } from './IdentityCard';
 import { LicenceSection } from './LicenceSection';

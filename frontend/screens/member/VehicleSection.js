@@ -9,7 +9,7 @@ import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { joinLabels, spellOut } from '../../utils/formatters';
 import { getVehicleKey } from '../../utils/vehicles';
-import { VehicleSheet } from '../vehicles/VehicleSheet';
+import { VehicleSheet } from '../shared/vehicles/VehicleSheet';
 
 const MAX_ROW_COUNT = 4;
 

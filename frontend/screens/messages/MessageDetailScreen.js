@@ -8,15 +8,15 @@ import { Footer } from '../../components/Footer';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
-import { useIsOnline } from '../../components/query/useConnectivity';
 import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useMessage, useUpdateMessage } from '../../hooks/useMessages';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
+import { useIsOnline } from '../../stores/connectivity';
 import { joinDetails } from '../../utils/formatters';
-import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
+import { AddToCalendarButton } from '../shared/calendar/AddToCalendarButton';
 import { describeMessage, getMessageEventKey } from './describeMessage';
 
 export function MessageDetailScreen({ route }) {

@@ -1,12 +1,12 @@
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { QueryList } from '../../components/query/QueryList';
-import { useIsOnline } from '../../components/query/useConnectivity';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonCards } from '../../components/Skeleton';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useMarkAllMessagesRead, useMessages, useUnreadCount } from '../../hooks/useMessages';
 import { useLocale } from '../../locales/useLocale';
+import { useIsOnline } from '../../stores/connectivity';
 import { MessageCard } from './MessageCard';
 
 const renderMessage = ({ item }) => <MessageCard message={item} />;

@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
 import { joinLabels } from '../../utils/formatters';
 import { getInspectionStatus } from '../../utils/vehicles';
-import { describeInspection } from '../vehicles/describeInspection';
+import { describeInspection } from '../shared/vehicles/describeInspection';
 
 /** @param {{ vehicle: import('../../utils/vehicles').Vehicle }} props */
 export function InspectionCard({ vehicle }) {

@@ -1,9 +1,9 @@
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
-import { useIsOnline } from '../../components/query/useConnectivity';
 import { useActiveBooking } from '../../hooks/useAppointments';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
+import { useIsOnline } from '../../stores/connectivity';
 import { useSession } from '../../stores/sessionStore';
 import { isSameVehicle } from '../../utils/vehicles';
 import { openAppointment, openBooking } from '../appointments/bookingNavigation';

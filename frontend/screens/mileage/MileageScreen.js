@@ -9,7 +9,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { useMileage, useVehicles } from '../../hooks/useVehicles';
 import { useLocale } from '../../locales/useLocale';
 import { getSelectedVehicle } from '../../utils/vehicles';
-import { VehiclePicker } from '../vehicles/VehiclePicker';
+import { VehiclePicker } from '../shared/vehicles/VehiclePicker';
 import { InspectionCard } from './InspectionCard';
 import { InspectionFooter } from './InspectionFooter';
 import { Readings, ReadingsSkeleton } from './Readings';

@@ -4,7 +4,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { useScreenReaderMessage } from '../../components/useScreenReaderMessage';
 import { useLocale } from '../../locales/useLocale';
 import { joinLabels } from '../../utils/formatters';
 import { TimerRing } from './TimerRing';
@@ -15,7 +15,7 @@ export function AttemptHeader({ attempt, questionIndex, onOpenOverview, onTimeou
   const number = questionIndex + 1;
   const questionCount = attempt.answers.length;
   const title = t('mockTest.question.position', { number, questionCount });
-  useAnnouncement(title);
+  useScreenReaderMessage(title);
 
   return (
     <View className="gap-2 px-4 pb-1.5 pt-1">

@@ -7,7 +7,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { useScreenReaderMessage } from '../../components/useScreenReaderMessage';
 import { useLocale } from '../../locales/useLocale';
 import { AnswerPill } from './AnswerPill';
 import { QuestionView } from './QuestionView';
@@ -20,7 +20,7 @@ export function PracticeQuestion({ question, images, locale, number, questionCou
   const [answer, setAnswer] = useState(null);
   const isAnswered = answer !== null;
   const nextLabel = t(number === questionCount ? 'mockTest.practice.finish' : 'mockTest.attempt.next');
-  useAnnouncement(isAnswered && t(`mockTest.statuses.${answer === question.answerIndex ? 'correct' : 'wrong'}`));
+  useScreenReaderMessage(isAnswered && t(`mockTest.statuses.${answer === question.answerIndex ? 'correct' : 'wrong'}`));
 
   function handleAnswer(optionIndex) {
     setAnswer(optionIndex);

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { useScreenReaderMessage } from '../../components/useScreenReaderMessage';
 import { useNow } from '../../hooks/useNow';
 import { useLocale } from '../../locales/useLocale';
 import { useColors } from '../../theme/useColors';
@@ -24,7 +24,7 @@ export function TimerRing({ startedAt, onTimeout }) {
   const isEnding = remainingMinutes <= WARNING_MINUTES;
   const color = isEnding ? 'danger' : 'primary';
   const label = t('mockTest.attempt.minutesLeft', { count: remainingMinutes });
-  useAnnouncement(isEnding && remainingMs > 0 ? label : null);
+  useScreenReaderMessage(isEnding && remainingMs > 0 ? label : null);
 
   useEffect(() => {
     if (remainingMs === 0) {

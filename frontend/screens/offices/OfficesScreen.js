@@ -12,8 +12,8 @@ import { useLocale } from '../../locales/useLocale';
 import { joinDetails } from '../../utils/formatters';
 import { sortByDistance } from '../../utils/geography';
 import { filterOffices } from '../../utils/officeSearch';
-import { OriginButton } from '../location/OriginButton';
-import { TabHeader } from '../TabHeader';
+import { TabHeader } from '../shared/header/TabHeader';
+import { OriginButton } from '../shared/location/OriginButton';
 import { OfficeCard, OfficeSkeleton } from './OfficeCard';
 import { OfficeMap } from './OfficeMap';
 

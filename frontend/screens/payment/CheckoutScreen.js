@@ -5,10 +5,10 @@ import { useUnpaidBills } from '../../hooks/useBills';
 import { useLocale } from '../../locales/useLocale';
 import { getBillKey, isPayable, isTicket } from '../../utils/bills';
 import { combineQueries } from '../../utils/combineQueries';
-import { BillSkeleton } from '../bills/BillSkeleton';
-import { SelectableBillCard } from '../bills/SelectableBillCard';
-import { SelectionFooter } from '../bills/SelectionFooter';
-import { useBillSelection } from '../bills/useBillSelection';
+import { BillSkeleton } from '../shared/bills/BillSkeleton';
+import { SelectableBillCard } from '../shared/bills/SelectableBillCard';
+import { SelectionFooter } from '../shared/bills/SelectionFooter';
+import { useBillSelection } from '../shared/bills/useBillSelection';
 import { openTicket } from '../tickets/openTicket';
 
 /** Every unpaid ticket and fuel fee, with all that can be paid already selected. */

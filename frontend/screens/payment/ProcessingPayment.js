@@ -1,10 +1,10 @@
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { CachedDataBanner } from '../../components/query/CachedDataBanner';
-import { useIsOnline } from '../../components/query/useConnectivity';
 import { ResultScreen } from '../../components/ResultScreen';
 import { useCancelPayment, useIsPaymentPageOpen, useOpenPaymentPage } from '../../hooks/usePayments';
 import { useLocale } from '../../locales/useLocale';
+import { useIsOnline } from '../../stores/connectivity';
 import { PaymentCard } from './PaymentCard';
 
 /** A payment without an outcome: its page is open, or was closed before the gateway decided. */

@@ -1,5 +1,5 @@
 import { formatMoney, joinDetails } from '../../utils/formatters';
-import { getBillTitle } from '../bills/describeBill';
+import { getBillTitle } from '../shared/bills/describeBill';
 
 /** @typedef {import('../../services/api-types').components['schemas']} Schemas */
 

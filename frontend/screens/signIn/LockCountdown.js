@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useAnnouncement } from '../../components/useAnnouncement';
+import { useScreenReaderMessage } from '../../components/useScreenReaderMessage';
 import { useNow } from '../../hooks/useNow';
 import { useLocale } from '../../locales/useLocale';
 import { formatCountdown } from '../../utils/formatters';
@@ -11,7 +11,7 @@ export function LockCountdown({ durationSeconds, onEnd }) {
   const { t } = useLocale();
   const [endsAtMs] = useState(() => Date.now() + durationSeconds * 1000);
   const remainingMs = endsAtMs - useNow(1000);
-  useAnnouncement(t('errors.locked'));
+  useScreenReaderMessage(t('errors.locked'));
 
   useEffect(() => {
     if (remainingMs <= 0) {

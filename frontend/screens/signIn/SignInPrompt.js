@@ -4,7 +4,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
-import { TabHeader } from '../TabHeader';
+import { TabHeader } from '../shared/header/TabHeader';
 
 /** What a protected screen shows without the session that it needs. `mode` is 'member' for a members' screen. */
 export function SignInPrompt({ mode, tabTitleKey }) {

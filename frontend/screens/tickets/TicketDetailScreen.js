@@ -15,8 +15,8 @@ import { openScreen } from '../../navigation/navigationRef';
 import { useSession } from '../../stores/sessionStore';
 import { getDisplayAmount, isPayable } from '../../utils/bills';
 import { formatMoney, spellOut } from '../../utils/formatters';
-import { getBillStatus, getBillTitle } from '../bills/describeBill';
-import { PayButton } from '../bills/PayButton';
+import { getBillStatus, getBillTitle } from '../shared/bills/describeBill';
+import { PayButton } from '../shared/bills/PayButton';
 import { RestrictedPaymentFooter } from './RestrictedPaymentFooter';
 import { TicketBanner, TicketOptions } from './TicketGuidance';
 

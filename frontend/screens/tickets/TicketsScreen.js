@@ -1,10 +1,10 @@
 import { Screen } from '../../components/Screen';
 import { useUnpaidBills } from '../../hooks/useBills';
 import { useLocale } from '../../locales/useLocale';
-import { BillHistoryList } from '../bills/BillHistoryList';
-import { BillTabs } from '../bills/BillTabs';
-import { useBillSelection } from '../bills/useBillSelection';
-import { TabHeader } from '../TabHeader';
+import { BillHistoryList } from '../shared/bills/BillHistoryList';
+import { BillTabs } from '../shared/bills/BillTabs';
+import { useBillSelection } from '../shared/bills/useBillSelection';
+import { TabHeader } from '../shared/header/TabHeader';
 import { openTicket } from './openTicket';
 import { UnpaidTicketList } from './UnpaidTicketList';
 

@@ -3,10 +3,10 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { useLocale } from '../../locales/useLocale';
 import { useSession } from '../../stores/sessionStore';
 import { getBillKey } from '../../utils/bills';
-import { BillCard } from '../bills/BillCard';
-import { BillSkeleton } from '../bills/BillSkeleton';
-import { SelectableBillCard } from '../bills/SelectableBillCard';
-import { SelectionFooter } from '../bills/SelectionFooter';
+import { BillCard } from '../shared/bills/BillCard';
+import { BillSkeleton } from '../shared/bills/BillSkeleton';
+import { SelectableBillCard } from '../shared/bills/SelectableBillCard';
+import { SelectionFooter } from '../shared/bills/SelectionFooter';
 import { openTicket } from './openTicket';
 import { RestrictedPaymentFooter } from './RestrictedPaymentFooter';
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getRelativeDate, insertForeignResident, insertPerson, insertTicket } from '../../tests/support/records';
 import { renderApp, restartApp, setDeviceTime, setOnline, setServerFault } from '../../tests/support/renderApp';
 import { pressButton, pressCheckbox, pressSegment, pressTab } from '../../tests/support/userActions';
-import * as describeBill from '../bills/describeBill';
+import * as describeBill from '../shared/bills/describeBill';
 
 let guest;
 

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Checkbox } from '../../components/Checkbox';
-import { Icon } from '../../components/Icon';
-import { useLocale } from '../../locales/useLocale';
-import { openScreen } from '../../navigation/navigationRef';
-import { isPayable } from '../../utils/bills';
-import { formatMoney } from '../../utils/formatters';
+import { Checkbox } from '../../../components/Checkbox';
+import { Icon } from '../../../components/Icon';
+import { useLocale } from '../../../locales/useLocale';
+import { openScreen } from '../../../navigation/navigationRef';
+import { isPayable } from '../../../utils/bills';
+import { formatMoney } from '../../../utils/formatters';
 import { BillCard } from './BillCard';
 import { getBillTitle } from './describeBill';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { SkeletonBlock, SkeletonCards } from '../../components/Skeleton';
+import { SkeletonBlock, SkeletonCards } from '../../../components/Skeleton';
 
 export function BillSkeleton() {
   return (

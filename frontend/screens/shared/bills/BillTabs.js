@@ -1,5 +1,5 @@
-import { SegmentedTabs } from '../../components/SegmentedTabs';
-import { useLocale } from '../../locales/useLocale';
+import { SegmentedTabs } from '../../../components/SegmentedTabs';
+import { useLocale } from '../../../locales/useLocale';
 
 /** Switches between the 'unpaid' list and the 'paid' history. */
 export function BillTabs({ value, unpaidCount, onChange }) {

@@ -1,16 +1,16 @@
 import { Pressable, View } from 'react-native';
-import { Pill } from '../../components/Pill';
-import { Plate } from '../../components/Plate';
-import { Text } from '../../components/Text';
-import { useLocale } from '../../locales/useLocale';
-import { getDisplayAmount } from '../../utils/bills';
-import { formatMoney, joinLabels, spellOut } from '../../utils/formatters';
+import { Pill } from '../../../components/Pill';
+import { Plate } from '../../../components/Plate';
+import { Text } from '../../../components/Text';
+import { useLocale } from '../../../locales/useLocale';
+import { getDisplayAmount } from '../../../utils/bills';
+import { formatMoney, joinLabels, spellOut } from '../../../utils/formatters';
 import { getBillDetails, getBillStatus, getBillTitle } from './describeBill';
 
 /**
  * A ticket or a fuel fee in a list. `leading` fills the left column, with a checkbox or an icon.
  *
- * @param {{ bill: import('../../utils/bills').Bill, onPress: (bill: object) => void }} props
+ * @param {{ bill: import('../../../utils/bills').Bill, onPress: (bill: object) => void }} props
  */
 export function BillCard({ bill, leading, isSelected = false, isPlateHidden = false, onPress }) {
   const localizer = useLocale();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { createStore } from 'zustand';
-import { getBillKey } from '../../utils/bills';
+import { getBillKey } from '../../../utils/bills';
 
 function createSelectionStore(isSelectedByDefault) {
   return createStore((set, get) => ({

@@ -1,18 +1,18 @@
 import { View } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { TextButton } from '../../components/TextButton';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { useDevice } from '../../device/DeviceContext';
-import { useAddToCalendar, useCalendarStatus } from '../../hooks/useCalendar';
-import { useLocale } from '../../locales/useLocale';
-import { showToast } from '../../stores/toastStore';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { TextButton } from '../../../components/TextButton';
+import { useScreenReaderMessage } from '../../../components/useScreenReaderMessage';
+import { useDevice } from '../../../device/DeviceContext';
+import { useAddToCalendar, useCalendarStatus } from '../../../hooks/useCalendar';
+import { useLocale } from '../../../locales/useLocale';
+import { showToast } from '../../../stores/toastStore';
 
 /**
  * Adds `event` to the phone's calendar once, however often it is pressed, or says how to allow calendar access.
  *
  * @param {object} props
- * @param {import('../../hooks/useCalendar').CalendarEvent} props.event
+ * @param {import('../../../hooks/useCalendar').CalendarEvent} props.event
  * @param {() => void} [props.onAdded] Called after each press that leaves the event in the calendar.
  */
 export function AddToCalendarButton({ event, onAdded }) {
@@ -47,7 +47,7 @@ function CalendarFailure({ reason }) {
   const { t } = useLocale();
   const { calendar } = useDevice();
   const title = t(`calendar.${reason}.title`);
-  useAnnouncement(title);
+  useScreenReaderMessage(title);
   return (
     <View>
       <Banner tone="warning" title={title} message={t(`calendar.${reason}.message`)} />

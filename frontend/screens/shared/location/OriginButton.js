@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Pressable } from 'react-native';
-import { Divider } from '../../components/Divider';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { RegionSheet } from '../../components/region/RegionSheet';
-import { Text } from '../../components/Text';
-import { useLocale } from '../../locales/useLocale';
+import { Divider } from '../../../components/Divider';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { RegionSheet } from '../../../components/region/RegionSheet';
+import { Text } from '../../../components/Text';
+import { useLocale } from '../../../locales/useLocale';
 
 const STATUS_HINT_KEYS = {
   blocked: 'location.needsSettings',
@@ -26,7 +26,7 @@ function getOriginName({ position, region, locationStatus }, { t, localizeField 
 /**
  * Names the point that distances are measured from, and opens a sheet to change it.
  *
- * @param {{ origin: import('../../hooks/useOrigin').Origin }} props
+ * @param {{ origin: import('../../../hooks/useOrigin').Origin }} props
  */
 export function OriginButton({ origin }) {
   const localizer = useLocale();

@@ -1,12 +1,12 @@
-import { QueryList } from '../../components/query/QueryList';
-import { StatusMessage } from '../../components/StatusMessage';
-import { usePaidBills } from '../../hooks/useBills';
-import { useLocale } from '../../locales/useLocale';
-import { getBillKey } from '../../utils/bills';
+import { QueryList } from '../../../components/query/QueryList';
+import { StatusMessage } from '../../../components/StatusMessage';
+import { usePaidBills } from '../../../hooks/useBills';
+import { useLocale } from '../../../locales/useLocale';
+import { getBillKey } from '../../../utils/bills';
 import { BillCard } from './BillCard';
 import { BillSkeleton } from './BillSkeleton';
 
-/** @param {{ billType: import('../../utils/bills').BillType, onPressBill: (bill: object) => void }} props */
+/** @param {{ billType: import('../../../utils/bills').BillType, onPressBill: (bill: object) => void }} props */
 export function BillHistoryList({ billType, onPressBill }) {
   const { t } = useLocale();
   const query = usePaidBills(billType);

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Plate } from '../../components/Plate';
-import { Text } from '../../components/Text';
-import { useLocale } from '../../locales/useLocale';
-import { joinLabels, spellOut } from '../../utils/formatters';
+import { Icon } from '../../../components/Icon';
+import { Plate } from '../../../components/Plate';
+import { Text } from '../../../components/Text';
+import { useLocale } from '../../../locales/useLocale';
+import { joinLabels, spellOut } from '../../../utils/formatters';
 import { VehicleSheet } from './VehicleSheet';
 
 const ROW_CLASS = 'flex-row items-center gap-3 rounded-2xl border border-border bg-surface p-4';

@@ -1,14 +1,14 @@
-import { isTicket } from '../../utils/bills';
-import { countDaysUntil } from '../../utils/dates';
-import { formatMoney, joinDetails } from '../../utils/formatters';
+import { isTicket } from '../../../utils/bills';
+import { countDaysUntil } from '../../../utils/dates';
+import { formatMoney, joinDetails } from '../../../utils/formatters';
 
-/** @typedef {import('../../utils/bills').Bill} Bill */
-/** @typedef {import('../../locales/useLocale').Localizer} Localizer */
+/** @typedef {import('../../../utils/bills').Bill} Bill */
+/** @typedef {import('../../../locales/useLocale').Localizer} Localizer */
 
 const DUE_SOON_DAY_COUNT = 14;
 
 /**
- * @param {Bill | import('../../services/api-types').components['schemas']['PaymentItem']} bill
+ * @param {Bill | import('../../../services/api-types').components['schemas']['PaymentItem']} bill
  * @param {Localizer} localizer
  */
 export function getBillTitle(bill, { t, localizeField }) {
@@ -33,7 +33,7 @@ export function getBillDetails(bill, { t, localizeField, formatDate }, formatIde
 /**
  * @param {Bill} bill
  * @param {Localizer} localizer
- * @returns {{ tone: import('../../theme/tones').Tone, label: string }} Props for a Pill.
+ * @returns {{ tone: import('../../../theme/tones').Tone, label: string }} Props for a Pill.
  */
 export function getBillStatus(bill, { t, formatDate, formatShortDate }) {
   if (bill.refundDue > 0) {

@@ -1,11 +1,11 @@
-import { Button } from '../../components/Button';
-import { useIsLive, useIsOnline } from '../../components/query/useConnectivity';
-import { useCreatePayment, useOpenPaymentPage } from '../../hooks/usePayments';
-import { useLocale } from '../../locales/useLocale';
-import { openScreen } from '../../navigation/navigationRef';
-import { hideToast, showToast } from '../../stores/toastStore';
-import { isTicket, sumBalances } from '../../utils/bills';
-import { formatMoney } from '../../utils/formatters';
+import { Button } from '../../../components/Button';
+import { useCreatePayment, useOpenPaymentPage } from '../../../hooks/usePayments';
+import { useLocale } from '../../../locales/useLocale';
+import { openScreen } from '../../../navigation/navigationRef';
+import { useIsLive, useIsOnline } from '../../../stores/connectivity';
+import { hideToast, showToast } from '../../../stores/toastStore';
+import { isTicket, sumBalances } from '../../../utils/bills';
+import { formatMoney } from '../../../utils/formatters';
 
 // The `maxItems` of BillKeys in openapi.yaml.
 const MAX_BILL_COUNT = 500;

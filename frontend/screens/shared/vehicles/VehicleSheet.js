@@ -1,8 +1,8 @@
-import { PickerSheet } from '../../components/PickerSheet';
-import { Plate } from '../../components/Plate';
-import { useLocale } from '../../locales/useLocale';
-import { joinLabels, spellOut } from '../../utils/formatters';
-import { getVehicleKey } from '../../utils/vehicles';
+import { PickerSheet } from '../../../components/PickerSheet';
+import { Plate } from '../../../components/Plate';
+import { useLocale } from '../../../locales/useLocale';
+import { joinLabels, spellOut } from '../../../utils/formatters';
+import { getVehicleKey } from '../../../utils/vehicles';
 
 /** A choice of one of `vehicles`. `onSelect` receives `{ kind, plate }`. */
 export function VehicleSheet({ isVisible, vehicles, vehicle, onSelect, onClose }) {

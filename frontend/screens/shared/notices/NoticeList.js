@@ -1,7 +1,7 @@
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
-import { useLocale } from '../../locales/useLocale';
-import { openScreen } from '../../navigation/navigationRef';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { useLocale } from '../../../locales/useLocale';
+import { openScreen } from '../../../navigation/navigationRef';
 import { describeNotice, isKnownNotice } from './describeNotice';
 
 const openNotice = ({ screen, paymentId, kind, plate }) => openScreen(screen, { paymentId, kind, plate });

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Has the screen reader say `message` whenever it appears or changes. */
-export function useAnnouncement(message) {
+export function useScreenReaderMessage(message) {
   useEffect(() => {
     if (message) {
       AccessibilityInfo.announceForAccessibility(message);

@@ -1,8 +1,8 @@
-import { IconButton } from '../../components/IconButton';
-import { useUnreadCount } from '../../hooks/useMessages';
-import { useLocale } from '../../locales/useLocale';
-import { openScreen } from '../../navigation/navigationRef';
-import { joinLabels } from '../../utils/formatters';
+import { IconButton } from '../../../components/IconButton';
+import { useUnreadCount } from '../../../hooks/useMessages';
+import { useLocale } from '../../../locales/useLocale';
+import { openScreen } from '../../../navigation/navigationRef';
+import { joinLabels } from '../../../utils/formatters';
 
 export function InboxButton() {
   const { t } = useLocale();

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Text } from '../components/Text';
-import { InboxButton } from './messages/InboxButton';
+import { Text } from '../../../components/Text';
+import { InboxButton } from './InboxButton';
 
 /** The large title of a tab and the bell. `children` are further IconButtons. */
 export function TabHeader({ title, children }) {

@@ -1,14 +1,14 @@
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { RegionPicker } from '../../components/region/RegionPicker';
-import { TextButton } from '../../components/TextButton';
-import { useLocale } from '../../locales/useLocale';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { RegionPicker } from '../../../components/region/RegionPicker';
+import { TextButton } from '../../../components/TextButton';
+import { useLocale } from '../../../locales/useLocale';
 
 /**
  * Gives the reason before the system's permission prompt. Once that has failed, it says why and offers the region picker.
  *
- * @param {{ origin: import('../../hooks/useOrigin').Origin }} props
+ * @param {{ origin: import('../../../hooks/useOrigin').Origin }} props
  */
 export function LocationPrompt({ origin: { locationStatus, selectRegion, selectDevicePosition } }) {
   const { t } = useLocale();

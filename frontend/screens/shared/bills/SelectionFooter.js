@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Checkbox } from '../../components/Checkbox';
-import { Footer } from '../../components/Footer';
-import { useIsLive } from '../../components/query/useConnectivity';
-import { Text } from '../../components/Text';
-import { useLocale } from '../../locales/useLocale';
-import { isPayable } from '../../utils/bills';
+import { Checkbox } from '../../../components/Checkbox';
+import { Footer } from '../../../components/Footer';
+import { Text } from '../../../components/Text';
+import { useLocale } from '../../../locales/useLocale';
+import { useIsLive } from '../../../stores/connectivity';
+import { isPayable } from '../../../utils/bills';
 import { PayButton } from './PayButton';
 
 /** "Select all" and the running total. It renders nothing when none of `bills` can be paid. */

@@ -1,7 +1,7 @@
-import { countDaysUntil } from '../../utils/dates';
-import { formatMoney } from '../../utils/formatters';
+import { countDaysUntil } from '../../../utils/dates';
+import { formatMoney } from '../../../utils/formatters';
 
-/** @typedef {import('../../services/api-types').components['schemas']['Notice']} Notice */
+/** @typedef {import('../../../services/api-types').components['schemas']['Notice']} Notice */
 
 const ICONS = {
   payment_processing: 'hourglass-outline',
@@ -23,7 +23,7 @@ const ICONS = {
  * A variant with the suffix `_past` takes over once `date` has passed.
  *
  * @param {Notice} notice
- * @param {import('../../locales/useLocale').Localizer} localizer
+ * @param {import('../../../locales/useLocale').Localizer} localizer
  */
 export function describeNotice(notice, { t, formatMonthDay, formatRelativeDay }) {
   const values = {
