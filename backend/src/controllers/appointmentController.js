@@ -1,7 +1,7 @@
 export function createAppointmentController({ slotService, appointmentService, bookingService }) {
   return {
     async listSlots(request, response) {
-      response.type('json').send(await slotService.getSlotListJson(request.query));
+      response.json({ items: await slotService.listSlots(request.query) });
     },
 
     async listAppointments(request, response) {

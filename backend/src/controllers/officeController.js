@@ -1,7 +1,7 @@
 export function createOfficeController({ officeService, announcementService }) {
   return {
     async listOffices(request, response) {
-      response.type('json').send(await officeService.getOfficeListJson());
+      response.json({ items: await officeService.listOffices() });
     },
 
     async listAnnouncements(request, response) {

@@ -18,7 +18,6 @@ import { createReconciliationService } from './payments/reconciliationService.js
 import { createProfileService } from './profile/profileService.js';
 import { createQuestionService } from './questionService.js';
 import { createRateLimitService } from './rateLimitService.js';
-import { createRecordService } from './recordService.js';
 import { createSessionService } from './sessionService.js';
 import { createSignInService } from './signInService.js';
 import { createSummaryService } from './summary/summaryService.js';
@@ -34,41 +33,90 @@ import { createVehicleService } from './vehicleService.js';
  * @property {ReturnType<import('../config/settings.js').loadServerConfig>} config
  */
 
-// Each factory receives the dependencies and the services that are listed before it.
-const SERVICE_FACTORIES = {
-  healthService: createHealthService,
-  questionService: createQuestionService,
-  rateLimitService: createRateLimitService,
-  recordService: createRecordService,
-  officeService: createOfficeService,
-  announcementService: createAnnouncementService,
-  coachService: createCoachService,
-  sessionService: createSessionService,
-  signInService: createSignInService,
-  vehicleService: createVehicleService,
-  licenceService: createLicenceService,
-  slotService: createSlotService,
-  appointmentService: createAppointmentService,
-  bookingService: createBookingService,
-  ticketService: (dependencies) => createBillService(TICKET, dependencies),
-  fuelFeeService: (dependencies) => createBillService(FUEL_FEE, dependencies),
-  eslipService: createEslipService,
-  orderService: createOrderService,
-  paymentService: createPaymentService,
-  reconciliationService: createReconciliationService,
-  profileService: createProfileService,
-  messageService: createMessageService,
-  reminderService: createReminderService,
-  // Last, because they use the other services.
-  summaryService: createSummaryService,
-  assistantService: createAssistantService,
-};
-
 /** @param {Dependencies} dependencies */
-export function createServices(dependencies) {
-  const services = {};
-  for (const [name, createService] of Object.entries(SERVICE_FACTORIES)) {
-    services[name] = createService({ ...dependencies, ...services });
-  }
-  return services;
+export function createServices({ database, paymentGateway, mailer, clock, logger, config }) {
+  const healthService = createHealthService({ database });
+  const questionService = createQuestionService({ database });
+  const officeService = createOfficeService({ database });
+  const announcementService = createAnnouncementService({ database, clock });
+  const coachService = createCoachService({ database });
+
+  const rateLimitService = createRateLimitService({ database, clock, config });
+  const sessionService = createSessionService({ database, clock });
+  const signInService = createSignInService({ database, clock, config, rateLimitService, sessionService });
+
+  const vehicleService = createVehicleService({ database });
+  const licenceService = createLicenceService({ database, clock });
+
+  const slotService = createSlotService({ database, clock });
+  const appointmentService = createAppointmentService({ database, clock });
+  const bookingService = createBookingService({ database, clock, appointmentService, vehicleService });
+
+  const ticketService = createBillService(TICKET, { database, clock });
+  const fuelFeeService = createBillService(FUEL_FEE, { database, clock });
+  const eslipService = createEslipService({ database, clock, logger, mailer, vehicleService, fuelFeeService });
+
+  const orderService = createOrderService({ database, paymentGateway, clock, config, logger });
+  const paymentService = createPaymentService({
+    database,
+    clock,
+    config,
+    logger,
+    orderService,
+    ticketService,
+    fuelFeeService,
+  });
+  const reconciliationService = createReconciliationService({ database, clock, logger, orderService });
+
+  const profileService = createProfileService({ database });
+  const messageService = createMessageService({ database });
+  const reminderService = createReminderService({ database, clock });
+
+  const summaryService = createSummaryService({
+    clock,
+    ticketService,
+    fuelFeeService,
+    paymentService,
+    vehicleService,
+    licenceService,
+    appointmentService,
+    profileService,
+    messageService,
+  });
+  const assistantService = createAssistantService({
+    clock,
+    summaryService,
+    ticketService,
+    fuelFeeService,
+    vehicleService,
+    licenceService,
+    appointmentService,
+  });
+
+  return {
+    announcementService,
+    appointmentService,
+    assistantService,
+    bookingService,
+    coachService,
+    eslipService,
+    fuelFeeService,
+    healthService,
+    licenceService,
+    messageService,
+    officeService,
+    orderService,
+    paymentService,
+    profileService,
+    questionService,
+    rateLimitService,
+    reconciliationService,
+    reminderService,
+    sessionService,
+    signInService,
+    slotService,
+    summaryService,
+    ticketService,
+    vehicleService,
+  };
 }

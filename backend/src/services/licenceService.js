@@ -1,6 +1,5 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { learnerPermits, licences, pointEntries } from '../db/schema/index.js';
-import { aggregateAsJson } from '../utils/sqlJson.js';
 import { getTaipeiDate } from '../utils/time.js';
 
 const LICENCE_COLUMNS = {
@@ -10,7 +9,7 @@ const LICENCE_COLUMNS = {
   classEn: licences.classEn,
 };
 
-export function sumPoints(entries) {
+function sumPoints(entries) {
   const pointSum = entries.filter((entry) => entry.isCounted).reduce((sum, entry) => sum + entry.points, 0);
   // A course's deduction can outlast the points that it removed.
   return Math.max(pointSum, 0);
@@ -26,7 +25,7 @@ function buildLicencePoints(rows) {
 }
 
 export function createLicenceService({ database, clock }) {
-  const personRef = sql.placeholder('userRef');
+  const userRefPlaceholder = sql.placeholder('userRef');
   const today = sql`${sql.placeholder('today')}::date`;
   const getParameters = (userRef) => ({ userRef, today: getTaipeiDate(clock.now()) });
 
@@ -38,7 +37,7 @@ export function createLicenceService({ database, clock }) {
       status: licences.status,
     })
     .from(licences)
-    .where(eq(licences.ownerRef, personRef))
+    .where(eq(licences.ownerRef, userRefPlaceholder))
     .orderBy(licences.kind)
     .prepare('select_licences');
 
@@ -63,19 +62,9 @@ export function createLicenceService({ database, clock }) {
     })
     .from(licences)
     .leftJoin(pointEntries, isEntryOfLicence)
-    .where(eq(licences.ownerRef, personRef))
+    .where(eq(licences.ownerRef, userRefPlaceholder))
     .orderBy(licences.kind, desc(pointEntries.date), pointEntries.id)
     .prepare('select_point_entries');
-
-  const { kind, status, expiresAt } = licences;
-  const entries = database
-    .select({ items: aggregateAsJson({ points: pointEntries.points, isCounted }, pointEntries.date) })
-    .from(pointEntries)
-    .where(isEntryOfLicence);
-  const summarySubquery = database
-    .select({ items: aggregateAsJson({ kind, status, expiresAt, entries }, kind) })
-    .from(licences)
-    .where(eq(licences.ownerRef, personRef));
 
   const selectLearnerPermits = database
     .select({
@@ -87,12 +76,11 @@ export function createLicenceService({ database, clock }) {
       status: sql`case when ${learnerPermits.expiresAt} < ${today} then 'expired' else 'valid' end`,
     })
     .from(learnerPermits)
-    .where(eq(learnerPermits.ownerRef, personRef))
+    .where(eq(learnerPermits.ownerRef, userRefPlaceholder))
     .orderBy(desc(learnerPermits.expiresAt), learnerPermits.permitNo)
     .prepare('select_learner_permits');
 
   return {
-    summarySubquery,
     listLicences: (userRef) => selectLicences.execute(getParameters(userRef)),
     listLearnerPermits: (userRef) => selectLearnerPermits.execute(getParameters(userRef)),
 

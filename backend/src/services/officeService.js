@@ -1,26 +1,37 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { counters, offices } from '../db/schema/index.js';
-import { aggregateAsJson, aggregateAsListJson, formatIsoTimestamp } from '../utils/sqlJson.js';
+
+const OFFICE_COLUMNS = {
+  id: offices.id,
+  name: offices.name,
+  nameEn: offices.nameEn,
+  address: offices.address,
+  addressEn: offices.addressEn,
+  city: offices.city,
+  cityEn: offices.cityEn,
+  phone: offices.phone,
+  lat: offices.lat,
+  lng: offices.lng,
+  hours: offices.hours,
+  hoursEn: offices.hoursEn,
+};
 
 export function createOfficeService({ database }) {
-  const { officeId, name, nameEn, waiting } = counters;
-  const updatedAt = formatIsoTimestamp(counters.updatedAt);
-  const officeCounters = database
-    .select({ officeId, items: aggregateAsJson({ name, nameEn, waiting, updatedAt }, name).as('items') })
+  const { officeId, name, nameEn, waiting, updatedAt } = counters;
+  const selectOffices = database.select(OFFICE_COLUMNS).from(offices).orderBy(offices.id).prepare('select_offices');
+  const selectCounters = database
+    .select({ officeId, counter: { name, nameEn, waiting, updatedAt } })
     .from(counters)
-    .groupBy(officeId)
-    .as('office_counters');
-  const officeFields = { ...getTableColumns(offices), counters: sql`coalesce(${officeCounters.items}, '[]')` };
-  const selectOfficeList = database
-    .select({ json: aggregateAsListJson(officeFields, offices.id) })
-    .from(offices)
-    .leftJoin(officeCounters, eq(officeCounters.officeId, offices.id))
-    .prepare('select_office_list');
+    .orderBy(name)
+    .prepare('select_counters');
 
   return {
-    async getOfficeListJson() {
-      const [{ json }] = await selectOfficeList.execute();
-      return json;
+    async listOffices() {
+      const [officeRows, counterRows] = await Promise.all([selectOffices.execute(), selectCounters.execute()]);
+      const counterRowsByOffice = Map.groupBy(counterRows, (row) => row.officeId);
+      return officeRows.map((office) => ({
+        ...office,
+        counters: (counterRowsByOffice.get(office.id) ?? []).map((row) => row.counter),
+      }));
     },
   };
 }

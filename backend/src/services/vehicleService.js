@@ -1,7 +1,6 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { mileageReadings, vehicles } from '../db/schema/index.js';
 import { createApiError, createInvalidRequestError, createNotFoundError } from '../utils/apiError.js';
-import { aggregateAsJson } from '../utils/sqlJson.js';
 
 const READING_COUNT = 2;
 
@@ -38,7 +37,7 @@ function filterByPlate(candidates, plate) {
  * Returns the first of `candidates` that a typed `plate` names, ignoring case, width and hyphen.
  * Throws a 404 if there is none, and a 400 `kind_required` if a car and a motorcycle match and `kind` is absent.
  */
-export function resolveVehicle(candidates, { plate, kind }) {
+export function matchVehicleByPlate(candidates, { plate, kind }) {
   const candidatesOfKind = candidates.filter((candidate) => !kind || candidate.kind === kind);
   const [vehicle, ...otherMatches] = filterByPlate(candidatesOfKind, plate);
   if (!vehicle) {
@@ -55,8 +54,10 @@ export function resolveVehicle(candidates, { plate, kind }) {
 
 export function createVehicleService({ database }) {
   const isOwned = and(eq(vehicles.ownerRef, sql.placeholder('userRef')), isNull(vehicles.voidedAt));
-  const selectOwnVehicles = (columns) => database.select(columns).from(vehicles).where(isOwned);
-  const selectVehicles = selectOwnVehicles(VEHICLE_COLUMNS)
+  const selectVehicles = database
+    .select(VEHICLE_COLUMNS)
+    .from(vehicles)
+    .where(isOwned)
     .orderBy(vehicles.kind, vehicles.plate)
     .prepare('select_vehicles');
 
@@ -79,13 +80,12 @@ export function createVehicleService({ database }) {
     return selectVehicles.execute({ userRef });
   }
 
-  /** Resolves a typed `{ plate, kind }` to one of the person's vehicles; see `resolveVehicle`. */
+  /** Resolves a typed `{ plate, kind }` to one of the person's vehicles; see `matchVehicleByPlate`. */
   async function getOwnVehicle(userRef, vehicleKey) {
-    return resolveVehicle(await listVehicles(userRef), vehicleKey);
+    return matchVehicleByPlate(await listVehicles(userRef), vehicleKey);
   }
 
   return {
-    summarySubquery: selectOwnVehicles({ items: aggregateAsJson(VEHICLE_COLUMNS, vehicles.kind, vehicles.plate) }),
     listVehicles,
     getOwnVehicle,
 

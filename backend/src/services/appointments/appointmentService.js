@@ -2,7 +2,6 @@ import { and, desc, eq, gt, ne, not, or, sql } from 'drizzle-orm';
 import { appointments, offices, slots } from '../../db/schema/index.js';
 import { createNotFoundError } from '../../utils/apiError.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
-import { aggregateAsJson } from '../../utils/sqlJson.js';
 import { assertMember } from '../accessRules.js';
 import { OFFICE_LOCATION_COLUMNS } from './slotService.js';
 
@@ -30,7 +29,7 @@ export function selectAppointments(executor, userRef, ...conditions) {
 }
 
 export function createAppointmentService({ database, clock }) {
-  const personRef = sql.placeholder('userRef');
+  const userRefPlaceholder = sql.placeholder('userRef');
   const isVisible = or(sql.placeholder('isMember'), ne(appointments.type, 'inspection'));
   const isFuture = gt(slots.slotStart, sql.placeholder('now'));
   const isUpcoming = and(eq(appointments.status, 'booked'), isFuture);
@@ -38,28 +37,21 @@ export function createAppointmentService({ database, clock }) {
   const isAfterCursor = sql`(${slots.slotStart}, ${appointments.id}::text)
     < (${sql.placeholder('cursorTimestamp')}, ${sql.placeholder('cursorKey')})`;
 
-  const selectUpcoming = selectAppointments(database, personRef, isVisible, isUpcoming)
+  const selectUpcoming = selectAppointments(database, userRefPlaceholder, isVisible, isUpcoming)
     .orderBy(slots.slotStart, appointments.type)
     .prepare('select_upcoming_appointments');
-  const selectPast = selectAppointments(database, personRef, isVisible, not(isUpcoming), isAfterCursor)
+  const selectWithdrawn = selectAppointments(database, userRefPlaceholder, isVisible, isWithdrawn)
+    .orderBy(slots.slotStart, appointments.type)
+    .prepare('select_withdrawn_appointments');
+  const selectPast = selectAppointments(database, userRefPlaceholder, isVisible, not(isUpcoming), isAfterCursor)
     .orderBy(desc(slots.slotStart), desc(sql`${appointments.id}::text`))
     .limit(PAGE_SIZE + 1)
     .prepare('select_past_appointments');
-  const selectById = selectAppointments(database, personRef, eq(appointments.id, sql.placeholder('id'))).prepare(
-    'select_appointment',
-  );
-
-  const summaryColumns = {
-    id: appointments.id,
-    type: appointments.type,
-    status: appointments.status,
-    slotStart: slots.slotStart,
-  };
-  const summarySubquery = database
-    .select({ items: aggregateAsJson(summaryColumns, slots.slotStart) })
-    .from(appointments)
-    .innerJoin(slots, eq(slots.id, appointments.slotId))
-    .where(and(eq(appointments.ownerRef, personRef), isVisible, or(isUpcoming, isWithdrawn)));
+  const selectById = selectAppointments(
+    database,
+    userRefPlaceholder,
+    eq(appointments.id, sql.placeholder('id')),
+  ).prepare('select_appointment');
 
   const getParameters = ({ userRef, mode }) => ({ userRef, isMember: mode === 'member', now: clock.now() });
 
@@ -73,8 +65,12 @@ export function createAppointmentService({ database, clock }) {
   }
 
   return {
-    summarySubquery,
     listUpcomingAppointments,
+
+    /** Returns the person's future appointments whose slot the office withdrew, earliest first. */
+    listWithdrawnAppointments(session) {
+      return selectWithdrawn.execute(getParameters(session));
+    },
 
     async listAppointments(session, { period, cursor }) {
       if (period !== 'past') {

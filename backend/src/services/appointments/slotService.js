@@ -1,17 +1,8 @@
 import { and, eq, gt, isNull, lt, sql } from 'drizzle-orm';
 import { offices, slots } from '../../db/schema/index.js';
-import { aggregateAsListJson, buildJsonObject, formatIsoTimestamp } from '../../utils/sqlJson.js';
 
 const { name, nameEn, address, addressEn, phone, lat, lng } = offices;
 export const OFFICE_LOCATION_COLUMNS = { name, nameEn, address, addressEn, phone, lat, lng };
-
-const getSlotFields = ({ id, type, officeId, slotStart, seatsLeft }) => ({
-  id,
-  type,
-  officeId,
-  slotStart: formatIsoTimestamp(slotStart),
-  seatsLeft,
-});
 
 export function createSlotService({ database, clock }) {
   const seatsLeft = sql`${slots.capacity} - ${slots.bookedCount}`.as('seats_left');
@@ -29,28 +20,33 @@ export function createSlotService({ database, clock }) {
       )
       .orderBy(slots.slotStart, slots.id);
 
-  const officeSlot = selectFutureSlots(eq(slots.officeId, sql.placeholder('officeId'))).as('office_slot');
-  const selectOfficeSlots = database
-    .select({ json: aggregateAsListJson(getSlotFields(officeSlot), officeSlot.slotStart, officeSlot.id) })
-    .from(officeSlot)
-    .prepare('select_office_slots');
+  const selectOfficeSlots = selectFutureSlots(eq(slots.officeId, sql.placeholder('officeId'))).prepare(
+    'select_office_slots',
+  );
 
   // With the limit as a parameter, PostgreSQL would plan this statement again for every request.
   const firstOpenSlot = selectFutureSlots(eq(slots.officeId, offices.id), lt(slots.bookedCount, slots.capacity))
     .limit(sql`1`)
     .as('first_open_slot');
-  const firstOpenSlotFields = { ...getSlotFields(firstOpenSlot), office: buildJsonObject(OFFICE_LOCATION_COLUMNS) };
   const selectFirstOpenSlots = database
-    .select({ json: aggregateAsListJson(firstOpenSlotFields, firstOpenSlot.slotStart, offices.id) })
+    .select({
+      id: firstOpenSlot.id,
+      type: firstOpenSlot.type,
+      officeId: firstOpenSlot.officeId,
+      slotStart: firstOpenSlot.slotStart,
+      seatsLeft: firstOpenSlot.seatsLeft,
+      office: OFFICE_LOCATION_COLUMNS,
+    })
     .from(offices)
     .crossJoinLateral(firstOpenSlot)
+    .orderBy(firstOpenSlot.slotStart, offices.id)
     .prepare('select_first_open_slots');
 
   return {
-    async getSlotListJson({ type, officeId }) {
+    /** Returns the future slots of one office or, without `officeId`, each office's first slot that has a seat left. */
+    listSlots({ type, officeId }) {
       const statement = officeId === undefined ? selectFirstOpenSlots : selectOfficeSlots;
-      const [{ json }] = await statement.execute({ type, officeId, now: clock.now() });
-      return json;
+      return statement.execute({ type, officeId, now: clock.now() });
     },
   };
 }

@@ -2,7 +2,6 @@ import { and, desc, eq, inArray, not, sql } from 'drizzle-orm';
 import { paymentItems } from '../../db/schema/index.js';
 import { createNotFoundError } from '../../utils/apiError.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
-import { aggregateAsJson } from '../../utils/sqlJson.js';
 import { getTaipeiDate } from '../../utils/time.js';
 import { deriveBillState } from './billState.js';
 
@@ -10,8 +9,8 @@ import { deriveBillState } from './billState.js';
 export function createBillService(billType, { database, clock }) {
   const { name, table, keyField, detailColumns } = billType;
   const keyColumn = table[keyField];
-  const personRef = sql.placeholder('userRef');
-  const { ledger, fields, isVisible, isSettled } = deriveBillState(billType, personRef);
+  const userRefPlaceholder = sql.placeholder('userRef');
+  const { ledger, fields, isVisible, isSettled } = deriveBillState(billType, userRefPlaceholder);
 
   const getParameters = (userRef) => ({ userRef, today: getTaipeiDate(clock.now()) });
   const selectBills = (executor, ...conditions) =>
@@ -21,26 +20,18 @@ export function createBillService(billType, { database, clock }) {
       .crossJoinLateral(ledger)
       .where(and(isVisible, ...conditions));
 
-  const isOwned = eq(table.ownerRef, personRef);
+  const isOwned = eq(table.ownerRef, userRefPlaceholder);
   const isUnpaid = and(isOwned, not(isSettled));
   const selectUnpaidBills = selectBills(database, isUnpaid)
     .orderBy(table.dueDate, keyColumn)
     .prepare(`select_unpaid_${name}s`);
-
-  const { balance, dueDate, status } = fields;
-  const { isPayableOnline } = detailColumns;
-  const summarySubquery = database
-    .select({ items: aggregateAsJson({ balance, dueDate, status, isPayableOnline }, dueDate) })
-    .from(table)
-    .crossJoinLateral(ledger)
-    .where(and(isVisible, isUnpaid));
 
   // A bill that was reassigned after its payment stays in the payer's history.
   const ownedKeys = database.select({ key: keyColumn }).from(table).where(isOwned);
   const chargedKeys = database
     .select({ key: paymentItems.billKey })
     .from(paymentItems)
-    .where(eq(paymentItems.payerRef, personRef));
+    .where(eq(paymentItems.payerRef, userRefPlaceholder));
   const isAfterCursor = sql`(${fields.paidAt}, ${keyColumn})
     < (${sql.placeholder('cursorTimestamp')}, ${sql.placeholder('cursorKey')})`;
   const selectPaidBills = selectBills(
@@ -61,7 +52,6 @@ export function createBillService(billType, { database, clock }) {
 
   return {
     billType,
-    summarySubquery,
     listUnpaidBills,
 
     async listBills(userRef, { status, cursor }) {

@@ -6,9 +6,9 @@ import { sql } from 'drizzle-orm';
  * `status` needs the placeholder `today`. docs/payments.md states the rules.
  *
  * @param {import('./billTypes.js').BillType} billType
- * @param {import('drizzle-orm').SQLWrapper} personRef A placeholder or a column.
+ * @param {import('drizzle-orm').SQLWrapper} userRef A placeholder or a column.
  */
-export function deriveBillState({ name, table, keyField }, personRef) {
+export function deriveBillState({ name, table, keyField }, userRef) {
   const ledger = sql`(
     select
       coalesce(sum(amount) filter (where is_own and is_paid), 0) as paid_amount,
@@ -20,7 +20,7 @@ export function deriveBillState({ name, table, keyField }, personRef) {
       bool_or(is_own) filter (where receipt_no = ${table.receiptNo}) as is_own_receipt
     from (
       select payment.id, payment.paid_at, payment.receipt_no, item.amount,
-        item.payer_ref = ${personRef} as is_own, item.status = 'succeeded' as is_paid
+        item.payer_ref = ${userRef} as is_own, item.status = 'succeeded' as is_paid
       from payment_items item
       join payments payment on payment.id = item.payment_id
       where item.bill_key = ${table[keyField]} and item.bill_type = ${name}
@@ -28,7 +28,7 @@ export function deriveBillState({ name, table, keyField }, personRef) {
     ) entry
   ) ledger`;
 
-  const isOwner = sql`(${table.ownerRef} = ${personRef})`;
+  const isOwner = sql`(${table.ownerRef} = ${userRef})`;
   const isVoided = sql`(${table.voidedAt} is not null)`;
   const isProcessing = sql`(ledger.open_payment_id is not null)`;
 

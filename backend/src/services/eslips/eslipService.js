@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { eslips } from '../../db/schema/index.js';
 import { createApiError } from '../../utils/apiError.js';
-import { resolveVehicle } from '../vehicleService.js';
+import { matchVehicleByPlate } from '../vehicleService.js';
 import { buildEslipMessage } from './eslipMessage.js';
 
 export function createEslipService({ database, clock, logger, mailer, vehicleService, fuelFeeService }) {
@@ -23,7 +23,7 @@ export function createEslipService({ database, clock, logger, mailer, vehicleSer
         fuelFeeService.listUnpaidBills(userRef),
       ]);
       // A fee stays due after its vehicle is sold or scrapped, so the fees' plates count as the person's too.
-      const { kind, plate } = resolveVehicle([...vehicles, ...unpaidFees], vehicleKey);
+      const { kind, plate } = matchVehicleByPlate([...vehicles, ...unpaidFees], vehicleKey);
       const dueFees = unpaidFees.filter(
         (fee) => fee.kind === kind && fee.plate === plate && fee.status !== 'processing',
       );

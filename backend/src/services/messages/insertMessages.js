@@ -4,21 +4,29 @@ import { sql } from 'drizzle-orm';
 export const MESSAGE_CHANNEL = 'message_created';
 
 /**
- * Describes one message for each row of a query. Every property but `name` and `screen` is SQL, and can also read the
+ * Describes one message for each row of a query. Every property but `type` and `screen` is SQL, and can also read the
  * recipient's row of `people`.
  *
  * @typedef {object} MessageRule
- * @property {string} name
+ * @property {string} type The key of the message's `title` and `body` in locales/<locale>/messages.json.
  * @property {import('drizzle-orm').SQLWrapper} source The FROM clause.
  * @property {import('drizzle-orm').SQLWrapper} [condition]
  * @property {import('drizzle-orm').SQLWrapper} ownerRef
- * @property {import('drizzle-orm').SQLWrapper[]} key With `name` and `ownerRef`, it determines the message's ID.
+ * @property {import('drizzle-orm').SQLWrapper[]} key With `type` and `ownerRef`, it determines the message's ID.
  * @property {boolean} [isNationalOnly] Leaves out foreign nationals and companies.
- * @property {import('./messageTexts.js').MessageTexts} texts
+ * @property {Record<string, import('drizzle-orm').SQLWrapper>} [params] The values that the texts interpolate.
  * @property {import('drizzle-orm').SQLWrapper} [eventStart]
  * @property {string} [screen]
  * @property {import('drizzle-orm').SQLWrapper} [appointmentId]
  */
+
+/** The calendar event for a date without a time starts at 09:00 in Taipei. `date` and the result are SQL. */
+export const getEventStart = (date) => sql`((${date} + time '09:00') at time zone 'Asia/Taipei')`;
+
+function buildParamsExpression(params) {
+  const pairs = Object.entries(params).map(([name, value]) => sql`${name}::text, ${value}`);
+  return sql`jsonb_build_object(${sql.join(pairs, sql`, `)})`;
+}
 
 /**
  * Returns a query that notifies the socket servers of the rows (`id`, `owner_ref`) of `newMessages`. It sends one
@@ -40,16 +48,15 @@ export function buildNotificationQuery(newMessages, now) {
  * @param {MessageRule} rule
  */
 export async function insertMessages(executor, rule, now) {
-  const { name, source, condition = sql`true`, ownerRef, key, texts } = rule;
+  const { type, source, condition = sql`true`, ownerRef, key, params = {} } = rule;
   const { isNationalOnly = false, eventStart = null, screen = null, appointmentId = null } = rule;
-  const id = sql`${`${name}-`}::text || md5(json_build_array(${sql.join([ownerRef, ...key], sql`, `)})::text)`;
-  // NOT EXISTS skips building the texts of a stored message. ON CONFLICT covers a concurrent insert.
+  const id = sql`${`${type}-`}::text || md5(json_build_array(${sql.join([ownerRef, ...key], sql`, `)})::text)`;
+  // NOT EXISTS skips building the params of a stored message. ON CONFLICT covers a concurrent insert.
   // ORDER BY completes that check before the first insert: a plan for an empty table would rescan every inserted row.
   await executor.execute(sql`
     with inserted as (
-      insert into messages (id, owner_ref, title, title_en, body, body_en, event_start, screen, appointment_id)
-      select ${id}, ${ownerRef},
-        ${texts.title}, ${texts.titleEn}, ${texts.body}, ${texts.bodyEn}, ${eventStart}, ${screen}, ${appointmentId}
+      insert into messages (id, owner_ref, type, params, event_start, screen, appointment_id)
+      select ${id}, ${ownerRef}, ${type}, ${buildParamsExpression(params)}, ${eventStart}, ${screen}, ${appointmentId}
       from ${source} join people on people.user_ref = ${ownerRef}
       where (${condition}) and people.username is not null and people.password_hash is not null
         and not (${isNationalOnly} and people.is_foreign_or_entity)

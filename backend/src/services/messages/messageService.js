@@ -2,6 +2,7 @@ import { and, count, desc, eq, getTableColumns, not, sql } from 'drizzle-orm';
 import { messages } from '../../db/schema/index.js';
 import { createNotFoundError } from '../../utils/apiError.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
+import { renderMessage } from './renderMessage.js';
 
 const { ownerRef, ...MESSAGE_COLUMNS } = getTableColumns(messages);
 
@@ -18,24 +19,26 @@ export function createMessageService({ database }) {
     .orderBy(desc(messages.receivedAt), desc(messages.id))
     .limit(PAGE_SIZE + 1)
     .prepare('select_messages');
-  const unreadCountQuery = database.select({ unreadCount: count() }).from(messages).where(isOwnedAndUnread);
-  const selectUnreadCount = unreadCountQuery.prepare('select_unread_message_count');
+  const selectUnreadCount = database
+    .select({ unreadCount: count() })
+    .from(messages)
+    .where(isOwnedAndUnread)
+    .prepare('select_unread_message_count');
 
   async function getMessage(userRef, id) {
     const [message] = await selectMessage.execute({ userRef, id });
     if (!message) {
       throw createNotFoundError('message', id);
     }
-    return message;
+    return renderMessage(message);
   }
 
   return {
-    summarySubquery: unreadCountQuery,
     getMessage,
 
     async listMessages(userRef, { cursor }) {
       const rows = await selectPage.execute({ userRef, ...decodeCursor(cursor) });
-      return createPage(rows, (message) => [message.receivedAt, message.id]);
+      return createPage(rows.map(renderMessage), (message) => [message.receivedAt, message.id]);
     },
 
     async countUnreadMessages(userRef) {

@@ -1,8 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { getTaipeiDate } from '../../utils/time.js';
-import { insertMessages } from './insertMessages.js';
-import { buildNewTicketBatchTexts, buildNewTicketTexts } from './messageTexts.js';
-import { getEventStart } from './sqlFormatters.js';
+import { getEventStart, insertMessages } from './insertMessages.js';
 
 // A ticket that is reassigned to the real driver is new to that driver.
 const NEW_TICKETS_BY_OWNER = sql`(
@@ -15,7 +13,6 @@ const NEW_TICKETS_BY_OWNER = sql`(
 ) batch`;
 
 const BATCH = {
-  ownerRef: sql`batch.owner_ref`,
   ticketCount: sql`batch.ticket_count`,
   amount: sql`batch.amount`,
   dueDate: sql`batch.due_date`,
@@ -24,15 +21,6 @@ const BATCH = {
   offenceEn: sql`batch.offence_en`,
 };
 
-function buildTexts() {
-  const batchTexts = buildNewTicketBatchTexts(BATCH);
-  const entries = Object.entries(buildNewTicketTexts(BATCH)).map(([field, singleText]) => [
-    field,
-    sql`case when ${BATCH.ticketCount} = 1 then ${singleText} else ${batchTexts[field]} end`,
-  ]);
-  return Object.fromEntries(entries);
-}
-
 /** The `beforeWrite` hook of a ticket import. Each member gets one message for all their new, unsettled tickets. */
 export async function createNewTicketMessages(transaction, { clock, options: { notify = true } }) {
   if (!notify) {
@@ -40,11 +28,11 @@ export async function createNewTicketMessages(transaction, { clock, options: { n
   }
   const now = clock.now();
   const rule = {
-    name: 'ticket_new',
+    type: 'ticket_new',
     source: NEW_TICKETS_BY_OWNER,
-    ownerRef: BATCH.ownerRef,
+    ownerRef: sql`batch.owner_ref`,
     key: [BATCH.ticketNo, BATCH.ticketCount],
-    texts: buildTexts(),
+    params: BATCH,
     eventStart: sql`case when ${BATCH.dueDate} >= ${getTaipeiDate(now)} then ${getEventStart(BATCH.dueDate)} end`,
     screen: 'Tickets',
   };

@@ -5,24 +5,16 @@ import { addCalendarDays, getTaipeiDate, TAIPEI_OFFSET } from '../../utils/time.
 import { deriveBillState } from '../bills/billState.js';
 import { FUEL_FEE, TICKET } from '../bills/billTypes.js';
 import { INSPECTION_NOTICE_DAY_COUNT } from '../summary/vehicleSummary.js';
-import {
-  BIRTHDAY_TEXTS,
-  buildAppointmentTexts,
-  buildFuelFeeDueTexts,
-  buildInspectionTexts,
-  buildTicketDueTexts,
-  buildWithdrawnAppointmentTexts,
-} from './messageTexts.js';
-import { getEventStart, toTaipeiTime } from './sqlFormatters.js';
+import { getEventStart } from './insertMessages.js';
 
 const BILL_REMINDER_DAY_COUNT = 7;
 const LEAP_DAY = '2000-02-29';
 
-function createBillRule(billType, { buildTexts, ...properties }, today) {
-  const { name, table, keyField, detailColumns } = billType;
+function createBillRule(billType, properties, today) {
+  const { name, table, keyField } = billType;
   const { ledger, fields } = deriveBillState(billType, table.ownerRef);
   return {
-    name: `${name}_due`,
+    type: `${name}_due`,
     source: sql`${table} cross join lateral ${ledger}`,
     condition: and(
       between(table.dueDate, today, addCalendarDays(today, BILL_REMINDER_DAY_COUNT)),
@@ -30,7 +22,7 @@ function createBillRule(billType, { buildTexts, ...properties }, today) {
     ),
     ownerRef: table.ownerRef,
     key: [table[keyField], table.dueDate],
-    texts: buildTexts({ ...detailColumns, ...fields }),
+    params: { [keyField]: table[keyField], plate: table.plate, balance: fields.balance, dueDate: table.dueDate },
     eventStart: getEventStart(table.dueDate),
     ...properties,
   };
@@ -38,7 +30,7 @@ function createBillRule(billType, { buildTexts, ...properties }, today) {
 
 function createInspectionRule(today) {
   return {
-    name: 'inspection_due',
+    type: 'inspection_due',
     source: vehicles,
     condition: and(
       between(vehicles.nextInspection, today, addCalendarDays(today, INSPECTION_NOTICE_DAY_COUNT)),
@@ -47,13 +39,13 @@ function createInspectionRule(today) {
     ownerRef: vehicles.ownerRef,
     key: [vehicles.kind, vehicles.plate, vehicles.nextInspection],
     isNationalOnly: true,
-    texts: buildInspectionTexts(vehicles),
+    params: { plate: vehicles.plate, nextInspection: vehicles.nextInspection },
     eventStart: getEventStart(vehicles.nextInspection),
     screen: 'InspectionBooking',
   };
 }
 
-function createAppointmentRule({ buildTexts, condition, ...properties }, now) {
+function createAppointmentRule({ condition, ...properties }, now) {
   return {
     source: sql`${appointments}
       join ${slots} on ${eq(slots.id, appointments.slotId)}
@@ -62,12 +54,12 @@ function createAppointmentRule({ buildTexts, condition, ...properties }, now) {
     ownerRef: appointments.ownerRef,
     key: [appointments.id],
     isNationalOnly: true,
-    texts: buildTexts({
-      type: appointments.type,
-      localTime: toTaipeiTime(slots.slotStart),
+    params: {
+      appointmentType: appointments.type,
+      slotStart: slots.slotStart,
       officeName: offices.name,
       officeNameEn: offices.nameEn,
-    }),
+    },
     screen: 'Appointments',
     appointmentId: appointments.id,
     ...properties,
@@ -78,15 +70,13 @@ function createAppointmentRules(now, today) {
   const endOfTomorrow = new Date(`${addCalendarDays(today, 2)}T00:00${TAIPEI_OFFSET}`);
   const variants = [
     {
-      name: 'appointment_upcoming',
+      type: 'appointment_upcoming',
       condition: and(eq(appointments.status, 'booked'), lt(slots.slotStart, endOfTomorrow)),
-      buildTexts: buildAppointmentTexts,
       eventStart: slots.slotStart,
     },
     {
-      name: 'appointment_withdrawn',
+      type: 'appointment_withdrawn',
       condition: eq(appointments.cancellationReason, 'slot_withdrawn'),
-      buildTexts: buildWithdrawnAppointmentTexts,
     },
   ];
   return variants.map((variant) => createAppointmentRule(variant, now));
@@ -96,14 +86,13 @@ function createBirthdayRule(today) {
   const [year, month, day] = today.split('-').map(Number);
   const birthDays = getNextBirthday(LEAP_DAY, today) === today ? [day, 29] : [day];
   return {
-    name: 'birthday',
+    type: 'birthday',
     source: sql`(
       select user_ref from people
       where extract(month from birth_date) = ${month} and extract(day from birth_date) in ${birthDays}
     ) recipient`,
     ownerRef: sql`recipient.user_ref`,
     key: [sql`${year}::integer`],
-    texts: BIRTHDAY_TEXTS,
     screen: 'Member',
   };
 }
@@ -117,8 +106,8 @@ function createBirthdayRule(today) {
 export function createReminderRules(now) {
   const today = getTaipeiDate(now);
   return [
-    createBillRule(TICKET, { buildTexts: buildTicketDueTexts, screen: 'Tickets' }, today),
-    createBillRule(FUEL_FEE, { buildTexts: buildFuelFeeDueTexts, screen: 'FuelFees', isNationalOnly: true }, today),
+    createBillRule(TICKET, { screen: 'Tickets' }, today),
+    createBillRule(FUEL_FEE, { screen: 'FuelFees', isNationalOnly: true }, today),
     createInspectionRule(today),
     ...createAppointmentRules(now, today),
     createBirthdayRule(today),

@@ -11,7 +11,7 @@ export function createReminderService({ database, clock }) {
       for (const rule of createReminderRules(now)) {
         await runTransaction(database, async (transaction) => {
           // Two processes that inserted the same IDs in different orders would deadlock.
-          await acquireTransactionLock(transaction, `reminders:${rule.name}`);
+          await acquireTransactionLock(transaction, `reminders:${rule.type}`);
           await insertMessages(transaction, rule, now);
         });
       }

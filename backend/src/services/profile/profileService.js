@@ -1,33 +1,36 @@
 import { eq, sql } from 'drizzle-orm';
 import { addresses, people, preferences } from '../../db/schema/index.js';
-import { buildJsonObject } from '../../utils/sqlJson.js';
 import { parseAddress } from './parseAddress.js';
 
 const DEFAULT_LOCALE = 'zh';
 
-// `locale` and each address are null until the member sets them.
-const MEMBER_COLUMNS = {
+const PROFILE_COLUMNS = {
   name: people.name,
   birthDate: people.birthDate,
   locale: preferences.locale,
   pushOptIn: sql`coalesce(${preferences.pushOptIn}, ${preferences.pushOptIn.default})`,
   reminderOptIn: sql`coalesce(${preferences.reminderOptIn}, ${preferences.reminderOptIn.default})`,
+  residenceAddress: addresses.residenceAddress,
+  workAddress: addresses.workAddress,
 };
-const ADDRESS_COLUMNS = { residenceAddress: addresses.residenceAddress, workAddress: addresses.workAddress };
 
 export function createProfileService({ database }) {
-  const selectMember = (columns) =>
-    database
-      .select(columns)
-      .from(people)
-      .leftJoin(preferences, eq(preferences.userRef, people.userRef))
-      .where(eq(people.userRef, sql.placeholder('userRef')));
-  const selectProfile = selectMember({ ...MEMBER_COLUMNS, ...ADDRESS_COLUMNS })
+  const selectProfile = database
+    .select(PROFILE_COLUMNS)
+    .from(people)
+    .leftJoin(preferences, eq(preferences.userRef, people.userRef))
     .leftJoin(addresses, eq(addresses.userRef, people.userRef))
+    .where(eq(people.userRef, sql.placeholder('userRef')))
     .prepare('select_profile');
 
+  /** `locale` and each address are null until the member sets them. */
+  async function getStoredProfile(userRef) {
+    const [profile] = await selectProfile.execute({ userRef });
+    return profile;
+  }
+
   async function getProfile(userRef) {
-    const [{ locale, residenceAddress, workAddress, ...member }] = await selectProfile.execute({ userRef });
+    const { locale, residenceAddress, workAddress, ...member } = await getStoredProfile(userRef);
     return {
       ...member,
       locale: locale ?? DEFAULT_LOCALE,
@@ -37,7 +40,7 @@ export function createProfileService({ database }) {
   }
 
   return {
-    summarySubquery: selectMember({ member: buildJsonObject(MEMBER_COLUMNS) }),
+    getStoredProfile,
     getProfile,
 
     async replaceAddresses(userRef, { residenceAddress, workAddress }) {

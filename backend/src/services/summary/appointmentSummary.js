@@ -1,6 +1,7 @@
 import { addCalendarDays, getTaipeiDate } from '../../utils/time.js';
 
-function createAppointmentNotice({ id, type, status, date }, today) {
+function createAppointmentNotice({ id, type, status, slotStart }, today) {
+  const date = getTaipeiDate(slotStart);
   const fields = { id: `appointment:${id}`, screen: 'Appointments', appointmentType: type, date };
   if (status === 'cancelled') {
     return { ...fields, type: 'appointment_withdrawn', severity: 'danger' };
@@ -8,18 +9,17 @@ function createAppointmentNotice({ id, type, status, date }, today) {
   return { ...fields, type: 'appointment_upcoming', severity: date <= addCalendarDays(today, 1) ? 'warning' : 'info' };
 }
 
-export function summarizeAppointments({ session, today, records }) {
+export async function summarizeAppointments({ session, today }, { appointmentService }) {
   if (session.isForeignOrEntity) {
     return {};
   }
-  const appointments = records.appointments.map((appointment) => ({
-    ...appointment,
-    date: getTaipeiDate(new Date(appointment.slotStart)),
-  }));
-  const { booked = [], cancelled = [] } = Object.groupBy(appointments, ({ status }) => status);
-  const notRebooked = cancelled.filter(({ type }) => !booked.some((booking) => booking.type === type));
+  const [booked, withdrawn] = await Promise.all([
+    appointmentService.listUpcomingAppointments(session),
+    appointmentService.listWithdrawnAppointments(session),
+  ]);
+  const notRebooked = withdrawn.filter(({ type }) => !booked.some((booking) => booking.type === type));
   return {
     notices: [...notRebooked, ...booked].map((appointment) => createAppointmentNotice(appointment, today)),
-    upcomingDates: booked.map(({ date }) => ({ type: 'appointment', date })),
+    upcomingDates: booked.map(({ slotStart }) => ({ type: 'appointment', date: getTaipeiDate(slotStart) })),
   };
 }

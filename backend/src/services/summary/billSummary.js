@@ -25,10 +25,12 @@ function createPaymentNotice({ id, amount }) {
   return { id: `${type}:${id}`, type, severity: 'info', screen: 'Payment', amount, paymentId: id };
 }
 
-export async function summarizeBills({ session, today, records }, { paymentService }) {
+export async function summarizeBills({ session, today }, { ticketService, fuelFeeService, paymentService }) {
   const { userRef, isForeignOrEntity } = session;
-  const { tickets } = records;
-  const fuelFees = isForeignOrEntity ? [] : records.fuelFees;
+  const [tickets, fuelFees] = await Promise.all([
+    ticketService.listUnpaidBills(userRef),
+    isForeignOrEntity ? [] : fuelFeeService.listUnpaidBills(userRef),
+  ]);
   const bills = [...tickets, ...fuelFees];
   const payableBills = isForeignOrEntity ? [] : bills.filter((bill) => bill.isPayableOnline && !isProcessing(bill));
   const openPayments = bills.some(isProcessing) ? await paymentService.listOpenPayments(userRef) : [];

@@ -1,5 +1,4 @@
 import { addCalendarDays } from '../../utils/time.js';
-import { sumPoints } from '../licenceService.js';
 
 const WARNING_POINTS = 6;
 const SUSPENSION_POINTS = 12;
@@ -18,12 +17,14 @@ function createExpiryNotice({ kind, status, expiresAt }) {
   return { id: `${type}:${kind}`, type, severity, screen: 'Offices', kind, date: expiresAt };
 }
 
-export function summarizeLicences({ session, today, records }) {
+export async function summarizeLicences({ session, today }, { licenceService }) {
   if (session.isForeignOrEntity) {
     return {};
   }
-  const licencePoints = records.licences.map(({ kind, entries }) => ({ kind, totalPoints: sumPoints(entries) }));
-  const licences = session.mode === 'member' ? records.licences : [];
+  const [licencePoints, licences] = await Promise.all([
+    licenceService.listPoints(session.userRef),
+    session.mode === 'member' ? licenceService.listLicences(session.userRef) : [],
+  ]);
   const lastNoticeDate = addCalendarDays(today, EXPIRY_NOTICE_DAY_COUNT);
   const needsRenewal = ({ status, expiresAt }) =>
     status === 'expired' || (status === 'valid' && expiresAt >= today && expiresAt <= lastNoticeDate);

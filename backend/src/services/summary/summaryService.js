@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { getTaipeiDate } from '../../utils/time.js';
 import { summarizeAppointments } from './appointmentSummary.js';
 import { summarizeBills } from './billSummary.js';
@@ -7,7 +6,7 @@ import { summarizeMember } from './memberSummary.js';
 import { mergeUpcomingDates } from './upcomingDates.js';
 import { summarizeVehicles } from './vehicleSummary.js';
 
-// A contributor takes `{ session, today, records }` and the services, and returns its fields of the summary, its
+// A contributor takes `{ session, today }` and the services, and returns its fields of the summary, its
 // `notices` and its `upcomingDates`. It leaves out whatever the session may not see.
 const CONTRIBUTORS = [
   // Notices of equal urgency keep this order.
@@ -30,28 +29,10 @@ function compareUrgency(left, right) {
   return getRank(left) - getRank(right) || (left.date ?? LAST_DATE).localeCompare(right.date ?? LAST_DATE);
 }
 
-export function createSummaryService({ database, clock, ...services }) {
-  // One statement reads all the records, because a round trip costs more than any of these subqueries.
-  const selectRecords = database
-    .select({
-      tickets: sql`${services.ticketService.summarySubquery}`,
-      fuelFees: sql`${services.fuelFeeService.summarySubquery}`,
-      vehicles: sql`${services.vehicleService.summarySubquery}`,
-      licences: sql`${services.licenceService.summarySubquery}`,
-      appointments: sql`${services.appointmentService.summarySubquery}`,
-      member: sql`${services.profileService.summarySubquery}`,
-      unreadCount: sql`${services.messageService.summarySubquery}`.mapWith(Number),
-    })
-    .from(sql`(select) single_row`)
-    .prepare('select_summary_records');
-
+export function createSummaryService({ clock, ...services }) {
   return {
     async getSummary(session) {
-      const { userRef, mode } = session;
-      const now = clock.now();
-      const today = getTaipeiDate(now);
-      const [records] = await selectRecords.execute({ userRef, isMember: mode === 'member', now, today });
-      const context = { session, today, records };
+      const context = { session, today: getTaipeiDate(clock.now()) };
       const contributions = await Promise.all(CONTRIBUTORS.map((summarize) => summarize(context, services)));
       const notices = contributions.flatMap((contribution) => contribution.notices ?? []).sort(compareUrgency);
       return Object.assign({}, ...contributions, {

@@ -17,10 +17,11 @@ function createInspectionNotice({ kind, plate, nextInspection, inspectionDeadlin
   };
 }
 
-export function summarizeVehicles({ session, today, records: { vehicles } }) {
+export async function summarizeVehicles({ session, today }, { vehicleService }) {
   if (session.isForeignOrEntity) {
     return {};
   }
+  const vehicles = await vehicleService.listVehicles(session.userRef);
   const lastNoticeDate = addCalendarDays(today, INSPECTION_NOTICE_DAY_COUNT);
   return {
     notices: vehicles
