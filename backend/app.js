@@ -1,4 +1,3 @@
-import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { createAccessMiddleware } from './src/middleware/access.js';
@@ -12,7 +11,7 @@ import { createServices } from './src/services/index.js';
 
 /** @param {import('./src/services/index.js').Dependencies} dependencies */
 export function createApp(dependencies) {
-  const { config, clock, logger } = dependencies;
+  const { database, config, clock, logger } = dependencies;
   const services = createServices(dependencies);
   const access = createAccessMiddleware({ services, config, clock });
 
@@ -23,13 +22,12 @@ export function createApp(dependencies) {
 
   app.use(createRequestLogger(logger));
   app.use(helmet());
-  app.use(cors({ origin: config.corsOrigin, exposedHeaders: ['Session-Expires-In', 'Retry-After'] }));
   app.use(disableCaching);
   // The API key is checked first, so that only the authority can make the server parse a large body.
   app.use('/authority', access.requireAuthority, parseRecordBatchBody);
   app.use(parseJsonBody);
   app.use(createOpenApiValidator(config));
-  app.use(createRouter({ services, access, clock, logger }));
+  app.use(createRouter({ services, access, database, config, clock, logger }));
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));
   return app;

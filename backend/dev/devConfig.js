@@ -26,7 +26,6 @@ export function createDevConfig({ databaseUrl, port }) {
   const config = loadServerConfig(createDevEnvironment({ databaseUrl, port }));
   return {
     ...config,
-    corsOrigin: true,
     isAllowedReturnUrl: (returnUrl) => config.isAllowedReturnUrl(returnUrl) || DEV_RETURN_URL_PATTERN.test(returnUrl),
   };
 }

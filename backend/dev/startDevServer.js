@@ -10,6 +10,9 @@ import { createFakeMailer } from './fakeMailer.js';
 import { createFakePaymentGateway } from './fakePaymentGateway.js';
 import { createFaultInjector } from './faultInjector.js';
 
+// The browser preview has another origin, so it can read only the response headers that are exposed.
+const PREVIEW_CORS_OPTIONS = { exposedHeaders: ['Session-Expires-In', 'Retry-After'] };
+
 /** Starts the production server behind the fault injector, with the fake payment gateway on the same port. */
 export async function startDevServer({ databaseUrl, host, port }) {
   const httpServer = await createListeningServer({ host, port });
@@ -25,7 +28,7 @@ export async function startDevServer({ databaseUrl, host, port }) {
     mailer: createFakeMailer(config.mailer),
     wrapApp: (app) =>
       express()
-        .use(cors())
+        .use(cors(PREVIEW_CORS_OPTIONS))
         .use(GATEWAY_PATH, createFakePaymentGateway({ database: gatewayDatabase, config, logger }))
         .use(createFaultInjector())
         .use(app),

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import express from 'express';
 import supertest from 'supertest';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createFaultInjector } from '../dev/faultInjector.js';
 import { seedDatabase } from '../dev/seed/index.js';
+import { startDevServer } from '../dev/startDevServer.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/testLogins.js';
 import { tickets } from '../src/db/schema/index.js';
 import { getTicket } from './support/bills.js';
@@ -73,6 +74,20 @@ describe('the seed', () => {
     await seedDatabase(config.databaseUrl);
 
     expect(await database.selectDistinct({ amount: tickets.amount }).from(tickets)).toEqual([{ amount: 1 }]);
+  });
+});
+
+describe('the dev server', () => {
+  it('exposes the session and retry headers to the browser preview', async () => {
+    const server = await startDevServer({ databaseUrl: config.databaseUrl, host: '127.0.0.1', port: 0 });
+    onTestFinished(server.stop);
+
+    const response = await supertest(server.config.publicUrl).get('/health').set('Origin', 'http://localhost:8081');
+
+    expect(response.headers).toMatchObject({
+      'access-control-allow-origin': '*',
+      'access-control-expose-headers': 'Session-Expires-In,Retry-After',
+    });
   });
 });
 

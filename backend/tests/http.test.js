@@ -56,13 +56,13 @@ describe('a personal response', () => {
 describe('a database outage', () => {
   async function runDuringOutage(sendRequest) {
     const name = new URL(config.databaseUrl).pathname.slice(1);
-    const execute = (statement) => executeOnServer(config.databaseUrl, statement);
-    await execute(sql`alter database ${sql.identifier(name)} allow_connections false`);
-    await execute(sql`select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = ${name}`);
+    const executeStatement = (statement) => executeOnServer(config.databaseUrl, statement);
+    await executeStatement(sql`alter database ${sql.identifier(name)} allow_connections false`);
+    await executeStatement(sql`select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = ${name}`);
     try {
       return await sendRequest();
     } finally {
-      await execute(sql`alter database ${sql.identifier(name)} allow_connections true`);
+      await executeStatement(sql`alter database ${sql.identifier(name)} allow_connections true`);
     }
   }
 

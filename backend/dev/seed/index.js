@@ -1,6 +1,8 @@
 import { loadRecordConfig } from '../../src/config/settings.js';
 import { runWithDatabase } from '../../src/db/database.js';
-import { createRecordService } from '../../src/services/recordService.js';
+import { importRecords } from '../../src/records/importRecords.js';
+import { createItemSource } from '../../src/records/sources.js';
+import { RECORD_TYPES } from '../../src/records/types/index.js';
 import { addCalendarDays, getTaipeiDate, systemClock, TAIPEI_OFFSET } from '../../src/utils/time.js';
 import { devEnvironment } from '../devConfig.js';
 import { appliedSeeds } from '../devDatabase.js';
@@ -52,17 +54,14 @@ function createCalendar() {
 
 export function seedDatabase(databaseUrl) {
   return runWithDatabase(databaseUrl, async (database) => {
-    const recordService = createRecordService({
-      database,
-      clock: systemClock,
-      config: loadRecordConfig(devEnvironment),
-    });
+    const config = loadRecordConfig(devEnvironment);
     const appliedNames = (await database.select().from(appliedSeeds)).map((seed) => seed.name);
     const calendar = createCalendar();
 
     for (const { recordType, createItems, isRepeatable, afterImport } of SEEDS) {
       if (isRepeatable || !appliedNames.includes(recordType)) {
-        await recordService.importItems(recordType, await createItems(calendar));
+        const source = createItemSource(await createItems(calendar));
+        await importRecords({ database, clock: systemClock, config, recordType: RECORD_TYPES.get(recordType), source });
         await afterImport?.(database, calendar);
         await database.insert(appliedSeeds).values({ name: recordType }).onConflictDoNothing();
       }

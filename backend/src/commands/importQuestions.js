@@ -2,8 +2,8 @@ import { parseArgs } from 'node:util';
 import { loadDatabaseConfig, readEnvironment } from '../config/settings.js';
 import { runWithDatabase } from '../db/database.js';
 import { questionBanks } from '../db/schema/index.js';
-import { importQuestionBank } from '../questions/importQuestionBank.js';
 import { InvalidRecordsError } from '../records/errors.js';
+import { importQuestionBank } from '../records/questions/importQuestionBank.js';
 import { resolveArgumentPath } from './resolveArgumentPath.js';
 
 const CLASSES = questionBanks.class.enumValues;

@@ -4,14 +4,14 @@ import { cleanEnv, email, host, makeValidator, port, str, url } from 'envalid';
 const APP_RETURN_URL = 'luban://payment';
 const MAIL_SENDER_NAME = '路伴 Luban';
 
-const secret = makeValidator((value) => {
+const defineSecretSetting = makeValidator((value) => {
   if (value.trim() === '') {
     throw new Error('expected a non-empty secret');
   }
   return value;
 });
 
-const count = makeValidator((value) => {
+const defineCountSetting = makeValidator((value) => {
   if (!/^\d+$/.test(value)) {
     throw new Error(`expected a non-negative integer; received "${value}"`);
   }
@@ -19,18 +19,18 @@ const count = makeValidator((value) => {
 });
 
 const DATABASE_SETTINGS = { DATABASE_URL: url() };
-const RECORD_SETTINGS = { ...DATABASE_SETTINGS, NATIONAL_ID_HMAC_KEY: secret() };
+const RECORD_SETTINGS = { ...DATABASE_SETTINGS, NATIONAL_ID_HMAC_KEY: defineSecretSetting() };
 const SERVER_SETTINGS = {
   ...RECORD_SETTINGS,
   HOST: host({ default: '127.0.0.1' }),
   PORT: port({ default: 3000 }),
   PUBLIC_URL: url(),
-  TRUSTED_PROXY_COUNT: count({ default: 0 }),
+  TRUSTED_PROXY_COUNT: defineCountSetting({ default: 0 }),
   LOG_LEVEL: str({ choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' }),
-  AUTHORITY_API_KEY: secret(),
+  AUTHORITY_API_KEY: defineSecretSetting(),
   PAYMENT_GATEWAY_URL: url(),
-  PAYMENT_GATEWAY_API_KEY: secret(),
-  PAYMENT_CALLBACK_SECRET: secret(),
+  PAYMENT_GATEWAY_API_KEY: defineSecretSetting(),
+  PAYMENT_CALLBACK_SECRET: defineSecretSetting(),
   SMTP_URL: url(),
   MAIL_FROM: email(),
 };
@@ -66,7 +66,6 @@ export function loadServerConfig(environment) {
     paymentCallbackSecret: settings.PAYMENT_CALLBACK_SECRET,
     mailer: { smtpUrl: settings.SMTP_URL, from: { name: MAIL_SENDER_NAME, address: settings.MAIL_FROM } },
     isAllowedReturnUrl: (returnUrl) => returnUrl === APP_RETURN_URL,
-    corsOrigin: false,
     shouldValidateResponses: false,
   };
 }

@@ -5,11 +5,12 @@ import { parseRows } from './parseRows.js';
 import {
   copyToStagingTable,
   createStagingTable,
+  deleteRepeatedRows,
   insertNewRows,
   mergeStoredValues,
   updateChangedRows,
 } from './staging.js';
-import { checkStagedRows } from './stagingChecks.js';
+import { checkStagedRows, createKeyConflictErrors } from './stagingChecks.js';
 
 /**
  * Inserts or updates all the rows of `source` in one transaction, or throws an InvalidRecordsError and writes nothing.
@@ -33,6 +34,8 @@ export function importRecords({ database, clock, config, recordType, source, opt
     // The steps below compare with the stored rows, which a concurrent import must not change.
     await acquireTransactionLock(transaction, getImportLockName(recordType.name));
     await mergeStoredValues(transaction, recordType);
+    const conflictingRows = await deleteRepeatedRows(transaction, recordType);
+    rowErrors.push(...createKeyConflictErrors(conflictingRows, recordType, source));
     rowErrors.push(...(await checkStagedRows(transaction, recordType, source)));
     if (rowErrors.length > 0) {
       throw createRowErrorReport(rowErrors, source);

@@ -10,31 +10,36 @@ import {
   listColumns,
   quoteColumn,
 } from './columnSql.js';
+import { MAX_ROW_ERROR_COUNT } from './errors.js';
 
 // An import is staged in the temporary table `incoming`. It has the record type's columns, and:
 // - source_position: the row's line number or index
-// - absent_mask: bit N is set if the input left out column N
+// - provided_columns: the names of the optional columns that the input has, with a value or empty
 // - is_new: no stored row has the key
 
 const COPY_BATCH_SIZE = 1000;
 
+function getOptionalColumnNames(recordType) {
+  return getColumnNames(recordType).filter((name) => !recordType.fields[name]?.isRequired);
+}
+
 export async function createStagingTable(transaction, recordType) {
   await transaction.execute(sql`
     create temporary table incoming on commit drop as
-    select 0 as source_position, 0 as absent_mask, true as is_new, ${listColumns(getColumnNames(recordType))}
+    select 0 as source_position, array[]::text[] as provided_columns, true as is_new,
+      ${listColumns(getColumnNames(recordType))}
     from ${recordType.table}
     with no data`);
 }
 
 function createRowEncoder(recordType) {
   const names = getColumnNames(recordType);
+  const optionalNames = getOptionalColumnNames(recordType);
   const defaults = names.map((name) => recordType.table[name].default).map((value) => (is(value, SQL) ? null : value));
   return ({ position, record }) => {
-    const absentMask = names.reduce(
-      (mask, name, index) => (record[name] === undefined ? mask | (1 << index) : mask),
-      0,
-    );
-    return [position, absentMask, true, ...names.map((name, index) => record[name] ?? defaults[index])];
+    const providedNames = optionalNames.filter((name) => record[name] !== undefined);
+    const values = names.map((name, index) => record[name] ?? defaults[index]);
+    return [position, `{${providedNames.join(',')}}`, true, ...values];
   };
 }
 
@@ -66,16 +71,42 @@ export async function copyToStagingTable({ client, recordType, rows, onProgress 
 
 /** Clears `is_new` on the staged rows that are already stored, and fills their absent columns with the stored values. */
 export async function mergeStoredValues(transaction, recordType) {
-  const assignments = getColumnNames(recordType).map(
-    (name, index) => sql`${quoteColumn(name)} = case
-      when absent_mask & ${1 << index} = 0 then ${quoteColumn(name, 'incoming')}
+  const assignments = getOptionalColumnNames(recordType).map(
+    (name) => sql`${quoteColumn(name)} = case
+      when ${name} = any(provided_columns) then ${quoteColumn(name, 'incoming')}
       else ${quoteColumn(name, 'stored')}
     end`,
   );
   await transaction.execute(sql`
-    update incoming set is_new = false, ${joinWithCommas(assignments)}
+    update incoming set ${joinWithCommas([sql`is_new = false`, ...assignments])}
     from ${recordType.table} stored
     where ${areColumnsEqual(recordType.key, 'stored', 'incoming')}`);
+}
+
+/** Selects each value of `columnNames` that several staged rows have, with the position of the first of them. */
+export function selectRepeatedValues(columnNames) {
+  const columns = listColumns(columnNames);
+  return sql`select ${columns}, min(source_position) as first_position from incoming
+    group by ${columns} having count(*) > 1`;
+}
+
+/**
+ * Keeps only the first staged row of each key: an identical repetition is valid, and must be written only once.
+ *
+ * @returns {Promise<{ source_position: number, first_position: number }[]>} The deleted rows that had other values.
+ */
+export async function deleteRepeatedRows(transaction, recordType) {
+  const { rows } = await transaction.execute(sql`
+    with repetition as (
+      delete from incoming using (${selectRepeatedValues(recordType.key)}) repeated
+      where ${areColumnsEqual(recordType.key, 'incoming', 'repeated')} and source_position > first_position
+      returning incoming.*, first_position
+    )
+    select repetition.source_position, first_position
+    from repetition join incoming original on original.source_position = first_position
+    where ${areColumnsDistinct(getColumnNames(recordType), 'repetition', 'original')}
+    order by source_position limit ${MAX_ROW_ERROR_COUNT}`);
+  return rows;
 }
 
 /** Skips unchanged rows, so that `updatedAt` moves only when a value does. Returns the number of updated rows. */

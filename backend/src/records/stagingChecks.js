@@ -2,34 +2,15 @@ import { getTableName, sql } from 'drizzle-orm';
 import { getTableConfig } from 'drizzle-orm/pg-core';
 import { areColumnsDistinct, areColumnsEqual, getColumnNames, listColumns } from './columnSql.js';
 import { describeValue, MAX_ROW_ERROR_COUNT } from './errors.js';
+import { selectRepeatedValues } from './staging.js';
 
 // A check is `{ columnNames, query, describe }`. Its query returns the `source_position` of each invalid staged row.
 // Foreign keys and unique constraints are read from the Drizzle schema.
 
 const getNames = (columns) => columns.map((column) => column.name);
 
-/** Selects each value of `columnNames` that several staged rows have, with the position of the first of them. */
-function selectRepeatedValues(columnNames) {
-  const columns = listColumns(columnNames);
-  return sql`select ${columns}, min(source_position) as first_position from incoming
-    group by ${columns} having count(*) > 1`;
-}
-
-/** Also deletes every repetition of a key, since an identical one is valid and must be written only once. */
-function createRepeatedKeyCheck(recordType, positionLabel) {
-  return {
-    columnNames: recordType.key,
-    query: sql`
-      with repetition as (
-        delete from incoming using (${selectRepeatedValues(recordType.key)}) repeated
-        where ${areColumnsEqual(recordType.key, 'incoming', 'repeated')} and source_position > first_position
-        returning incoming.*, first_position
-      )
-      select repetition.source_position, first_position
-      from repetition join incoming original on original.source_position = first_position
-      where ${areColumnsDistinct(getColumnNames(recordType), 'repetition', 'original')}`,
-    describe: (row) => `repeats the key of ${positionLabel} ${row.first_position} with different values`,
-  };
+function formatFieldNames({ derivedColumns }, columnNames) {
+  return columnNames.map((name) => derivedColumns?.[name] ?? name).join(' + ');
 }
 
 function createExistingKeyCheck({ table, key }) {
@@ -82,7 +63,6 @@ function createChecks(recordType, positionLabel) {
   ];
   const stagedNames = getColumnNames(recordType);
   return [
-    createRepeatedKeyCheck(recordType, positionLabel),
     ...(recordType.isUpdateOnly ? [createExistingKeyCheck(recordType)] : []),
     ...foreignKeys.map(createReferenceCheck),
     ...uniqueColumnSets.flatMap((columnNames) => createUniqueChecks(recordType, columnNames, positionLabel)),
@@ -90,11 +70,23 @@ function createChecks(recordType, positionLabel) {
   ].filter((check) => check.columnNames.every((name) => stagedNames.includes(name)));
 }
 
+/**
+ * @param {object[]} conflictingRows The result of `deleteRepeatedRows`.
+ * @returns {import('./errors.js').RowError[]}
+ */
+export function createKeyConflictErrors(conflictingRows, recordType, { positionLabel }) {
+  return conflictingRows.map((row) => ({
+    position: row.source_position,
+    field: formatFieldNames(recordType, recordType.key),
+    reason: `repeats the key of ${positionLabel} ${row.first_position} with different values`,
+  }));
+}
+
 /** @returns {Promise<import('./errors.js').RowError[]>} */
 export async function checkStagedRows(transaction, recordType, { positionLabel }) {
   const rowErrors = [];
   for (const { columnNames, query, describe } of createChecks(recordType, positionLabel)) {
-    const field = columnNames.map((name) => recordType.derivedColumns?.[name] ?? name).join(' + ');
+    const field = formatFieldNames(recordType, columnNames);
     const { rows } = await transaction.execute(sql`${query} order by source_position limit ${MAX_ROW_ERROR_COUNT}`);
     rowErrors.push(...rows.map((row) => ({ position: row.source_position, field, reason: describe(row) })));
   }

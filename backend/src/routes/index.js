@@ -20,6 +20,8 @@ import { addVehicleRoutes } from './vehicleRoutes.js';
  * @typedef {object} RouteContext
  * @property {object} services
  * @property {ReturnType<import('../middleware/access.js').createAccessMiddleware>} access
+ * @property {import('../db/database.js').Database} database Only for the authority's imports and exports.
+ * @property {ReturnType<import('../config/settings.js').loadServerConfig>} config
  * @property {import('../utils/time.js').Clock} clock
  * @property {import('pino').Logger} logger
  */

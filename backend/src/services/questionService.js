@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import { and, eq, sql } from 'drizzle-orm';
 import { questionBanks } from '../db/schema/index.js';
-import { readBuiltInBank } from '../questions/builtInBank.js';
+import { readBuiltInBank } from './questions/builtInBank.js';
 
 const compressText = promisify(gzip);
 
@@ -35,7 +35,7 @@ export function createQuestionService({ database }) {
      * Returns the imported bank, or else the built-in one. Every call checks the version, because an import runs in
      * another process.
      *
-     * @param {import('../questions/questionBank.js').BankKey} bankKey
+     * @param {import('./questions/questionBank.js').BankKey} bankKey
      * @returns {Promise<{ bank: object, gzippedJson: Buffer }>}
      */
     async getBank(bankKey) {

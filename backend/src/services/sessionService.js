@@ -18,6 +18,18 @@ const hashToken = (token) => hash('sha256', token);
 export const CREDENTIAL_COLUMN_NAMES = ['nationalIdHash', 'birthDate', 'username', 'passwordHash'];
 
 /**
+ * Deletes the sessions of several people, and blocks their sign-ins until `transaction` ends.
+ *
+ * @param {import('drizzle-orm').SQL} userRefQuery Selects the `user_ref` of each person.
+ */
+export async function revokeSessions(transaction, userRefQuery) {
+  // A statement of its own, so that the deletion sees the sessions of the sign-ins that it waited for.
+  await transaction.execute(sql`
+    select count(*) from (select from people where user_ref in (${userRefQuery}) for no key update) locked`);
+  await transaction.execute(sql`delete from sessions where user_ref in (${userRefQuery})`);
+}
+
+/**
  * The row lock makes an import of the person wait, and then see the session. If the import came first, the insert fails
  * at once: sign-ins that waited for a long import would use up the pool.
  */

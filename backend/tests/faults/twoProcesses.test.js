@@ -97,7 +97,16 @@ describe('two server processes', () => {
     expect(requestPaths).toEqual([`/orders/${payment.id}`, `/orders/${payment.id}/cancel`]);
   });
 
-  it('create a reminder once, and push it to the sockets of both', async () => {
+  it('create a reminder once', async () => {
+    const client = await createMemberClient();
+    await insertFuelFee({ ownerRef: client.userRef, dueDate: '2026-07-20' });
+
+    await runJobInBoth('reminders');
+
+    expect(await listMessages(client)).toHaveLength(1);
+  });
+
+  it('push a reminder to the sockets of both', async () => {
     const client = await createMemberClient();
     await insertFuelFee({ ownerRef: client.userRef, dueDate: '2026-07-20' });
     await waitForListeners(servers.length);
@@ -106,11 +115,10 @@ describe('two server processes', () => {
 
     await runJobInBoth('reminders');
 
-    const messages = await listMessages(client);
-    expect(messages).toHaveLength(1);
+    const [reminder] = await listMessages(client);
     for (const { payloads } of connections) {
       // The first event is the unread count.
-      await expect.poll(() => payloads.slice(1), POLL_OPTIONS).toEqual(messages);
+      await expect.poll(() => payloads.slice(1), POLL_OPTIONS).toEqual([reminder]);
     }
   });
 });

@@ -10,7 +10,7 @@ const index = fc.nat({ max: 1 });
 const defineAction = (name, parameters) => fc.record({ name: fc.constant(name), ...parameters });
 
 const ACTION = fc.oneof(
-  { weight: 4, arbitrary: defineAction('pay', { billIndexes: fc.subarray([0, 1], { minLength: 1 }) }) },
+  { weight: 4, arbitrary: defineAction('startPayment', { billIndexes: fc.subarray([0, 1], { minLength: 1 }) }) },
   {
     weight: 4,
     arbitrary: defineAction('chargeOrder', {
@@ -21,7 +21,7 @@ const ACTION = fc.oneof(
   },
   { weight: 1, arbitrary: defineAction('failOrder', { paymentIndex: index }) },
   { weight: 2, arbitrary: defineAction('cancelPayment', { paymentIndex: index }) },
-  { weight: 1, arbitrary: defineAction('payTwice', { paymentIndex: index }) },
+  { weight: 1, arbitrary: defineAction('chargeBillsTwice', { paymentIndex: index }) },
   { weight: 1, arbitrary: defineAction('runJobAfter', { minutes: fc.constantFrom(10, 30) }) },
   {
     weight: 3,

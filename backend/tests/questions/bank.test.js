@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { formatArticle } from '../../src/questions/builtInBank.js';
+import { formatArticle } from '../../src/services/questions/builtInBank.js';
 import { getBank, importCarBank, requestBank, writeQuestionFile } from '../support/questions.js';
 
 describe('the built-in bank', () => {

@@ -44,7 +44,7 @@ export async function createPaymentScenario() {
   const payments = [];
   const charges = [];
 
-  async function pay({ billIndexes }) {
+  async function startPayment({ billIndexes }) {
     const selection = billIndexes.map((billIndex) => bills[billIndex]);
     const client = clients.find(({ userRef }) => userRef === selection[0].record.ownerRef);
     const payableBills = await listPayableBills(client, selection);
@@ -79,9 +79,9 @@ export async function createPaymentScenario() {
   const cancelPayment = ({ client, id }) => client.post(`/payments/${id}/cancel`).expect(200);
 
   /** The payer cancels and pays again, and the gateway charges both orders. */
-  async function payTwice(payment) {
+  async function chargeBillsTwice(payment) {
     await cancelPayment(payment);
-    await pay({ billIndexes: [0, 1] });
+    await startPayment({ billIndexes: [0, 1] });
     for (const chargedPayment of [payments[0], payment]) {
       await chargeOrder(chargedPayment, { amountError: 0, hasCallback: true });
     }
@@ -105,11 +105,11 @@ export async function createPaymentScenario() {
     payerRefs,
     bills,
     charges,
-    pay,
+    startPayment,
     chargeOrder: bindToPayment(chargeOrder),
     failOrder: bindToPayment(failOrder),
     cancelPayment: bindToPayment(cancelPayment),
-    payTwice: bindToPayment(payTwice),
+    chargeBillsTwice: bindToPayment(chargeBillsTwice),
     runJobAfter,
     importBill,
     listOpenPayments: async () => (await Promise.all(payerRefs.map(services.paymentService.listOpenPayments))).flat(),

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { importQuestionBank } from '../../src/questions/importQuestionBank.js';
+import { importQuestionBank } from '../../src/records/questions/importQuestionBank.js';
 import { writeTemporaryFile } from './processes.js';
 import { api, database } from './testApp.js';
 

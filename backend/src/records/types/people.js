@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { isBan, isIdCardNumber } from 'taiwan-id-validator';
 import { people } from '../../db/schema/index.js';
-import { CREDENTIAL_COLUMN_NAMES } from '../../services/sessionService.js';
+import { CREDENTIAL_COLUMN_NAMES, revokeSessions } from '../../services/sessionService.js';
 import { computeHmac } from '../../utils/crypto.js';
 import { maskIdNumber, normalizeNationalId, normalizeUsername } from '../../utils/identity.js';
 import { areColumnsDistinct } from '../columnSql.js';
@@ -49,13 +49,11 @@ function convertToRow({ nationalId, ...person }, { config }) {
   };
 }
 
-async function deleteSessionsOfChangedCredentials(transaction) {
-  const changedPeople = sql`
+async function revokeSessionsOfChangedCredentials(transaction) {
+  const userRefQuery = sql`
     select user_ref from people stored join incoming using (user_ref)
     where ${areColumnsDistinct(CREDENTIAL_COLUMN_NAMES, 'stored', 'incoming')}`;
-  // A statement of its own, so that the deletion sees the sessions of the sign-ins that it waited for.
-  await transaction.execute(sql`select count(*) from (${changedPeople} for no key update of stored) locked`);
-  await transaction.execute(sql`delete from sessions where user_ref in (${changedPeople})`);
+  await revokeSessions(transaction, userRefQuery);
 }
 
 /** @type {import('./index.js').RecordType} */
@@ -73,5 +71,5 @@ export const personRecordType = {
   },
   transform: convertToRow,
   derivedColumns: { nationalIdHash: 'nationalId', maskedNationalId: 'nationalId', isForeignOrEntity: 'nationalId' },
-  beforeWrite: deleteSessionsOfChangedCredentials,
+  beforeWrite: revokeSessionsOfChangedCredentials,
 };

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { appointmentType, slots } from '../../db/schema/index.js';
+import { cancelBookingsOfWithdrawnSlots } from '../../services/appointments/bookingCancellation.js';
 import { areColumnsDistinct } from '../columnSql.js';
 import { parseTimestamp } from '../dateFields.js';
 import { createEnumParser, createIntegerParser, defineOptional, defineRequired, parseKey } from '../fields.js';
@@ -29,18 +30,7 @@ function createImmutableColumnCheck(columnName) {
   };
 }
 
-async function cancelWithdrawnBookings(transaction) {
-  await transaction.execute(sql`
-    with cancelled as (
-      update appointments set status = 'cancelled', cancellation_reason = 'slot_withdrawn', updated_at = now()
-      from incoming
-      where appointments.slot_id = incoming.id and incoming.voided_at is not null and status = 'booked'
-      returning slot_id
-    )
-    update slots set booked_count = booked_count - released.seat_count
-    from (select slot_id, count(*) as seat_count from cancelled group by slot_id) released
-    where slots.id = released.slot_id`);
-}
+const WITHDRAWN_SLOT_ID_QUERY = sql`select id from incoming where voided_at is not null`;
 
 /** @type {import('./index.js').RecordType} */
 export const slotRecordType = {
@@ -56,5 +46,5 @@ export const slotRecordType = {
     voidedAt: defineOptional(parseTimestamp),
   },
   checks: [CAPACITY_CHECK, ...['type', 'officeId', 'slotStart'].map(createImmutableColumnCheck)],
-  beforeWrite: cancelWithdrawnBookings,
+  beforeWrite: (transaction) => cancelBookingsOfWithdrawnSlots(transaction, WITHDRAWN_SLOT_ID_QUERY),
 };

@@ -5,13 +5,14 @@ import { appointments, slots } from '../../db/schema/index.js';
 import { createApiError, createInvalidRequestError, createNotFoundError } from '../../utils/apiError.js';
 import { assertMember } from '../accessRules.js';
 import { selectAppointments } from './appointmentService.js';
-import { assertCancellable, blockSlotImports } from './bookingRules.js';
-import { lockSlots, releaseSeat, reserveSeat } from './seats.js';
+import { cancelBooking } from './bookingCancellation.js';
+import { blockSlotImports } from './bookingRules.js';
+import { lockSlots, reserveSeat } from './seats.js';
 
 const NO_VEHICLE = { kind: null, plate: null };
 
-/** Also marks a booking whose time has passed, which takes it out of the one-booking index. */
-async function resolveActiveBooking(transaction, { userRef, type, now }) {
+/** Returns the booking that the one-booking index holds for `userRef` and `type`. Its slot may have started. */
+async function findOpenBooking(transaction, { userRef, type }) {
   const [booking] = await selectAppointments(
     transaction,
     userRef,
@@ -19,37 +20,29 @@ async function resolveActiveBooking(transaction, { userRef, type, now }) {
     eq(appointments.status, 'booked'),
     not(appointments.hasElapsed),
   );
-  if (!booking || booking.slotStart > now) {
-    return booking;
-  }
-  await transaction.update(appointments).set({ hasElapsed: true }).where(eq(appointments.id, booking.id));
-  return undefined;
+  return booking;
 }
 
-async function cancelBooking(transaction, booking, { cancellationReason, now }) {
-  assertCancellable(booking, now);
-  const changes = { status: 'cancelled', cancellationReason };
-  await transaction
-    .update(appointments)
-    .set({ ...changes, updatedAt: sql`now()` })
-    .where(eq(appointments.id, booking.id));
-  await releaseSeat(transaction, booking.slotId);
-  return { ...booking, ...changes };
+/** Takes `booking` out of the one-booking index. */
+async function markBookingElapsed(transaction, booking) {
+  await transaction.update(appointments).set({ hasElapsed: true }).where(eq(appointments.id, booking.id));
 }
 
 /** Returns the id of the appointment. A repeated request returns the id that the first one created. */
 async function bookSlot(transaction, { userRef, slot, kind, plate, replacesId, now }) {
   const { id: slotId, type } = slot;
-  const activeBooking = await resolveActiveBooking(transaction, { userRef, type, now });
-  if (activeBooking) {
-    if (activeBooking.slotId === slotId && activeBooking.kind === kind && activeBooking.plate === plate) {
-      return activeBooking.id;
+  const openBooking = await findOpenBooking(transaction, { userRef, type });
+  if (openBooking && openBooking.slotStart <= now) {
+    await markBookingElapsed(transaction, openBooking);
+  } else if (openBooking) {
+    if (openBooking.slotId === slotId && openBooking.kind === kind && openBooking.plate === plate) {
+      return openBooking.id;
     }
-    if (activeBooking.id !== replacesId) {
-      throw createApiError(409, 'already_booked', `appointment ${activeBooking.id} of type "${type}" is still active`);
+    if (openBooking.id !== replacesId) {
+      throw createApiError(409, 'already_booked', `appointment ${openBooking.id} of type "${type}" is still active`);
     }
-    await lockSlots(transaction, [slotId, activeBooking.slotId]);
-    await cancelBooking(transaction, activeBooking, { cancellationReason: 'replaced', now });
+    await lockSlots(transaction, [slotId, openBooking.slotId]);
+    await cancelBooking(transaction, openBooking, { cancellationReason: 'replaced', now });
   }
 
   await reserveSeat(transaction, slot, now);
@@ -76,7 +69,7 @@ export function createBookingService({ database, clock, appointmentService, vehi
     });
   }
 
-  async function resolveVehicle(session, slot, { plate, kind }) {
+  async function getBookingVehicle(session, slot, { plate, kind }) {
     if (slot.type !== 'inspection') {
       if (plate || kind) {
         throw createInvalidRequestError(`slotId ${slot.id} has type "${slot.type}", which takes no plate or kind`);
@@ -90,7 +83,7 @@ export function createBookingService({ database, clock, appointmentService, vehi
     return vehicleService.getOwnVehicle(session.userRef, { plate, kind });
   }
 
-  async function resolveReplacesId(session, slot, replacesId) {
+  async function getReplacedAppointmentId(session, slot, replacesId) {
     const { id, type } = await appointmentService.getAppointment(session, replacesId);
     if (type !== slot.type) {
       throw createInvalidRequestError(`replacesId ${id} has type "${type}"; expected "${slot.type}"`);
@@ -105,9 +98,9 @@ export function createBookingService({ database, clock, appointmentService, vehi
         throw createNotFoundError('slotId', bookingRequest.slotId);
       }
       const { userRef } = session;
-      const { kind, plate } = await resolveVehicle(session, slot, bookingRequest);
+      const { kind, plate } = await getBookingVehicle(session, slot, bookingRequest);
       const replacesId =
-        bookingRequest.replacesId && (await resolveReplacesId(session, slot, bookingRequest.replacesId));
+        bookingRequest.replacesId && (await getReplacedAppointmentId(session, slot, bookingRequest.replacesId));
 
       const id = await runBookingTransaction(userRef, (transaction) =>
         bookSlot(transaction, { userRef, slot, kind, plate, replacesId, now: clock.now() }),

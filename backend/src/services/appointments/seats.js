@@ -30,10 +30,3 @@ export async function reserveSeat(transaction, slot, now) {
     throw error;
   }
 }
-
-export async function releaseSeat(transaction, slotId) {
-  await transaction
-    .update(slots)
-    .set({ bookedCount: sql`${slots.bookedCount} - 1` })
-    .where(eq(slots.id, slotId));
-}

@@ -1,15 +1,15 @@
 import path from 'node:path';
-import { questionBanks } from '../db/schema/index.js';
+import { questionBanks } from '../../db/schema/index.js';
+import { createBank } from '../../services/questions/questionBank.js';
 import {
   createRowErrorReport,
   describeValue,
   FieldError,
   InvalidRecordsError,
   MAX_ROW_ERROR_COUNT,
-} from '../records/errors.js';
-import { createJsonSource } from '../records/sources.js';
+} from '../errors.js';
+import { createJsonSource } from '../sources.js';
 import { parseQuestion } from './parseQuestion.js';
-import { createBank } from './questionBank.js';
 
 // The length of the app's longest test.
 const MIN_QUESTION_COUNT = 50;

@@ -2,7 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createBank, createImage } from './questionBank.js';
 
-const DATA_DIRECTORY = path.join(import.meta.dirname, '../../data/questions');
+const DATA_DIRECTORY = path.join(import.meta.dirname, '../../../data/questions');
 
 const LAW_NAMES = {
   penaltyAct: { zh: '道路交通管理處罰條例', en: 'Road Traffic Management and Penalty Act' },

@@ -1,7 +1,7 @@
 import { readFile, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { FieldError } from '../records/errors.js';
-import { createImage } from './questionBank.js';
+import { createImage } from '../../services/questions/questionBank.js';
+import { FieldError } from '../errors.js';
 
 const MAX_IMAGE_BYTES = 200_000;
 const IMAGE_FORMATS = [
@@ -20,7 +20,7 @@ async function resolveImagePath(baseDirectory, relativePath) {
   return filePath;
 }
 
-/** @returns {Promise<import('./questionBank.js').QuestionImage>} */
+/** @returns {Promise<import('../../services/questions/questionBank.js').QuestionImage>} */
 export async function readImageFile(baseDirectory, relativePath) {
   const filePath = await resolveImagePath(baseDirectory, relativePath);
   const stats = await stat(filePath);

@@ -1,4 +1,4 @@
-import { describeValue, FieldError } from '../records/errors.js';
+import { describeValue, FieldError } from '../errors.js';
 import { readImageFile } from './readImageFile.js';
 
 const OPTION_COUNT = 3;
