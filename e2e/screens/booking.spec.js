@@ -103,14 +103,18 @@ test('booking a slot that fills up', async ({ app, page }) => {
 
 test('appointments', async ({ app, page }) => {
   const { member, plate } = await signInWithVehicle(app);
-  const book = (fields) => insertBooking(member, { office: SHILIN_OFFICE, ...fields });
+  const insertMemberBooking = (fields) => insertBooking(member, { office: SHILIN_OFFICE, ...fields });
   for (const status of ['attended', 'no_show']) {
-    await recordAttendance((await book({ slotStart: getSlotStartInHours(1) })).appointment, status);
+    await recordAttendance((await insertMemberBooking({ slotStart: getSlotStartInHours(1) })).appointment, status);
   }
-  const withdrawnBooking = await book({ type: 'bus_training', office: LONG_NAMED_OFFICE, slotStart: getSlotStart(9) });
+  const withdrawnBooking = await insertMemberBooking({
+    type: 'bus_training',
+    office: LONG_NAMED_OFFICE,
+    slotStart: getSlotStart(9),
+  });
   await withdrawSlot(withdrawnBooking.slot);
-  const imminentBooking = await book({ slotStart: getSlotStartInHours(20) });
-  await book({ type: 'inspection', plate, slotStart: getSlotStart(20, '11:00') });
+  const imminentBooking = await insertMemberBooking({ slotStart: getSlotStartInHours(20) });
+  await insertMemberBooking({ type: 'inspection', plate, slotStart: getSlotStart(20, '11:00') });
 
   await app.openPath('appointments');
   await captureAfterText(app, 'appointments.states.slot_withdrawn.label', 'appointments');

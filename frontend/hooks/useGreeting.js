@@ -1,6 +1,6 @@
 import { useLocale } from '../locales/useLocale';
 import { toTaipeiFields } from '../utils/dates';
-import { getDayPeriod, getGreetingName } from '../utils/greeting';
+import { getGreetingPeriod, getGreetingName } from '../utils/greeting';
 import { useNow } from './useNow';
 
 const GREETING_INTERVAL_MS = 10 * 60 * 1000;
@@ -9,6 +9,6 @@ const GREETING_INTERVAL_MS = 10 * 60 * 1000;
 export function useGreeting(name) {
   const { t } = useLocale();
   const hour = toTaipeiFields(useNow(GREETING_INTERVAL_MS)).getHours();
-  const greeting = t(`home.greetings.${getDayPeriod(hour)}`);
+  const greeting = t(`home.greetings.${getGreetingPeriod(hour)}`);
   return name ? t('home.namedGreeting', { greeting, name: getGreetingName(name) }) : greeting;
 }

@@ -1,7 +1,7 @@
 const THREE_CHARACTER_NAME_PATTERN = /^[\u4e00-\u9fff]{3}$/;
 
 /** @returns {'morning' | 'afternoon' | 'evening'} */
-export function getDayPeriod(hour) {
+export function getGreetingPeriod(hour) {
   if (hour >= 5 && hour < 12) {
     return 'morning';
   }

@@ -7,7 +7,7 @@ function buildBank(topicSizes) {
   return { items, images: Object.fromEntries(items.map(({ id }) => [id, `data:${id}`])) };
 }
 
-const countTopic = (items, topic) => items.filter((question) => question.topic === topic).length;
+const countTopicQuestions = (items, topic) => items.filter((question) => question.topic === topic).length;
 
 describe('drawQuestions', () => {
   it('repeats no question', () => {
@@ -19,13 +19,13 @@ describe('drawQuestions', () => {
   it('draws from the topics in proportion to their sizes', () => {
     const { items } = drawQuestions(buildBank({ signs: 300, speed: 100 }), 40);
 
-    expect(countTopic(items, 'speed')).toBe(10);
+    expect(countTopicQuestions(items, 'speed')).toBe(10);
   });
 
   it('includes even the smallest topic', () => {
     const { items } = drawQuestions(buildBank({ signs: 1000, cargo: 2 }), 40);
 
-    expect(countTopic(items, 'cargo')).toBe(1);
+    expect(countTopicQuestions(items, 'cargo')).toBe(1);
   });
 
   it('draws different questions each time', () => {

@@ -18,7 +18,7 @@ export function groupSlotsByDay(slots) {
   }));
 }
 
-export const getDayPeriod = ({ slotStart }) =>
+export const getSlotHalfDay = ({ slotStart }) =>
   toTaipeiFields(slotStart).getHours() < NOON_HOUR ? 'morning' : 'afternoon';
 
 /** Keeps the offices that have an `earliestSlot`, sorted by its `date`. Within a day they keep their order. */

@@ -4,7 +4,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useLocale } from '../../locales/useLocale';
-import { getDayPeriod } from '../../utils/slots';
+import { getSlotHalfDay } from '../../utils/slots';
 import { DayStrip } from './DayStrip';
 import { SlotOption } from './SlotOption';
 
@@ -36,7 +36,7 @@ export function SlotPicker({ selection, onFindEarliest }) {
         <TimeGrid
           key={period}
           title={t(`appointments.slots.${period}`)}
-          slots={day.slots.filter((daySlot) => getDayPeriod(daySlot) === period)}
+          slots={day.slots.filter((daySlot) => getSlotHalfDay(daySlot) === period)}
           selectedSlotId={slot?.id}
           onSelect={(slotId) => setSelection({ date: day.date, slotId })}
         />

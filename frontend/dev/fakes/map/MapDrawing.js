@@ -29,8 +29,9 @@ const ROADS = REGIONS.flatMap((region) => {
 function removeOverlappingLabels(labels) {
   const keptLabels = [];
   for (const label of labels) {
-    const overlaps = ({ x, y }) => Math.abs(x - label.x) < LABEL_SPACING.x && Math.abs(y - label.y) < LABEL_SPACING.y;
-    if (!keptLabels.some(overlaps)) {
+    const overlapsLabel = ({ x, y }) =>
+      Math.abs(x - label.x) < LABEL_SPACING.x && Math.abs(y - label.y) < LABEL_SPACING.y;
+    if (!keptLabels.some(overlapsLabel)) {
       keptLabels.push(label);
     }
   }
