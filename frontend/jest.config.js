@@ -8,9 +8,12 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const createProject = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['**/*.test.js'],
+  restoreMocks: true,
+  clearMocks: true,
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/mockNativeModules.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
   transformIgnorePatterns: [

@@ -12,13 +12,13 @@ import {
 import { createTestLocation } from '../../tests/support/testLocation';
 import { pressButton, pressOption } from '../../tests/support/userActions';
 
-const requestSpy = jest.spyOn(api, 'get');
-
+let requestSpy;
 let position;
 let office;
 let announcement;
 
 beforeEach(async () => {
+  requestSpy = jest.spyOn(api, 'get');
   position = generateRemotePosition();
   office = await insertOffice(position);
   announcement = await insertAnnouncement(office);
@@ -177,7 +177,7 @@ describe('a chosen region', () => {
     await insertAnnouncement(wuqiuOffice, { id: 'wuqiu', titleEn: 'Ferry delayed' });
   });
 
-  async function chooseWuqiu(buttonName) {
+  async function selectWuqiu(buttonName) {
     await pressButton(buttonName);
     await pressOption('Kinmen County');
     await pressOption('Wuqiu Township');
@@ -186,7 +186,7 @@ describe('a chosen region', () => {
 
   it('is remembered after a restart', async () => {
     const device = await renderHome({ permission: 'denied' });
-    await chooseWuqiu('City');
+    await selectWuqiu('City');
 
     await restartApp(device);
 
@@ -195,7 +195,7 @@ describe('a chosen region', () => {
 
   it("replaces the phone's position until the user switches back", async () => {
     await renderHome({ position });
-    await chooseWuqiu('Change area: My location');
+    await selectWuqiu('Change area: My location');
 
     await pressButton('Change area: Wuqiu Township');
     await pressButton('Use my location');
@@ -205,7 +205,7 @@ describe('a chosen region', () => {
 
   it('is not requested at startup once the user has switched back', async () => {
     const device = await renderHome({ position });
-    await chooseWuqiu('Change area: My location');
+    await selectWuqiu('Change area: My location');
     await pressButton('Change area: Wuqiu Township');
     await pressButton('Use my location');
     await screen.findByText(announcement.titleEn);

@@ -26,6 +26,16 @@ describe('answering', () => {
     expect(screen.getByRole('radio', { name: '3, Turn' })).toBeChecked();
   });
 
+  it('keeps an answer across a restart', async () => {
+    const device = await renderAttempt();
+    await pressOption('2, Stop');
+
+    await restartApp(device, { path: 'mock-test' });
+    await pressButton('Resume the test');
+
+    expect(await screen.findByRole('radio', { name: '2, Stop' })).toBeChecked();
+  });
+
   it('returns to a skipped question from the overview', async () => {
     await renderAttempt();
     await pressButton('Skip');
@@ -100,31 +110,42 @@ describe('leaving', () => {
 
     expect(await screen.findByText('Question 2 of 40')).toBeOnTheScreen();
   });
+});
 
-  it('keeps nothing of a discarded test', async () => {
-    const device = await renderAttempt();
+describe('discarding', () => {
+  async function discardTest() {
     await pressButton('Leave the test');
     await pressButton('Leave for now');
-
     await pressButton('Discard this test');
     await pressButton('Yes, discard it');
+  }
+
+  it('adds nothing to the history', async () => {
+    await renderAttempt();
+
+    await discardTest();
 
     expect(screen.getByText('No tests yet')).toBeOnTheScreen();
+  });
+
+  it("deletes the attempt's question file", async () => {
+    const device = await renderAttempt();
+
+    await discardTest();
+
     expect([...device.fileStorage.files.keys()]).toEqual(['question-bank-car-en.json']);
   });
 });
 
 describe('the time limit', () => {
-  it('keeps counting, and keeps the answers, across a restart', async () => {
+  it('keeps counting across a restart', async () => {
     const device = await renderAttempt();
-    await pressOption('2, Stop');
 
     advanceMinutes(10);
     await restartApp(device, { path: 'mock-test' });
     await pressButton('Resume the test');
 
-    expect(await screen.findByRole('radio', { name: '2, Stop' })).toBeChecked();
-    expect(screen.getByRole('timer', { name: '20 minutes left' })).toBeOnTheScreen();
+    expect(await screen.findByRole('timer', { name: '20 minutes left' })).toBeOnTheScreen();
   });
 
   it('submits a test that expired in the background', async () => {

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { api } from '../../services/api';
 import { queryClient } from '../../services/queryClient';
 import { buildBank, startTest, stubBankResponse } from '../../tests/support/mockTests';
 import { readAsyncStorage, renderApp, restartApp } from '../../tests/support/renderApp';
@@ -12,8 +11,6 @@ async function renderWithBank() {
   await screen.findByRole('button', { name: 'Start the test' });
   return device;
 }
-
-afterEach(() => jest.spyOn(api, 'get').mockRestore());
 
 it('says that the built-in questions are practice questions', async () => {
   await renderWithBank();

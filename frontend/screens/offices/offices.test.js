@@ -108,8 +108,6 @@ describe('polling', () => {
     requestSpy.mockClear();
   });
 
-  afterEach(() => requestSpy.mockRestore());
-
   it('refetches every 60 seconds', async () => {
     await advanceTime(2 * MINUTE_MS);
 

@@ -1,7 +1,9 @@
+import http from 'node:http';
 import timers from 'node:timers';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import * as ReactNative from 'react-native';
+import { MIDNIGHT_WAIT_TIMEOUT_MS, waitForStableDate } from './midnight';
 
 // React Native loads these on first use. With a cold transform cache that takes longer than a findBy query waits.
 const LAZY_EXPORTS = [
@@ -30,12 +32,18 @@ timeoutManager.setTimeoutProvider({
 
 configure({ asyncUtilTimeout: 15_000 });
 
+beforeEach(waitForStableDate, MIDNIGHT_WAIT_TIMEOUT_MS);
+
 beforeEach(() => {
   // Responses from the real server arrive at any time, so React must not expect every update inside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  jest.clearAllMocks();
 });
 
 afterEach(() => {
   jest.useRealTimers();
+});
+
+// A worker's keep-alive sockets outlive the test file, and each file's copy of axios adds its own listeners to them.
+afterAll(() => {
+  http.globalAgent.destroy();
 });
