@@ -8,4 +8,5 @@ export * from './payments.js';
 export * from './people.js';
 export * from './questions.js';
 export * from './rateLimits.js';
+export * from './ticketRequests.js';
 export * from './vehicles.js';
