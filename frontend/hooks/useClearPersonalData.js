@@ -7,11 +7,11 @@ import { personalStores, resetStores } from '../stores';
 export function useClearPersonalData() {
   const { notifications, pdfSharer } = useDevice();
 
-  return async function clearPersonalData() {
+  return async function clearPersonalData(keptStores = []) {
     abortPendingWrites();
     await Promise.all([
       removePersonalQueries(),
-      resetStores(personalStores),
+      resetStores(personalStores.filter((store) => !keptStores.includes(store))),
       pdfSharer.deletePdfs(),
       notifications.clearNotifications(),
     ]);
