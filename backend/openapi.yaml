@@ -498,7 +498,8 @@ paths:
       operationId: askAssistant
       summary: Answers a question
       description: |
-        With a session, which it does not extend, it answers from that person's records. 429 `rate_limited`.
+        With a session, which it does not extend, it answers from that person's records. The reply is in the language
+        of `text`, or in `locale` if `text` has no words. 429 `rate_limited`.
       x-access: public
       security: []
       requestBody:
@@ -608,6 +609,7 @@ components:
           SignIn,
           RestrictionNotice,
           Tickets,
+          TicketDetail,
           Checkout,
           Payment,
           Points,
@@ -1184,14 +1186,22 @@ components:
       required: [screen]
       properties:
         screen: { $ref: '#/components/schemas/ScreenName' }
+        params:
+          type: object
+          description: The route parameters of a screen that shows one record, such as `ticketNo`.
+          additionalProperties: { type: string }
     AssistantAnswer:
       type: object
+      description: With `isFallback`, it asks which of `suggestions` was meant, or declines if there are none.
       required: [text, links, isFallback, suggestions]
       properties:
         text: { type: string }
         links: { type: array, items: { $ref: '#/components/schemas/AssistantLink' } }
         isFallback: { type: boolean }
         suggestions: { type: array, description: The questions of the nearest topics., items: { type: string } }
+        question: { type: string, description: The topic question that `text` answers. }
+        source: { type: string, description: The articles of law behind `text`. }
+        otherMatches: { type: array, description: The questions of the next nearest topics., items: { type: string } }
 
     RecordBatch:
       type: object
