@@ -1,5 +1,5 @@
 import { isExists } from 'date-fns/isExists';
-import { getTaipeiDate, TAIPEI_OFFSET } from '../utils/time.js';
+import { DAY_MS, getTaipeiDate, TAIPEI_OFFSET } from '../utils/time.js';
 import { FieldError } from './errors.js';
 
 const ROC_YEAR_OFFSET = 1911;
@@ -77,3 +77,18 @@ export function parseDate(text) {
     ? getTaipeiDate(new Date(parseTimestamp(text)))
     : parseNormalizedDate(normalizedText);
 }
+
+/** Wraps `parse` for an event that has happened. A day of tolerance covers clocks and time zones. */
+function createPastParser(parse) {
+  return (text, { clock }) => {
+    const value = parse(text);
+    if (Date.parse(value) - clock.now() > DAY_MS) {
+      throw new FieldError('expected a date that is not in the future');
+    }
+    return value;
+  };
+}
+
+export const parsePastDate = createPastParser(parseDate);
+
+export const parsePastTimestamp = createPastParser(parseTimestamp);

@@ -1,8 +1,10 @@
+import { normalizePlate } from '../utils/plates.js';
 import { FieldError } from './errors.js';
 
 /**
  * @typedef {object} Field
- * @property {(text: string) => unknown} parse Receives trimmed, non-empty text. Throws a FieldError.
+ * @property {(text: string, context: object) => unknown} parse Receives trimmed, non-empty text. Throws a FieldError.
+ * @property {string[]} aliases The other names of the field's column, most of them Chinese.
  * @property {boolean} isRequired
  * @property {boolean} [isSensitive] Keeps the value out of error messages.
  */
@@ -17,10 +19,10 @@ const TRUE_WORDS = new Set(['true', 't', 'yes', 'y', '1', '是']);
 const FALSE_WORDS = new Set(['false', 'f', 'no', 'n', '0', '否']);
 
 /** @returns {Field} */
-export const defineRequired = (parse, options) => ({ parse, isRequired: true, ...options });
+export const defineRequired = (parse, aliases = [], options) => ({ parse, aliases, isRequired: true, ...options });
 
 /** An absent optional field keeps the stored value; an empty one resets it to the column's default, or null. */
-export const defineOptional = (parse, options) => ({ parse, isRequired: false, ...options });
+export const defineOptional = (parse, aliases = [], options) => ({ parse, aliases, isRequired: false, ...options });
 
 /** Free text is not normalized: NFKC would replace Chinese punctuation. */
 export function createTextParser(maxLength) {
@@ -47,12 +49,15 @@ export const createIntegerParser = (min, max) => createNumberParser(INTEGER_PATT
 
 export const createDecimalParser = (min, max) => createNumberParser(DECIMAL_PATTERN, 'a number', min, max);
 
-/** @param {string[]} values In lower case, such as a pgEnum's `enumValues`. */
-export function createEnumParser(values) {
+/** @param {Record<string, string[]>} aliasesByValue The values are in lower case. */
+export function createEnumParser(aliasesByValue) {
+  const entries = Object.entries(aliasesByValue);
+  const valuesByWord = new Map(entries.flatMap(([value, aliases]) => [value, ...aliases].map((word) => [word, value])));
+  const choices = entries.map(([value, [alias]]) => `${value} (${alias})`).join(', ');
   return (text) => {
-    const value = text.normalize('NFKC').toLowerCase();
-    if (!values.includes(value)) {
-      throw new FieldError(`expected one of ${values.join(', ')}`);
+    const value = valuesByWord.get(text.normalize('NFKC').toLowerCase());
+    if (!value) {
+      throw new FieldError(`expected one of ${choices}`);
     }
     return value;
   };
@@ -88,10 +93,7 @@ export function parseBoolean(text) {
 }
 
 export function parsePlate(text) {
-  const plate = text
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[\s\p{Dash}]+/gu, '-');
+  const plate = normalizePlate(text);
   if (!/^[\p{L}\d][\p{L}\d-]{1,11}$/u.test(plate)) {
     throw new FieldError('expected a plate such as ABC-1234');
   }

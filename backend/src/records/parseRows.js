@@ -15,10 +15,10 @@ function convertToText(value) {
 }
 
 /** Returns undefined for an absent value and null for an empty one. */
-function parseValue(field, value) {
+function parseValue(field, value, context) {
   const text = convertToText(value);
   if (text !== '') {
-    return field.parse(text);
+    return field.parse(text, context);
   }
   if (field.isRequired) {
     throw new FieldError('a value is required');
@@ -32,12 +32,12 @@ function assertFieldError(error) {
   }
 }
 
-function parseFields(fieldEntries, values) {
+function parseFields(fieldEntries, values, context) {
   const record = {};
   const errors = [];
   for (const [name, field] of fieldEntries) {
     try {
-      record[name] = parseValue(field, values[name]);
+      record[name] = parseValue(field, values[name], context);
     } catch (error) {
       assertFieldError(error);
       errors.push({ field: name, reason: error.message + (field.isSensitive ? '' : describeValue(values[name])) });
@@ -46,17 +46,26 @@ function parseFields(fieldEntries, values) {
   return { record, errors };
 }
 
-function createRowParser({ fields, transform }, context) {
+function assertDateOrder(record, [earlierName, laterName]) {
+  if (record[laterName] < record[earlierName]) {
+    throw new FieldError(`expected a date on or after ${earlierName}; received "${record[laterName]}"`, laterName);
+  }
+}
+
+function createRowParser({ fields, dateOrder, transform = (record) => record }, context) {
   const fieldEntries = Object.entries(fields);
   return (row) => {
     if (row.error) {
       return { errors: [{ reason: row.error }] };
     }
-    const { record, errors } = parseFields(fieldEntries, row.values);
-    if (!transform || errors.length > 0) {
+    const { record, errors } = parseFields(fieldEntries, row.values, context);
+    if (errors.length > 0) {
       return { record, errors };
     }
     try {
+      if (dateOrder) {
+        assertDateOrder(record, dateOrder);
+      }
       return { record: transform(record, context), errors };
     } catch (error) {
       assertFieldError(error);

@@ -1,15 +1,13 @@
 import { between, eq, sql } from 'drizzle-orm';
 import { coaches } from '../db/schema/index.js';
 import { createNotFoundError } from '../utils/apiError.js';
+import { filterByPlate, getPlateSearchKey } from '../utils/plates.js';
 
 const MAX_RESULT_COUNT = 10;
 const MAX_CODE_POINT = '\u{10FFFF}';
 
 // The expression of coaches_plate_search_index.
 const storedSearchKey = sql`(replace(${coaches.plate}, '-', '') collate "C")`;
-
-const normalizeCharacters = (plate) => plate.normalize('NFKC').toUpperCase();
-const createSearchKey = (plate) => normalizeCharacters(plate).replace(/[\s\p{Dash}]/gu, '');
 
 export function createCoachService({ database }) {
   const selectCoachesInRange = database
@@ -26,10 +24,9 @@ export function createCoachService({ database }) {
     .where(eq(storedSearchKey, sql.placeholder('searchKey')))
     .prepare('select_coaches_by_key');
 
-  /** The hyphen matters only where it tells two plates apart, as in FA-2233 and FA2-233. */
   async function findCoach(plate) {
-    const matches = await selectCoachesByKey.execute({ searchKey: createSearchKey(plate) });
-    return matches.length === 1 ? matches[0] : matches.find((coach) => coach.plate === normalizeCharacters(plate));
+    const matches = filterByPlate(await selectCoachesByKey.execute({ searchKey: getPlateSearchKey(plate) }), plate);
+    return matches.length === 1 ? matches[0] : undefined;
   }
 
   return {
@@ -44,7 +41,7 @@ export function createCoachService({ database }) {
     },
 
     async searchCoaches(platePrefix) {
-      const minKey = createSearchKey(platePrefix);
+      const minKey = getPlateSearchKey(platePrefix);
       return { items: minKey ? await selectCoachesInRange.execute({ minKey, maxKey: minKey + MAX_CODE_POINT }) : [] };
     },
   };

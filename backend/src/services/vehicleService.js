@@ -1,6 +1,7 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { mileageReadings, vehicles } from '../db/schema/index.js';
 import { createApiError, createInvalidRequestError, createNotFoundError } from '../utils/apiError.js';
+import { filterByPlate } from '../utils/plates.js';
 
 const READING_COUNT = 2;
 
@@ -15,23 +16,6 @@ const VEHICLE_COLUMNS = {
     else (${vehicles.nextInspection} + interval '1 month')::date
   end`,
 };
-
-const splitPlate = (plate) =>
-  plate
-    .normalize('NFKC')
-    .trim()
-    .toUpperCase()
-    .split(/[\s\p{Dash}]+/u);
-
-/** The hyphen matters only where it tells two plates apart, as with FA-2233 and FA2-233. */
-function filterByPlate(candidates, plate) {
-  const plateParts = splitPlate(plate);
-  // Stored plates are normalized on import.
-  const filterWithSeparator = (separator) =>
-    candidates.filter((vehicle) => vehicle.plate.replaceAll('-', separator) === plateParts.join(separator));
-  const exactMatches = filterWithSeparator('-');
-  return exactMatches.length > 0 ? exactMatches : filterWithSeparator('');
-}
 
 /**
  * Returns the first of `candidates` that a typed `plate` names, ignoring case, width and hyphen.

@@ -6,6 +6,11 @@ import { createEnumParser, defineRequired } from '../fields.js';
 
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
+const parseStatus = createEnumParser({
+  attended: ['已報到', '報到', '出席'],
+  no_show: ['未報到', '未到', '缺席'],
+});
+
 function parseUuid(text) {
   if (!UUID_PATTERN.test(text)) {
     throw new FieldError('expected a UUID');
@@ -36,8 +41,8 @@ export const attendanceRecordType = {
   table: appointments,
   key: ['id'],
   fields: {
-    appointmentId: defineRequired(parseUuid),
-    status: defineRequired(createEnumParser(['attended', 'no_show'])),
+    appointmentId: defineRequired(parseUuid, ['預約編號']),
+    status: defineRequired(parseStatus, ['狀態', '報到狀態']),
   },
   derivedColumns: { id: 'appointmentId' },
   transform: (record) => ({ ...record, id: record.appointmentId }),

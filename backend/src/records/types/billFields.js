@@ -1,12 +1,21 @@
-import { parseDate, parseTimestamp } from '../dateFields.js';
+import { parseDate, parsePastTimestamp } from '../dateFields.js';
 import { defineOptional, defineRequired, parseAmount, parseKey } from '../fields.js';
+import { OWNER_FIELDS, VOIDED_AT_FIELD } from './sharedFields.js';
 
 /** The fields that tickets and fuel fees share. */
 export const BILL_FIELDS = {
-  ownerRef: defineRequired(parseKey),
-  amount: defineRequired(parseAmount),
-  dueDate: defineRequired(parseDate),
-  paidAt: defineOptional(parseTimestamp),
-  receiptNo: defineOptional(parseKey),
-  voidedAt: defineOptional(parseTimestamp),
+  ...OWNER_FIELDS,
+  amount: defineRequired(parseAmount, ['金額', '應繳金額', '罰鍰', '罰鍰金額', '罰款', '罰款金額']),
+  dueDate: defineRequired(parseDate, [
+    '應到案日期',
+    '到案日期',
+    '到案期限',
+    '繳費期限',
+    '繳款期限',
+    '繳納期限',
+    '限繳日期',
+  ]),
+  paidAt: defineOptional(parsePastTimestamp, ['繳費日期', '繳款日期', '繳納日期']),
+  receiptNo: defineOptional(parseKey, ['收據號碼', '收據編號']),
+  voidedAt: VOIDED_AT_FIELD,
 };

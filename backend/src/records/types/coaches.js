@@ -3,6 +3,7 @@ import { coaches } from '../../db/schema/index.js';
 import { parseTimestamp } from '../dateFields.js';
 import { createIntegerParser, defineOptional, defineRequired, parseBoolean, parsePlate, parseText } from '../fields.js';
 import { createReportTimeCheck, POSITION_FIELDS } from './liveFields.js';
+import { PLATE_ALIASES } from './sharedFields.js';
 
 /** The PostgreSQL channel that receives the plate of each stored report. */
 export const COACH_CHANNEL = 'coach_reported';
@@ -20,14 +21,14 @@ export const coachRecordType = {
   table: coaches,
   key: ['plate'],
   fields: {
-    plate: defineRequired(parsePlate),
-    operator: defineRequired(parseText),
-    operatorEn: defineOptional(parseText),
+    plate: defineRequired(parsePlate, PLATE_ALIASES),
+    operator: defineRequired(parseText, ['業者', '業者名稱', '公司名稱']),
+    operatorEn: defineOptional(parseText, ['英文業者名稱']),
     ...POSITION_FIELDS,
-    speedKmh: defineRequired(createIntegerParser(0, MAX_SPEED_KMH)),
-    reportedAt: defineRequired(parseTimestamp),
-    inspectionValid: defineRequired(parseBoolean),
-    insuranceValid: defineRequired(parseBoolean),
+    speedKmh: defineRequired(createIntegerParser(0, MAX_SPEED_KMH), ['車速', '時速', '速度']),
+    reportedAt: defineRequired(parseTimestamp, ['回報時間', '定位時間']),
+    inspectionValid: defineRequired(parseBoolean, ['檢驗合格', '檢驗有效']),
+    insuranceValid: defineRequired(parseBoolean, ['保險有效']),
   },
   transform: createReportTimeCheck('reportedAt'),
   updateCondition: sql`incoming.reported_at >= stored.reported_at`,

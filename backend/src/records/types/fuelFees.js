@@ -1,14 +1,8 @@
-import { fuelFees, vehicleKind } from '../../db/schema/index.js';
+import { fuelFees } from '../../db/schema/index.js';
 import { parseYear } from '../dateFields.js';
-import {
-  createEnumParser,
-  createIntegerParser,
-  defineOptional,
-  defineRequired,
-  parseKey,
-  parsePlate,
-} from '../fields.js';
+import { createIntegerParser, defineOptional, defineRequired, parseKey } from '../fields.js';
 import { BILL_FIELDS } from './billFields.js';
+import { ID_ALIASES, VEHICLE_KEY_FIELDS } from './sharedFields.js';
 
 /** @type {import('./index.js').RecordType} */
 export const fuelFeeRecordType = {
@@ -16,11 +10,10 @@ export const fuelFeeRecordType = {
   table: fuelFees,
   key: ['id'],
   fields: {
-    id: defineRequired(parseKey),
-    kind: defineRequired(createEnumParser(vehicleKind.enumValues)),
-    plate: defineRequired(parsePlate),
-    year: defineRequired(parseYear),
-    quarter: defineOptional(createIntegerParser(1, 4)),
+    id: defineRequired(parseKey, [...ID_ALIASES, '單號', '繳費單號']),
+    ...VEHICLE_KEY_FIELDS,
+    year: defineRequired(parseYear, ['年度', '徵收年度', '開徵年度']),
+    quarter: defineOptional(createIntegerParser(1, 4), ['季別', '季']),
     ...BILL_FIELDS,
   },
 };

@@ -20,6 +20,7 @@ import { mileageReadingRecordType, vehicleRecordType } from './vehicles.js';
  * @property {import('drizzle-orm/pg-core').PgTable} table
  * @property {string[]} key The columns that identify a row.
  * @property {Record<string, import('../fields.js').Field>} fields Each is written to the column of its name, if any.
+ * @property {[string, string]} [dateOrder] Two date fields, of which the second must not be the earlier.
  * @property {(record: object, context: object) => object} [transform] Validates across fields and derives columns.
  * @property {Record<string, string>} [derivedColumns] Maps each column that `transform` adds to its source field.
  * @property {object[]} [checks] Further checks in SQL; see stagingChecks.js.

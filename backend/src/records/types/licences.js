@@ -1,6 +1,6 @@
-import { learnerPermits, licences, licenceStatus, pointEntries, vehicleKind } from '../../db/schema/index.js';
+import { learnerPermits, licences, pointEntries } from '../../db/schema/index.js';
 import { maskIdNumber, normalizeNationalId } from '../../utils/identity.js';
-import { parseDate, parseTimestamp } from '../dateFields.js';
+import { parseDate, parsePastDate } from '../dateFields.js';
 import {
   createEnumParser,
   createIntegerParser,
@@ -9,11 +9,21 @@ import {
   parseKey,
   parseText,
 } from '../fields.js';
+import { ID_ALIASES, OWNER_FIELDS, parseVehicleKind, VEHICLE_KIND_ALIASES, VOIDED_AT_FIELD } from './sharedFields.js';
+
+const EXPIRY_ALIASES = ['有效日期', '有效期限', '到期日期'];
 
 const LICENCE_KEY_FIELDS = {
-  ownerRef: defineRequired(parseKey),
-  kind: defineRequired(createEnumParser(vehicleKind.enumValues)),
+  ...OWNER_FIELDS,
+  kind: defineRequired(parseVehicleKind, VEHICLE_KIND_ALIASES),
 };
+
+const parseLicenceStatus = createEnumParser({
+  valid: ['有效', '正常'],
+  suspended: ['吊扣'],
+  revoked: ['吊銷', '註銷'],
+  expired: ['逾期', '過期'],
+});
 
 const parseLicenceNo = (text) => maskIdNumber(normalizeNationalId(parseKey(text)));
 
@@ -24,11 +34,11 @@ export const licenceRecordType = {
   key: ['ownerRef', 'kind'],
   fields: {
     ...LICENCE_KEY_FIELDS,
-    licenceNo: defineRequired(parseLicenceNo, { isSensitive: true }),
-    class: defineRequired(parseText),
-    classEn: defineOptional(parseText),
-    expiresAt: defineRequired(parseDate),
-    status: defineRequired(createEnumParser(licenceStatus.enumValues)),
+    licenceNo: defineRequired(parseLicenceNo, ['駕照號碼', '駕駛執照號碼'], { isSensitive: true }),
+    class: defineRequired(parseText, ['駕照種類', '駕照類別', '種類']),
+    classEn: defineOptional(parseText, ['英文駕照種類']),
+    expiresAt: defineRequired(parseDate, EXPIRY_ALIASES),
+    status: defineRequired(parseLicenceStatus, ['狀態', '駕照狀態']),
   },
 };
 
@@ -38,15 +48,16 @@ export const pointEntryRecordType = {
   table: pointEntries,
   key: ['id'],
   fields: {
-    id: defineRequired(parseKey),
+    id: defineRequired(parseKey, ID_ALIASES),
     ...LICENCE_KEY_FIELDS,
-    date: defineRequired(parseDate),
-    points: defineRequired(createIntegerParser(-12, 12)),
-    reason: defineRequired(parseText),
-    reasonEn: defineOptional(parseText),
-    expiresAt: defineRequired(parseDate),
-    voidedAt: defineOptional(parseTimestamp),
+    date: defineRequired(parsePastDate, ['記點日期', '違規日期', '日期']),
+    points: defineRequired(createIntegerParser(-12, 12), ['點數', '記點', '違規點數']),
+    reason: defineRequired(parseText, ['事由', '記點原因', '違規事實']),
+    reasonEn: defineOptional(parseText, ['英文事由']),
+    expiresAt: defineRequired(parseDate, EXPIRY_ALIASES),
+    voidedAt: VOIDED_AT_FIELD,
   },
+  dateOrder: ['date', 'expiresAt'],
 };
 
 /** @type {import('./index.js').RecordType} */
@@ -55,11 +66,12 @@ export const learnerPermitRecordType = {
   table: learnerPermits,
   key: ['permitNo'],
   fields: {
-    permitNo: defineRequired(parseKey),
-    ownerRef: defineRequired(parseKey),
-    class: defineRequired(parseText),
-    classEn: defineOptional(parseText),
-    issuedAt: defineRequired(parseDate),
-    expiresAt: defineRequired(parseDate),
+    permitNo: defineRequired(parseKey, ['學習駕駛證號碼', '學照號碼']),
+    ...OWNER_FIELDS,
+    class: defineRequired(parseText, ['駕照種類', '駕照類別', '種類']),
+    classEn: defineOptional(parseText, ['英文駕照種類']),
+    issuedAt: defineRequired(parsePastDate, ['發照日期', '發證日期']),
+    expiresAt: defineRequired(parseDate, EXPIRY_ALIASES),
   },
+  dateOrder: ['issuedAt', 'expiresAt'],
 };

@@ -5,8 +5,8 @@ import { createDecimalParser, defineRequired } from '../fields.js';
 const MAX_CLOCK_SKEW_MINUTES = 5;
 
 export const POSITION_FIELDS = {
-  lat: defineRequired(createDecimalParser(-90, 90)),
-  lng: defineRequired(createDecimalParser(-180, 180)),
+  lat: defineRequired(createDecimalParser(-90, 90), ['緯度', 'latitude']),
+  lng: defineRequired(createDecimalParser(-180, 180), ['經度', 'longitude', 'lon']),
 };
 
 /** Creates a `transform` that rejects a report from the future, which would block every later report as older. */

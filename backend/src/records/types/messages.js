@@ -3,6 +3,7 @@ import { messages } from '../../db/schema/index.js';
 import { buildNotificationQuery } from '../../services/messages/insertMessages.js';
 import { parseTimestamp } from '../dateFields.js';
 import { defineOptional, defineRequired, parseKey, parseLongText, parseText } from '../fields.js';
+import { ID_ALIASES, OWNER_FIELDS } from './sharedFields.js';
 
 // The stored row has the first recipient's flags, so another recipient would never see it as unread.
 const RECIPIENT_CHECK = {
@@ -25,13 +26,13 @@ export const messageRecordType = {
   table: messages,
   key: ['id'],
   fields: {
-    id: defineRequired(parseKey),
-    ownerRef: defineRequired(parseKey),
-    title: defineRequired(parseText),
-    titleEn: defineOptional(parseText),
-    body: defineRequired(parseLongText),
-    bodyEn: defineOptional(parseLongText),
-    eventStart: defineOptional(parseTimestamp),
+    id: defineRequired(parseKey, [...ID_ALIASES, '訊息編號']),
+    ...OWNER_FIELDS,
+    title: defineRequired(parseText, ['標題', '主旨']),
+    titleEn: defineOptional(parseText, ['英文標題']),
+    body: defineRequired(parseLongText, ['內容', '內文']),
+    bodyEn: defineOptional(parseLongText, ['英文內容']),
+    eventStart: defineOptional(parseTimestamp, ['活動時間', '開始時間']),
   },
   checks: [RECIPIENT_CHECK],
   afterWrite: notifyRecipients,

@@ -5,9 +5,10 @@ import { CREDENTIAL_COLUMN_NAMES, revokeSessions } from '../../services/sessionS
 import { computeHmac } from '../../utils/crypto.js';
 import { maskIdNumber, normalizeNationalId, normalizeUsername } from '../../utils/identity.js';
 import { areColumnsDistinct } from '../columnSql.js';
-import { parseDate } from '../dateFields.js';
+import { parsePastDate } from '../dateFields.js';
 import { FieldError } from '../errors.js';
 import { createTextParser, defineOptional, defineRequired, parseKey } from '../fields.js';
+import { PERSON_REF_ALIASES } from './sharedFields.js';
 
 const BCRYPT_HASH_PATTERN = /^\$2[aby]\$(0[4-9]|1[0-6])\$[./A-Za-z\d]{53}$/;
 const NATIONAL_PREFIX_PATTERN = /^[A-Z][12]/;
@@ -62,12 +63,12 @@ export const personRecordType = {
   table: people,
   key: ['userRef'],
   fields: {
-    userRef: defineRequired(parseKey),
-    nationalId: defineRequired(parseNationalId, { isSensitive: true }),
-    name: defineRequired(parseName, { isSensitive: true }),
-    birthDate: defineOptional(parseDate, { isSensitive: true }),
-    username: defineOptional(parseUsername, { isSensitive: true }),
-    passwordHash: defineOptional(parsePasswordHash, { isSensitive: true }),
+    userRef: defineRequired(parseKey, PERSON_REF_ALIASES),
+    nationalId: defineRequired(parseNationalId, ['身分證字號'], { isSensitive: true }),
+    name: defineRequired(parseName, ['姓名', '名稱', '車主姓名'], { isSensitive: true }),
+    birthDate: defineOptional(parsePastDate, ['出生日期', '出生年月日', '生日'], { isSensitive: true }),
+    username: defineOptional(parseUsername, ['帳號', '會員帳號'], { isSensitive: true }),
+    passwordHash: defineOptional(parsePasswordHash, ['密碼雜湊'], { isSensitive: true }),
   },
   transform: convertToRow,
   derivedColumns: { nationalIdHash: 'nationalId', maskedNationalId: 'nationalId', isForeignOrEntity: 'nationalId' },

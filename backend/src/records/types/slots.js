@@ -1,11 +1,19 @@
 import { sql } from 'drizzle-orm';
-import { appointmentType, slots } from '../../db/schema/index.js';
+import { slots } from '../../db/schema/index.js';
 import { cancelBookingsOfWithdrawnSlots } from '../../services/appointments/bookingCancellation.js';
 import { areColumnsDistinct } from '../columnSql.js';
 import { parseTimestamp } from '../dateFields.js';
-import { createEnumParser, createIntegerParser, defineOptional, defineRequired, parseKey } from '../fields.js';
+import { createEnumParser, createIntegerParser, defineRequired, parseKey } from '../fields.js';
+import { ID_ALIASES, OFFICE_ID_ALIASES, VOIDED_AT_FIELD } from './sharedFields.js';
 
 const MAX_CAPACITY = 9999;
+
+const parseSlotType = createEnumParser({
+  licence_car: ['汽車考照'],
+  licence_moto: ['機車考照'],
+  bus_training: ['大客車駕駛定期訓練'],
+  inspection: ['定期驗車', '驗車', '定期檢驗'],
+});
 
 // A row that withdraws the slot also frees the seats of its open bookings.
 const CAPACITY_CHECK = {
@@ -38,12 +46,12 @@ export const slotRecordType = {
   table: slots,
   key: ['id'],
   fields: {
-    id: defineRequired(parseKey),
-    type: defineRequired(createEnumParser(appointmentType.enumValues)),
-    officeId: defineRequired(parseKey),
-    slotStart: defineRequired(parseTimestamp),
-    capacity: defineRequired(createIntegerParser(0, MAX_CAPACITY)),
-    voidedAt: defineOptional(parseTimestamp),
+    id: defineRequired(parseKey, [...ID_ALIASES, '場次編號', '時段編號']),
+    type: defineRequired(parseSlotType, ['類別', '預約項目']),
+    officeId: defineRequired(parseKey, OFFICE_ID_ALIASES),
+    slotStart: defineRequired(parseTimestamp, ['場次時間', '開始時間', '時間']),
+    capacity: defineRequired(createIntegerParser(0, MAX_CAPACITY), ['名額', '人數上限']),
+    voidedAt: VOIDED_AT_FIELD,
   },
   checks: [CAPACITY_CHECK, ...['type', 'officeId', 'slotStart'].map(createImmutableColumnCheck)],
   beforeWrite: (transaction) => cancelBookingsOfWithdrawnSlots(transaction, WITHDRAWN_SLOT_ID_QUERY),

@@ -1,21 +1,9 @@
-import { mileageReadings, vehicleKind, vehicles } from '../../db/schema/index.js';
-import { parseDate, parseTimestamp } from '../dateFields.js';
-import {
-  createEnumParser,
-  createIntegerParser,
-  defineOptional,
-  defineRequired,
-  parseKey,
-  parsePlate,
-  parseText,
-} from '../fields.js';
+import { mileageReadings, vehicles } from '../../db/schema/index.js';
+import { parseDate, parsePastDate } from '../dateFields.js';
+import { createIntegerParser, defineOptional, defineRequired, parseKey, parseText } from '../fields.js';
+import { ID_ALIASES, OWNER_FIELDS, VEHICLE_KEY_FIELDS, VOIDED_AT_FIELD } from './sharedFields.js';
 
 const KILOMETRE_UNIT_PATTERN = /\s*(km|公里)$/i;
-
-const VEHICLE_KEY_FIELDS = {
-  kind: defineRequired(createEnumParser(vehicleKind.enumValues)),
-  plate: defineRequired(parsePlate),
-};
 
 const parseOdometerValue = createIntegerParser(0, 9_999_999);
 const parseKilometres = (text) => parseOdometerValue(text.normalize('NFKC').replace(KILOMETRE_UNIT_PATTERN, ''));
@@ -27,10 +15,10 @@ export const vehicleRecordType = {
   key: ['kind', 'plate'],
   fields: {
     ...VEHICLE_KEY_FIELDS,
-    ownerRef: defineRequired(parseKey),
-    nextInspection: defineOptional(parseDate),
-    inspectionDeadline: defineOptional(parseDate),
-    voidedAt: defineOptional(parseTimestamp),
+    ...OWNER_FIELDS,
+    nextInspection: defineOptional(parseDate, ['下次定檢日期', '下次檢驗日期', '指定檢驗日期']),
+    inspectionDeadline: defineOptional(parseDate, ['檢驗期限', '定檢期限']),
+    voidedAt: VOIDED_AT_FIELD,
   },
 };
 
@@ -40,11 +28,11 @@ export const mileageReadingRecordType = {
   table: mileageReadings,
   key: ['id'],
   fields: {
-    id: defineRequired(parseKey),
+    id: defineRequired(parseKey, ID_ALIASES),
     ...VEHICLE_KEY_FIELDS,
-    readAt: defineRequired(parseDate),
-    km: defineRequired(parseKilometres),
-    source: defineRequired(parseText),
-    sourceEn: defineOptional(parseText),
+    readAt: defineRequired(parsePastDate, ['登錄日期', '檢驗日期', '日期']),
+    km: defineRequired(parseKilometres, ['里程', '里程數', '公里數']),
+    source: defineRequired(parseText, ['來源', '資料來源']),
+    sourceEn: defineOptional(parseText, ['英文來源']),
   },
 };
