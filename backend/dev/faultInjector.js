@@ -1,18 +1,19 @@
 import { setTimeout } from 'node:timers/promises';
 import express from 'express';
 
-const MODES = ['delay', 'fail', 'refuse', 'none'];
+const MODES = ['delay', 'drop', 'fail', 'refuse', 'none'];
 // Longer than the app's timeout.
 const DEFAULT_DELAY_MS = 20_000;
 
-function isInScope(request, { path = '/', token }) {
-  return request.path.startsWith(path) && (!token || request.get('Authorization') === `Bearer ${token}`);
+function isInScope(request, { path = '/', method = request.method, token }) {
+  const isSessionInScope = !token || request.get('Authorization') === `Bearer ${token}`;
+  return request.path.startsWith(path) && request.method === method && isSessionInScope;
 }
 
 /**
- * `PUT /dev/faults` with `{ mode, delayMs?, path?, token? }` makes the API delay, fail (500) or refuse (401) until the
- * mode is set to `none`. `path` limits the fault to a path prefix, and `token` to one session. Each token has one
- * fault, and so has the API as a whole.
+ * `PUT /dev/faults` with `{ mode, delayMs?, path?, method?, token? }` makes the API delay, drop its reply after handling
+ * the request, fail (500) or refuse (401) until the mode is set to `none`. `path` limits the fault to a path prefix,
+ * `method` to one HTTP method, and `token` to one session. Each token has one fault, and so has the API as a whole.
  */
 export function createFaultInjector() {
   const faultsByToken = new Map();
@@ -40,6 +41,10 @@ export function createFaultInjector() {
         break;
       case 'refuse':
         response.status(401).json({ code: 'unauthorized', message: 'Injected fault' });
+        break;
+      case 'drop':
+        response.end = () => response.destroy();
+        next();
         break;
       case 'delay':
         await setTimeout(fault.delayMs ?? DEFAULT_DELAY_MS, undefined, { ref: false });

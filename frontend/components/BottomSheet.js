@@ -14,12 +14,14 @@ const SLIDE = { duration: 200 };
 const SHEET_MARGIN = 16;
 
 /**
- * Closes on Android back, on a tap outside and on a downward drag of its header.
+ * Closes on Android back, on a tap outside and on a downward drag of its header, unless `isBusy`: a sheet that
+ * has started a write stays open to show its result.
  * Content that can be tall must be a ScrollView or a FlatList.
  */
-export function BottomSheet({ isVisible, title, onClose, children }) {
+export function BottomSheet({ isVisible, isBusy = false, title, onClose, children }) {
   // A Modal is above every screen, so it would cover one that an expired session or a notification opens.
   const isFocused = useIsFocused();
+  const closeIfIdle = () => !isBusy && onClose();
   return (
     <Modal
       visible={isVisible && isFocused}
@@ -27,16 +29,16 @@ export function BottomSheet({ isVisible, title, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={closeIfIdle}
     >
       <GestureHandlerRootView>
-        <Pressable accessible={false} aria-hidden onPress={onClose} className="absolute inset-0 bg-scrim" />
+        <Pressable accessible={false} aria-hidden onPress={closeIfIdle} className="absolute inset-0 bg-scrim" />
         <KeyboardAvoidingView
           behavior="padding"
           pointerEvents="box-none"
           style={{ flex: 1, justifyContent: 'flex-end' }}
         >
-          <SheetPanel title={title} onClose={onClose}>
+          <SheetPanel title={title} isBusy={isBusy} onClose={closeIfIdle}>
             {children}
           </SheetPanel>
         </KeyboardAvoidingView>
@@ -45,12 +47,13 @@ export function BottomSheet({ isVisible, title, onClose, children }) {
   );
 }
 
-function SheetPanel({ title, onClose, children }) {
+function SheetPanel({ title, isBusy, onClose, children }) {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTER_OFFSET);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const dragGesture = usePanGesture({
+    enabled: !isBusy,
     runOnJS: true,
     onUpdate: (event) => offset.set(Math.max(event.translationY, 0)),
     onDeactivate: (event) => (event.translationY > DISMISS_OFFSET ? onClose() : offset.set(withTiming(0, SLIDE))),
@@ -74,7 +77,7 @@ function SheetPanel({ title, onClose, children }) {
               <Text role="heading" variant="title" className="flex-1">
                 {title}
               </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              <IconButton icon="close" label={t('common.close')} isDisabled={isBusy} onPress={onClose} />
             </View>
           </View>
         </GestureDetector>

@@ -5,7 +5,10 @@ import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
 import { Text } from './Text';
 
-/** Asks before an action. The caller closes it: at once, or when its request has succeeded. */
+/**
+ * Asks before an action. The caller closes it: at once, or when its request has succeeded.
+ * The user cannot dismiss it while `isLoading`.
+ */
 export function ConfirmSheet({
   isVisible,
   title,
@@ -20,7 +23,7 @@ export function ConfirmSheet({
 }) {
   const { t } = useLocale();
   return (
-    <BottomSheet isVisible={isVisible} title={title} onClose={onClose}>
+    <BottomSheet isVisible={isVisible} isBusy={isLoading} title={title} onClose={onClose}>
       <ScrollView contentContainerClassName="gap-2" alwaysBounceVertical={false}>
         <Text color="muted" className="mb-3">
           {message}
@@ -32,7 +35,12 @@ export function ConfirmSheet({
           isLoading={isLoading}
           onPress={onConfirm}
         />
-        <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onClose} />
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="secondary"
+          isDisabled={isLoading}
+          onPress={onClose}
+        />
       </ScrollView>
     </BottomSheet>
   );

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import {
   cancelAppointment,
   createAppointment,
@@ -11,6 +10,7 @@ import { DEADLINE_CHECK_INTERVAL_MS, hasStarted, isBeforeCancellationDeadline } 
 import { useListedItemQuery } from './useListedItemQuery';
 import { useNow } from './useNow';
 import { usePagedScreenQuery, useScreenQuery } from './useScreenQuery';
+import { useWriteMutation } from './useWriteMutation';
 
 const LIST_KEY = [PERSONAL_SCOPE, 'appointments', 'list'];
 const UPCOMING_KEY = [...LIST_KEY, 'upcoming'];
@@ -83,10 +83,21 @@ function invalidateBookings() {
   invalidatePersonalQueries('summary');
 }
 
+async function findCreatedAppointment({ slotId, plate = null, kind = null }) {
+  const { items } = await listAppointments({ period: 'upcoming' });
+  return items.find((item) => item.slotId === slotId && item.plate === plate && item.kind === kind);
+}
+
+async function findCancelledAppointment(appointmentId) {
+  const appointment = await getAppointment(appointmentId);
+  return appointment.cancellationReason === 'by_user' ? appointment : null;
+}
+
 /** `onSaved` runs even if the updated cache unmounts the caller, which a callback of `mutate` would not. */
-function useAppointmentMutation(mutationFn, onSaved) {
-  return useMutation({
+function useAppointmentMutation({ mutationFn, findResult, onSaved }) {
+  return useWriteMutation({
     mutationFn,
+    findResult,
     onSuccess: (appointment) => {
       cacheAppointment(appointment);
       onSaved(appointment);
@@ -95,6 +106,8 @@ function useAppointmentMutation(mutationFn, onSaved) {
   });
 }
 
-export const useCreateAppointment = ({ onCreated }) => useAppointmentMutation(createAppointment, onCreated);
+export const useCreateAppointment = ({ onCreated }) =>
+  useAppointmentMutation({ mutationFn: createAppointment, findResult: findCreatedAppointment, onSaved: onCreated });
 
-export const useCancelAppointment = ({ onCancelled }) => useAppointmentMutation(cancelAppointment, onCancelled);
+export const useCancelAppointment = ({ onCancelled }) =>
+  useAppointmentMutation({ mutationFn: cancelAppointment, findResult: findCancelledAppointment, onSaved: onCancelled });

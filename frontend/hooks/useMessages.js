@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { getMessage, listMessages, markAllMessagesRead, updateMessage } from '../services/messageService';
 import { invalidatePersonalQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
 import { useSession } from '../stores/sessionStore';
 import { useListedItemQuery } from './useListedItemQuery';
 import { usePagedScreenQuery, useScreenQuery } from './useScreenQuery';
 import { SUMMARY_QUERY } from './useSummary';
+import { useWriteMutation } from './useWriteMutation';
 
 const INBOX_KEY = [PERSONAL_SCOPE, 'messages', 'inbox'];
 
@@ -42,8 +42,10 @@ export function useMessage(messageId) {
 
 /** Takes `{ read }` or `{ addedToCalendar }`. */
 export function useUpdateMessage(messageId) {
-  return useMutation({
-    mutationFn: (changes) => updateMessage(messageId, changes),
+  const sendChanges = (changes) => updateMessage(messageId, changes);
+  return useWriteMutation({
+    mutationFn: sendChanges,
+    findResult: sendChanges,
     onSuccess: (message) => {
       queryClient.setQueryData(getMessageKey(messageId), (cachedMessage) => cachedMessage && message);
       updateInbox((listedMessage) => (listedMessage.id === messageId ? message : listedMessage));
@@ -52,8 +54,9 @@ export function useUpdateMessage(messageId) {
 }
 
 export function useMarkAllMessagesRead() {
-  return useMutation({
+  return useWriteMutation({
     mutationFn: markAllMessagesRead,
+    findResult: async () => (await SUMMARY_QUERY.queryFn()).unreadCount === 0,
     onSuccess: () => updateInbox((message) => ({ ...message, read: true })),
   });
 }

@@ -7,6 +7,7 @@ import { setPendingPaymentId } from '../stores/pendingPaymentStore';
 import { showToast } from '../stores/toastStore';
 import { buildPaymentRequest } from '../utils/bills';
 import { useScreenQuery } from './useScreenQuery';
+import { useWriteMutation } from './useWriteMutation';
 
 const PAYMENT_POLL_INTERVAL_MS = 3000;
 const PAYMENT_PAGE_KEY = ['paymentPage'];
@@ -43,15 +44,25 @@ export function usePayment(paymentId) {
 /** Takes the selected bills. They are refetched after a failure too, which may mean that the list is outdated. */
 export function useCreatePayment() {
   const { paymentBrowser } = useDevice();
-  return useMutation({
+  return useWriteMutation({
     mutationFn: (bills) => createPayment(buildPaymentRequest(bills, paymentBrowser.returnUrl)),
     onSuccess: cachePayment,
     onSettled: invalidateBills,
   });
 }
 
+async function findEndedPayment(paymentId) {
+  const payment = await getPayment(paymentId);
+  return payment.status === 'processing' ? null : payment;
+}
+
 export function useCancelPayment() {
-  return useMutation({ mutationFn: cancelPayment, onSuccess: cachePayment, onSettled: invalidateBills });
+  return useWriteMutation({
+    mutationFn: cancelPayment,
+    findResult: findEndedPayment,
+    onSuccess: cachePayment,
+    onSettled: invalidateBills,
+  });
 }
 
 /** Takes a payment, opens its page and asks the server for the outcome once the user is back. */

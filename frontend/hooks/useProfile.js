@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { getProfile, putAddresses, updatePreferences } from '../services/profileService';
 import { invalidatePersonalQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
 import { useScreenQuery } from './useScreenQuery';
 import { SUMMARY_QUERY } from './useSummary';
+import { useWriteMutation } from './useWriteMutation';
 
 const PROFILE_KEY = [PERSONAL_SCOPE, 'profile'];
 // Mutations of one scope run in series, so the last change is the one that the server keeps.
@@ -13,8 +13,9 @@ export function useProfile() {
 }
 
 export function useSaveAddresses() {
-  return useMutation({
+  return useWriteMutation({
     mutationFn: putAddresses,
+    findResult: putAddresses,
     onMutate: () => queryClient.cancelQueries({ queryKey: PROFILE_KEY }),
     onSuccess: (profile) => queryClient.setQueryData(PROFILE_KEY, profile),
   });
@@ -22,9 +23,10 @@ export function useSaveAddresses() {
 
 /** The app reads the preferences from the summary, so that is the cache to update. */
 export function useUpdatePreferences() {
-  return useMutation({
+  return useWriteMutation({
     scope: PREFERENCE_SCOPE,
     mutationFn: updatePreferences,
+    findResult: updatePreferences,
     onSuccess: (profile, changes) => {
       queryClient.setQueryData(
         SUMMARY_QUERY.queryKey,

@@ -10,6 +10,8 @@ export class ApiError extends Error {
     /** The server's `code`, or `timeout` or `network` when there was no response. */
     this.code = code;
     this.status = response?.status;
+    /** The server's own reply did not arrive. A proxy's error page has no `code`. */
+    this.isUnanswered = !response || (response.status >= 500 && !response.data?.code);
     this.retryAfterSeconds = Number(response?.headers['retry-after']) || undefined;
   }
 }

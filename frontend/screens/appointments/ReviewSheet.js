@@ -49,11 +49,8 @@ export function ReviewSheet({ draft: { slot, office, vehicle, replacedAppointmen
     });
   }
 
-  // The sheet stays open during the request, because it shows the failure.
-  const closeIfIdle = () => !creation.isPending && onClose();
-
   return (
-    <BottomSheet isVisible title={t('appointments.booking.review')} onClose={closeIfIdle}>
+    <BottomSheet isVisible isBusy={creation.isPending} title={t('appointments.booking.review')} onClose={onClose}>
       <ScrollView contentContainerClassName="gap-3" alwaysBounceVertical={false}>
         <BookingDetails
           {...slot}

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { expireSession } from '../../stores/sessionStore';
 import {
@@ -10,7 +10,7 @@ import {
   withdrawSlot,
 } from '../../tests/support/appointments';
 import { insertPerson } from '../../tests/support/records';
-import { renderApp, restartApp, setForeground, setOnline } from '../../tests/support/renderApp';
+import { renderApp, restartApp, setForeground, setOnline, setServerFault } from '../../tests/support/renderApp';
 import { createTestCalendar } from '../../tests/support/testCalendar';
 import { pressButton, pressOption, pressSegment, submitGuestForm } from '../../tests/support/userActions';
 
@@ -93,6 +93,27 @@ describe('an appointment', () => {
     expect(await screen.findByText('You cancelled this booking.')).toBeOnTheScreen();
   });
 
+  it('keeps the confirmation open until the cancellation has a result', async () => {
+    await openAppointment();
+    await setServerFault({ mode: 'delay', method: 'DELETE', delayMs: 3000 });
+    await cancelBooking();
+    const keepButton = await screen.findByRole('button', { name: 'Keep booking', disabled: true });
+
+    await fireEvent(keepButton, 'requestClose');
+
+    expect(screen.getByRole('button', { name: 'Yes, cancel it' })).toBeBusy();
+    expect(await screen.findByText('You cancelled this booking.')).toBeOnTheScreen();
+  });
+
+  it('is shown as cancelled when the reply to the cancellation is lost', async () => {
+    await openAppointment();
+    await setServerFault({ mode: 'drop', method: 'DELETE' });
+
+    await cancelBooking();
+
+    expect(await screen.findByText('Booking cancelled')).toBeOnTheScreen();
+  });
+
   it('says why it cannot be cancelled within 24 hours', async () => {
     await openAppointment({ slotFields: { slotStart: getSlotStartInHours(23) } });
 
@@ -124,6 +145,16 @@ describe('an appointment', () => {
 });
 
 describe('Change time', () => {
+  it('confirms the new time when the reply is lost', async () => {
+    const { office } = await openAppointment();
+    await reviewNewTime(office, '14:30');
+    await setServerFault({ mode: 'drop', method: 'POST' });
+
+    await pressButton('Confirm booking');
+
+    expect(await screen.findByText("You're booked")).toBeOnTheScreen();
+  });
+
   it('is disabled for the time that is already booked', async () => {
     await openAppointment();
     await pressButton('Change time');
