@@ -344,7 +344,7 @@ paths:
       summary: Books a slot
       description: |
         Booking a slot that the person already holds returns that appointment. An inspection needs a member and one
-        of their plates. 409 `slot_full`, `slot_unavailable`, `already_booked` or `cancellation_closed`.
+        of their plates. 409 `slot_full`, `slot_unavailable`, `already_booked`, `time_conflict` or `cancellation_closed`.
       x-access: national
       requestBody:
         required: true
@@ -372,7 +372,7 @@ paths:
       operationId: cancelAppointment
       summary: Cancels a booking, until 24 hours before its start
       description: |
-        Idempotent. 409 `cancellation_closed`.
+        Idempotent. 409 `cancellation_closed`, or `appointment_replaced` if its time was changed.
       x-access: national
       parameters:
         - $ref: '#/components/parameters/Uuid'
@@ -489,6 +489,10 @@ paths:
       responses:
         '200':
           description: The bank.
+          headers:
+            Json-Length:
+              description: The length of the decoded body in UTF-16 code units, for showing progress.
+              schema: { type: integer }
           content: { application/json: { schema: { $ref: '#/components/schemas/QuestionBank' } } }
         '204': { description: The caller's version is current. }
         default: { $ref: '#/components/responses/Error' }
@@ -1054,6 +1058,10 @@ components:
       required: [items]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Slot' } }
+        fullOfficeIds:
+          type: array
+          description: Without `officeId`, the offices whose future slots of the type are all full.
+          items: { type: string }
     AppointmentRequest:
       type: object
       additionalProperties: false
@@ -1065,9 +1073,10 @@ components:
         replacesId: { type: string, format: uuid }
     Appointment:
       type: object
-      required: [id, type, slotId, officeId, office, slotStart, plate, kind, status, cancellationReason]
+      required: [id, referenceNo, type, slotId, officeId, office, slotStart, plate, kind, status, cancellationReason]
       properties:
         id: { type: string, format: uuid }
+        referenceNo: { type: string, description: The number to quote at the counter. }
         type: { $ref: '#/components/schemas/AppointmentType' }
         slotId: { type: string }
         officeId: { type: string }
@@ -1076,12 +1085,17 @@ components:
         plate: { type: string, nullable: true }
         kind: { type: string, nullable: true, enum: [car, motorcycle, null] }
         status: { type: string, enum: [booked, cancelled, attended, no_show] }
-        cancellationReason: { type: string, nullable: true, enum: [by_user, replaced, slot_withdrawn, null] }
+        cancellationReason:
+          { type: string, nullable: true, enum: [by_user, replaced, slot_withdrawn, vehicle_removed, null] }
     AppointmentList:
       type: object
       required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Appointment' } }
+        withdrawnItems:
+          type: array
+          description: With `upcoming`, the future bookings that an office withdrew and the person has not booked again.
+          items: { $ref: '#/components/schemas/Appointment' }
         nextCursor: { type: string, nullable: true }
 
     Address:

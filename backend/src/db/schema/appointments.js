@@ -1,5 +1,16 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgSequence,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { timestamptz } from './columns.js';
 import { createOfficeReference } from './offices.js';
 import { createPersonReference } from './people.js';
@@ -12,7 +23,14 @@ export const appointmentType = pgEnum('appointment_type', [
   'inspection',
 ]);
 export const appointmentStatus = pgEnum('appointment_status', ['booked', 'cancelled', 'attended', 'no_show']);
-export const cancellationReason = pgEnum('cancellation_reason', ['by_user', 'replaced', 'slot_withdrawn']);
+export const cancellationReason = pgEnum('cancellation_reason', [
+  'by_user',
+  'replaced',
+  'slot_withdrawn',
+  'vehicle_removed',
+]);
+
+export const appointmentReferenceNos = pgSequence('appointment_reference_nos', { startWith: 1_000_001 });
 
 export const slots = pgTable(
   'slots',
@@ -35,6 +53,10 @@ export const appointments = pgTable(
   'appointments',
   {
     id: uuid().primaryKey().defaultRandom(),
+    // Digits only, so that it is easy to say at a counter in any language.
+    referenceNo: text()
+      .notNull()
+      .default(sql`nextval('appointment_reference_nos')::text`),
     ownerRef: createPersonReference(),
     slotId: text()
       .notNull()

@@ -7,11 +7,12 @@ import { OFFICE_LOCATION_COLUMNS } from './slotService.js';
 
 /** Selects the appointments of the person `userRef` in the API's shape. */
 export function selectAppointments(executor, userRef, ...conditions) {
-  const { id, type, slotId, plate, kind, status, cancellationReason } = appointments;
+  const { id, referenceNo, type, slotId, plate, kind, status, cancellationReason } = appointments;
   const { officeId, slotStart } = slots;
   return executor
     .select({
       id,
+      referenceNo,
       type,
       slotId,
       officeId,
