@@ -1,5 +1,15 @@
+const { withGradleProperties } = require('expo/config-plugins');
 const nativeTexts = require('./locales/native/en.json');
 const { palettes } = require('./theme/palettes');
+
+// By default Android limits all of AsyncStorage to 6 MB, which the query cache of a large fleet can exceed.
+const STORAGE_SIZE_PROPERTY = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '200' };
+
+const withStorageSize = (appConfig) =>
+  withGradleProperties(appConfig, (config) => ({
+    ...config,
+    modResults: [...config.modResults.filter(({ key }) => key !== STORAGE_SIZE_PROPERTY.key), STORAGE_SIZE_PROPERTY],
+  }));
 
 module.exports = {
   name: 'Luban',
@@ -35,6 +45,7 @@ module.exports = {
     },
   },
   plugins: [
+    withStorageSize,
     'expo-localization',
     'expo-web-browser',
     ['expo-calendar', { calendarPermission: nativeTexts.ios.NSCalendarsUsageDescription, remindersPermission: false }],

@@ -82,12 +82,12 @@ it('writes no personal query to the phone during sign-out', async () => {
   await screen.findByText('Total due');
   await restartApp(device, { path: 'settings' });
   await pressButton('Sign out');
-  AsyncStorage.setItem.mockClear();
+  AsyncStorage.multiSet.mockClear();
 
   await pressButton('Yes, sign out');
   await screen.findByText('Signed out');
 
-  expect(JSON.stringify(AsyncStorage.setItem.mock.calls)).not.toMatch(new RegExp(`amountDue|${ticket.ticketNo}`));
+  expect(JSON.stringify(AsyncStorage.multiSet.mock.calls)).not.toMatch(new RegExp(`amountDue|${ticket.ticketNo}`));
 });
 
 it('keeps the session across a restart', async () => {

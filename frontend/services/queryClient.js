@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { useSessionStore } from '../stores/sessionStore';
+import { chunkedStorage } from './chunkedStorage';
 
 const STORAGE_KEY = 'luban.queries';
 const STALE_TIME_MS = 30_000;
@@ -40,7 +40,7 @@ function shouldPersistQuery({ queryKey, state, meta }) {
 export function persistQueries() {
   return persistQueryClient({
     queryClient,
-    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: STORAGE_KEY }),
+    persister: createAsyncStoragePersister({ storage: chunkedStorage, key: STORAGE_KEY }),
     maxAge: MAX_CACHE_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
   });
@@ -54,5 +54,5 @@ export function invalidatePersonalQueries(...queryKey) {
 export async function removePersonalQueries() {
   queryClient.removeQueries({ queryKey: [PERSONAL_SCOPE] });
   // Saving is throttled. Deleting the stored copy now covers an app that is killed before the next save.
-  await AsyncStorage.removeItem(STORAGE_KEY);
+  await chunkedStorage.removeItem(STORAGE_KEY);
 }
