@@ -1,4 +1,5 @@
 import { useAddressDraftStore } from './addressDraftStore';
+import { useBillListStore } from './billListStore';
 import { useChatStore } from './chatStore';
 import { useMockAttemptStore } from './mockAttemptStore';
 import { useMockHistoryStore } from './mockHistoryStore';
@@ -10,7 +11,7 @@ import { useRegionStore } from './regionStore';
 import { useSettingsStore } from './settingsStore';
 
 /** Belong to the signed-in person, and are reset with the rest of their data. */
-export const personalStores = [useAddressDraftStore, useChatStore, usePendingPaymentStore];
+export const personalStores = [useAddressDraftStore, useBillListStore, useChatStore, usePendingPaymentStore];
 
 /** Belong to the phone, and are reset only by "Clear local data". */
 export const deviceStores = [
@@ -23,7 +24,7 @@ export const deviceStores = [
 ];
 
 /** The language survives "Clear local data", so that the user can still read the app. */
-export const persistedStores = [...personalStores, ...deviceStores, useSettingsStore];
+export const persistedStores = [...personalStores, ...deviceStores, useSettingsStore].filter((store) => store.persist);
 
 export function hydrateStores() {
   return Promise.all(persistedStores.map((store) => store.persist.rehydrate()));

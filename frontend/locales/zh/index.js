@@ -23,6 +23,7 @@ import points from './points.json';
 import settings from './settings.json';
 import signIn from './signIn.json';
 import tickets from './tickets.json';
+import ticketSearch from './ticketSearch.json';
 import vehicles from './vehicles.json';
 
 export const zh = {
@@ -51,5 +52,6 @@ export const zh = {
   settings,
   signIn,
   tickets,
+  ticketSearch,
   vehicles,
 };

@@ -1,0 +1,45 @@
+import { create } from 'zustand';
+import { getBillKey } from '../utils/bills';
+
+const EMPTY_LIST = { selectedKeys: new Set(), isPreselectionDone: false, searchText: '' };
+
+/**
+ * What the user has selected and typed in each list of bills, by list ID. It is not component state, because an expired
+ * session unmounts the screen. It is in memory only: a restart opens new lists.
+ */
+export const useBillListStore = create(() => ({}));
+
+const getBillList = (listId) => useBillListStore.getState()[listId] ?? EMPTY_LIST;
+
+/** Re-renders only when the result of `selector` changes. */
+export const useBillList = (listId, selector) => useBillListStore((lists) => selector(lists[listId] ?? EMPTY_LIST));
+
+function updateBillList(listId, changes) {
+  useBillListStore.setState({ [listId]: { ...getBillList(listId), ...changes } });
+}
+
+export function setSearchText(listId, searchText) {
+  updateBillList(listId, { searchText });
+}
+
+export function setBillsSelected(listId, bills, isSelected) {
+  const { selectedKeys } = getBillList(listId);
+  const billKeys = new Set(bills.map(getBillKey));
+  updateBillList(listId, {
+    selectedKeys: isSelected ? selectedKeys.union(billKeys) : selectedKeys.difference(billKeys),
+    isPreselectionDone: true,
+  });
+}
+
+/**
+ * The selection follows `preselectedBills` until the user changes it or the list `isLoaded` for the first time.
+ * Afterwards it only loses the bills that have left `bills`, so one that arrives or returns later is not selected.
+ */
+export function syncSelection(listId, { bills, preselectedBills, isLoaded }) {
+  const { selectedKeys, isPreselectionDone } = getBillList(listId);
+  if (isPreselectionDone) {
+    updateBillList(listId, { selectedKeys: selectedKeys.intersection(new Set(bills.map(getBillKey))) });
+  } else {
+    updateBillList(listId, { selectedKeys: new Set(preselectedBills.map(getBillKey)), isPreselectionDone: isLoaded });
+  }
+}
