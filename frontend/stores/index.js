@@ -4,6 +4,7 @@ import { useChatStore } from './chatStore';
 import { useMockAttemptStore } from './mockAttemptStore';
 import { useMockHistoryStore } from './mockHistoryStore';
 import { useMockOptionsStore } from './mockOptionsStore';
+import { useMockPracticeStore } from './mockPracticeStore';
 import { usePendingPaymentStore } from './pendingPaymentStore';
 import { usePromptStore } from './promptStore';
 import { useRecentCoachStore } from './recentCoachStore';
@@ -18,6 +19,7 @@ export const deviceStores = [
   useMockAttemptStore,
   useMockHistoryStore,
   useMockOptionsStore,
+  useMockPracticeStore,
   useRecentCoachStore,
   usePromptStore,
   useRegionStore,
