@@ -588,7 +588,7 @@ components:
         Any operation can return 400 `invalid_request`, 401 `unauthorized`, 404 `not_found`, 413 `payload_too_large`,
         500 `internal_error` or 503 `service_unavailable`. Another person's record is a 404.
       headers:
-        Retry-After: { description: 'Seconds to wait, with 423 and 429.', schema: { type: integer } }
+        Retry-After: { description: 'Seconds to wait, with 423, 429 and 503.', schema: { type: integer } }
       content: { application/json: { schema: { $ref: '#/components/schemas/Error' } } }
     Payment:
       description: The payment.

@@ -33,7 +33,7 @@ async function closeHttpServer(httpServer) {
  */
 export function startServer({ httpServer, wrapApp = (app) => app, ...dependencies }) {
   const { config, logger } = dependencies;
-  const database = createDatabase(config.databaseUrl, logger);
+  const database = createDatabase(config.databaseUrl, logger, config.databaseTimeoutMs);
   const app = createApp({ database, clock: systemClock, ...dependencies });
   const { services } = app.locals;
 

@@ -1,5 +1,6 @@
 import dotenv from 'dotenv';
 import { cleanEnv, email, host, makeValidator, port, str, url } from 'envalid';
+import { DEFAULT_DATABASE_TIMEOUT_MS } from '../db/database.js';
 
 const APP_RETURN_URL = 'luban://payment';
 const MAIL_SENDER_NAME = '路伴 Luban';
@@ -11,17 +12,23 @@ const defineSecretSetting = makeValidator((value) => {
   return value;
 });
 
-const defineCountSetting = makeValidator((value) => {
-  if (!/^\d+$/.test(value)) {
-    throw new Error(`expected a non-negative integer; received "${value}"`);
-  }
-  return Number(value);
-});
+function createIntegerValidator(minimum) {
+  return makeValidator((value) => {
+    if (!/^\d+$/.test(value) || Number(value) < minimum) {
+      throw new Error(`expected an integer of at least ${minimum}; received "${value}"`);
+    }
+    return Number(value);
+  });
+}
+
+const defineCountSetting = createIntegerValidator(0);
+const defineDurationSetting = createIntegerValidator(1);
 
 const DATABASE_SETTINGS = { DATABASE_URL: url() };
 const RECORD_SETTINGS = { ...DATABASE_SETTINGS, NATIONAL_ID_HMAC_KEY: defineSecretSetting() };
 const SERVER_SETTINGS = {
   ...RECORD_SETTINGS,
+  DATABASE_TIMEOUT_MS: defineDurationSetting({ default: DEFAULT_DATABASE_TIMEOUT_MS }),
   HOST: host({ default: '127.0.0.1' }),
   PORT: port({ default: 3000 }),
   PUBLIC_URL: url(),
@@ -56,6 +63,7 @@ export function loadServerConfig(environment) {
   const settings = cleanEnv(environment, SERVER_SETTINGS);
   return {
     ...loadRecordConfig(environment),
+    databaseTimeoutMs: settings.DATABASE_TIMEOUT_MS,
     host: settings.HOST,
     port: settings.PORT,
     publicUrl: settings.PUBLIC_URL.replace(/\/$/, ''),

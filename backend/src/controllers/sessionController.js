@@ -1,7 +1,11 @@
+import { ipKeyGenerator } from 'express-rate-limit';
+
 export function createSessionController({ signInService, sessionService }) {
   return {
     async createSession(request, response) {
-      response.status(201).json(await signInService.signIn(request.body));
+      // One IPv6 subscriber has a whole subnet, which this reduces to one key.
+      const clientAddress = ipKeyGenerator(request.ip);
+      response.status(201).json(await signInService.signIn(request.body, clientAddress));
     },
 
     /** The access middleware has already extended the session. */

@@ -1,26 +1,16 @@
 import { fileURLToPath } from 'node:url';
-import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import pg from 'pg';
+import { CommandPool, createQueryBuilder, ServerPool } from './pools.js';
 
 /** @typedef {ReturnType<typeof createDatabase>} Database */
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
-const CONNECTION_TIMEOUT_MS = 5000;
-const KEEP_ALIVE_DELAY_MS = 10_000;
+// A write may wait for a lock, wait for a connection and run for this long each, and still end within the app's 15 seconds.
+export const DEFAULT_DATABASE_TIMEOUT_MS = 4000;
 
-export function createDatabase(databaseUrl, logger) {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // Detects a connection that ended without a packet, as in a failover. A listening client would otherwise never notice.
-    keepAlive: true,
-    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-  });
-  // Without these listeners a dropped connection ends the process. A client in use also rejects its query.
-  pool.on('error', (error) => logger?.warn({ error }, 'idle database connection lost'));
-  pool.on('connect', (client) => client.on('error', () => {}));
-  return drizzle({ client: pool, casing: 'snake_case' });
+/** For a server process: see ServerPool for its limits. */
+export function createDatabase(databaseUrl, logger, timeoutMs = DEFAULT_DATABASE_TIMEOUT_MS) {
+  return createQueryBuilder(new ServerPool({ connectionString: databaseUrl, logger, timeoutMs }));
 }
 
 export function closeDatabase(database) {
@@ -31,9 +21,10 @@ export function migrateDatabase(database) {
   return migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
 }
 
-/** Calls `callback(database)` with a pool that is closed afterwards. */
+/** Calls `callback(database)` with a pool that has no query timeout, and is closed afterwards. */
 export async function runWithDatabase(databaseUrl, callback) {
-  const database = createDatabase(databaseUrl);
+  const pool = new CommandPool({ connectionString: databaseUrl, timeoutMs: DEFAULT_DATABASE_TIMEOUT_MS });
+  const database = createQueryBuilder(pool);
   try {
     return await callback(database);
   } finally {
@@ -42,14 +33,11 @@ export async function runWithDatabase(databaseUrl, callback) {
 }
 
 /**
- * Calls `callback(transaction, client)` in a transaction. Use it instead of `database.transaction`, which never returns
- * its connection to the pool if BEGIN fails.
+ * Calls `callback(transaction, client)` in a transaction. A server calls it again after a lock conflict, so it must have
+ * no effect outside the database. It must not wait for another service, or query through `database`.
+ *
+ * @param {{ workload?: import('./pools.js').Workload }} [options]
  */
-export async function runTransaction(database, callback) {
-  const client = await database.$client.connect();
-  try {
-    return await drizzle({ client, casing: 'snake_case' }).transaction((transaction) => callback(transaction, client));
-  } finally {
-    client.release();
-  }
+export function runTransaction(database, callback, { workload = 'request' } = {}) {
+  return database.$client.runTransaction(callback, workload);
 }

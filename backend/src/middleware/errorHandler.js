@@ -1,7 +1,13 @@
-import { isDatabaseUnavailable, isInvalidValueError } from '../db/errors.js';
+import { isDatabaseUnavailable, isInvalidValueError, isLockConflict } from '../db/errors.js';
 import { createApiError, createInvalidRequestError, createNotFoundError } from '../utils/apiError.js';
+import { OverloadError } from '../utils/boundedQueue.js';
 
 const CODES_BY_STATUS = { 401: 'unauthorized', 404: 'not_found', 413: 'payload_too_large' };
+const UNAVAILABLE_RETRY_AFTER_SECONDS = 5;
+
+function createUnavailableError(message) {
+  return createApiError(503, 'service_unavailable', message, { retryAfterSeconds: UNAVAILABLE_RETRY_AFTER_SECONDS });
+}
 
 function convertToApiError(error) {
   if (error.apiCode) {
@@ -17,8 +23,14 @@ function convertToApiError(error) {
   if (isInvalidValueError(error)) {
     return createInvalidRequestError('A parameter is out of range, malformed or contains a NUL character');
   }
+  if (error instanceof OverloadError) {
+    return createUnavailableError(error.message);
+  }
+  if (isLockConflict(error)) {
+    return createUnavailableError('The request timed out, usually on a record that an import has locked');
+  }
   if (isDatabaseUnavailable(error)) {
-    return createApiError(503, 'service_unavailable', 'The database is unavailable');
+    return createUnavailableError('The database is unavailable');
   }
   return createApiError(500, 'internal_error', 'Internal server error');
 }

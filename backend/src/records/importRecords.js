@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm';
 import { runTransaction } from '../db/database.js';
 import { acquireTransactionLock, getImportLockName } from '../db/locks.js';
+import { recordImports } from '../db/schema/index.js';
 import { createRowErrorReport } from './errors.js';
 import { parseRows } from './parseRows.js';
 import {
@@ -7,10 +9,21 @@ import {
   createStagingTable,
   deleteRepeatedRows,
   insertNewRows,
+  lockChangedRows,
   mergeStoredValues,
   updateChangedRows,
 } from './staging.js';
 import { checkStagedRows, createKeyConflictErrors } from './stagingChecks.js';
+
+async function storeImportResult(transaction, { recordType, importedAt, changedRowCount }) {
+  await transaction
+    .insert(recordImports)
+    .values({ recordType: recordType.name, importedAt, changedRowCount })
+    .onConflictDoUpdate({
+      target: recordImports.recordType,
+      set: { importedAt, changedRowCount: sql`${recordImports.changedRowCount} + ${changedRowCount}` },
+    });
+}
 
 /**
  * Inserts or updates all the rows of `source` in one transaction, or throws an InvalidRecordsError and writes nothing.
@@ -25,7 +38,7 @@ import { checkStagedRows, createKeyConflictErrors } from './stagingChecks.js';
 export function importRecords({ database, clock, config, recordType, source, options = {}, onProgress }) {
   const context = { clock, config, options };
 
-  return runTransaction(database, async (transaction, client) => {
+  async function importRows(transaction, client) {
     const rowErrors = [];
     const rows = parseRows({ recordType, source, context, rowErrors });
     await createStagingTable(transaction, recordType);
@@ -36,6 +49,9 @@ export function importRecords({ database, clock, config, recordType, source, opt
     await mergeStoredValues(transaction, recordType);
     const conflictingRows = await deleteRepeatedRows(transaction, recordType);
     rowErrors.push(...createKeyConflictErrors(conflictingRows, recordType, source));
+    if (recordType.shouldLockChangedRows) {
+      await lockChangedRows(transaction, recordType);
+    }
     rowErrors.push(...(await checkStagedRows(transaction, recordType, source)));
     if (rowErrors.length > 0) {
       throw createRowErrorReport(rowErrors, source);
@@ -45,6 +61,10 @@ export function importRecords({ database, clock, config, recordType, source, opt
     const updatedCount = await updateChangedRows(transaction, recordType);
     const insertedCount = await insertNewRows(transaction, recordType);
     await recordType.afterWrite?.(transaction, context);
+    const changedRowCount = insertedCount + updatedCount;
+    await storeImportResult(transaction, { recordType, importedAt: clock.now(), changedRowCount });
     return { rowCount, insertedCount, updatedCount };
-  });
+  }
+
+  return runTransaction(database, importRows, { workload: 'import' });
 }

@@ -109,6 +109,18 @@ export async function deleteRepeatedRows(transaction, recordType) {
   return rows;
 }
 
+/** Locks the stored rows that the import will update, and no others. */
+export async function lockChangedRows(transaction, recordType) {
+  const { table, key } = recordType;
+  await transaction.execute(sql`
+    select count(*) from (
+      select from ${table} stored join incoming on ${areColumnsEqual(key, 'stored', 'incoming')}
+      where ${areColumnsDistinct(getColumnNames(recordType), 'stored', 'incoming')}
+      order by ${listColumns(key, 'stored')}
+      for no key update of stored
+    ) locked`);
+}
+
 /** Skips unchanged rows, so that `updatedAt` moves only when a value does. Returns the number of updated rows. */
 export async function updateChangedRows(transaction, recordType) {
   const { table, key, updateCondition = sql`true` } = recordType;

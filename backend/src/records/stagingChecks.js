@@ -5,7 +5,7 @@ import { describeValue, MAX_ROW_ERROR_COUNT } from './errors.js';
 import { selectRepeatedValues } from './staging.js';
 
 // A check is `{ columnNames, query, describe }`. Its query returns the `source_position` of each invalid staged row.
-// Foreign keys and unique constraints are read from the Drizzle schema.
+// Foreign keys, unique constraints and unique indexes are read from the Drizzle schema. An index's predicate is ignored.
 
 const getNames = (columns) => columns.map((column) => column.name);
 
@@ -56,10 +56,11 @@ function createUniqueChecks({ table, key }, columnNames, positionLabel) {
 }
 
 function createChecks(recordType, positionLabel) {
-  const { columns, foreignKeys, uniqueConstraints } = getTableConfig(recordType.table);
+  const { columns, foreignKeys, indexes, uniqueConstraints } = getTableConfig(recordType.table);
   const uniqueColumnSets = [
     ...columns.filter((column) => column.isUnique).map((column) => [column.name]),
     ...uniqueConstraints.map((constraint) => getNames(constraint.columns)),
+    ...indexes.filter(({ config }) => config.unique).map(({ config }) => getNames(config.columns)),
   ];
   const stagedNames = getColumnNames(recordType);
   return [

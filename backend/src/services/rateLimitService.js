@@ -1,5 +1,5 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { eq, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, not, sql } from 'drizzle-orm';
 import { rateLimits } from '../db/schema/index.js';
 import { computeHmac } from '../utils/crypto.js';
 
@@ -22,8 +22,18 @@ export function createRateLimitService({ database, clock, config }) {
     })
     .returning({ hitCount: rateLimits.hitCount, resetAt: rateLimits.resetAt })
     .prepare('upsert_rate_limit_counter');
+  const selectCounter = database
+    .select({ hitCount: rateLimits.hitCount, resetAt: rateLimits.resetAt })
+    .from(rateLimits)
+    .where(and(eq(rateLimits.keyHash, sql.placeholder('keyHash')), not(isExpired)))
+    .prepare('select_rate_limit_counter');
 
   return {
+    async findCounter(key) {
+      const [counter] = await selectCounter.execute({ keyHash: hashKey(key), now: clock.now() });
+      return counter;
+    },
+
     async incrementCounter(key, windowMs) {
       const now = clock.now();
       const [counter] = await upsertCounter.execute({

@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import DataLoader from 'dataloader';
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, lte, sql } from 'drizzle-orm';
 import { people, sessions } from '../db/schema/index.js';
 import { MINUTE_MS } from '../utils/time.js';
 
@@ -18,25 +18,18 @@ const hashToken = (token) => hash('sha256', token);
 export const CREDENTIAL_COLUMN_NAMES = ['nationalIdHash', 'birthDate', 'username', 'passwordHash'];
 
 /**
- * Deletes the sessions of several people, and blocks their sign-ins until `transaction` ends.
+ * Ends the sessions of several people when `transaction` commits, including those that they create until then. It locks
+ * no session, so they can sign in and use the app meanwhile.
  *
  * @param {import('drizzle-orm').SQL} userRefQuery Selects the `user_ref` of each person.
  */
 export async function revokeSessions(transaction, userRefQuery) {
-  // A statement of its own, so that the deletion sees the sessions of the sign-ins that it waited for.
   await transaction.execute(sql`
-    select count(*) from (select from people where user_ref in (${userRefQuery}) for no key update) locked`);
-  await transaction.execute(sql`delete from sessions where user_ref in (${userRefQuery})`);
+    update people set credential_version = credential_version + 1 where user_ref in (${userRefQuery})`);
 }
 
-/**
- * The row lock makes an import of the person wait, and then see the session. If the import came first, the insert fails
- * at once: sign-ins that waited for a long import would use up the pool.
- */
 function prepareSessionInsert(database) {
-  const conditions = CREDENTIAL_COLUMN_NAMES.map(
-    (name) => sql`${people[name]} is not distinct from ${sql.placeholder(name)}`,
-  );
+  const hasCredentialVersion = eq(people.credentialVersion, sql.placeholder('credentialVersion'));
   const newSession = database
     .select({
       tokenHash: sql`${sql.placeholder('tokenHash')}`,
@@ -44,18 +37,22 @@ function prepareSessionInsert(database) {
       mode: sql`${sql.placeholder('mode')}`,
       isForeignOrEntity: people.isForeignOrEntity,
       expiresAt: sql`${sql.placeholder('expiresAt')}`,
+      credentialVersion: people.credentialVersion,
     })
     .from(people)
-    .where(and(eq(people.userRef, sql.placeholder('userRef')), ...conditions))
-    .for('share', { noWait: true });
+    .where(and(eq(people.userRef, sql.placeholder('userRef')), hasCredentialVersion));
   return database.insert(sessions).select(newSession).prepare('insert_session');
 }
 
 /** The requests of one event loop iteration share one query. Nothing is cached: each lookup reads the table. */
 function createSessionLoader(database) {
   const selectSessions = database
-    .select()
+    .select(getTableColumns(sessions))
     .from(sessions)
+    .innerJoin(
+      people,
+      and(eq(people.userRef, sessions.userRef), eq(people.credentialVersion, sessions.credentialVersion)),
+    )
     .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
     .prepare('select_sessions');
 
@@ -80,11 +77,10 @@ export function createSessionService({ database, clock }) {
 
   return {
     /** Returns null if the stored credentials are no longer those of `person`, a row of `people`. */
-    async createSession(person, mode) {
-      const { userRef, isForeignOrEntity } = person;
+    async createSession({ userRef, isForeignOrEntity, credentialVersion }, mode) {
       const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
       const session = { mode, userRef, isForeignOrEntity, expiresAt: addMinutes(clock.now(), IDLE_TIMEOUT_MINUTES) };
-      const { rowCount } = await insertSession.execute({ ...person, ...session, tokenHash: hashToken(token) });
+      const { rowCount } = await insertSession.execute({ ...session, credentialVersion, tokenHash: hashToken(token) });
       return rowCount > 0 ? { ...session, token } : null;
     },
 

@@ -1,16 +1,14 @@
 import bcrypt from 'bcrypt';
 import { describe, expect, it, vi } from 'vitest';
-import { runTransaction } from '../../src/db/database.js';
-import { people, sessions } from '../../src/db/schema/index.js';
-import { createSessionService } from '../../src/services/sessionService.js';
-import { signInAsGuest, signInAsMember } from '../support/clients.js';
+import { createMemberClient, signInAsGuest, signInAsMember } from '../support/clients.js';
 import { clock } from '../support/clock.js';
-import { waitForBlockedQuery } from '../support/connections.js';
 import { startUncommittedImport } from '../support/imports.js';
 import { hashPassword, insertPerson, updatePerson } from '../support/people.js';
-import { database } from '../support/testApp.js';
+import { api } from '../support/testApp.js';
 
 const NEW_PASSWORD = { passwordHash: hashPassword('new-password') };
+
+const extendSession = ({ token }) => api.post('/session/extend').auth(token, { type: 'bearer' });
 
 describe('a sign-in', () => {
   it('is rejected if the password changes while it is being compared', async () => {
@@ -22,36 +20,59 @@ describe('a sign-in', () => {
 
     expect((await signInAsMember(person)).status).toBe(401);
   });
+});
 
-  it.each([
-    ['passwordHash', NEW_PASSWORD, signInAsMember],
-    ['birthDate', { birthDate: '1990-01-01' }, signInAsGuest],
-  ])('is unavailable during an import that changes %s', async (_fieldName, changes, signIn) => {
+describe.each([
+  ['passwordHash', NEW_PASSWORD, signInAsMember],
+  ['username', { username: 'renamed' }, signInAsMember],
+  ['birthDate', { birthDate: '1990-01-01' }, signInAsGuest],
+  ['nationalId', { nationalId: 'A123456789' }, signInAsGuest],
+])('a sign-in during an import that changes %s', (_fieldName, changes, signIn) => {
+  it('gives a session that works until the commit', async () => {
     const person = await insertPerson();
     await startUncommittedImport('people', [{ ...person, ...changes }]);
 
-    expect((await signIn(person)).status).toBe(503);
+    const { body } = await signIn(person).expect(201);
+
+    expect((await extendSession(body)).status).toBe(204);
   });
 
-  it('succeeds during an import that leaves the person unchanged', async () => {
+  it('loses its session at the commit', async () => {
     const person = await insertPerson();
-    await startUncommittedImport('people', [person]);
+    const { commitImport } = await startUncommittedImport('people', [{ ...person, ...changes }]);
+    const { body } = await signIn(person).expect(201);
 
-    expect((await signInAsMember(person)).status).toBe(201);
+    await commitImport();
+
+    expect((await extendSession(body)).status).toBe(401);
+  });
+});
+
+describe('a session', () => {
+  it('that starts during an import of a new name outlasts the commit', async () => {
+    const person = await insertPerson();
+    const { commitImport } = await startUncommittedImport('people', [{ ...person, name: '王大明' }]);
+    const { body } = await signInAsMember(person).expect(201);
+
+    await commitImport();
+
+    expect((await extendSession(body)).status).toBe(204);
   });
 
-  it('loses a session that commits after the start of an import that changes the password', async () => {
-    const person = await insertPerson();
-    const [storedPerson] = await database.select().from(people);
-    let importCompletion;
+  it('is extended during an import that changes the password', async () => {
+    const client = await createMemberClient();
+    await startUncommittedImport('people', [{ ...client.person, ...NEW_PASSWORD }]);
+    clock.advanceTime({ minutes: 10 });
 
-    await runTransaction(database, async (transaction) => {
-      await createSessionService({ database: transaction, clock }).createSession(storedPerson, 'member');
-      importCompletion = updatePerson(person, NEW_PASSWORD);
-      await waitForBlockedQuery();
-    });
-    await importCompletion;
+    expect((await extendSession(client)).headers['session-expires-in']).toBe('1800');
+  });
 
-    expect(await database.$count(sessions)).toBe(0);
+  it('stays ended when the old password is imported again', async () => {
+    const client = await createMemberClient();
+    await updatePerson(client.person, NEW_PASSWORD);
+
+    await updatePerson(client.person);
+
+    expect((await extendSession(client)).status).toBe(401);
   });
 });

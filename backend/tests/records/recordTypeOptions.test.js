@@ -4,6 +4,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { createIntegerParser, defineRequired, parseKey } from '../../src/records/fields.js';
 import { importRecords } from '../../src/records/importRecords.js';
 import { createItemSource } from '../../src/records/sources.js';
+import { clock } from '../support/clock.js';
 import { database } from '../support/testApp.js';
 
 const samples = pgTable('samples', { groupId: text(), name: text(), version: integer() });
@@ -24,7 +25,7 @@ const listSamples = () => database.select().from(samples).orderBy(samples.name);
 
 function importSamples(items, recordTypeOptions) {
   const recordType = { ...SAMPLE_RECORD_TYPE, ...recordTypeOptions };
-  return importRecords({ database, recordType, source: createItemSource(items) });
+  return importRecords({ database, clock, recordType, source: createItemSource(items) });
 }
 
 beforeAll(async () => {

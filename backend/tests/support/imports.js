@@ -1,11 +1,12 @@
 import { onTestFinished } from 'vitest';
+import { runWithDatabase } from '../../src/db/database.js';
 import { importRecords } from '../../src/records/importRecords.js';
 import { createItemSource } from '../../src/records/sources.js';
 import { RECORD_TYPES } from '../../src/records/types/index.js';
 import { clock } from './clock.js';
-import { config, database } from './testApp.js';
+import { config } from './testApp.js';
 
-/** Runs an import of `items` up to its commit, which waits for the returned `commitImport`. */
+/** Imports `items` as the command does, up to the commit, which waits for the returned `commitImport`. */
 export async function startUncommittedImport(recordTypeName, items) {
   const definition = RECORD_TYPES.get(recordTypeName);
   const writeCompletion = Promise.withResolvers();
@@ -18,7 +19,9 @@ export async function startUncommittedImport(recordTypeName, items) {
   }
 
   const recordType = { ...definition, afterWrite };
-  const completion = importRecords({ database, clock, config, recordType, source: createItemSource(items) });
+  const completion = runWithDatabase(config.databaseUrl, (database) =>
+    importRecords({ database, clock, config, recordType, source: createItemSource(items) }),
+  );
 
   async function commitImport() {
     commitRequest.resolve();

@@ -11,7 +11,7 @@ export const POLL_OPTIONS = { timeout: 15_000 };
 /** The process uses the test file's database and fake payment gateway, unless `settings` names others. */
 async function forkServer(settings) {
   const child = fork(new URL('serverEntry.js', import.meta.url), {
-    env: { ...createDevEnvironment(config), ...settings },
+    env: { ...createDevEnvironment(config), DATABASE_TIMEOUT_MS: config.databaseTimeoutMs, ...settings },
     execArgv: [],
     silent: true,
   });

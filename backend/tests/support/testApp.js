@@ -14,6 +14,8 @@ import { createListeningServer } from '../../src/startServer.js';
 import { clock } from './clock.js';
 
 const ERROR_LOG_LEVEL = 50;
+// As long as a test's own timeout, so that no result depends on the machine's speed.
+const DATABASE_TIMEOUT_MS = 30_000;
 
 const databaseUrl = generateTestDatabaseUrl();
 await copyDatabase(inject('templateDatabaseUrl'), databaseUrl);
@@ -27,9 +29,10 @@ export const logger = createLogger({
 });
 export const config = {
   ...createDevConfig({ databaseUrl, port: httpServer.address().port }),
+  databaseTimeoutMs: DATABASE_TIMEOUT_MS,
   shouldValidateResponses: true,
 };
-export const database = createDatabase(databaseUrl, logger);
+export const database = createDatabase(databaseUrl, logger, config.databaseTimeoutMs);
 
 /** Express middleware in front of the fake payment gateway. Replace its implementation to simulate a fault. */
 export const gatewayInterceptor = vi.fn((request, response, next) => next());

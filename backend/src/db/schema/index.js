@@ -1,6 +1,7 @@
 export * from './appointments.js';
 export * from './bills.js';
 export * from './coaches.js';
+export * from './imports.js';
 export * from './licences.js';
 export * from './members.js';
 export * from './offices.js';

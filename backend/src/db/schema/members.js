@@ -52,3 +52,9 @@ export const messages = pgTable(
       .where(sql`not read`),
   ],
 );
+
+/** What each reminder rule read in its latest run. The job skips a rule whose input has the same version. */
+export const reminderRuns = pgTable('reminder_runs', {
+  type: text().primaryKey(),
+  inputVersion: text().notNull(),
+});

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, pgEnum, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { timestamptz } from './columns.js';
 
 export const sessionMode = pgEnum('session_mode', ['id_birthday', 'member']);
@@ -8,16 +8,28 @@ export const people = pgTable(
   'people',
   {
     userRef: text().primaryKey(),
-    nationalIdHash: text().notNull().unique('people_national_id_hash_unique'),
+    nationalIdHash: text().notNull(),
     maskedNationalId: text().notNull(),
     isForeignOrEntity: boolean().notNull(),
     name: text().notNull(),
     birthDate: date(),
     // Stored in lower case, so that sign-in ignores case.
-    username: text().unique('people_username_unique'),
+    username: text(),
     passwordHash: text(),
+    // An import that changes the ID number, birth date, username or password increments it.
+    credentialVersion: integer().notNull().default(0),
   },
-  () => [index('people_birthday_index').on(sql`extract(month from birth_date)`, sql`extract(day from birth_date)`)],
+  (table) => [
+    // Partial, so that no foreign key can refer to these columns. PostgreSQL would otherwise treat a change of one as
+    // a change of key, and block every insert that refers to the person until the import commits.
+    uniqueIndex('people_national_id_hash_index')
+      .on(table.nationalIdHash)
+      .where(sql`national_id_hash is not null`),
+    uniqueIndex('people_username_index')
+      .on(table.username)
+      .where(sql`username is not null`),
+    index('people_birthday_index').on(sql`extract(month from birth_date)`, sql`extract(day from birth_date)`),
+  ],
 );
 
 export const createPersonReference = () =>
@@ -31,9 +43,11 @@ export const sessions = pgTable(
     tokenHash: text().primaryKey(),
     userRef: createPersonReference(),
     mode: sessionMode().notNull(),
-    // A copy of people.is_foreign_or_entity. It cannot go stale: a changed ID number deletes the person's sessions.
+    // A copy of people.is_foreign_or_entity. It cannot go stale: a changed ID number ends the person's sessions.
     isForeignOrEntity: boolean().notNull(),
     expiresAt: timestamptz().notNull(),
+    // The session is valid only while this equals people.credential_version.
+    credentialVersion: integer().notNull().default(0),
   },
   (table) => [index('sessions_user_ref_index').on(table.userRef)],
 );

@@ -26,6 +26,7 @@ import { mileageReadingRecordType, vehicleRecordType } from './vehicles.js';
  * @property {object[]} [checks] Further checks in SQL; see stagingChecks.js.
  * @property {import('drizzle-orm').SQL} [updateCondition] A stored row is updated only if this holds.
  * @property {boolean} [isUpdateOnly] An unknown key is an error.
+ * @property {boolean} [shouldLockChangedRows] Locks them before the checks, whose result a request could otherwise change.
  * @property {(transaction: object, context: object) => Promise<void>} [beforeWrite] `table` still has the old values.
  * @property {(transaction: object, context: object) => Promise<void>} [afterWrite] `incoming.is_new` marks the inserted
  *   rows. A `pg_notify` in either hook is delivered at commit.

@@ -54,5 +54,6 @@ export const slotRecordType = {
     voidedAt: VOIDED_AT_FIELD,
   },
   checks: [CAPACITY_CHECK, ...['type', 'officeId', 'slotStart'].map(createImmutableColumnCheck)],
+  shouldLockChangedRows: true,
   beforeWrite: (transaction) => cancelBookingsOfWithdrawnSlots(transaction, WITHDRAWN_SLOT_ID_QUERY),
 };

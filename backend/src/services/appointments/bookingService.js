@@ -6,7 +6,6 @@ import { createApiError, createInvalidRequestError, createNotFoundError } from '
 import { assertMember } from '../accessRules.js';
 import { selectAppointments } from './appointmentService.js';
 import { cancelBooking } from './bookingCancellation.js';
-import { blockSlotImports } from './bookingRules.js';
 import { lockSlots, reserveSeat } from './seats.js';
 
 const NO_VEHICLE = { kind: null, plate: null };
@@ -63,7 +62,6 @@ export function createBookingService({ database, clock, appointmentService, vehi
   /** Runs one person's writes one at a time, so that a double tap sees the result of the first tap. */
   function runBookingTransaction(userRef, callback) {
     return runTransaction(database, async (transaction) => {
-      await blockSlotImports(transaction);
       await acquireTransactionLock(transaction, `booking:${userRef}`);
       return callback(transaction);
     });
@@ -109,9 +107,10 @@ export function createBookingService({ database, clock, appointmentService, vehi
     },
 
     async cancelAppointment(session, appointmentId) {
-      const { id } = await appointmentService.getAppointment(session, appointmentId);
+      const { id, slotId } = await appointmentService.getAppointment(session, appointmentId);
       return runBookingTransaction(session.userRef, async (transaction) => {
-        // Read again under the lock: a concurrent request may have cancelled it.
+        await lockSlots(transaction, [slotId]);
+        // Read again under the locks: a concurrent request or a slot import may have cancelled it.
         const [appointment] = await selectAppointments(transaction, session.userRef, eq(appointments.id, id));
         if (appointment.status === 'cancelled') {
           return appointment;

@@ -3,7 +3,7 @@ import { isConstraintViolation } from '../../db/errors.js';
 import { slots } from '../../db/schema/index.js';
 import { createApiError } from '../../utils/apiError.js';
 
-/** Locks in id order, so that two opposite swaps cannot deadlock. */
+/** Call it before changing the slots' appointments, as an import does. The id order keeps two swaps from deadlocking. */
 export async function lockSlots(transaction, slotIds) {
   await transaction
     .select({ id: slots.id })
