@@ -1,4 +1,5 @@
 import { useAddressDraftStore } from './addressDraftStore';
+import { useAlertStore } from './alertStore';
 import { useBillListStore } from './billListStore';
 import { useChatStore } from './chatStore';
 import { useMockAttemptStore } from './mockAttemptStore';
@@ -9,10 +10,18 @@ import { usePendingPaymentStore } from './pendingPaymentStore';
 import { usePromptStore } from './promptStore';
 import { useRecentCoachStore } from './recentCoachStore';
 import { useRegionStore } from './regionStore';
+import { useRememberedDeviceStore } from './rememberedDeviceStore';
 import { useSettingsStore } from './settingsStore';
 
 /** Belong to the signed-in person, and are reset with the rest of their data. */
-export const personalStores = [useAddressDraftStore, useBillListStore, useChatStore, usePendingPaymentStore];
+export const personalStores = [
+  useAddressDraftStore,
+  useAlertStore,
+  useBillListStore,
+  useChatStore,
+  usePendingPaymentStore,
+  useRememberedDeviceStore,
+];
 
 /** Belong to the phone, and are reset only by "Clear local data". */
 export const deviceStores = [
