@@ -552,7 +552,12 @@ paths:
           description: The batch is stored.
           content:
             application/json:
-              schema: { type: object, required: [rowCount], properties: { rowCount: { type: integer } } }
+              schema:
+                type: object
+                required: [rowCount]
+                properties:
+                  rowCount: { type: integer }
+                  warnings: { type: array, items: { type: string }, description: One for each ignored property. }
         default: { $ref: '#/components/responses/Error' }
 
 components:

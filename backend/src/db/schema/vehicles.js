@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { date, foreignKey, index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from './columns.js';
 import { createPersonReference } from './people.js';
@@ -22,6 +23,7 @@ export const vehicles = pgTable(
     primaryKey({ columns: [table.kind, table.plate] }),
     index('vehicles_owner_ref_index').on(table.ownerRef),
     index('vehicles_next_inspection_index').on(table.nextInspection),
+    index('vehicles_plate_search_index').on(sql`(replace(plate, '-', '') collate "C")`),
   ],
 );
 

@@ -1,0 +1,1 @@
+CREATE INDEX "vehicles_plate_search_index" ON "vehicles" USING btree ((replace(plate, '-', '') collate "C"));
