@@ -967,9 +967,10 @@ components:
         updatedAt: { type: string, format: date-time }
     Office:
       type: object
-      required: [id, name, nameEn, address, addressEn, city, cityEn, phone, lat, lng, hours, hoursEn, counters]
+      required: [id, kind, name, nameEn, address, addressEn, city, cityEn, phone, lat, lng, hours, hoursEn, counters]
       properties:
         id: { type: string }
+        kind: { type: string, enum: [vehicle, adjudication], description: An adjudication office handles only tickets. }
         name: { type: string }
         nameEn: { type: string, nullable: true }
         address: { type: string }

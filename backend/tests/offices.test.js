@@ -48,3 +48,12 @@ it('returns every field of an office, with null for those that were not imported
 
   expect(await listOffices()).toEqual([{ ...office, addressEn: null, cityEn: null, hoursEn: null, counters: [] }]);
 });
+
+it.each([
+  [undefined, 'vehicle'],
+  ['裁決處', 'adjudication'],
+])('lists an office imported with the kind %s as %s', async (kind, expectedKind) => {
+  await insertOffice({ kind });
+
+  expect(await listOffices()).toMatchObject([{ kind: expectedKind }]);
+});

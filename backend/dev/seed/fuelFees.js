@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { addCalendarDays } from '../../src/utils/time.js';
+import { createBarcodes } from './barcodes.js';
 import { FLEET_PLATES, YIJUN_CAR_PLATE, YIJUN_MOTORCYCLE_PLATE } from './plates.js';
 
 // Each vehicle has `periodCount` fees, of which the latest `unpaidCount` are unpaid.
@@ -55,5 +56,9 @@ function createFees({ dueInDays, periodCount, unpaidCount, isQuarterly, ...fee }
 /** @type {import('./index.js').Seed} */
 export const fuelFeeSeed = {
   recordType: 'fuel-fees',
-  createItems: (calendar) => VEHICLES.flatMap((vehicle) => createFees(vehicle, calendar)),
+  createItems: (calendar) =>
+    VEHICLES.flatMap((vehicle) => createFees(vehicle, calendar)).map((fee, index) => ({
+      ...fee,
+      ...createBarcodes(index, fee.amount, fee.dueDate),
+    })),
 };

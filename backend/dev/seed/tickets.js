@@ -1,7 +1,14 @@
+import { createBarcodes } from './barcodes.js';
 import { COMPANY_PLATE, FLEET_PLATES, RESIDENT_PLATE, YIJUN_CAR_PLATE, YIJUN_MOTORCYCLE_PLATE } from './plates.js';
 
 const PAYMENT_PERIOD_DAYS = 30;
 const ISSUE_TIMES = ['14:32', '08:47', '21:05', '17:18', '10:26', '07:53', '19:41'];
+
+const createLateFines = (amountWithin30Days, amountWithin60Days, amountAfter60Days) => ({
+  amountWithin30Days,
+  amountWithin60Days,
+  amountAfter60Days,
+});
 
 const PARKING = {
   offence: '違規停車',
@@ -9,6 +16,11 @@ const PARKING = {
   place: '臺北市大安區復興南路一段',
   placeEn: 'Sec. 1, Fuxing S. Rd., Da’an District, Taipei',
   amount: 900,
+  ...createLateFines(1000, 1100, 1200),
+  article: '第 56 條第 1 項第 1 款',
+  issuer: '臺北市政府警察局大安分局',
+  officeId: 'TPE-ADJ',
+  photoCount: 1,
 };
 const SPEEDING = {
   offence: '超速 20 公里以內',
@@ -16,6 +28,14 @@ const SPEEDING = {
   place: '新北市板橋區縣民大道二段',
   placeEn: 'Sec. 2, Xianmin Blvd., Banqiao District, New Taipei',
   amount: 1600,
+  ...createLateFines(1700, 1900, 2000),
+  article: '第 40 條',
+  issuer: '新北市政府警察局海山分局',
+  officeId: 'NTP-ADJ',
+  points: 0,
+  speedLimitKmh: 50,
+  measuredSpeedKmh: 67,
+  photoCount: 2,
 };
 const RED_LIGHT = {
   offence: '闖紅燈',
@@ -23,6 +43,10 @@ const RED_LIGHT = {
   place: '新北市中和區中正路與景平路口',
   placeEn: 'Zhongzheng Rd. at Jingping Rd., Zhonghe District, New Taipei',
   amount: 2700,
+  article: '第 53 條第 1 項',
+  issuer: '新北市政府警察局中和分局',
+  officeId: 'NTP-ADJ',
+  points: 3,
 };
 const LEFT_TURN = {
   offence: '機車未依規定兩段式左轉',
@@ -94,6 +118,7 @@ export const ticketSeed = {
       ...ticket,
       issuedAt: getTimestamp(dueInDays - PAYMENT_PERIOD_DAYS, ISSUE_TIMES[index % ISSUE_TIMES.length]),
       dueDate: getDate(dueInDays),
+      ...(ticket.isPayableOnline !== false && createBarcodes(index, ticket.amount, getDate(dueInDays))),
       ...(isPaid && { paidAt: getTimestamp(dueInDays - 9, '12:20'), receiptNo: `S${73_050_100 + index}` }),
     })),
 };

@@ -2,6 +2,7 @@ import { counters, offices } from '../db/schema/index.js';
 
 const OFFICE_COLUMNS = {
   id: offices.id,
+  kind: offices.kind,
   name: offices.name,
   nameEn: offices.nameEn,
   address: offices.address,

@@ -18,6 +18,7 @@ export function OfficeCard({ office, nowMs }) {
   const name = localizeField(office, 'name');
   const details = joinDetails(
     formatDistance(office.distanceKm, t) ?? localizeField(office, 'city'),
+    office.kind === 'adjudication' && t('offices.adjudication.label'),
     localizeField(office, 'hours'),
   );
   const queues = office.counters.map((counter) => ({

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { ListCard } from '../../components/ListCard';
@@ -33,6 +34,7 @@ export function OfficeDetailScreen({ route }) {
           office ? (
             <>
               <OfficeHeadline office={office} />
+              {office.kind === 'adjudication' && <Banner message={t('offices.adjudication.message')} />}
               <OfficeQueues counters={office.counters} nowMs={nowMs} />
               <SectionHeader title={t('offices.detail.visiting')} />
               <OfficeContacts office={office} />

@@ -1,22 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { appointments } from '../../db/schema/index.js';
 import { blockSlotImports, CANCELLATION_NOTICE_HOURS } from '../../services/appointments/bookingRules.js';
-import { FieldError } from '../errors.js';
 import { createEnumParser, defineRequired } from '../fields.js';
-
-const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+import { parseUuid } from './sharedFields.js';
 
 const parseStatus = createEnumParser({
   attended: ['已報到', '報到', '出席'],
   no_show: ['未報到', '未到', '缺席'],
 });
-
-function parseUuid(text) {
-  if (!UUID_PATTERN.test(text)) {
-    throw new FieldError('expected a UUID');
-  }
-  return text;
-}
 
 const CANCELLED_BOOKING_CHECK = {
   columnNames: ['id'],

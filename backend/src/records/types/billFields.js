@@ -1,5 +1,6 @@
 import { parseDate, parsePastTimestamp } from '../dateFields.js';
 import { defineOptional, defineRequired, parseAmount, parseKey } from '../fields.js';
+import { BARCODE_FIELDS } from './barcodeFields.js';
 import { OWNER_FIELDS, VOIDED_AT_FIELD } from './sharedFields.js';
 
 /** The fields that tickets and fuel fees share. */
@@ -18,4 +19,5 @@ export const BILL_FIELDS = {
   paidAt: defineOptional(parsePastTimestamp, ['繳費日期', '繳款日期', '繳納日期']),
   receiptNo: defineOptional(parseKey, ['收據號碼', '收據編號']),
   voidedAt: VOIDED_AT_FIELD,
+  ...BARCODE_FIELDS,
 };

@@ -1,6 +1,7 @@
 import { fuelFees } from '../../db/schema/index.js';
 import { parseYear } from '../dateFields.js';
 import { createIntegerParser, defineOptional, defineRequired, parseKey } from '../fields.js';
+import { clearStaleBarcodes } from './barcodeFields.js';
 import { BILL_FIELDS } from './billFields.js';
 import { ID_ALIASES, VEHICLE_KEY_FIELDS } from './sharedFields.js';
 
@@ -16,4 +17,5 @@ export const fuelFeeRecordType = {
     quarter: defineOptional(createIntegerParser(1, 4), ['季別', '季']),
     ...BILL_FIELDS,
   },
+  beforeWrite: (transaction) => clearStaleBarcodes(transaction, fuelFeeRecordType),
 };

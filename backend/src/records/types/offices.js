@@ -1,7 +1,12 @@
 import { offices } from '../../db/schema/index.js';
-import { defineOptional, defineRequired, parseKey, parseText } from '../fields.js';
+import { createEnumParser, defineOptional, defineRequired, parseKey, parseText } from '../fields.js';
 import { POSITION_FIELDS } from './liveFields.js';
 import { ID_ALIASES, OFFICE_ID_ALIASES } from './sharedFields.js';
+
+const parseKind = createEnumParser({
+  vehicle: ['監理', '監理所', '監理站', '監理所站'],
+  adjudication: ['裁決', '裁決處', '裁決所', '裁決中心'],
+});
 
 /** @type {import('./index.js').RecordType} */
 export const officeRecordType = {
@@ -10,6 +15,7 @@ export const officeRecordType = {
   key: ['id'],
   fields: {
     id: defineRequired(parseKey, [...ID_ALIASES, ...OFFICE_ID_ALIASES]),
+    kind: defineOptional(parseKind, ['類別', '機關類別']),
     name: defineRequired(parseText, ['名稱', '機關名稱', '監理所站', '所站名稱']),
     nameEn: defineOptional(parseText, ['英文名稱']),
     address: defineRequired(parseText, ['地址', '機關地址']),

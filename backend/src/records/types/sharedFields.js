@@ -1,4 +1,5 @@
 import { parsePastTimestamp } from '../dateFields.js';
+import { FieldError } from '../errors.js';
 import { createEnumParser, defineOptional, defineRequired, parseKey, parsePlate } from '../fields.js';
 
 // Fields that several record types have, so that each is named and parsed alike in all of them.
@@ -8,6 +9,15 @@ export const OFFICE_ID_ALIASES = ['監理站代碼', '監理所站代碼', '所�
 export const PERSON_REF_ALIASES = ['人員編號', '使用者編號', '會員編號', '車主編號'];
 export const PLATE_ALIASES = ['車號', '車牌', '車牌號碼', '牌照號碼', '號牌', '號牌號碼'];
 export const VEHICLE_KIND_ALIASES = ['車種', '車別', '車輛種類', '車輛類別'];
+
+const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+
+export function parseUuid(text) {
+  if (!UUID_PATTERN.test(text)) {
+    throw new FieldError('expected a UUID');
+  }
+  return text;
+}
 
 export const parseVehicleKind = createEnumParser({
   car: ['汽車', '小型車', '大型車', '小客車', '小貨車', '大客車', '大貨車', '自用小客車', '營業小客車', '自小客'],

@@ -1,9 +1,22 @@
 import { tickets } from '../../db/schema/index.js';
 import { createNewTicketMessages } from '../../services/messages/newTicketMessages.js';
 import { parsePastTimestamp } from '../dateFields.js';
-import { defineOptional, defineRequired, parseBoolean, parseKey, parsePlate, parseText } from '../fields.js';
+import {
+  createIntegerParser,
+  defineOptional,
+  defineRequired,
+  parseAmount,
+  parseBoolean,
+  parseKey,
+  parsePlate,
+  parseText,
+} from '../fields.js';
+import { clearStaleBarcodes } from './barcodeFields.js';
 import { BILL_FIELDS } from './billFields.js';
-import { PLATE_ALIASES } from './sharedFields.js';
+import { OFFICE_ID_ALIASES, parseVehicleKind, PLATE_ALIASES, VEHICLE_KIND_ALIASES } from './sharedFields.js';
+
+// Police files have 0 for an offence that is not about speed.
+const parseSpeed = createIntegerParser(0, 400);
 
 /** @type {import('./index.js').RecordType} */
 export const ticketRecordType = {
@@ -12,6 +25,7 @@ export const ticketRecordType = {
   key: ['ticketNo'],
   fields: {
     ticketNo: defineRequired(parseKey, ['單號', '舉發單號', '罰單號碼', '罰單編號', '違規單號', '通知單號']),
+    kind: defineOptional(parseVehicleKind, VEHICLE_KIND_ALIASES),
     plate: defineOptional(parsePlate, PLATE_ALIASES),
     issuedAt: defineRequired(parsePastTimestamp, ['違規時間']),
     place: defineRequired(parseText, ['違規地點', '地點']),
@@ -19,7 +33,20 @@ export const ticketRecordType = {
     offence: defineRequired(parseText, ['違規事實', '違規事由', '違規項目', 'offense']),
     offenceEn: defineOptional(parseText, ['英文違規事實']),
     isPayableOnline: defineOptional(parseBoolean, ['可線上繳費', '可線上繳納']),
+    article: defineOptional(parseText, ['舉發違反法條', '違反法條', '違規法條', '法條']),
+    issuer: defineOptional(parseText, ['舉發單位', '舉發機關']),
+    officeId: defineOptional(parseKey, ['應到案處所代碼', '到案處所代碼', ...OFFICE_ID_ALIASES]),
+    points: defineOptional(createIntegerParser(0, 12), ['記點', '違規點數', '點數']),
+    speedLimitKmh: defineOptional(parseSpeed, ['速限', '限速']),
+    measuredSpeedKmh: defineOptional(parseSpeed, ['測得車速', '測得時速', '實際車速', '車速']),
+    photoCount: defineOptional(createIntegerParser(0, 20), ['照片張數', '採證照片張數']),
+    amountWithin30Days: defineOptional(parseAmount, ['逾期30日內罰鍰']),
+    amountWithin60Days: defineOptional(parseAmount, ['逾期60日內罰鍰']),
+    amountAfter60Days: defineOptional(parseAmount, ['逾期60日以上罰鍰']),
     ...BILL_FIELDS,
   },
-  beforeWrite: createNewTicketMessages,
+  async beforeWrite(transaction, context) {
+    await clearStaleBarcodes(transaction, ticketRecordType);
+    await createNewTicketMessages(transaction, context);
+  },
 };
