@@ -1,8 +1,8 @@
-import { hash, randomBytes } from 'node:crypto';
 import DataLoader from 'dataloader';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, getTableColumns, lte, sql } from 'drizzle-orm';
-import { people, sessions } from '../db/schema/index.js';
+import { devices, people, sessions } from '../db/schema/index.js';
+import { generateToken, hashToken } from '../utils/crypto.js';
 import { MINUTE_MS } from '../utils/time.js';
 
 /** @typedef {typeof sessions.$inferSelect} Session */
@@ -10,9 +10,6 @@ import { MINUTE_MS } from '../utils/time.js';
 const IDLE_TIMEOUT_MINUTES = 30;
 // Limits the writes to one a minute for each session.
 const MIN_EXTENSION_MS = MINUTE_MS;
-const TOKEN_BYTE_COUNT = 32;
-
-const hashToken = (token) => hash('sha256', token);
 
 /** A change of any of these columns of `people` ends the person's sessions. */
 export const CREDENTIAL_COLUMN_NAMES = ['nationalIdHash', 'birthDate', 'username', 'passwordHash'];
@@ -38,6 +35,7 @@ function prepareSessionInsert(database) {
       isForeignOrEntity: people.isForeignOrEntity,
       expiresAt: sql`${sql.placeholder('expiresAt')}`,
       credentialVersion: people.credentialVersion,
+      deviceId: sql`${sql.placeholder('deviceId')}`,
     })
     .from(people)
     .where(and(eq(people.userRef, sql.placeholder('userRef')), hasCredentialVersion));
@@ -77,10 +75,11 @@ export function createSessionService({ database, clock }) {
 
   return {
     /** Returns null if the stored credentials are no longer those of `person`, a row of `people`. */
-    async createSession({ userRef, isForeignOrEntity, credentialVersion }, mode) {
-      const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+    async createSession({ userRef, isForeignOrEntity, credentialVersion }, mode, deviceId = null) {
+      const token = generateToken();
+      const tokenHash = hashToken(token);
       const session = { mode, userRef, isForeignOrEntity, expiresAt: addMinutes(clock.now(), IDLE_TIMEOUT_MINUTES) };
-      const { rowCount } = await insertSession.execute({ ...session, credentialVersion, tokenHash: hashToken(token) });
+      const { rowCount } = await insertSession.execute({ ...session, credentialVersion, tokenHash, deviceId });
       return rowCount > 0 ? { ...session, token } : null;
     },
 
@@ -100,8 +99,13 @@ export function createSessionService({ database, clock }) {
       return { ...session, expiresAt };
     },
 
-    async deleteSession({ tokenHash }) {
-      await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+    /** Also ends the session's device, whose deletion cascades to its sessions. */
+    async deleteSession({ tokenHash, deviceId }) {
+      if (deviceId) {
+        await database.delete(devices).where(eq(devices.id, deviceId));
+      } else {
+        await database.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+      }
     },
 
     async deleteExpiredSessions() {

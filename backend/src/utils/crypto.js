@@ -1,4 +1,11 @@
-import { createHmac, hash, timingSafeEqual } from 'node:crypto';
+import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
+
+const TOKEN_BYTE_COUNT = 32;
+
+export const generateToken = () => randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+
+/** A generated token is too random to need a salt or a key. */
+export const hashToken = (token) => hash('sha256', token);
 
 /** Returns the hex HMAC-SHA256 of `data`. */
 export function computeHmac(key, data) {

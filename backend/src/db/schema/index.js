@@ -1,6 +1,7 @@
 export * from './appointments.js';
 export * from './bills.js';
 export * from './coaches.js';
+export * from './devices.js';
 export * from './imports.js';
 export * from './licences.js';
 export * from './members.js';
@@ -9,5 +10,6 @@ export * from './payments.js';
 export * from './people.js';
 export * from './questions.js';
 export * from './rateLimits.js';
+export * from './sessions.js';
 export * from './ticketRequests.js';
 export * from './vehicles.js';

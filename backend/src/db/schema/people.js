@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, pgEnum, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
-import { timestamptz } from './columns.js';
 
 export const sessionMode = pgEnum('session_mode', ['id_birthday', 'member']);
 
@@ -36,18 +35,3 @@ export const createPersonReference = () =>
   text()
     .notNull()
     .references(() => people.userRef);
-
-export const sessions = pgTable(
-  'sessions',
-  {
-    tokenHash: text().primaryKey(),
-    userRef: createPersonReference(),
-    mode: sessionMode().notNull(),
-    // A copy of people.is_foreign_or_entity. It cannot go stale: a changed ID number ends the person's sessions.
-    isForeignOrEntity: boolean().notNull(),
-    expiresAt: timestamptz().notNull(),
-    // The session is valid only while this equals people.credential_version.
-    credentialVersion: integer().notNull().default(0),
-  },
-  (table) => [index('sessions_user_ref_index').on(table.userRef)],
-);
