@@ -46,7 +46,9 @@ it('imports the 37 offices of data/offices.csv, each with an English name', asyn
 it('returns every field of an office, with null for those that were not imported', async () => {
   const office = await insertOffice({ hours: '08:00–17:00' });
 
-  expect(await listOffices()).toEqual([{ ...office, addressEn: null, cityEn: null, hoursEn: null, counters: [] }]);
+  expect(await listOffices()).toEqual([
+    { ...office, kind: 'vehicle', addressEn: null, cityEn: null, hoursEn: null, counters: [] },
+  ]);
 });
 
 it.each([
