@@ -222,7 +222,7 @@ paths:
   /vehicles/{plate}/mileage:
     get:
       operationId: getMileage
-      summary: Returns a vehicle's two latest odometer readings
+      summary: Returns the odometer readings of a vehicle's two latest inspections
       description: |
         400 `kind_required` if the person owns a car and a motorcycle with this plate and `kind` is absent.
       x-access: national
@@ -233,6 +233,22 @@ paths:
         '200':
           description: The vehicle and its readings.
           content: { application/json: { schema: { $ref: '#/components/schemas/Mileage' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /mileage-lookups:
+    post:
+      operationId: lookUpMileage
+      summary: Returns the odometer readings of anyone's car, for a buyer
+      description: |
+        404 `not_found` for an unknown plate and a wrong month alike; 429 `rate_limited` after a person's 30th request in a day.
+      x-access: national
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/MileageLookupRequest' } } }
+      responses:
+        '200':
+          description: The car's readings, with nothing about its owner.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MileageLookup' } } }
         default: { $ref: '#/components/responses/Error' }
 
   /eslip:
@@ -909,12 +925,18 @@ components:
 
     Vehicle:
       type: object
-      required: [kind, plate, ownerRef, nextInspection, inspectionDeadline]
+      required: [kind, plate, ownerRef, manufactureMonth, nextInspection, inspectionNoticeDate, inspectionDeadline]
       properties:
         kind: { $ref: '#/components/schemas/VehicleKind' }
         plate: { type: string }
         ownerRef: { type: string }
+        manufactureMonth: { type: string, nullable: true, example: 2018-03 }
         nextInspection: { type: string, format: date, nullable: true }
+        inspectionNoticeDate:
+          type: string
+          format: date
+          nullable: true
+          description: The first day on which the inspection counts as due.
         inspectionDeadline: { type: string, format: date, nullable: true }
     VehicleList:
       type: object
@@ -932,11 +954,28 @@ components:
         sourceEn: { type: string, nullable: true }
     Mileage:
       type: object
-      description: At most two readings, latest first.
       required: [vehicle, readings]
       properties:
         vehicle: { $ref: '#/components/schemas/Vehicle' }
-        readings: { type: array, items: { $ref: '#/components/schemas/MileageReading' } }
+        readings: { $ref: '#/components/schemas/MileageReadings' }
+    MileageLookupRequest:
+      type: object
+      additionalProperties: false
+      required: [plate, manufactureMonth]
+      properties:
+        plate: { $ref: '#/components/schemas/PlateInput' }
+        manufactureMonth:
+          { type: string, maxLength: 20, description: '`2018-03`, or in ROC years `107/03` or `10703`.' }
+    MileageLookup:
+      type: object
+      required: [readings, nextInspection]
+      properties:
+        readings: { $ref: '#/components/schemas/MileageReadings' }
+        nextInspection: { type: string, format: date, nullable: true }
+    MileageReadings:
+      type: array
+      description: The latest reading of each of the last two days that have one, latest first.
+      items: { $ref: '#/components/schemas/MileageReading' }
     EslipRequest:
       type: object
       additionalProperties: false

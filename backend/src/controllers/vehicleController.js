@@ -8,5 +8,9 @@ export function createVehicleController({ vehicleService }) {
       const vehicleKey = { plate: request.params.plate, kind: request.query.kind };
       response.json(await vehicleService.getMileage(request.session.userRef, vehicleKey));
     },
+
+    async lookUpMileage(request, response) {
+      response.json(await vehicleService.lookUpMileage(request.body));
+    },
   };
 }

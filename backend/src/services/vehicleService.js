@@ -1,15 +1,19 @@
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { mileageReadings, vehicles } from '../db/schema/index.js';
 import { createApiError, createInvalidRequestError, createNotFoundError } from '../utils/apiError.js';
-import { filterByPlate } from '../utils/plates.js';
+import { MANUFACTURE_MONTH_FORMATS, normalizeManufactureMonth } from '../utils/manufactureMonth.js';
+import { filterByPlate, getPlateSearchKey } from '../utils/plates.js';
 
+export const INSPECTION_NOTICE_DAY_COUNT = 30;
 const READING_COUNT = 2;
 
 const VEHICLE_COLUMNS = {
   kind: vehicles.kind,
   plate: vehicles.plate,
   ownerRef: vehicles.ownerRef,
+  manufactureMonth: vehicles.manufactureMonth,
   nextInspection: vehicles.nextInspection,
+  inspectionNoticeDate: sql`${vehicles.nextInspection} - ${INSPECTION_NOTICE_DAY_COUNT}::integer`,
   // A deadline before nextInspection is left from the previous inspection, by an import that omitted the column.
   inspectionDeadline: sql`case
     when ${vehicles.inspectionDeadline} >= ${vehicles.nextInspection} then ${vehicles.inspectionDeadline}
@@ -45,8 +49,22 @@ export function createVehicleService({ database }) {
     .orderBy(vehicles.kind, vehicles.plate)
     .prepare('select_vehicles');
 
+  const selectCars = database
+    .select(VEHICLE_COLUMNS)
+    .from(vehicles)
+    .where(
+      and(
+        // The expression of vehicles_plate_search_index.
+        eq(sql`replace(${vehicles.plate}, '-', '') collate "C"`, sql.placeholder('searchKey')),
+        eq(vehicles.kind, 'car'),
+        eq(vehicles.manufactureMonth, sql.placeholder('month')),
+        isNull(vehicles.voidedAt),
+      ),
+    )
+    .prepare('select_cars_by_plate_and_month');
+
   const selectLatestReadings = database
-    .select({
+    .selectDistinctOn([mileageReadings.readAt], {
       plate: mileageReadings.plate,
       readAt: mileageReadings.readAt,
       km: mileageReadings.km,
@@ -55,7 +73,7 @@ export function createVehicleService({ database }) {
     })
     .from(mileageReadings)
     .where(and(eq(mileageReadings.plate, sql.placeholder('plate')), eq(mileageReadings.kind, sql.placeholder('kind'))))
-    // Readings have no time of day, so the higher of two on one day counts as the later.
+    // The readings of one day are one inspection. They have no time of day, so the highest counts as the latest.
     .orderBy(desc(mileageReadings.readAt), desc(mileageReadings.km))
     .limit(READING_COUNT)
     .prepare('select_latest_mileage_readings');
@@ -76,6 +94,19 @@ export function createVehicleService({ database }) {
     async getMileage(userRef, vehicleKey) {
       const vehicle = await getOwnVehicle(userRef, vehicleKey);
       return { vehicle, readings: await selectLatestReadings.execute(vehicle) };
+    },
+
+    /** Finds anyone's car. An unknown `plate` and a wrong `manufactureMonth` throw the same 404. */
+    async lookUpMileage({ plate, manufactureMonth }) {
+      const month = normalizeManufactureMonth(manufactureMonth);
+      if (!month) {
+        throw createInvalidRequestError(
+          `manufactureMonth is "${manufactureMonth}"; expected ${MANUFACTURE_MONTH_FORMATS}`,
+        );
+      }
+      const candidates = await selectCars.execute({ searchKey: getPlateSearchKey(plate), month });
+      const car = matchVehicleByPlate(candidates, { plate });
+      return { readings: await selectLatestReadings.execute(car), nextInspection: car.nextInspection };
     },
   };
 }

@@ -60,6 +60,7 @@ function buildInputs(person, { vehicle, ticket, payment, appointment, slot, mess
     getPayment: { params: { id: payment.id } },
     cancelPayment: { params: { id: payment.id } },
     getMileage: { params: { plate }, query: { kind } },
+    lookUpMileage: { body: { plate, manufactureMonth: vehicle.manufactureMonth } },
     createEslip: { body: { plate, kind, email: EMAIL, locale: 'en' } },
     listAnnouncements: { query: POSITION },
     searchCoaches: { query: { plate: coach.plate } },

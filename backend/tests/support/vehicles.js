@@ -1,6 +1,7 @@
 import { generateKey, storeRecord } from './records.js';
 
-export const insertVehicle = (overrides) => storeRecord('vehicles', { kind: 'car', plate: 'ABC-1234', ...overrides });
+export const insertVehicle = (overrides) =>
+  storeRecord('vehicles', { kind: 'car', plate: 'ABC-1234', manufactureMonth: '2018-03', ...overrides });
 
 export function insertMileageReading({ kind, plate }, overrides) {
   return storeRecord('mileage-readings', {

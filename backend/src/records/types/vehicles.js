@@ -1,5 +1,7 @@
 import { mileageReadings, vehicles } from '../../db/schema/index.js';
+import { MANUFACTURE_MONTH_FORMATS, normalizeManufactureMonth } from '../../utils/manufactureMonth.js';
 import { parseDate, parsePastDate } from '../dateFields.js';
+import { FieldError } from '../errors.js';
 import { createIntegerParser, defineOptional, defineRequired, parseKey, parseText } from '../fields.js';
 import { ID_ALIASES, OWNER_FIELDS, VEHICLE_KEY_FIELDS, VOIDED_AT_FIELD } from './sharedFields.js';
 
@@ -7,6 +9,14 @@ const KILOMETRE_UNIT_PATTERN = /\s*(km|公里)$/i;
 
 const parseOdometerValue = createIntegerParser(0, 9_999_999);
 const parseKilometres = (text) => parseOdometerValue(text.normalize('NFKC').replace(KILOMETRE_UNIT_PATTERN, ''));
+
+function parseManufactureMonth(text) {
+  const month = normalizeManufactureMonth(text);
+  if (!month) {
+    throw new FieldError(`expected ${MANUFACTURE_MONTH_FORMATS}`);
+  }
+  return month;
+}
 
 /** @type {import('./index.js').RecordType} */
 export const vehicleRecordType = {
@@ -16,6 +26,7 @@ export const vehicleRecordType = {
   fields: {
     ...VEHICLE_KEY_FIELDS,
     ...OWNER_FIELDS,
+    manufactureMonth: defineOptional(parseManufactureMonth, ['出廠年月']),
     nextInspection: defineOptional(parseDate, ['下次定檢日期', '下次檢驗日期', '指定檢驗日期']),
     inspectionDeadline: defineOptional(parseDate, ['檢驗期限', '定檢期限']),
     voidedAt: VOIDED_AT_FIELD,

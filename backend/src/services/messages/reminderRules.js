@@ -4,7 +4,7 @@ import { getNextBirthday } from '../../utils/birthday.js';
 import { addCalendarDays, getTaipeiDate, TAIPEI_OFFSET } from '../../utils/time.js';
 import { deriveBillState } from '../bills/billState.js';
 import { FUEL_FEE, TICKET } from '../bills/billTypes.js';
-import { INSPECTION_NOTICE_DAY_COUNT } from '../summary/vehicleSummary.js';
+import { INSPECTION_NOTICE_DAY_COUNT } from '../vehicleService.js';
 import { getEventStart } from './insertMessages.js';
 
 const BILL_REMINDER_DAY_COUNT = 7;

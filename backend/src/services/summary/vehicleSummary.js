@@ -1,7 +1,3 @@
-import { addCalendarDays } from '../../utils/time.js';
-
-export const INSPECTION_NOTICE_DAY_COUNT = 30;
-
 function createInspectionNotice({ kind, plate, nextInspection, inspectionDeadline }, today) {
   const isOverdue = inspectionDeadline < today;
   const type = isOverdue ? 'inspection_overdue' : 'inspection_due';
@@ -22,10 +18,9 @@ export async function summarizeVehicles({ session, today }, { vehicleService }) 
     return {};
   }
   const vehicles = await vehicleService.listVehicles(session.userRef);
-  const lastNoticeDate = addCalendarDays(today, INSPECTION_NOTICE_DAY_COUNT);
   return {
     notices: vehicles
-      .filter(({ nextInspection }) => nextInspection && nextInspection <= lastNoticeDate)
+      .filter(({ inspectionNoticeDate }) => inspectionNoticeDate && inspectionNoticeDate <= today)
       .map((vehicle) => createInspectionNotice(vehicle, today)),
     upcomingDates: vehicles.map(({ nextInspection }) => ({ type: 'inspection_due', date: nextInspection })),
   };
