@@ -2,6 +2,7 @@ import { useAddressDraftStore } from './addressDraftStore';
 import { useAlertStore } from './alertStore';
 import { useBillListStore } from './billListStore';
 import { useChatStore } from './chatStore';
+import { useEslipDraftStore } from './eslipDraftStore';
 import { useMockAttemptStore } from './mockAttemptStore';
 import { useMockHistoryStore } from './mockHistoryStore';
 import { useMockOptionsStore } from './mockOptionsStore';
@@ -11,7 +12,9 @@ import { usePromptStore } from './promptStore';
 import { useRecentCoachStore } from './recentCoachStore';
 import { useRegionStore } from './regionStore';
 import { useRememberedDeviceStore } from './rememberedDeviceStore';
+import { useRequestDraftStore } from './requestDraftStore';
 import { useSettingsStore } from './settingsStore';
+import { useStorePaymentStore } from './storePaymentStore';
 
 /** Belong to the signed-in person, and are reset with the rest of their data. */
 export const personalStores = [
@@ -19,8 +22,11 @@ export const personalStores = [
   useAlertStore,
   useBillListStore,
   useChatStore,
+  useEslipDraftStore,
   usePendingPaymentStore,
   useRememberedDeviceStore,
+  useRequestDraftStore,
+  useStorePaymentStore,
 ];
 
 /** Belong to the phone, and are reset only by "Clear local data". */

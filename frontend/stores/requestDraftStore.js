@@ -1,8 +1,9 @@
+import { randomUUID } from 'expo-crypto';
 import { createPersistedStore } from './createPersistedStore';
 
 /**
  * @typedef {object} DraftPhoto
- * @property {string} name Its name in the device's `photos` adapter.
+ * @property {string} fileName Its name in the device's `photoStorage`.
  * @property {string} [attachmentId] Set once it is uploaded.
  *
  * @typedef {object} RequestDraft
@@ -10,6 +11,8 @@ import { createPersistedStore } from './createPersistedStore';
  * @property {object} values The form's values, without the driver's ID number.
  * @property {DraftPhoto[]} photos
  */
+
+const NO_PHOTOS = [];
 
 /** The ticket requests that the user has started and not sent. */
 export const useRequestDraftStore = createPersistedStore({
@@ -23,9 +26,44 @@ export const useRequestDraftStore = createPersistedStore({
 export const getDraftKey = (ticketNo, type) => `${type}:${ticketNo}`;
 
 /** @returns {RequestDraft | undefined} */
-export const findRequestDraft = (draftKey) => useRequestDraftStore.getState().drafts[draftKey];
+export const findDraft = (draftKey) => useRequestDraftStore.getState().drafts[draftKey];
 
-/** @param {RequestDraft | undefined} draft Undefined deletes the draft. */
-export function setRequestDraft(draftKey, draft) {
+export const useHasDraft = (draftKey) => useRequestDraftStore(({ drafts }) => Boolean(drafts[draftKey]));
+
+/** @returns {DraftPhoto[]} */
+export const useDraftPhotos = (draftKey) => useRequestDraftStore(({ drafts }) => drafts[draftKey]?.photos ?? NO_PHOTOS);
+
+function setDraft(draftKey, draft) {
   useRequestDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [draftKey]: draft } }));
 }
+
+/** Creates the draft if there is none. */
+export function updateDraft(draftKey, changes) {
+  const draft = findDraft(draftKey) ?? { id: randomUUID(), values: {}, photos: NO_PHOTOS };
+  setDraft(draftKey, { ...draft, ...changes });
+}
+
+export const deleteDraft = (draftKey) => setDraft(draftKey, undefined);
+
+export function addDraftPhoto(draftKey, fileName) {
+  updateDraft(draftKey, { photos: [...(findDraft(draftKey)?.photos ?? NO_PHOTOS), { fileName }] });
+}
+
+export function removeDraftPhoto(draftKey, fileName) {
+  updateDraft(draftKey, { photos: findDraft(draftKey).photos.filter((photo) => photo.fileName !== fileName) });
+}
+
+/** Does nothing if the draft was discarded during the upload. */
+export function setAttachmentId(draftKey, fileName, attachmentId) {
+  const draft = findDraft(draftKey);
+  if (draft) {
+    const photos = draft.photos.map((photo) => (photo.fileName === fileName ? { fileName, attachmentId } : photo));
+    updateDraft(draftKey, { photos });
+  }
+}
+
+export function clearAttachmentIds(draftKey) {
+  updateDraft(draftKey, { photos: findDraft(draftKey).photos.map(({ fileName }) => ({ fileName })) });
+}
+
+export const renewDraftId = (draftKey) => updateDraft(draftKey, { id: randomUUID() });
