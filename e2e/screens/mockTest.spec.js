@@ -12,7 +12,7 @@ async function repeatQuestion(app, selectQuestion) {
   const bankUrl = `${process.env.TEST_API_URL}/questions`;
   const bank = await (await app.page.request.get(`${bankUrl}?class=car&locale=${app.locale}`)).json();
   const question = selectQuestion(bank.items);
-  const items = bank.items.map(({ id }) => ({ ...question, id }));
+  const items = bank.items.map(({ id, topic }) => ({ ...question, id, topic }));
   await app.page.route(`${bankUrl}**`, (route) => route.fulfill({ json: { ...bank, items } }));
   return question;
 }
@@ -32,6 +32,7 @@ async function takeTest(app, { answerIndex }, score) {
   await app.pressButton('mockTest.start');
   const wrongIndex = (answerIndex + 1) % 3;
   await answerQuestions(app, Array(QUESTION_COUNT).fill(answerIndex).fill(wrongIndex, score));
+  await app.pressButton('mockTest.complete.submit');
   await app.waitForText('mockTest.review.title');
 }
 
@@ -114,7 +115,7 @@ test('mock results', async ({ app }) => {
   await app.captureScreen('mock-review');
 
   await app.openPath('mock-test');
-  await pressRow(app, 'mockTest.practice.title');
+  await app.pressButton('mockTest.practice.mistakes', { count: 1 });
   await app.captureScreen('mock-practice');
   await chooseOption(app, (question.answerIndex + 1) % 3);
   await app.captureScreen('mock-practice-answered');
@@ -122,12 +123,52 @@ test('mock results', async ({ app }) => {
   await app.captureScreen('mock-practice-result');
   await app.pressButton('common.done');
 
-  for (const score of [28, 32, 36]) {
+  await takeTest(app, question, 28);
+  await app.captureScreen('mock-result-failed');
+  await app.pressButton('common.done');
+  for (const score of [32, 36]) {
     await takeTest(app, question, score);
     await app.pressButton('common.done');
   }
+  await app.captureScreen('mock-test-average');
   await app.page.getByText('28 / 40').scrollIntoViewIfNeeded();
   await app.captureScreen('mock-test-scores');
   await app.pressButton('mockTest.history.viewAll');
   await app.captureScreen('mock-history');
+
+  await app.openPath('mock-test');
+  await app.pressButton('mockTest.start');
+  await answerQuestions(app, Array(QUESTION_COUNT).fill(question.answerIndex));
+  await app.captureScreen('mock-submit');
+  await app.pressButton('mockTest.complete.submit');
+  await app.pressButton('common.done');
+  await app.captureScreen('mock-test-ready');
+});
+
+test('topic practice', async ({ app }) => {
+  await app.openPath('mock-test');
+  await pressRow(app, 'mockTest.topics.names.rightOfWay');
+  await chooseOption(app, 0);
+  await app.captureScreen('mock-topic-practice');
+  await app.pressButton('mockTest.attempt.next');
+  await app.openPath('mock-test');
+  await app.waitForText('mockTest.practice.resume');
+  await app.captureScreen('mock-test-resume');
+});
+
+test('question bank', async ({ app }) => {
+  await app.openPath('mock-test');
+  await app.pressButton('mockTest.browse.action');
+  await app.captureScreen('mock-questions');
+  await app.pressControl('radio', 'mockTest.browse.kinds.signs');
+  await app.captureScreen('mock-questions-signs');
+  await app.page
+    .getByRole('button', { name: app.t('mockTest.question.verdicts.correct') })
+    .first()
+    .click();
+  await app.captureScreen('mock-questions-detail');
+  await app.pressButton('common.close');
+  await app.fillField('mockTest.browse.search', 'zeppelin');
+  await app.waitForText('mockTest.browse.empty');
+  await app.captureScreen('mock-questions-empty');
 });

@@ -1,10 +1,13 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useDevice } from '../device/DeviceContext';
+import { useLocale } from '../locales/useLocale';
 import { queryClient } from '../services/queryClient';
 import { createQuestionFiles } from '../services/questionFiles';
 import { getQuestionBank } from '../services/questionService';
+import { setDownloadFraction } from '../stores/bankDownloadStore';
 import { setActiveAttempt, useMockAttemptStore } from '../stores/mockAttemptStore';
 import { addGradedAttempt } from '../stores/mockHistoryStore';
+import { useMockOptionsStore } from '../stores/mockOptionsStore';
 import { drawQuestions, getBankId, gradeAttempt } from '../utils/mockTest';
 import { useScreenQuery } from './useScreenQuery';
 
@@ -20,6 +23,13 @@ const getAttemptQueryOptions = (attemptId, queryFn) => ({
   staleTime: Infinity,
   refetchOnReconnect: false,
 });
+
+/** The chosen class, language and test length. They also serve as a BankKey. */
+export function useMockOptions() {
+  const { locale } = useLocale();
+  const storedOptions = useMockOptionsStore();
+  return { ...storedOptions, locale: storedOptions.locale ?? locale };
+}
 
 /**
  * The stored copy becomes `data` first, so a test can start before the server has answered, or without it.
@@ -38,7 +48,11 @@ export function useQuestionBank(bankKey) {
   async function syncBank({ signal }) {
     const storedBank = queryClient.getQueryData(queryKey) ?? (await restoreBank());
     const params = { class: bankKey.class, locale: bankKey.locale, version: storedBank?.version };
-    const newBank = await getQuestionBank(params, signal);
+    setDownloadFraction(bankKey, 0);
+    const newBank = await getQuestionBank(params, {
+      signal,
+      onProgress: (fraction) => setDownloadFraction(bankKey, fraction),
+    });
     if (newBank) {
       await questionFiles.writeBank(bankKey, { ...newBank, downloadedAt: Date.now() });
     }

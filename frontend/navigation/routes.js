@@ -20,6 +20,7 @@ import { MileageScreen } from '../screens/mileage/MileageScreen';
 import { MockAttemptScreen } from '../screens/mockTest/MockAttemptScreen';
 import { MockHistoryScreen } from '../screens/mockTest/MockHistoryScreen';
 import { MockPracticeScreen } from '../screens/mockTest/MockPracticeScreen';
+import { MockQuestionsScreen } from '../screens/mockTest/MockQuestionsScreen';
 import { MockResultScreen } from '../screens/mockTest/MockResultScreen';
 import { MockReviewScreen } from '../screens/mockTest/MockReviewScreen';
 import { MockTestScreen } from '../screens/mockTest/MockTestScreen';
@@ -108,6 +109,7 @@ export const STACK_ROUTES = {
   MockResult: { component: MockResultScreen, access: 'public', titleKey: 'mockTest.result.title' },
   MockReview: { component: MockReviewScreen, access: 'public', titleKey: 'mockTest.review.title' },
   MockPractice: { component: MockPracticeScreen, access: 'public', titleKey: 'mockTest.practice.title' },
+  MockQuestions: { component: MockQuestionsScreen, access: 'public', titleKey: 'mockTest.browse.title' },
   MockHistory: { component: MockHistoryScreen, access: 'public', titleKey: 'mockTest.history.title' },
   Appointments: {
     component: AppointmentsScreen,

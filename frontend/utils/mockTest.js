@@ -17,14 +17,16 @@
 
 export const TIME_LIMIT_MINUTES = 30;
 export const TIME_LIMIT_MS = TIME_LIMIT_MINUTES * 60 * 1000;
-export const PASS_PERCENTAGE = 85;
+/** Out of 100. */
+export const PASS_POINTS = 85;
 export const DEFAULT_QUESTION_COUNT = 40;
 export const OFFICIAL_QUESTION_COUNT = 50;
+const READINESS_ATTEMPT_COUNT = 3;
 
 /** @param {BankKey} bankKey */
 export const getBankId = (bankKey) => `${bankKey.class}-${bankKey.locale}`;
 
-export const getPassMark = (questionCount) => Math.ceil((questionCount * PASS_PERCENTAGE) / 100);
+export const getPassMark = (questionCount) => Math.ceil((questionCount * PASS_POINTS) / 100);
 
 /** From 0 to the time limit, also when the phone's clock has been set back. */
 export const getElapsedMs = (startedAt, nowMs) => Math.min(Math.max(nowMs - startedAt, 0), TIME_LIMIT_MS);
@@ -33,6 +35,32 @@ export const countAnswered = (answers) => answers.filter((answer) => answer !== 
 
 /** @param {GradedAttempt} attempt */
 export const formatScore = (attempt) => `${attempt.score} / ${attempt.answers.length}`;
+
+/** @param {GradedAttempt} attempt Out of 100, so that both test lengths compare. */
+export const getPoints = (attempt) => (attempt.score * 100) / attempt.answers.length;
+
+function getReadinessLevel(averagePoints, attemptCount) {
+  if (averagePoints < PASS_POINTS) {
+    return 'failing';
+  }
+  return attemptCount < READINESS_ATTEMPT_COUNT ? 'passing' : 'ready';
+}
+
+/**
+ * Averages the latest three attempts of a class, or returns null without one.
+ *
+ * @param {GradedAttempt[]} attempts Newest first.
+ */
+export function assessReadiness(attempts, vehicleKind) {
+  const latestAttempts = attempts.filter((attempt) => attempt.class === vehicleKind).slice(0, READINESS_ATTEMPT_COUNT);
+  const attemptCount = latestAttempts.length;
+  if (attemptCount === 0) {
+    return null;
+  }
+  const totalPoints = latestAttempts.reduce((total, attempt) => total + getPoints(attempt), 0);
+  const averagePoints = Math.round((totalPoints * 10) / attemptCount) / 10;
+  return { attemptCount, averagePoints, level: getReadinessLevel(averagePoints, attemptCount) };
+}
 
 /** @returns {GradedAttempt} */
 export function gradeAttempt(attempt, nowMs) {

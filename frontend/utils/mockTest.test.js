@@ -1,4 +1,4 @@
-import { drawQuestions, getElapsedMs, getPassMark, TIME_LIMIT_MS } from './mockTest';
+import { assessReadiness, drawQuestions, getElapsedMs, getPassMark, TIME_LIMIT_MS } from './mockTest';
 
 function buildBank(topicSizes) {
   const items = Object.entries(topicSizes).flatMap(([topic, length]) =>
@@ -53,4 +53,21 @@ it.each([
   ['after the limit', TIME_LIMIT_MS + 1, TIME_LIMIT_MS],
 ])('clamps the elapsed time %s', (_description, nowMs, expectedMs) => {
   expect(getElapsedMs(0, nowMs)).toBe(expectedMs);
+});
+
+describe('assessReadiness', () => {
+  const buildCarAttempt = (score) => ({ class: 'car', score, answers: Array(40) });
+
+  it.each([
+    [[36, 32, 28, 0], 80, 'failing'],
+    [[34, 34, 33], 84.2, 'failing'],
+    [[40, 40], 100, 'passing'],
+    [[34, 34, 34], 85, 'ready'],
+  ])('averages the scores %j as %d points, which is %s', (scores, averagePoints, level) => {
+    expect(assessReadiness(scores.map(buildCarAttempt), 'car')).toMatchObject({ averagePoints, level });
+  });
+
+  it('ignores the attempts of another class', () => {
+    expect(assessReadiness([buildCarAttempt(40)], 'motorcycle')).toBeNull();
+  });
 });

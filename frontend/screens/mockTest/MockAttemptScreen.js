@@ -44,13 +44,8 @@ function ActiveAttempt({ attempt, questionIndex }) {
   const answer = attempt.answers[questionIndex];
   const isLastQuestion = questionIndex === attempt.answers.length - 1;
 
-  function requestSubmit() {
-    if (attempt.answers.includes(null)) {
-      setSheet({ isVisible: true, isConfirming: true });
-    } else {
-      submitAttempt();
-    }
-  }
+  // Submit takes the position of Next, so it always asks: the second tap of a double tap must not grade the test.
+  const requestSubmit = () => setSheet({ isVisible: true, isConfirming: true });
 
   return (
     <>
@@ -98,7 +93,7 @@ function ActiveAttempt({ attempt, questionIndex }) {
         answers={attempt.answers}
         currentIndex={questionIndex}
         onSelect={setQuestionIndex}
-        onSubmit={sheet.isConfirming ? submitAttempt : requestSubmit}
+        onSubmit={sheet.isConfirming || !attempt.answers.includes(null) ? submitAttempt : requestSubmit}
         onClose={() => setSheet({ ...sheet, isVisible: false })}
       />
       <LeaveGuard

@@ -1,55 +1,61 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { QueryScrollView } from '../../components/query/QueryScrollView';
-import { ResultScreen } from '../../components/ResultScreen';
-import { Screen } from '../../components/Screen';
-import { useQuestionBank } from '../../hooks/useMockTest';
+import { useLayoutEffect, useState } from 'react';
 import { useLocale } from '../../locales/useLocale';
-import { updateMistakes, useMistakes } from '../../stores/mockHistoryStore';
-import { shuffleQuestions } from '../../utils/mockTest';
+import { recordResults, useLatestResults } from '../../stores/mockHistoryStore';
+import { saveRound, useOpenRounds } from '../../stores/mockPracticeStore';
+import { createRound } from '../../utils/study';
+import { BankQuestions } from './BankQuestions';
+import { describeTopic } from './describeTopic';
 import { PracticeQuestion } from './PracticeQuestion';
+import { RoundResult } from './RoundResult';
 
-const ROUND_LENGTH = 20;
-
-const createRound = (mistakes, bank) => ({
-  questions: shuffleQuestions(mistakes).slice(0, ROUND_LENGTH),
-  images: bank.images,
-  questionIndex: 0,
-  score: 0,
-});
-
-/** Untimed practice of past mistakes. The route's parameters are a BankKey. */
-export function MockPracticeScreen({ route }) {
+/** Untimed practice. The route's parameters are a BankKey and a `topic`; without one it practises past mistakes. */
+export function MockPracticeScreen({ navigation, route }) {
   const { t } = useLocale();
-  const query = useQuestionBank(route.params);
-  if (query.data) {
-    return <PracticeRounds bankKey={route.params} bank={query.data} />;
-  }
+  const { topic, ...bankKey } = route.params;
+  const title = topic ? describeTopic(topic, t).title : t('mockTest.practice.title');
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ title });
+  }, [navigation, title]);
+
   return (
-    <Screen>
-      <QueryScrollView query={query} errorTitle={t('mockTest.bank.missing')} />
-    </Screen>
+    <BankQuestions bankKey={bankKey}>
+      {(bank) => <PracticeRounds bankKey={bankKey} bank={bank} topic={topic} />}
+    </BankQuestions>
   );
 }
 
-function PracticeRounds({ bankKey, bank }) {
-  const mistakes = useMistakes(bankKey, bank);
-  const [round, setRound] = useState(() => createRound(mistakes, bank));
-  const { questions, questionIndex } = round;
+function PracticeRounds({ bankKey, bank, topic }) {
+  const latestResults = useLatestResults(bankKey);
+  const storedRound = useOpenRounds(bankKey, bank).find((openRound) => openRound.topic === topic);
+  const [round, setRound] = useState(() => storedRound ?? createRound(bank, latestResults, topic));
+  const { questionIds, questionIndex, answers } = round;
+  const questions = questionIds.map((questionId) => bank.items.find(({ id }) => id === questionId));
   const question = questions[questionIndex];
 
-  function recordResult(isCorrect) {
-    updateMistakes(bankKey, [{ questionId: question.id, isCorrect }]);
-    setRound({ ...round, score: round.score + Number(isCorrect) });
+  function updateRound(changes) {
+    const nextRound = { ...round, ...changes };
+    setRound(nextRound);
+    // Mistakes need no stored round: the next one starts from those that are left.
+    if (topic) {
+      saveRound(bankKey, nextRound);
+    }
+  }
+
+  function answerQuestion(optionIndex) {
+    recordResults(bankKey, [{ questionId: question.id, isCorrect: optionIndex === question.answerIndex }]);
+    updateRound({ answers: [...answers, optionIndex] });
   }
 
   if (!question) {
     return (
       <RoundResult
-        round={round}
-        mistakeCount={mistakes.length}
-        onContinue={() => setRound(createRound(mistakes, bank))}
+        bankKey={bankKey}
+        bank={bank}
+        topic={topic}
+        score={questions.filter(({ answerIndex }, index) => answerIndex === answers[index]).length}
+        questionCount={questions.length}
+        onContinue={() => setRound(createRound(bank, latestResults, topic))}
       />
     );
   }
@@ -57,37 +63,13 @@ function PracticeRounds({ bankKey, bank }) {
     <PracticeQuestion
       key={question.id}
       question={question}
-      images={round.images}
+      images={bank.images}
       locale={bankKey.locale}
       number={questionIndex + 1}
       questionCount={questions.length}
-      onResult={recordResult}
-      onNext={() => setRound({ ...round, questionIndex: questionIndex + 1 })}
-    />
-  );
-}
-
-function RoundResult({ round: { score, questions }, mistakeCount, onContinue }) {
-  const { t } = useLocale();
-  const navigation = useNavigation();
-  const hasMistakes = mistakeCount > 0;
-  return (
-    <ResultScreen
-      icon={hasMistakes ? 'repeat' : 'checkmark'}
-      tone={hasMistakes ? 'info' : 'success'}
-      title={t('mockTest.practice.finished')}
-      message={hasMistakes ? t('mockTest.practice.remaining', { count: mistakeCount }) : t('mockTest.practice.cleared')}
-      figure={questions.length > 0 && `${score} / ${questions.length}`}
-      actions={
-        <>
-          {hasMistakes && <Button label={t('mockTest.practice.continue')} onPress={onContinue} />}
-          <Button
-            label={t('common.done')}
-            variant={hasMistakes ? 'secondary' : 'primary'}
-            onPress={() => navigation.goBack()}
-          />
-        </>
-      }
+      answer={answers[questionIndex] ?? null}
+      onAnswer={answerQuestion}
+      onNext={() => updateRound({ questionIndex: questionIndex + 1 })}
     />
   );
 }

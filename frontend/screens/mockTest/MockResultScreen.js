@@ -8,8 +8,9 @@ import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { useGradedAttempt } from '../../stores/mockHistoryStore';
 import { formatCountdown, joinDetails } from '../../utils/formatters';
-import { countAnswered, formatScore, getPassMark, TIME_LIMIT_MS } from '../../utils/mockTest';
+import { countAnswered, formatScore, getPassMark, getPoints, PASS_POINTS, TIME_LIMIT_MS } from '../../utils/mockTest';
 import { describeVerdict } from './describeVerdict';
+import { WeakTopics } from './WeakTopics';
 
 export function MockResultScreen({ navigation, route }) {
   const { t } = useLocale();
@@ -29,10 +30,10 @@ export function MockResultScreen({ navigation, route }) {
       title={label}
       message={
         attempt.passed
-          ? t('mockTest.result.passedMessage', { passMark })
-          : t('mockTest.result.failedMessage', { passMark, count: passMark - attempt.score })
+          ? t('mockTest.result.passedMessage', { passPoints: PASS_POINTS })
+          : t('mockTest.result.failedMessage', { passPoints: PASS_POINTS, count: passMark - attempt.score })
       }
-      figure={formatScore(attempt)}
+      figure={t('mockTest.points', { points: getPoints(attempt) })}
       actions={
         <>
           <Button label={t('mockTest.review.title')} onPress={() => openScreen('MockReview', { attemptId })} />
@@ -43,6 +44,7 @@ export function MockResultScreen({ navigation, route }) {
       {attempt.durationMs === TIME_LIMIT_MS && (
         <Banner tone="warning" icon="time" message={t('mockTest.result.timedOut')} />
       )}
+      <WeakTopics attempt={attempt} />
       <AttemptDetails attempt={attempt} />
     </ResultScreen>
   );
@@ -53,6 +55,7 @@ function AttemptDetails({ attempt }) {
   const answeredCount = countAnswered(attempt.answers);
   return (
     <Card className="gap-3.5">
+      <DetailRow label={t('mockTest.statuses.correct')} value={formatScore(attempt)} />
       <DetailRow label={t('mockTest.statuses.wrong')} value={String(answeredCount - attempt.score)} />
       <DetailRow label={t('mockTest.statuses.blank')} value={String(attempt.answers.length - answeredCount)} />
       <DetailRow label={t('mockTest.result.duration')} value={formatCountdown(attempt.durationMs)} />

@@ -7,8 +7,9 @@ import { useContentStyle } from '../../components/ScrollContent';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
+import { useQuestionBank } from '../../hooks/useMockTest';
 import { useLocale } from '../../locales/useLocale';
-import { useGradedAttempt, useHasMistakes } from '../../stores/mockHistoryStore';
+import { useGradedAttempt, useMistakeCount } from '../../stores/mockHistoryStore';
 import { AnswerPill } from './AnswerPill';
 import { AttemptQuestions } from './AttemptQuestions';
 import { openPractice } from './openPractice';
@@ -30,7 +31,7 @@ export function MockReviewScreen({ route }) {
 function ReviewList({ attempt, questionSet: { items, images } }) {
   const { t } = useLocale();
   const contentStyle = useContentStyle();
-  const hasMistakes = useHasMistakes(attempt);
+  const hasMistakes = useMistakeCount(attempt, useQuestionBank(attempt).data) > 0;
   const allRows = items.map((question, index) => ({ question, number: index + 1, answer: attempt.answers[index] }));
   const rowsByFilter = { mistakes: allRows.filter((row) => row.answer !== row.question.answerIndex), all: allRows };
   const [filter, setFilter] = useState(rowsByFilter.mistakes.length > 0 ? 'mistakes' : 'all');

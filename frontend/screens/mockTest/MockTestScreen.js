@@ -4,22 +4,22 @@ import { Footer } from '../../components/Footer';
 import { CachedDataBanner } from '../../components/query/CachedDataBanner';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useQuestionBank, useStartAttempt } from '../../hooks/useMockTest';
+import { useMockOptions, useQuestionBank, useStartAttempt } from '../../hooks/useMockTest';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { useMockAttemptStore } from '../../stores/mockAttemptStore';
-import { useMockOptionsStore } from '../../stores/mockOptionsStore';
 import { ActiveAttemptCard } from './ActiveAttemptCard';
-import { BankStatus } from './BankStatus';
+import { BankDownload } from './BankDownload';
+import { ReadinessCard } from './ReadinessCard';
 import { RecentAttempts } from './RecentAttempts';
 import { TestOptions } from './TestOptions';
+import { TopicList } from './TopicList';
 
 const openAttempt = (attemptId) => openScreen('MockAttempt', { attemptId });
 
 export function MockTestScreen() {
-  const { t, locale } = useLocale();
-  const storedOptions = useMockOptionsStore();
-  const options = { ...storedOptions, locale: storedOptions.locale ?? locale };
+  const { t } = useLocale();
+  const options = useMockOptions();
   const bankQuery = useQuestionBank(options);
   const activeAttemptId = useMockAttemptStore((state) => state.attempt?.id);
 
@@ -32,7 +32,12 @@ export function MockTestScreen() {
           <>
             {bankQuery.data && <CachedDataBanner query={bankQuery} />}
             <TestOptions options={options} />
-            <BankStatus bankKey={options} query={bankQuery} />
+            <ReadinessCard options={options} bank={bankQuery.data} />
+            {bankQuery.data ? (
+              <TopicList bankKey={options} bank={bankQuery.data} />
+            ) : (
+              <BankDownload bankKey={options} hasFailed={bankQuery.isError} />
+            )}
           </>
         )}
         <RecentAttempts vehicleKind={options.class} />

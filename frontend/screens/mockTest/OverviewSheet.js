@@ -7,14 +7,15 @@ import { joinLabels } from '../../utils/formatters';
 import { countAnswered } from '../../utils/mockTest';
 
 /**
- * The grid of questions. With `isConfirming` it lists only the blanks, and asks whether to submit them.
+ * The grid of questions. With `isConfirming` it lists only the blanks, if any, and asks whether to submit.
  * One sheet serves both steps, because iOS cannot present a modal while another is closing.
  */
 export function OverviewSheet({ isVisible, isConfirming, answers, currentIndex, onSelect, onSubmit, onClose }) {
   const { t } = useLocale();
   const answeredCount = countAnswered(answers);
   const indexes = [...answers.keys()].filter((index) => !isConfirming || answers[index] === null);
-  const textGroup = isConfirming ? 'mockTest.blanks' : 'mockTest.overview';
+  const confirmationGroup = answeredCount < answers.length ? 'mockTest.blanks' : 'mockTest.complete';
+  const textGroup = isConfirming ? confirmationGroup : 'mockTest.overview';
 
   function selectQuestion(index) {
     onSelect(index);
@@ -26,7 +27,7 @@ export function OverviewSheet({ isVisible, isConfirming, answers, currentIndex, 
       <ScrollView alwaysBounceVertical={false}>
         <Text color="muted" className="mb-2">
           {isConfirming
-            ? t('mockTest.blanks.message')
+            ? t(`${textGroup}.message`)
             : t('mockTest.answeredCount', { answeredCount, questionCount: answers.length })}
         </Text>
         <View className="-mx-1 flex-row flex-wrap">

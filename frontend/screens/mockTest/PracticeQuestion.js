@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
@@ -12,20 +12,14 @@ import { useLocale } from '../../locales/useLocale';
 import { AnswerPill } from './AnswerPill';
 import { QuestionView } from './QuestionView';
 
-/** Takes one answer, reveals the right one and calls `onResult(isCorrect)`. */
-export function PracticeQuestion({ question, images, locale, number, questionCount, onResult, onNext }) {
+/** Takes one answer, then reveals the right one. `answer` is null until then. */
+export function PracticeQuestion({ question, images, locale, number, questionCount, answer, onAnswer, onNext }) {
   const { t } = useLocale();
   const scrollRef = useRef(null);
   const isMotionReduced = useReducedMotion();
-  const [answer, setAnswer] = useState(null);
   const isAnswered = answer !== null;
   const nextLabel = t(number === questionCount ? 'mockTest.practice.finish' : 'mockTest.attempt.next');
   useScreenReaderMessage(isAnswered && t(`mockTest.statuses.${answer === question.answerIndex ? 'correct' : 'wrong'}`));
-
-  function handleAnswer(optionIndex) {
-    setAnswer(optionIndex);
-    onResult(optionIndex === question.answerIndex);
-  }
 
   function scrollToExplanation() {
     if (isAnswered) {
@@ -51,7 +45,7 @@ export function PracticeQuestion({ question, images, locale, number, questionCou
           locale={locale}
           answer={answer}
           isRevealed={isAnswered}
-          onAnswer={handleAnswer}
+          onAnswer={onAnswer}
         />
       </ScrollContent>
       <Footer>

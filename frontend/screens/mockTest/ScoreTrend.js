@@ -5,38 +5,38 @@ import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
 import { useColors } from '../../theme/useColors';
 import { joinLabels } from '../../utils/formatters';
-import { PASS_PERCENTAGE } from '../../utils/mockTest';
+import { getPoints, PASS_POINTS } from '../../utils/mockTest';
 
 const MAX_POINT_COUNT = 8;
 const CHART_HEIGHT = 96;
 const CHART_PADDING = 8;
 
-/** One class's latest scores, as percentages so that both test lengths compare. It needs two attempts. */
+/** One class's latest scores, in points. It needs two attempts. */
 export function ScoreTrend({ attempts, vehicleKind }) {
   const { t } = useLocale();
-  const percentages = attempts
+  const scores = attempts
     .filter((attempt) => attempt.class === vehicleKind)
     .slice(0, MAX_POINT_COUNT)
-    .map((attempt) => Math.round((attempt.score * 100) / attempt.answers.length))
+    .map(getPoints)
     .reverse();
-  if (percentages.length < 2) {
+  if (scores.length < 2) {
     return null;
   }
 
   const title = t(`mockTest.history.trends.${vehicleKind}`);
   return (
-    <Card accessible aria-label={joinLabels(title, ...percentages.map(String))} className="gap-2">
+    <Card accessible aria-label={joinLabels(title, ...scores.map(String))} className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text weight="bold">{title}</Text>
         <Text variant="caption" weight="bold" color="success">
-          {t('mockTest.history.passLine', { percentage: PASS_PERCENTAGE })}
+          {t('mockTest.history.passLine', { passPoints: PASS_POINTS })}
         </Text>
       </View>
-      <LineChart percentages={percentages} />
+      <LineChart scores={scores} />
       <View className="flex-row">
-        {percentages.map((percentage, index) => (
+        {scores.map((score, index) => (
           <Text key={index} variant="caption" color="muted" maxFontSizeMultiplier={1.3} className="flex-1 text-center">
-            {percentage}
+            {score}
           </Text>
         ))}
       </View>
@@ -44,16 +44,15 @@ export function ScoreTrend({ attempts, vehicleKind }) {
   );
 }
 
-function LineChart({ percentages }) {
+function LineChart({ scores }) {
   const colors = useColors();
-  const minPercentage = Math.min(...percentages, PASS_PERCENTAGE - 10);
-  const getY = (percentage) =>
-    CHART_PADDING + ((100 - percentage) / (100 - minPercentage)) * (CHART_HEIGHT - 2 * CHART_PADDING);
-  const passY = getY(PASS_PERCENTAGE);
-  const points = percentages.map((percentage, index) => ({
-    x: `${((index + 0.5) * 100) / percentages.length}%`,
-    y: getY(percentage),
-    color: percentage >= PASS_PERCENTAGE ? colors.success : colors.danger,
+  const minScore = Math.min(...scores, PASS_POINTS - 10);
+  const getY = (score) => CHART_PADDING + ((100 - score) / (100 - minScore)) * (CHART_HEIGHT - 2 * CHART_PADDING);
+  const passY = getY(PASS_POINTS);
+  const points = scores.map((score, index) => ({
+    x: `${((index + 0.5) * 100) / scores.length}%`,
+    y: getY(score),
+    color: score >= PASS_POINTS ? colors.success : colors.danger,
   }));
 
   return (

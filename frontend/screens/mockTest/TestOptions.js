@@ -1,58 +1,41 @@
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { RoadCard } from '../../components/RoadCard';
+import { PickerChip } from '../../components/PickerChip';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
-import { Text } from '../../components/Text';
 import { LANGUAGE_NAMES } from '../../locales/i18n';
 import { useLocale } from '../../locales/useLocale';
 import { updateMockOptions } from '../../stores/mockOptionsStore';
-import { DEFAULT_QUESTION_COUNT, getPassMark, OFFICIAL_QUESTION_COUNT, TIME_LIMIT_MINUTES } from '../../utils/mockTest';
+import { DEFAULT_QUESTION_COUNT, OFFICIAL_QUESTION_COUNT } from '../../utils/mockTest';
 
-/** The rules of the next test, and the controls that change them. */
+/** Chooses the bank to study, and the length of the next test. */
 export function TestOptions({ options }) {
   const { t } = useLocale();
-  const { questionCount } = options;
   const choicesByOption = {
-    class: ['car', 'motorcycle'].map((value) => ({ value, label: t(`common.vehicleKinds.${value}`) })),
-    locale: Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label })),
+    locale: Object.entries(LANGUAGE_NAMES).map(([value, title]) => ({ value, title })),
     questionCount: [DEFAULT_QUESTION_COUNT, OFFICIAL_QUESTION_COUNT].map((value) => ({
       value,
-      label: t('mockTest.questionCount', { count: value }),
+      title: t('mockTest.questionCount', { count: value }),
+      subtitle: value === OFFICIAL_QUESTION_COUNT ? t('mockTest.options.officialLength') : undefined,
     })),
   };
 
   return (
-    <>
-      <RoadCard accessible>
-        <View className="gap-1 pr-12">
-          <Text variant="small" color="onInverseMuted">
-            {t(`mockTest.testNames.${options.class}`)}
-          </Text>
-          <Text variant="headline" color="onInverse">
-            {t('mockTest.passMark', { passMark: getPassMark(questionCount) })}
-          </Text>
-          <Text variant="small" color="onInverseMuted">
-            {t('mockTest.rules', { questionCount, minutes: TIME_LIMIT_MINUTES })}
-          </Text>
-        </View>
-      </RoadCard>
-      <Card className="gap-3">
+    <View className="gap-2">
+      <SegmentedTabs
+        options={['car', 'motorcycle'].map((value) => ({ value, label: t(`common.vehicleKinds.${value}`) }))}
+        value={options.class}
+        onChange={(value) => updateMockOptions({ class: value })}
+      />
+      <View className="flex-row flex-wrap gap-2">
         {Object.entries(choicesByOption).map(([name, choices]) => (
-          <View key={name} className="gap-1.5">
-            <Text variant="small" weight="bold">
-              {t(`mockTest.options.${name}`)}
-            </Text>
-            <SegmentedTabs
-              options={choices}
-              value={options[name]}
-              onChange={(value) => updateMockOptions({ [name]: value })}
-            />
-          </View>
+          <PickerChip
+            key={name}
+            title={t(`mockTest.options.${name}`)}
+            options={choices}
+            value={options[name]}
+            onSelect={(value) => updateMockOptions({ [name]: value })}
+          />
         ))}
-        <Text variant="caption" color="muted">
-          {t('mockTest.options.officialLength', { questionCount: OFFICIAL_QUESTION_COUNT })}
-        </Text>
-      </Card>
-    </>
+      </View>
+    </View>
   );
 }

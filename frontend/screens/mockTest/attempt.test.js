@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { navigationRef, openScreen } from '../../navigation/navigationRef';
 import { buildBank, fillAnswers, startTest, stubBankResponse, submitTest } from '../../tests/support/mockTests';
 import { renderApp, restartApp, setDeviceTime, setForeground } from '../../tests/support/renderApp';
-import { pressButton, pressOption, pressSegment } from '../../tests/support/userActions';
+import { pressButton, pressOption } from '../../tests/support/userActions';
 
 const JPEG_IMAGES = { a: 'data:image/jpeg;base64,YQ==', b: 'data:image/jpeg;base64,Yg==' };
 
@@ -56,13 +56,26 @@ describe('answering', () => {
     expect(screen.getByText('Submit with 1 blank?')).toBeOnTheScreen();
   });
 
+  it('does not grade the test after a double tap on the last Next', async () => {
+    await renderAttempt();
+    await fillAnswers(Array(40).fill(1));
+    await pressButton('Previous');
+
+    await pressButton('Next');
+    await pressButton('Submit');
+    await pressButton('Keep answering');
+
+    expect(screen.getByText('Question 40 of 40')).toBeOnTheScreen();
+  });
+
   it.each([
     [43, 'Passed'],
     [42, 'Not passed'],
   ])('grades %i of 50 as %s', async (correctCount, expectedVerdict) => {
     stubBankResponse(buildBank());
     await renderApp({ path: 'mock-test' });
-    await pressSegment('50 questions');
+    await pressButton('Test length, 40 questions');
+    await pressOption(/^50 questions/);
     await startTest();
 
     await fillAnswers(Array(correctCount).fill(1));
@@ -157,7 +170,7 @@ describe('the time limit', () => {
     await setForeground(true);
 
     expect(await screen.findByText('Time ran out, so the test was submitted.')).toBeOnTheScreen();
-    expect(screen.getByText('1 / 40')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Correct, 1 / 40')).toBeOnTheScreen();
   });
 
   it('submits a test that expires while a sheet is open', async () => {
@@ -166,7 +179,7 @@ describe('the time limit', () => {
 
     advanceMinutes(30);
 
-    expect(await screen.findByText('0 / 40')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Correct, 0 / 40')).toBeOnTheScreen();
   });
 
   it('shows the result only after a screen above the test has closed', async () => {

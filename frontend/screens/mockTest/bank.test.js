@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '../../services/queryClient';
 import { buildBank, startTest, stubBankResponse } from '../../tests/support/mockTests';
 import { readAsyncStorage, renderApp, restartApp } from '../../tests/support/renderApp';
-import { pressButton, pressSegment } from '../../tests/support/userActions';
+import { pressButton, pressOption, pressSegment } from '../../tests/support/userActions';
 
 const SVG_IMAGE = `data:image/svg+xml;base64,${btoa('<svg viewBox="0 0 8 8"><circle cx="4" cy="4" r="4"/></svg>')}`;
 
@@ -22,7 +22,8 @@ it('draws from the bank of the chosen class and language', async () => {
   const device = await renderWithBank();
 
   await pressSegment('Motorcycle');
-  await pressSegment('繁體中文');
+  await pressButton('Question language, English');
+  await pressOption('繁體中文');
   await startTest();
 
   expect(device.fileStorage.files.has('question-bank-motorcycle-zh.json')).toBe(true);

@@ -75,13 +75,25 @@ describe('practice', () => {
     expect(await screen.findByText('Question 1 of 1')).toBeOnTheScreen();
   });
 
+  it('is not offered by a review whose mistakes a new bank no longer has', async () => {
+    const device = await renderWithOneMistake();
+    const items = buildBank().items.map((question) => ({ ...question, id: `new-${question.id}` }));
+    stubBankResponse(buildBank({}, { version: 'v2', source: 'practice', items }));
+    await restartApp(device, { path: 'mock-test' });
+    await screen.findByText('50 practice questions');
+
+    await openReview();
+
+    expect(screen.queryByRole('button', { name: 'Practise mistakes' })).not.toBeOnTheScreen();
+  });
+
   it.each([
     ['removes a mistake after a right answer', '2, Stop', 'No mistakes are left to practise.'],
     ['keeps a mistake after a wrong answer', '3, Turn', '1 question still to get right'],
   ])('%s', async (_description, option, expectedText) => {
     await renderWithOneMistake();
 
-    await pressButton(/^Practise mistakes/);
+    await pressButton('Practise 1 mistake');
     await pressOption(option);
     await pressButton('Finish');
 
@@ -95,7 +107,7 @@ describe('the history', () => {
 
     await takeTest(Array(20).fill(1));
 
-    expect(screen.getByLabelText('Car scores (%), 98, 50')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Car scores, 97.5, 50')).toBeOnTheScreen();
   });
 
   it('is not saved again when the user answers a question', async () => {
@@ -134,6 +146,6 @@ describe('the history', () => {
 
     expect(device.fileStorage.files.size).toBe(0);
     expect(await readAsyncStorage()).not.toContain('luban.mock');
-    expect(useMockHistoryStore.getState()).toEqual({ attempts: [], mistakeIds: {} });
+    expect(useMockHistoryStore.getState()).toEqual({ attempts: [], latestResults: {} });
   });
 });

@@ -1,6 +1,10 @@
 import { openScreen } from '../../navigation/navigationRef';
 
-/** @param {import('../../utils/mockTest').BankKey} bankKey */
-export function openPractice(bankKey) {
-  openScreen('MockPractice', { class: bankKey.class, locale: bankKey.locale });
+/**
+ * Without a `topic`, it practises the bank's mistakes.
+ *
+ * @param {import('../../utils/mockTest').BankKey} bankKey
+ */
+export function openPractice(bankKey, topic) {
+  openScreen('MockPractice', { class: bankKey.class, locale: bankKey.locale, topic });
 }

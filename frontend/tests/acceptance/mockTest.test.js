@@ -18,6 +18,7 @@ async function takeTest(correctCount) {
     await pressOption(`${optionIndex + 1}, ${options[optionIndex]}`);
     await pressButton(index === questionIds.length - 1 ? 'Submit' : 'Next');
   }
+  await pressButton('Yes, submit');
 }
 
 it('acceptance 8: 34 correct answers show Passed, and the result is saved to history', async () => {

@@ -147,6 +147,16 @@ describe('mock tests of the first release', () => {
     expect(await findFirstText('Which vehicles must keep out?')).toBeOnTheScreen();
   });
 
+  it("counts the attempt's right answers in their topic's progress", async () => {
+    await renderUpgradedApp();
+    await showScreen('MockTest');
+
+    await pressButton('Discard this test');
+    await pressButton('Yes, discard it');
+
+    expect(await screen.findByRole('button', { name: /^Accidents, 2 of/ })).toBeOnTheScreen();
+  });
+
   it('keeps the options of the next test', async () => {
     await renderUpgradedApp();
 

@@ -1,0 +1,11 @@
+import { create } from 'zustand';
+import { getBankId } from '../utils/mockTest';
+
+/** By bank ID, the fraction of its download that has arrived. */
+const useBankDownloadStore = create(() => ({}));
+
+export const useDownloadFraction = (bankKey) => useBankDownloadStore((state) => state[getBankId(bankKey)] ?? 0);
+
+export function setDownloadFraction(bankKey, fraction) {
+  useBankDownloadStore.setState({ [getBankId(bankKey)]: fraction });
+}
