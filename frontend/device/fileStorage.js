@@ -27,7 +27,7 @@ export const fileStorage = {
 };
 
 /** @param {File | Directory} entry */
-function deleteEntry(entry) {
+export function deleteEntry(entry) {
   if (entry.exists) {
     entry.delete();
   }

@@ -1,9 +1,9 @@
 import { isExists } from 'date-fns/isExists';
 import { formatWithMask } from 'react-native-mask-input';
+import { ROC_YEAR_OFFSET } from './dates';
 
 /** @typedef {'roc' | 'western'} Calendar */
 
-const ROC_YEAR_OFFSET = 1911;
 const MONTH_DAY_LENGTH = 4;
 const WESTERN_YEAR_LENGTH = 4;
 const PASTED_DATE_PATTERN = /^(\d{2,4})[-/.年](\d{1,2})[-/.月](\d{1,2})日?$/;

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { UTCDate } from '@date-fns/utc';
+import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
@@ -7,6 +8,8 @@ import { lightFormat } from 'date-fns/lightFormat';
 const TAIPEI_OFFSET = '+08:00';
 const TAIPEI_OFFSET_MS = 8 * 60 * 60 * 1000;
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+export const ROC_YEAR_OFFSET = 1911;
 
 /** @typedef {string | number | Date} DateValue An ISO timestamp, milliseconds, a Date, or `YYYY-MM-DD` for midnight in Taipei. */
 
@@ -33,4 +36,15 @@ export function getTaipeiDate(value = Date.now()) {
 /** @returns {number} Calendar days in Taipei; negative when `value` is past. */
 export function countDaysUntil(value, now = Date.now()) {
   return differenceInCalendarDays(toTaipeiFields(value), toTaipeiFields(now));
+}
+
+/** @returns {string} The day `dayCount` days after the calendar day of `value` in Taipei, as `YYYY-MM-DD`. */
+export function addCalendarDays(value, dayCount) {
+  return lightFormat(addDays(toTaipeiFields(value), dayCount), 'yyyy-MM-dd');
+}
+
+/** 民國 115 年 7 月 2 日, as on official papers. */
+export function formatRocDate(value) {
+  const [year, month, day] = getTaipeiDate(value).split('-').map(Number);
+  return `民國 ${year - ROC_YEAR_OFFSET} 年 ${month} 月 ${day} 日`;
 }

@@ -19,9 +19,12 @@ import notices from './notices.json';
 import notifications from './notifications.json';
 import offices from './offices.json';
 import payment from './payment.json';
+import photos from './photos.json';
 import points from './points.json';
+import requests from './requests.json';
 import settings from './settings.json';
 import signIn from './signIn.json';
+import storePayment from './storePayment.json';
 import tickets from './tickets.json';
 import ticketSearch from './ticketSearch.json';
 import vehicles from './vehicles.json';
@@ -48,9 +51,12 @@ export const zh = {
   notifications,
   offices,
   payment,
+  photos,
   points,
+  requests,
   settings,
   signIn,
+  storePayment,
   tickets,
   ticketSearch,
   vehicles,

@@ -12,3 +12,4 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { executionEnvironment: 'standalone', expoConfig: jest.requireActual('../../app.config') },
 }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
