@@ -105,7 +105,7 @@ paths:
       responses:
         '200':
           description: The ticket.
-          content: { application/json: { schema: { $ref: '#/components/schemas/Ticket' } } }
+          content: { application/json: { schema: { $ref: '#/components/schemas/TicketDetail' } } }
         default: { $ref: '#/components/responses/Error' }
 
   /fuel-fees:
@@ -123,6 +123,23 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   /payments:
+    get:
+      operationId: listPayments
+      summary: Lists the person's succeeded payments, latest first, 20 a page
+      x-access: national
+      parameters:
+        - { name: from, in: query, description: The first day of `paidAt`., schema: { type: string, format: date } }
+        - { name: to, in: query, description: The last day of `paidAt`., schema: { type: string, format: date } }
+        - name: status
+          in: query
+          description: '`charged` adds the payments that failed with a charge of the wrong amount.'
+          schema: { type: string, enum: [succeeded, charged], default: succeeded }
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: The payments.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PaymentList' } } }
+        default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createPayment
       summary: Starts one payment for a selection of tickets and fuel fees
@@ -141,7 +158,9 @@ paths:
     post:
       operationId: receivePaymentCallback
       summary: Receives an order's outcome from the payment gateway
-      description: A success with another amount than the payment's settles no bill, and is exported as due for refund.
+      description: |
+        A success with another amount than the payment's, or a second one with another `receiptNo`, settles no bill and
+        is exported as due for refund.
       x-access: gateway
       security:
         - gatewaySignature: []
@@ -156,6 +175,7 @@ paths:
     get:
       operationId: getPayment
       summary: Returns a payment, after querying the gateway if it is still processing
+      description: An open payment that is outdated is cancelled at the gateway.
       x-access: national
       parameters:
         - $ref: '#/components/parameters/Uuid'
@@ -167,7 +187,9 @@ paths:
     post:
       operationId: cancelPayment
       summary: Asks the gateway to cancel a payment
-      description: A payment that has succeeded stays succeeded. 502 `gateway_unavailable` leaves it processing.
+      description: |
+        A payment that has succeeded stays succeeded. 502 `gateway_unavailable` leaves it processing. One that never had
+        a `paymentUrl` is cancelled without the gateway.
       x-access: national
       parameters:
         - $ref: '#/components/parameters/Uuid'
@@ -600,8 +622,9 @@ components:
       in: query
       description: |
         `unpaid` includes overdue and processing bills, earliest due date first, in one page.
-        `paid` is the history, latest first, 20 a page.
-      schema: { type: string, enum: [unpaid, paid], default: unpaid }
+        `paid` has the bills with nothing left to pay, withdrawn ones included, latest first, 20 a page.
+        `history` adds the partly paid ones to that.
+      schema: { type: string, enum: [unpaid, paid, history], default: unpaid }
 
   responses:
     Error:
@@ -637,6 +660,8 @@ components:
           TicketDetail,
           Checkout,
           Payment,
+          Receipt,
+          Statement,
           Points,
           FuelFees,
           Mileage,
@@ -687,10 +712,11 @@ components:
 
     Summary:
       type: object
-      required: [amountDue, payableAmount, ticketCount, fuelFeeCount, notices]
+      required: [amountDue, payableAmount, counterAmount, ticketCount, fuelFeeCount, notices]
       properties:
         amountDue: { type: integer, description: The balance of all unpaid bills. }
         payableAmount: { type: integer, description: The part of `amountDue` that this session can pay online now. }
+        counterAmount: { type: integer, description: The part of `amountDue` that must be handled at a counter. }
         ticketCount: { type: integer }
         fuelFeeCount: { type: integer }
         notices:
@@ -722,6 +748,7 @@ components:
         | `type` | Fields | `screen` |
         | --- | --- | --- |
         | `payment_processing` | amount, paymentId | Payment |
+        | `refund_due` | amount (not yet refunded), paymentId if only one payment has a refund | Receipt or Statement |
         | `ticket_overdue`, `ticket_due` | count, amount, date (the earliest) | Tickets |
         | `fuel_fee_overdue`, `fuel_fee_due` | count, amount, date (the earliest) | FuelFees |
         | `inspection_due`, `inspection_overdue` | plate, kind, date, deadline | Mileage |
@@ -736,6 +763,7 @@ components:
           enum:
             [
               payment_processing,
+              refund_due,
               ticket_overdue,
               ticket_due,
               fuel_fee_overdue,
@@ -762,15 +790,40 @@ components:
 
     Bill:
       type: object
-      required: [amount, balance, refundDue, dueDate, status, isPayableOnline, isVoided, paymentId, paidAt, receiptNo]
+      required:
+        [
+          amount,
+          balance,
+          refundDue,
+          refundedAmount,
+          dueDate,
+          status,
+          isPayableOnline,
+          isVoided,
+          paymentId,
+          paidAt,
+          receiptNo,
+        ]
       properties:
         amount: { type: integer, description: The authority's current amount. }
         balance: { type: integer, description: What is left to pay. }
-        refundDue: { type: integer, description: What the person paid here beyond what they owed. }
+        refundDue: { type: integer, description: 'What the person paid here beyond what they owed, refunded or not.' }
+        refundedAmount: { type: integer, description: The part of `refundDue` that the authority has paid back. }
+        refundedAt: { type: string, format: date-time, description: The latest refund. }
         dueDate: { type: string, format: date }
-        status: { type: string, enum: [unpaid, overdue, processing, paid] }
+        status:
+          type: string
+          enum: [unpaid, overdue, processing, paid]
+          description: '`paid` means that nothing is left to pay, also for a withdrawn bill.'
         isPayableOnline: { type: boolean }
-        isVoided: { type: boolean, description: The authority withdrew the bill after the person paid it here. }
+        isVoided: { type: boolean, description: The authority withdrew the bill. }
+        voidedAt: { type: string, format: date-time }
+        isReassigned:
+          type: boolean
+          description: Present if the bill is now another person's. It is then described as it was at its payment.
+        isPaymentUnstarted:
+          type: boolean
+          description: Present if the open payment has no payment page, because the gateway was unavailable.
         paymentId:
           type: string
           format: uuid
@@ -778,19 +831,38 @@ components:
           description: The open payment while processing, else the person's latest succeeded payment.
         paidAt: { type: string, format: date-time, nullable: true }
         receiptNo: { type: string, nullable: true }
+    BillReceipts:
+      type: array
+      description: The person's payments of the bill, latest first, and then the one that they made elsewhere.
+      items:
+        type: object
+        required: [paymentId, receiptNo, paidAt, amount]
+        properties:
+          paymentId: { type: string, format: uuid, nullable: true, description: Null for a payment made elsewhere. }
+          receiptNo: { type: string, nullable: true }
+          paidAt: { type: string, format: date-time }
+          amount: { type: integer, nullable: true }
     Ticket:
       allOf:
         - $ref: '#/components/schemas/Bill'
         - type: object
-          required: [ticketNo, plate, issuedAt, place, placeEn, offence, offenceEn]
+          required: [ticketNo, kind, plate, issuedAt, place, placeEn, offence, offenceEn]
           properties:
             ticketNo: { type: string }
+            kind: { type: string, enum: [car, motorcycle, null], nullable: true }
             plate: { type: string, nullable: true }
             issuedAt: { type: string, format: date-time }
             place: { type: string }
             placeEn: { type: string, nullable: true }
             offence: { type: string }
             offenceEn: { type: string, nullable: true }
+    TicketDetail:
+      allOf:
+        - $ref: '#/components/schemas/Ticket'
+        - type: object
+          required: [receipts]
+          properties:
+            receipts: { $ref: '#/components/schemas/BillReceipts' }
     TicketList:
       type: object
       required: [items, nextCursor]
@@ -801,13 +873,14 @@ components:
       allOf:
         - $ref: '#/components/schemas/Bill'
         - type: object
-          required: [id, kind, plate, year, quarter]
+          required: [id, kind, plate, year, quarter, receipts]
           properties:
             id: { type: string }
             kind: { $ref: '#/components/schemas/VehicleKind' }
             plate: { type: string }
             year: { type: integer }
             quarter: { type: integer, nullable: true }
+            receipts: { $ref: '#/components/schemas/BillReceipts' }
     FuelFeeList:
       type: object
       required: [items, nextCursor]
@@ -827,35 +900,71 @@ components:
     BillKeys: { type: array, maxItems: 500, uniqueItems: true, items: { $ref: '#/components/schemas/RecordKey' } }
     Payment:
       type: object
-      required: [id, status, amount, paymentUrl, receiptNo, paidAt, createdAt, items]
+      required: [id, status, amount, isOutdated, paymentUrl, receiptNo, paidAt, createdAt, items, unmatchedCharges]
       properties:
         id: { type: string, format: uuid }
         status: { $ref: '#/components/schemas/PaymentStatus' }
         amount: { type: integer }
-        unmatchedAmount:
-          type: integer
-          description: Present if the gateway charged this instead of `amount`. It settled no bill, and is due for refund.
-        paymentUrl: { type: string, nullable: true, description: Set while processing once the gateway has the order. }
-        receiptNo: { type: string, nullable: true }
+        isOutdated: { type: boolean, description: An item has a `change`. }
+        paymentUrl:
+          type: string
+          nullable: true
+          description: Set while the payment is processing and not outdated, once the gateway has the order.
+        receiptNo: { type: string, nullable: true, description: 'A succeeded payment has one, which never changes.' }
         paidAt: { type: string, format: date-time, nullable: true }
         createdAt: { type: string, format: date-time }
         items: { type: array, items: { $ref: '#/components/schemas/PaymentItem' } }
-    PaymentStatus: { type: string, enum: [processing, succeeded, cancelled, failed] }
-    PaymentItem:
+        unmatchedAmount: { type: integer, description: 'The total of `unmatchedCharges`, if there are any.' }
+        unmatchedCharges: { type: array, items: { $ref: '#/components/schemas/UnmatchedCharge' } }
+    PaymentList:
       type: object
-      description: A ticket has `offence` and `offenceEn`; a fuel fee has `year` and `quarter`.
-      required: [type, key, plate, amount, balance, refundDue]
+      required: [items, nextCursor]
       properties:
-        type: { type: string, enum: [ticket, fuel_fee] }
-        key: { type: string, description: The ticket's `ticketNo` or the fuel fee's `id`. }
-        plate: { type: string, nullable: true }
-        amount: { type: integer, description: What this payment charged for the bill. }
-        balance: { type: integer, description: What the payer still owes on the bill. }
-        refundDue: { type: integer, description: The part of `amount` that is due back to the payer. }
-        offence: { type: string, nullable: true }
-        offenceEn: { type: string, nullable: true }
-        year: { type: integer, nullable: true }
-        quarter: { type: integer, nullable: true }
+        items: { type: array, items: { $ref: '#/components/schemas/Payment' } }
+        nextCursor: { type: string, nullable: true }
+    PaymentStatus: { type: string, enum: [processing, succeeded, cancelled, failed] }
+    Charge:
+      type: object
+      required: [amount, refundDue, refundedAmount, refundedAt]
+      properties:
+        amount: { type: integer }
+        refundDue: { type: integer, description: 'The part of `amount` that is due back, refunded or not.' }
+        refundedAmount: { type: integer }
+        refundedAt: { type: string, format: date-time, nullable: true, description: The latest refund. }
+    PaymentItem:
+      allOf:
+        - $ref: '#/components/schemas/Charge'
+        - type: object
+          description: |
+            Describes the bill as it was when the payment was created: a ticket by `issuedAt`, `place` and `offence`, a
+            fuel fee by `year` and `quarter`.
+          required: [type, key, plate, balance, change]
+          properties:
+            type: { type: string, enum: [ticket, fuel_fee] }
+            key: { type: string, description: The ticket's `ticketNo` or the fuel fee's `id`. }
+            plate: { type: string, nullable: true }
+            balance: { type: integer, description: What the payer still owes on the bill. }
+            change:
+              type: string
+              nullable: true
+              enum: [reassigned, withdrawn, paid, counter_only, repriced, null]
+              description: Why `amount` can no longer be charged. Null once the payment has succeeded.
+            issuedAt: { type: string, format: date-time }
+            place: { type: string }
+            placeEn: { type: string, nullable: true }
+            offence: { type: string, nullable: true }
+            offenceEn: { type: string, nullable: true }
+            year: { type: integer, nullable: true }
+            quarter: { type: integer, nullable: true }
+    UnmatchedCharge:
+      allOf:
+        - $ref: '#/components/schemas/Charge'
+        - type: object
+          description: A charge of the wrong amount, or a second one for the order. It settled no bill.
+          required: [receiptNo, paidAt]
+          properties:
+            receiptNo: { type: string, nullable: true }
+            paidAt: { type: string, format: date-time }
     GatewayOrder:
       type: object
       required: [orderId, status, amount]

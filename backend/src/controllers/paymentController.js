@@ -4,6 +4,10 @@ export function createPaymentController({ paymentService, orderService }) {
       response.status(201).json(await paymentService.createPayment(request.session.userRef, request.body));
     },
 
+    async listPayments(request, response) {
+      response.json(await paymentService.listPayments(request.session.userRef, request.query));
+    },
+
     async receivePaymentCallback(request, response) {
       await orderService.applyCallback(request.body);
       response.status(204).end();

@@ -4,6 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify';
 import { formatTaipeiTimestamp } from '../utils/time.js';
 import { readExportPage, startExport } from './readExportPage.js';
+import { getTemporaryPath, removeStaleTemporaryFiles } from './temporaryFiles.js';
 
 const OWNER_ONLY_MODE = 0o600;
 
@@ -23,6 +24,7 @@ const CSV_OPTIONS = {
  * @returns {Promise<{ rowCount: number, nextSince: Date }>}
  */
 export async function writeExportFile({ database, exportType, since, filePath }) {
+  await removeStaleTemporaryFiles(filePath);
   const firstPosition = await startExport(database, since);
   let rowCount = 0;
 
@@ -36,7 +38,7 @@ export async function writeExportFile({ database, exportType, since, filePath })
     }
   }
 
-  const temporaryPath = `${filePath}.${process.pid}.tmp`;
+  const temporaryPath = getTemporaryPath(filePath);
   try {
     await pipeline(
       generateRows,

@@ -12,9 +12,11 @@ import { createLicenceService } from './licenceService.js';
 import { createMessageService } from './messages/messageService.js';
 import { createReminderService } from './messages/reminderService.js';
 import { createOfficeService } from './officeService.js';
+import { createLedgerMetricsService } from './payments/ledgerMetricsService.js';
 import { createOrderService } from './payments/orderService.js';
 import { createPaymentService } from './payments/paymentService.js';
 import { createReconciliationService } from './payments/reconciliationService.js';
+import { createRefundService } from './payments/refundService.js';
 import { createProfileService } from './profile/profileService.js';
 import { createQuestionService } from './questionService.js';
 import { createRateLimitService } from './rateLimitService.js';
@@ -67,6 +69,8 @@ export function createServices({ database, paymentGateway, mailer, clock, logger
     fuelFeeService,
   });
   const reconciliationService = createReconciliationService({ database, clock, logger, orderService });
+  const refundService = createRefundService({ database });
+  const ledgerMetricsService = createLedgerMetricsService({ database, refundService });
 
   const profileService = createProfileService({ database });
   const messageService = createMessageService({ database });
@@ -77,6 +81,7 @@ export function createServices({ database, paymentGateway, mailer, clock, logger
     ticketService,
     fuelFeeService,
     paymentService,
+    refundService,
     vehicleService,
     licenceService,
     appointmentService,
@@ -102,6 +107,7 @@ export function createServices({ database, paymentGateway, mailer, clock, logger
     eslipService,
     fuelFeeService,
     healthService,
+    ledgerMetricsService,
     licenceService,
     messageService,
     officeService,
@@ -111,6 +117,7 @@ export function createServices({ database, paymentGateway, mailer, clock, logger
     questionService,
     rateLimitService,
     reconciliationService,
+    refundService,
     reminderService,
     sessionService,
     signInService,

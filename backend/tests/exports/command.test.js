@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse as parseCsv } from 'csv-parse/sync';
 import { describe, expect, it } from 'vitest';
@@ -11,7 +11,7 @@ import { sendCallback, setUpOpenPayment } from '../support/payments.js';
 import { createTemporaryDirectory, runScript } from '../support/processes.js';
 import { config, database } from '../support/testApp.js';
 
-const PAYMENTS_HEADER = '\uFEFFid,paymentId,payerRef,type,key,amount,refundDue,receiptNo,paidAt\r\n';
+const PAYMENTS_HEADER = '\uFEFFid,paymentId,payerRef,type,key,amount,refundDue,receiptNo,paidAt,refundedAmount\r\n';
 
 const readRows = (filePath) => parseCsv(readFileSync(filePath), { bom: true, columns: true });
 
@@ -72,6 +72,23 @@ describe('an export file', () => {
     await exportAddresses(filePath);
 
     expect(readRows(filePath)).toMatchObject([{ residenceStreet: expectedCell }]);
+  });
+
+  // No process has this ID: it is above Linux's and macOS's maximum.
+  const DEAD_PID = 9_999_999;
+
+  it.each([
+    ['removes', 'a killed export with another name', `payments-0701.csv.luban.${DEAD_PID}.tmp`, false],
+    ['removes', 'a killed export with the same name', `addresses.csv.${DEAD_PID}.tmp`, false],
+    ['keeps', 'a running export', `payments.csv.luban.${process.ppid}.tmp`, true],
+    ['keeps', 'another program', `report.csv.${DEAD_PID}.tmp`, true],
+  ])('%s the temporary file of %s', async (_action, _description, fileName, isKept) => {
+    const directory = createTemporaryDirectory();
+    writeFileSync(path.join(directory, fileName), 'rows');
+
+    await exportAddresses(path.join(directory, 'addresses.csv'));
+
+    expect(readdirSync(directory).includes(fileName)).toBe(isKept);
   });
 
   it('does not exist after a failed export', async () => {

@@ -19,7 +19,14 @@ describe('the payments export', () => {
     const fuelFee = await insertFuelFee({ ownerRef: client.userRef, amount: 6180 });
     const { id: paymentId, receiptNo, paidAt } = await payBills(client, [ticket, fuelFee]);
 
-    const sharedFields = { id: expect.any(String), paymentId, payerRef: client.userRef, receiptNo, paidAt };
+    const sharedFields = {
+      id: expect.any(String),
+      paymentId,
+      payerRef: client.userRef,
+      receiptNo,
+      paidAt,
+      refundedAmount: 0,
+    };
     expect(await listExportedItems('payments')).toEqual([
       { ...sharedFields, type: 'ticket', key: ticket.ticketNo, amount: 900, refundDue: 0 },
       { ...sharedFields, type: 'fuel_fee', key: fuelFee.id, amount: 6180, refundDue: 0 },

@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { listExportedItems } from '../support/exports.js';
+import { sumAmounts } from '../../src/utils/money.js';
+import { createBillModel } from '../support/billModel.js';
 import { createPaymentScenario } from '../support/paymentScenario.js';
+import { services } from '../support/testApp.js';
 
 const PROPERTY_OPTIONS = { seed: 20260715, numRuns: 30 };
 const TEST_TIMEOUT_MS = 120_000;
@@ -16,35 +18,26 @@ const ACTION = fc.oneof(
     arbitrary: defineAction('chargeOrder', {
       paymentIndex: fc.nat({ max: 2 }),
       amountError: fc.constantFrom(0, 0, 0, 0, 0, -1),
-      hasCallback: fc.constantFrom(true, true, false),
+      callback: fc.constantFrom('complete', 'complete', 'without_receipt', 'lost'),
     }),
   },
   { weight: 1, arbitrary: defineAction('failOrder', { paymentIndex: index }) },
   { weight: 2, arbitrary: defineAction('cancelPayment', { paymentIndex: index }) },
   { weight: 1, arbitrary: defineAction('chargeBillsTwice', { paymentIndex: index }) },
+  { weight: 1, arbitrary: defineAction('chargeOrderTwice', { paymentIndex: index }) },
+  { weight: 1, arbitrary: defineAction('resumePayment', { paymentIndex: index }) },
+  { weight: 2, arbitrary: defineAction('payRefunds', { fraction: fc.constantFrom(1, 0.5) }) },
   { weight: 1, arbitrary: defineAction('runJobAfter', { minutes: fc.constantFrom(10, 30) }) },
   {
-    weight: 3,
+    weight: 9,
     arbitrary: defineAction('importBill', {
       billIndex: index,
-      change: fc.constantFrom('none', 'raise', 'lower', 'void', 'reopen', 'reassign', 'payElsewhere', 'confirmReceipt'),
+      change: fc.constantFrom(...Object.keys(createBillModel().changes)),
     }),
   },
 );
 
 const sumBy = (rows, fieldName) => rows.reduce((total, row) => total + row[fieldName], 0);
-
-/** The part of `charges` that the authority keeps for `bill`, by the table in docs/payments.md. */
-function computeSettledAmount({ key, record }, charges) {
-  const billCharges = charges.filter((charge) => charge.key === key);
-  const confirmedCharge = billCharges.find((charge) => charge.receiptNo === record.receiptNo);
-  if (record.voidedAt || (record.paidAt && !confirmedCharge)) {
-    return 0;
-  }
-  const payerRef = confirmedCharge?.payerRef ?? record.ownerRef;
-  const payerCharges = billCharges.filter((charge) => charge.payerRef === payerRef);
-  return Math.min(record.amount, sumBy(payerCharges, 'amount'));
-}
 
 async function checkLedger(actions) {
   const scenario = await createPaymentScenario();
@@ -55,11 +48,22 @@ async function checkLedger(actions) {
   await scenario.runJobAfter({ minutes: 30 });
   await scenario.runJobAfter({ days: 1 });
 
-  const items = (await listExportedItems('payments')).filter((item) => scenario.payerRefs.includes(item.payerRef));
-  const settledAmount = scenario.bills.reduce((total, bill) => total + computeSettledAmount(bill, scenario.charges), 0);
-  const receivedAmount = sumBy(scenario.charges, 'amount');
-  expect(sumBy(items, 'amount')).toBe(receivedAmount);
-  expect(settledAmount + sumBy(items, 'refundDue')).toBe(receivedAmount);
+  const rows = await scenario.listExportedRows();
+  expect(sumAmounts(rows)).toBe(sumAmounts(scenario.charges));
+  expect(sumBy(rows, 'refundedAmount')).toBe(sumAmounts(scenario.refunds));
+  expect(rows.filter((row) => row.refundedAmount > row.refundDue || row.refundDue > row.amount)).toEqual([]);
+  expect(rows.filter((row) => row.type === 'unmatched' && row.refundDue !== row.amount)).toEqual([]);
+
+  for (const bill of scenario.bills) {
+    const billRows = rows.filter((row) => row.key === bill.key);
+    const { keptAmount, balance } = bill.computeOutcome(billRows);
+    expect(sumBy(billRows, 'refundDue')).toBe(sumAmounts(billRows) - keptAmount);
+    expect(await scenario.getOwnerBalance(bill)).toBe(balance);
+  }
+  for (const [payerRef, payerRows] of Map.groupBy(rows, (row) => row.payerRef)) {
+    const unpaidRefunds = await services.refundService.listUnpaidRefunds(payerRef);
+    expect(sumAmounts(unpaidRefunds)).toBe(sumBy(payerRows, 'refundDue') - sumBy(payerRows, 'refundedAmount'));
+  }
   expect(await scenario.listOpenPayments()).toEqual([]);
 }
 
@@ -67,6 +71,9 @@ it(
   'keeps the money received equal to the bills settled plus the refunds due',
   { timeout: TEST_TIMEOUT_MS },
   async () => {
-    await fc.assert(fc.asyncProperty(fc.array(ACTION, { minLength: 8, maxLength: 20 }), checkLedger), PROPERTY_OPTIONS);
+    await fc.assert(
+      fc.asyncProperty(fc.array(ACTION, { minLength: 12, maxLength: 24 }), checkLedger),
+      PROPERTY_OPTIONS,
+    );
   },
 );

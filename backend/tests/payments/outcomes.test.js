@@ -42,7 +42,7 @@ describe('POST /payments/callback', () => {
       const succeededPayment = await getPayment(client, payment);
       clock.advanceTime({ minutes: 1 });
 
-      await sendCallback(payment, { status, receiptNo: 'R002' }).expect(204);
+      await sendCallback(payment, { ...SUCCESS, status }).expect(204);
 
       expect(await getPayment(client, payment)).toEqual(succeededPayment);
     },

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { addresses, appointments, eslips, fuelFees, payments, tickets } from '../../src/db/schema/index.js';
+import { addresses, appointments, eslips, ledgerChanges } from '../../src/db/schema/index.js';
 import { api, config, database } from './testApp.js';
 
 export function requestExport(recordType, query) {
@@ -12,7 +12,7 @@ export const listExportedItems = async (recordType, since) => (await getExportPa
 
 /** Returns a `nextSince` whose overlap holds none of the changes so far, by moving those an hour back. */
 export async function completeExport(recordType) {
-  for (const table of [addresses, appointments, eslips, fuelFees, payments, tickets]) {
+  for (const table of [addresses, appointments, eslips, ledgerChanges]) {
     await database.update(table).set({ updatedAt: sql`${table.updatedAt} - interval '1 hour'` });
   }
   return (await getExportPage(recordType, { since: new Date() })).nextSince;

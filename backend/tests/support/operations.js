@@ -55,6 +55,7 @@ function buildInputs(person, { vehicle, ticket, payment, appointment, slot, mess
     listTickets: { query: { status: 'unpaid' } },
     getTicket: { params: { ticketNo } },
     listFuelFees: { query: { status: 'unpaid' } },
+    listPayments: { query: { from: '2026-01-01', to: '2026-12-31' } },
     createPayment: { body: { ticketNos: [ticketNo], expectedAmount: amount, returnUrl: 'luban://payment' } },
     receivePaymentCallback: { body: { orderId: payment.id, status: 'succeeded', amount, receiptNo: 'R001' } },
     getPayment: { params: { id: payment.id } },

@@ -49,6 +49,13 @@ export async function payBills(client, bills, overrides) {
   return getPayment(client, payment);
 }
 
+/** Like `setUpOpenPayment`, after the gateway has reported a success with `receiptNo`. */
+export async function setUpPaidTicket({ receiptNo = 'R001' } = {}) {
+  const { client, ticket, payment } = await setUpOpenPayment();
+  await sendCallback(payment, { status: 'succeeded', receiptNo }).expect(204);
+  return { client, ticket, payment: await getPayment(client, payment) };
+}
+
 /** Changes the order at the gateway, which sends no callback. */
 export async function updateGatewayOrder(payment, changes) {
   await database.update(gatewayOrders).set(changes).where(eq(gatewayOrders.orderId, payment.id));

@@ -13,6 +13,12 @@ const createBillColumns = () => ({
   receiptNo: text(),
   // What the authority received outside Luban.
   paidAmount: integer(),
+  // The bill as it was when its paidAt was imported. Null stands for the current owner or amount.
+  ownerRefWhenPaid: text(),
+  amountWhenPaid: integer(),
+  balanceWhenPaid: integer(),
+  // The people whose payments here were confirmed by the paidAt and receiptNo that the current ones replaced.
+  earlierPayerRefs: text().array(),
   barcode1: text(),
   barcode2: text(),
   barcode3: text(),

@@ -1,6 +1,7 @@
 import { parseDate, parsePastTimestamp } from '../dateFields.js';
 import { defineOptional, defineRequired, parseAmount, parseKey } from '../fields.js';
 import { BARCODE_FIELDS } from './barcodeFields.js';
+import { PAID_AMOUNT_FIELD } from './billLedger.js';
 import { OWNER_FIELDS, VOIDED_AT_FIELD } from './sharedFields.js';
 
 /** The fields that tickets and fuel fees share. */
@@ -18,6 +19,7 @@ export const BILL_FIELDS = {
   ]),
   paidAt: defineOptional(parsePastTimestamp, ['繳費日期', '繳款日期', '繳納日期']),
   receiptNo: defineOptional(parseKey, ['收據號碼', '收據編號']),
+  paidAmount: PAID_AMOUNT_FIELD,
   voidedAt: VOIDED_AT_FIELD,
   ...BARCODE_FIELDS,
 };

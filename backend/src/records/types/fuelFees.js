@@ -1,8 +1,10 @@
 import { fuelFees } from '../../db/schema/index.js';
+import { FUEL_FEE } from '../../services/bills/billTypes.js';
 import { parseYear } from '../dateFields.js';
 import { createIntegerParser, defineOptional, defineRequired, parseKey } from '../fields.js';
 import { clearStaleBarcodes } from './barcodeFields.js';
 import { BILL_FIELDS } from './billFields.js';
+import { updateLedger } from './billLedger.js';
 import { ID_ALIASES, VEHICLE_KEY_FIELDS } from './sharedFields.js';
 
 /** @type {import('./index.js').RecordType} */
@@ -17,5 +19,8 @@ export const fuelFeeRecordType = {
     quarter: defineOptional(createIntegerParser(1, 4), ['季別', '季']),
     ...BILL_FIELDS,
   },
-  beforeWrite: (transaction) => clearStaleBarcodes(transaction, fuelFeeRecordType),
+  async beforeWrite(transaction, context) {
+    await updateLedger(transaction, FUEL_FEE, context);
+    await clearStaleBarcodes(transaction, fuelFeeRecordType);
+  },
 };

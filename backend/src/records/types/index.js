@@ -7,6 +7,7 @@ import { learnerPermitRecordType, licenceRecordType, pointEntryRecordType } from
 import { messageRecordType } from './messages.js';
 import { officeRecordType } from './offices.js';
 import { personRecordType } from './people.js';
+import { refundRecordType } from './refunds.js';
 import { slotRecordType } from './slots.js';
 import { ticketRecordType } from './tickets.js';
 import { mileageReadingRecordType, vehicleRecordType } from './vehicles.js';
@@ -42,6 +43,7 @@ const DEFINITIONS = [
   personRecordType,
   ticketRecordType,
   fuelFeeRecordType,
+  refundRecordType,
   vehicleRecordType,
   mileageReadingRecordType,
   licenceRecordType,

@@ -1,4 +1,5 @@
 import { tickets } from '../../db/schema/index.js';
+import { TICKET } from '../../services/bills/billTypes.js';
 import { createNewTicketMessages } from '../../services/messages/newTicketMessages.js';
 import { parsePastTimestamp } from '../dateFields.js';
 import {
@@ -13,6 +14,7 @@ import {
 } from '../fields.js';
 import { clearStaleBarcodes } from './barcodeFields.js';
 import { BILL_FIELDS } from './billFields.js';
+import { updateLedger } from './billLedger.js';
 import { OFFICE_ID_ALIASES, parseVehicleKind, PLATE_ALIASES, VEHICLE_KIND_ALIASES } from './sharedFields.js';
 
 // Police files have 0 for an offence that is not about speed.
@@ -46,6 +48,7 @@ export const ticketRecordType = {
     ...BILL_FIELDS,
   },
   async beforeWrite(transaction, context) {
+    await updateLedger(transaction, TICKET, context);
     await clearStaleBarcodes(transaction, ticketRecordType);
     await createNewTicketMessages(transaction, context);
   },

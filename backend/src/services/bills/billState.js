@@ -1,55 +1,74 @@
 import { sql } from 'drizzle-orm';
+import { getValuesWhenPaid, selectBillAccounts } from './billAccounts.js';
+
+/** Adds up what was paid and refunded here. Money that former owners left on the bill is applied before the owner's. */
+function selectTotals(billType, userRef) {
+  const { ownerRef } = billType.table;
+  const isOwn = sql`account.payer_ref = ${userRef}`;
+  const isAppliedEarlier = sql`(account.payer_ref = ${ownerRef}, account.payer_ref) < (${userRef} = ${ownerRef}, ${userRef})`;
+  return sql`(
+    select
+      max(account.open_payment_id) filter (where ${isOwn}) as open_payment_id,
+      max(account.paid_at) filter (where ${isOwn}) as paid_at,
+      coalesce(sum(account.net_amount) filter (where ${isOwn}), 0) as net_amount,
+      coalesce(sum(account.refunded_amount) filter (where ${isOwn}), 0) as refunded_amount,
+      coalesce(sum(account.net_amount) filter (where account.is_retained and ${isAppliedEarlier}), 0) as others_amount,
+      bool_or(account.is_retained) filter (where ${isOwn}) as is_retained,
+      max(account.payer_ref) filter (where account.is_confirmed) as confirmed_payer_ref
+    from ${selectBillAccounts(billType)}
+  ) ledger`;
+}
 
 /**
- * Derives a bill's state, as one person sees it, from the authority's columns and the payments made here.
+ * Derives a bill's state, as one person sees it, from three facts: paid here, paid elsewhere and refunded.
  * A query selects from the bill type's table, adds `.crossJoinLateral(ledger)` and uses the returned expressions.
  * `status` needs the placeholder `today`. docs/payments.md states the rules.
  *
  * @param {import('./billTypes.js').BillType} billType
  * @param {import('drizzle-orm').SQLWrapper} userRef A placeholder or a column.
  */
-export function deriveBillState({ name, table, keyField }, userRef) {
-  const ledger = sql`(
-    select
-      coalesce(sum(amount) filter (where is_own and is_paid), 0) as paid_amount,
-      max(paid_at) filter (where is_own and is_paid) as paid_at,
-      (array_agg(id order by paid_at desc, id desc) filter (where is_own and is_paid))[1] as payment_id,
-      (array_agg(receipt_no order by paid_at desc, id desc) filter (where is_own and is_paid))[1] as receipt_no,
-      (array_agg(id) filter (where is_own and not is_paid))[1] as open_payment_id,
-      -- Null if the receipt number on the authority's record was not issued here.
-      bool_or(is_own) filter (where receipt_no = ${table.receiptNo}) as is_own_receipt
-    from (
-      select payment.id, payment.paid_at, payment.receipt_no, item.amount,
-        item.payer_ref = ${userRef} as is_own, item.status = 'succeeded' as is_paid
-      from payment_items item
-      join payments payment on payment.id = item.payment_id
-      where item.bill_key = ${table[keyField]} and item.bill_type = ${name}
-        and item.status in ('processing', 'succeeded')
-    ) entry
-  ) ledger`;
-
+export function deriveBillState(billType, userRef) {
+  const { table } = billType;
+  const whenPaid = getValuesWhenPaid(table);
   const isOwner = sql`(${table.ownerRef} = ${userRef})`;
   const isVoided = sql`(${table.voidedAt} is not null)`;
   const isProcessing = sql`(ledger.open_payment_id is not null)`;
+  const hasPaidAmount = sql`(coalesce(${table.paidAmount}, 0) > 0)`;
+  const isPaidElsewhere = sql`(${table.paidAt} is not null and ledger.confirmed_payer_ref is null)`;
 
+  const paidElsewhere = sql`case
+    when ${hasPaidAmount} then ${table.paidAmount}
+    when not ${isPaidElsewhere} then 0
+    when ${table.balanceWhenPaid} > 0 then ${table.balanceWhenPaid}
+    else ${whenPaid.amount}
+  end`;
   // What the person's payments here have to cover.
   const liability = sql`case
     when ${isVoided} then 0
-    when ledger.is_own_receipt then ${table.amount}
-    when ${isOwner} and ${table.paidAt} is null and ledger.is_own_receipt is null then ${table.amount}
+    when ${isOwner} or ledger.is_retained then greatest(${table.amount} - ${paidElsewhere} - ledger.others_amount, 0)
     else 0
   end`;
-  const balance = sql`case when ${isOwner} then greatest(${liability} - ledger.paid_amount, 0) else 0 end`;
+  const balance = sql`case
+    when not ${isOwner} then 0
+    when ${isPaidElsewhere} and not ${hasPaidAmount} then 0
+    else greatest(${liability} - ledger.net_amount, 0)
+  end`;
+  const unpaidRefund = sql`greatest(ledger.net_amount - ${liability}, 0)`;
+  const hasExternalPayment = sql`(${isPaidElsewhere} and ${whenPaid.ownerRef} = ${userRef})`;
 
   return {
-    ledger,
-    isVisible: sql`(${isOwner} and not ${isVoided} or ledger.paid_amount > 0 or ${isProcessing})`,
+    ledger: selectTotals(billType, userRef),
+    isOwner,
+    hasExternalPayment,
+    unpaidRefund,
+    isVisible: sql`(${isOwner} or ledger.paid_at is not null or ${isProcessing})`,
     isSettled: sql`(${balance} = 0 and not ${isProcessing})`,
     fields: {
       amount: table.amount,
       dueDate: table.dueDate,
       balance: sql`${balance}`.mapWith(Number),
-      refundDue: sql`greatest(ledger.paid_amount - ${liability}, 0)`.mapWith(Number),
+      refundDue: sql`ledger.refunded_amount + ${unpaidRefund}`.mapWith(Number),
+      refundedAmount: sql`ledger.refunded_amount`.mapWith(Number),
       status: sql`case
         when ${isProcessing} then 'processing'
         when ${balance} = 0 then 'paid'
@@ -57,12 +76,10 @@ export function deriveBillState({ name, table, keyField }, userRef) {
         else 'unpaid'
       end`,
       isVoided,
-      paymentId: sql`coalesce(ledger.open_payment_id, ledger.payment_id)`,
-      paidAt: sql`coalesce(ledger.paid_at, ${table.paidAt})`.mapWith(table.paidAt),
-      receiptNo: sql`coalesce(
-        ledger.receipt_no,
-        case when ${isOwner} and ledger.is_own_receipt is null then ${table.receiptNo} end
-      )`,
+      paymentId: sql`ledger.open_payment_id`,
+      paidAt: sql`coalesce(ledger.paid_at, case when ${hasExternalPayment} then ${table.paidAt} end)`.mapWith(
+        table.paidAt,
+      ),
     },
   };
 }

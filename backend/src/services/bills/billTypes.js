@@ -7,8 +7,8 @@ import { fuelFees, tickets } from '../../db/schema/index.js';
  * @property {typeof tickets | typeof fuelFees} table
  * @property {string} keyField
  * @property {string} selectionField The field of a payment request that lists this type's keys.
- * @property {object} detailColumns What the API's bill has besides the fields that both types share.
- * @property {object} receiptColumns What describes the bill as an item of a payment.
+ * @property {object} detailColumns What the API's bill has besides the shared fields. A payment's item freezes them.
+ * @property {boolean} hasReceiptsInLists True for a type that has no operation for a single bill.
  */
 
 /** @type {BillType} */
@@ -19,6 +19,7 @@ export const TICKET = {
   selectionField: 'ticketNos',
   detailColumns: {
     ticketNo: tickets.ticketNo,
+    kind: tickets.kind,
     plate: tickets.plate,
     issuedAt: tickets.issuedAt,
     place: tickets.place,
@@ -27,7 +28,7 @@ export const TICKET = {
     offenceEn: tickets.offenceEn,
     isPayableOnline: tickets.isPayableOnline,
   },
-  receiptColumns: { plate: tickets.plate, offence: tickets.offence, offenceEn: tickets.offenceEn },
+  hasReceiptsInLists: false,
 };
 
 /** @type {BillType} */
@@ -44,7 +45,7 @@ export const FUEL_FEE = {
     quarter: fuelFees.quarter,
     isPayableOnline: sql`true`,
   },
-  receiptColumns: { plate: fuelFees.plate, year: fuelFees.year, quarter: fuelFees.quarter },
+  hasReceiptsInLists: true,
 };
 
 export const BILL_TYPES = [TICKET, FUEL_FEE];

@@ -1,52 +1,45 @@
 import { addHours } from 'date-fns/addHours';
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { runTransaction } from '../../db/database.js';
 import { payments } from '../../db/schema/index.js';
 import { createNotFoundError } from '../../utils/apiError.js';
-import { getSourceStatuses } from './paymentTransitions.js';
+import { recordCharge } from './recordCharge.js';
 
 const FINAL_QUERY_DELAY_HOURS = 24;
 const ORDER_DESCRIPTION = '交通罰鍰及規費 Traffic fines and fees';
-// Not null, so that the export withdraws the refund that it has reported.
-const CORRECTED_UNMATCHED_AMOUNT = sql`case when ${payments.unmatchedAmount} is not null then 0 end`;
 
-/** Keeps a payment consistent with its order at the gateway. No other module changes a payment's status. */
+/**
+ * Keeps a payment consistent with its order at the gateway. No other service changes a payment's status. Only an open
+ * payment can be cancelled or fail. A success is final, and overrides both because the money has moved.
+ */
 export function createOrderService({ database, paymentGateway, clock, config, logger }) {
-  /** Does nothing if the stored status cannot move to `status`, so repeated and late reports are harmless. */
-  async function updateStatus(payment, status, receiptNo) {
-    const now = clock.now();
-    const outcomeColumns =
-      status === 'succeeded'
-        ? { receiptNo, paidAt: now, reconcileAt: null, unmatchedAmount: CORRECTED_UNMATCHED_AMOUNT }
-        : { reconcileAt: addHours(now, FINAL_QUERY_DELAY_HOURS) };
-    await database
+  /** Returns false if the payment is not open or does not meet `condition`, so repeated and late reports are harmless. */
+  async function closePayment(payment, status, condition) {
+    const { rowCount } = await database
       .update(payments)
-      .set({ status, ...outcomeColumns, updatedAt: sql`now()` })
-      .where(and(eq(payments.id, payment.id), inArray(payments.status, getSourceStatuses(status))));
+      .set({ status, reconcileAt: addHours(clock.now(), FINAL_QUERY_DELAY_HOURS), updatedAt: sql`now()` })
+      .where(and(eq(payments.id, payment.id), eq(payments.status, 'processing'), condition));
+    return rowCount > 0;
   }
 
-  /**
-   * Money that does not match the payment cannot be divided among its bills. It is recorded as due for refund, and then
-   * the payment fails, so that the bills can be paid before their due dates.
-   */
-  async function rejectUnmatchedOrder(payment, { amount, receiptNo }) {
-    const isNewReport = sql`${payments.unmatchedAmount} is distinct from ${amount}`;
-    await database
-      .update(payments)
-      .set({ unmatchedAmount: amount, receiptNo, paidAt: clock.now(), updatedAt: sql`now()` })
-      .where(and(eq(payments.id, payment.id), ne(payments.status, 'succeeded'), isNewReport));
-    logger.error({ paymentId: payment.id, amount, expectedAmount: payment.amount }, 'payment amount mismatch');
-    await updateStatus(payment, 'failed');
+  async function applySuccess(payment, order) {
+    const outcome = await runTransaction(database, (transaction) => recordCharge(transaction, order, clock.now()));
+    const logFields = { paymentId: payment.id, amount: order.amount, expectedAmount: payment.amount };
+    if (outcome === 'duplicate') {
+      logger.error(logFields, 'payment charged again with another receipt');
+    } else if (outcome === 'wrong_amount') {
+      logger.error(logFields, 'payment amount mismatch');
+      // Releases the bills, so that they can be paid before their due dates.
+      await closePayment(payment, 'failed');
+    }
   }
 
   async function applyOrder(payment, order) {
-    if (order.status === 'processing') {
-      return;
+    if (order.status === 'succeeded') {
+      await applySuccess(payment, order);
+    } else if (order.status !== 'processing') {
+      await closePayment(payment, order.status);
     }
-    if (order.status === 'succeeded' && order.amount !== payment.amount) {
-      await rejectUnmatchedOrder(payment, order);
-      return;
-    }
-    await updateStatus(payment, order.status, order.receiptNo);
   }
 
   return {
@@ -72,12 +65,16 @@ export function createOrderService({ database, paymentGateway, clock, config, lo
     },
 
     async cancelOrder(payment) {
+      // Without a stored URL nobody can have opened the payment page, so this works while the gateway is down.
+      if (await closePayment(payment, 'cancelled', isNull(payments.paymentUrl))) {
+        return;
+      }
       const order = await paymentGateway.cancelOrder(payment.id);
-      await (order ? applyOrder(payment, order) : updateStatus(payment, 'cancelled'));
+      await (order ? applyOrder(payment, order) : closePayment(payment, 'cancelled'));
     },
 
-    failUnknownOrder(payment) {
-      return updateStatus(payment, 'failed');
+    async failUnknownOrder(payment) {
+      await closePayment(payment, 'failed');
     },
 
     async applyCallback(order) {

@@ -1,69 +1,41 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { runTransaction } from '../../db/database.js';
 import { isConstraintViolation } from '../../db/errors.js';
 import { acquireTransactionLock } from '../../db/locks.js';
 import { paymentItems, payments } from '../../db/schema/index.js';
-import { createApiError, createInvalidRequestError, createNotFoundError } from '../../utils/apiError.js';
-import { BILL_TYPES } from '../bills/billTypes.js';
-import { selectPaymentItems } from './paymentItemQuery.js';
+import { createApiError, createInvalidRequestError } from '../../utils/apiError.js';
+import { createPaymentReader } from './paymentReader.js';
 import { priceSelection } from './paymentSelection.js';
 
 const FIRST_QUERY_DELAY_MINUTES = 10;
 
 export function createPaymentService({ database, clock, config, logger, orderService, ticketService, fuelFeeService }) {
   const billServices = [ticketService, fuelFeeService];
+  const paymentReader = createPaymentReader(database);
 
-  const hasId = eq(payments.id, sql.placeholder('id'));
-  const selectPayment = database
-    .select()
-    .from(payments)
-    .where(and(hasId, eq(payments.payerRef, sql.placeholder('payerRef'))))
-    .prepare('select_payment');
-  const itemQueries = BILL_TYPES.map((billType) =>
-    selectPaymentItems(database, billType, hasId)
-      .orderBy(billType.table.dueDate, paymentItems.billKey)
-      .prepare(`select_${billType.name}_payment_items`),
+  function prepareOpenPaymentQuery(name, itemCondition) {
+    const paymentIds = database
+      .select({ id: paymentItems.paymentId })
+      .from(paymentItems)
+      .where(and(eq(paymentItems.status, 'processing'), itemCondition));
+    return database
+      .select()
+      .from(payments)
+      .where(inArray(payments.id, paymentIds))
+      .orderBy(payments.createdAt)
+      .prepare(name);
+  }
+
+  const payerRefPlaceholder = sql.placeholder('payerRef');
+  const selectOpenPayments = prepareOpenPaymentQuery(
+    'select_open_payments',
+    eq(paymentItems.payerRef, payerRefPlaceholder),
   );
-
-  const openPaymentIds = database
-    .select({ id: paymentItems.paymentId })
-    .from(paymentItems)
-    .where(and(eq(paymentItems.payerRef, sql.placeholder('payerRef')), eq(paymentItems.status, 'processing')));
-  const selectOpenPayments = database
-    .select({ id: payments.id, amount: payments.amount })
-    .from(payments)
-    .where(inArray(payments.id, openPaymentIds))
-    .orderBy(payments.createdAt)
-    .prepare('select_open_payments');
-
-  async function getPaymentRow(payerRef, id) {
-    const [payment] = await selectPayment.execute({ payerRef, id });
-    if (!payment) {
-      throw createNotFoundError('payment', id);
-    }
-    return payment;
-  }
-
-  async function loadPaymentDetails(payment) {
-    const { id, status, amount, unmatchedAmount, paymentUrl, receiptNo, paidAt, createdAt } = payment;
-    const itemsByType = await Promise.all(itemQueries.map((query) => query.execute({ id })));
-    return {
-      id,
-      status,
-      amount,
-      unmatchedAmount: unmatchedAmount || undefined,
-      paymentUrl: status === 'processing' ? paymentUrl : null,
-      receiptNo,
-      paidAt,
-      createdAt,
-      items: itemsByType.flat(),
-    };
-  }
-
-  async function getStoredPayment(payerRef, id) {
-    return loadPaymentDetails(await getPaymentRow(payerRef, id));
-  }
+  const selectLockingPayments = prepareOpenPaymentQuery(
+    'select_locking_payments',
+    and(ne(paymentItems.payerRef, payerRefPlaceholder), sql`${paymentItems.billKey} = any(${sql.placeholder('keys')})`),
+  );
 
   async function insertItems(transaction, { id: paymentId, status, payerRef }, items) {
     try {
@@ -91,13 +63,24 @@ export function createPaymentService({ database, clock, config, logger, orderSer
     return payment;
   }
 
-  /** A payment has no `paymentUrl` if the gateway failed while it was being created. */
-  async function refreshOpenPayment(payment) {
-    try {
-      await (payment.paymentUrl ? orderService.refreshOrder(payment) : orderService.createOrder(payment));
-    } catch (error) {
-      logger.warn({ error, paymentId: payment.id }, 'payment not refreshed; returning its stored state');
+  /** A bill that was reassigned during a payment stays locked by its former owner until that payment is cancelled. */
+  async function cancelFormerOwnersPayments(payerRef, paymentRequest) {
+    const keys = billServices.flatMap(({ billType }) => paymentRequest[billType.selectionField] ?? []);
+    const lockingPayments = await selectLockingPayments.execute({ payerRef, keys });
+    for (const payment of lockingPayments) {
+      const { isOutdated } = await paymentReader.getPayment(payment.payerRef, payment.id);
+      if (isOutdated) {
+        await orderService.cancelOrder(payment);
+      }
     }
+  }
+
+  function updateOrder(payment, { isOutdated }) {
+    if (isOutdated) {
+      return orderService.cancelOrder(payment);
+    }
+    // A payment has no `paymentUrl` if the gateway failed while it was being created.
+    return payment.paymentUrl ? orderService.refreshOrder(payment) : orderService.createOrder(payment);
   }
 
   return {
@@ -106,29 +89,36 @@ export function createPaymentService({ database, clock, config, logger, orderSer
       if (!config.isAllowedReturnUrl(paymentRequest.returnUrl)) {
         throw createInvalidRequestError(`returnUrl "${paymentRequest.returnUrl}" is not a return URL of the app`);
       }
+      await cancelFormerOwnersPayments(payerRef, paymentRequest);
       const payment = await runTransaction(database, (transaction) =>
         insertPayment(transaction, payerRef, paymentRequest),
       );
       await orderService.createOrder(payment);
-      return getStoredPayment(payerRef, payment.id);
+      return paymentReader.getPayment(payerRef, payment.id);
     },
 
     async getPayment(payerRef, id) {
-      const payment = await getPaymentRow(payerRef, id);
+      const payment = await paymentReader.getPayment(payerRef, id);
       if (payment.status !== 'processing') {
-        return loadPaymentDetails(payment);
+        return payment;
       }
-      await refreshOpenPayment(payment);
-      return getStoredPayment(payerRef, id);
+      try {
+        await updateOrder(await paymentReader.getPaymentRow(payerRef, id), payment);
+      } catch (error) {
+        logger.warn({ error, paymentId: id }, 'payment not refreshed; returning its stored state');
+      }
+      return paymentReader.getPayment(payerRef, id);
     },
 
     async cancelPayment(payerRef, id) {
-      const payment = await getPaymentRow(payerRef, id);
+      const payment = await paymentReader.getPaymentRow(payerRef, id);
       if (payment.status === 'processing') {
         await orderService.cancelOrder(payment);
       }
-      return getStoredPayment(payerRef, id);
+      return paymentReader.getPayment(payerRef, id);
     },
+
+    listPayments: paymentReader.listPayments,
 
     listOpenPayments(payerRef) {
       return selectOpenPayments.execute({ payerRef });

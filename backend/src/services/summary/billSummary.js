@@ -1,3 +1,4 @@
+import { sumAmounts } from '../../utils/money.js';
 import { addCalendarDays } from '../../utils/time.js';
 
 const DUE_NOTICE_DAY_COUNT = 14;
@@ -25,11 +26,24 @@ function createPaymentNotice({ id, amount }) {
   return { id: `${type}:${id}`, type, severity: 'info', screen: 'Payment', amount, paymentId: id };
 }
 
-export async function summarizeBills({ session, today }, { ticketService, fuelFeeService, paymentService }) {
+/** One refund opens its receipt, and several open the list of payments. */
+function createRefundNotices(refunds) {
+  if (refunds.length === 0) {
+    return [];
+  }
+  const type = 'refund_due';
+  const [paymentId, ...otherPaymentIds] = new Set(refunds.map((refund) => refund.paymentId));
+  const target = otherPaymentIds.length > 0 ? { screen: 'Statement' } : { screen: 'Receipt', paymentId };
+  return [{ id: type, type, severity: 'info', amount: sumAmounts(refunds), ...target }];
+}
+
+export async function summarizeBills({ session, today }, services) {
+  const { ticketService, fuelFeeService, paymentService, refundService } = services;
   const { userRef, isForeignOrEntity } = session;
-  const [tickets, fuelFees] = await Promise.all([
+  const [tickets, fuelFees, refunds] = await Promise.all([
     ticketService.listUnpaidBills(userRef),
     isForeignOrEntity ? [] : fuelFeeService.listUnpaidBills(userRef),
+    isForeignOrEntity ? [] : refundService.listUnpaidRefunds(userRef),
   ]);
   const bills = [...tickets, ...fuelFees];
   const payableBills = isForeignOrEntity ? [] : bills.filter((bill) => bill.isPayableOnline && !isProcessing(bill));
@@ -38,12 +52,14 @@ export async function summarizeBills({ session, today }, { ticketService, fuelFe
   return {
     amountDue: sumBalances(bills),
     payableAmount: sumBalances(payableBills),
+    counterAmount: sumBalances(bills.filter((bill) => !bill.isPayableOnline)),
     ticketCount: tickets.length,
     fuelFeeCount: fuelFees.length,
     notices: [
       ...openPayments.map(createPaymentNotice),
       ...createDeadlineNotices('ticket', 'Tickets', tickets, today),
       ...createDeadlineNotices('fuel_fee', 'FuelFees', fuelFees, today),
+      ...createRefundNotices(refunds),
     ],
     upcomingDates: [
       ...tickets.map(({ dueDate }) => ({ type: 'ticket_due', date: dueDate })),
