@@ -24,9 +24,12 @@ export function createAuthorityController({ database, clock, config }) {
     async putRecords(request, response) {
       const recordType = getRequestedType(RECORD_TYPES, request);
       const source = createItemSource(request.body.items);
+      // A set, because a transaction that is retried reads the items again.
+      const warnings = new Set();
+      const onWarning = (message) => warnings.add(message);
       try {
-        const { rowCount } = await importRecords({ database, clock, config, recordType, source });
-        response.json({ rowCount });
+        const { rowCount } = await importRecords({ database, clock, config, recordType, source, onWarning });
+        response.json({ rowCount, warnings: warnings.size > 0 ? [...warnings] : undefined });
       } catch (error) {
         throw error instanceof InvalidRecordsError ? createApiError(400, 'invalid_records', error.message) : error;
       }

@@ -1,79 +1,54 @@
 import { pipeline } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
-import { parse as parseSync } from 'csv-parse/sync';
-import { InvalidRecordsError } from './errors.js';
+import { createValueReader, listUnknownNames } from './columnMapping.js';
+import { normalizeName } from './columnNames.js';
+import { CSV_OPTIONS, LINE_BREAK_PATTERN, readHeader } from './csvHeader.js';
+import { quoteValue } from './errors.js';
 import { readText } from './readText.js';
 
-const DELIMITERS = [',', ';', '\t'];
-const MAX_TITLE_LINE_COUNT = 50;
-const LINE_BREAK_PATTERN = /\r\n?|\n/g;
-const CSV_OPTIONS = {
-  record_delimiter: ['\r\n', '\n', '\r'],
-  relax_column_count: true,
-  relax_quotes: true,
-  trim: true,
-};
+const QUOTE_ERROR = 'a quote in this row is misplaced, or was never closed';
+
+// The first text of a row that is not a record.
+const NOTE_PATTERNS = [
+  /^([合總小共]\s*計|總?筆數|共\s*\d)/,
+  /^((grand |sub)?totals?|sum|notes?|source|generated|exported|printed|end of)(\s|$)/i,
+  /^[(-]*\s*(\d+ (rows?|records?)\b|以下空白)/i,
+  /^(資料|備註|附註|說明|製表|列印|本表|本資料|※|[#*]+\s)/,
+  /^\p{L}[\p{L} ]*\d?[:：]/u,
+];
 
 const isBlank = (cell) => cell.trim() === '';
-const normalizeColumnName = (name) =>
-  name
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s_-]/g, '');
-const countLineBreaks = (cells) =>
-  cells.reduce((total, cell) => total + (cell.match(LINE_BREAK_PATTERN)?.length ?? 0), 0);
+const countLineBreaks = (cell) => cell.match(LINE_BREAK_PATTERN)?.length ?? 0;
 
-function parseFirstRow(text, delimiter) {
-  try {
-    return parseSync(text, { ...CSV_OPTIONS, delimiter, to: 1 })[0] ?? [];
-  } catch {
-    // A title need not be valid CSV, and neither is the header under another delimiter.
-    return [];
-  }
+/** A total or a note leaves most cells empty. So does a record that was cut off, but it has no such label. */
+function isNoteRow(texts, { columns }) {
+  return texts.length <= Math.max(columns.length / 2, 2) && NOTE_PATTERNS.some((pattern) => pattern.test(texts[0]));
 }
 
-/** The header is the first row that names the most fields, under any of the delimiters. */
-function findHeader(leadingText, fields) {
-  const fieldNames = new Map(Object.keys(fields).map((name) => [normalizeColumnName(name), name]));
-  const lineBreaks = leadingText.matchAll(LINE_BREAK_PATTERN).take(MAX_TITLE_LINE_COUNT);
-  const lineOffsets = [0, ...lineBreaks.map((match) => match.index + match[0].length)];
-
-  let header = { columns: [] };
-  for (const [lineIndex, offset] of lineOffsets.entries()) {
-    for (const delimiter of DELIMITERS) {
-      const cells = parseFirstRow(leadingText.slice(offset), delimiter);
-      const columns = cells
-        .map((cell, cellIndex) => ({ fieldName: fieldNames.get(normalizeColumnName(cell)), cellIndex }))
-        .filter((column) => column.fieldName);
-      if (columns.length > header.columns.length) {
-        header = { delimiter, offset, lineNumber: lineIndex + 1, columns, cellCount: cells.length };
-      }
-    }
-  }
-  return header;
+/** Concatenated files and paged reports repeat the header. */
+function isHeaderRow(cells, { columns }) {
+  return columns.every(({ name, index }) => cells[index] === name);
 }
 
-function validateHeader(header, fields) {
-  const names = header.columns.map((column) => column.fieldName);
-  const missingNames = Object.keys(fields).filter((name) => fields[name].isRequired && !names.includes(name));
-  if (missingNames.length > 0) {
-    throw new InvalidRecordsError(`The header lacks the required columns: ${missingNames.join(', ')}`);
-  }
-  const repeatedName = names.find((name, index) => names.indexOf(name) !== index);
-  if (repeatedName) {
-    throw new InvalidRecordsError(`The header has the column ${repeatedName} more than once`);
-  }
+/** Two stray quotes make valid CSV of the rows between them. Its first and last lines are as wide as the header. */
+function isMergedRow(cells, { columns, delimiter }) {
+  const [firstLine, ...otherLines] = cells
+    .map((cell) => (countLineBreaks(cell) > 0 ? cell : ''))
+    .join(delimiter)
+    .split(LINE_BREAK_PATTERN);
+  const isFullRow = (line) => line.split(delimiter).length === columns.length;
+  return isFullRow(firstLine) && isFullRow(otherLines.at(-1));
 }
 
-function convertToRow(cells, position, { columns, cellCount }) {
+function findRowError(cells, lineCount, header) {
+  const cellCount = header.columns.length;
+  if (lineCount > 1 && isMergedRow(cells, header)) {
+    return QUOTE_ERROR;
+  }
   if (cells.length < cellCount || !cells.slice(cellCount).every(isBlank)) {
-    return { position, error: `the row has ${cells.length} cells; expected ${cellCount}, as in the header` };
+    return `the row has ${cells.length} cells; expected ${cellCount}, as in the header`;
   }
-  const values = {};
-  for (const { fieldName, cellIndex } of columns) {
-    values[fieldName] = cells[cellIndex];
-  }
-  return { position, values };
+  return undefined;
 }
 
 async function* prependChunk(firstChunk, chunks) {
@@ -81,32 +56,51 @@ async function* prependChunk(firstChunk, chunks) {
   yield* chunks;
 }
 
+/** Returns a stream of each row's cells, with a CsvError in place of a malformed row. */
+function parseCsv(chunks, delimiter) {
+  // An error that ended the stream would discard the buffered rows, which the line count needs.
+  const parser = parse({ ...CSV_OPTIONS, delimiter, skip_records_with_error: true });
+  parser.on('skip', (error) => parser.push(error));
+  // pipeline() destroys its last stream with an error of `chunks`, so the reader throws it.
+  return pipeline(chunks, parser, () => {});
+}
+
 /** @returns {import('./sources.js').RecordSource} */
-export function createCsvSource(filePath, encoding) {
+export function createCsvSource(filePath, encoding, columnOverrides = []) {
+  let header;
+
   return {
     positionLabel: 'line',
-    fieldLabel: 'column',
-    async *readRows(fields) {
+
+    describeField(fieldName) {
+      const headerNames = header.columns
+        .filter((column) => column.fieldName === fieldName && normalizeName(column.name) !== normalizeName(fieldName))
+        .map((column) => column.name);
+      return headerNames.length > 0 ? `column ${fieldName} (${headerNames.join(', ')})` : `column ${fieldName}`;
+    },
+
+    async *readRows(fields, onWarning) {
       const chunks = readText(filePath, encoding);
       const { value: leadingText } = await chunks.next();
-      const header = findHeader(leadingText, fields);
-      validateHeader(header, fields);
+      header = readHeader(leadingText, fields, columnOverrides);
+      listUnknownNames(header.columns).forEach((name) => onWarning(`Ignored the column ${quoteValue(name)}`));
+      const readValues = createValueReader(header.columns);
 
-      const parser = parse({ ...CSV_OPTIONS, delimiter: header.delimiter });
-      let { lineNumber } = header;
-      try {
-        // pipeline() destroys its last stream with any error, so the loop throws it.
-        for await (const cells of pipeline(prependChunk(leadingText.slice(header.offset), chunks), parser, () => {})) {
-          if (lineNumber > header.lineNumber && !cells.every(isBlank)) {
-            yield convertToRow(cells, lineNumber, header);
-          }
-          lineNumber += 1 + countLineBreaks(cells);
+      let position = header.lineNumber;
+      for await (const cells of parseCsv(prependChunk(leadingText.slice(header.offset), chunks), header.delimiter)) {
+        if (cells instanceof CsvError) {
+          yield { position, error: QUOTE_ERROR };
+          return;
         }
-      } catch (error) {
-        if (!(error instanceof CsvError)) {
-          throw error;
+        const texts = cells.filter((cell) => !isBlank(cell));
+        const lineCount = cells.reduce((total, cell) => total + countLineBreaks(cell), 1);
+        if (texts.length > 0 && isNoteRow(texts, header)) {
+          onWarning(`Skipped line ${position}, a total or a note: ${quoteValue(texts[0])}`);
+        } else if (texts.length > 0 && !isHeaderRow(cells, header)) {
+          const error = findRowError(cells, lineCount, header);
+          yield error ? { position, error } : { position, values: readValues(cells) };
         }
-        yield { position: header.lineNumber + error.lines - 1, error: 'a quote is misplaced, or was never closed' };
+        position += lineCount;
       }
     },
   };

@@ -1,3 +1,5 @@
+import { isBan, isIdCardNumber } from 'taiwan-id-validator';
+import { normalizeNationalId } from '../utils/identity.js';
 import { normalizePlate } from '../utils/plates.js';
 import { FieldError } from './errors.js';
 
@@ -6,6 +8,7 @@ import { FieldError } from './errors.js';
  * @property {(text: string, context: object) => unknown} parse Receives trimmed, non-empty text. Throws a FieldError.
  * @property {string[]} aliases The other names of the field's column, most of them Chinese.
  * @property {boolean} isRequired
+ * @property {string} [alternativeName] A field that the input can give instead of this one.
  * @property {boolean} [isSensitive] Keeps the value out of error messages.
  */
 
@@ -15,8 +18,14 @@ const DECIMAL_PATTERN = /^[+-]?\d+(\.\d+)?$/;
 // Such as 1.23457E+11 and 123.0. The conversion may have lost digits or leading zeros.
 const CONVERTED_KEY_PATTERN = /^(\d(\.\d+)?E\+\d+|\d+\.00?)$/i;
 const CURRENCY_PATTERN = /^(NT\$|NTD|TWD|\$|新[臺台]幣)\s*|\s*(元|NTD|TWD)$/gi;
-const TRUE_WORDS = new Set(['true', 't', 'yes', 'y', '1', '是']);
-const FALSE_WORDS = new Set(['false', 'f', 'no', 'n', '0', '否']);
+const PLATE_PATTERN = /^(?=.*\d)[\p{L}\d-]{2,12}$/u;
+// A spreadsheet reads MAR-2001 and 03-01 as dates, and saves them as Mar-01, 1-Mar, 3月1日 or 2001-03-01.
+const MONTH_NAMES = 'JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC';
+const CONVERTED_PLATE_PATTERN = new RegExp(
+  String.raw`^(\d\d?-(${MONTH_NAMES})(-\d+)?|(${MONTH_NAMES})-\d\d|\d+-\d+-\d+)$|月`,
+);
+const TRUE_WORDS = new Set(['true', 't', 'yes', 'y', '1', '1.0', '是', '可', '有', '有效', '合格']);
+const FALSE_WORDS = new Set(['false', 'f', 'no', 'n', '0', '0.0', '否', '不可', '無', '無效', '不合格']);
 
 /** @returns {Field} */
 export const defineRequired = (parse, aliases = [], options) => ({ parse, aliases, isRequired: true, ...options });
@@ -94,8 +103,19 @@ export function parseBoolean(text) {
 
 export function parsePlate(text) {
   const plate = normalizePlate(text);
-  if (!/^[\p{L}\d][\p{L}\d-]{1,11}$/u.test(plate)) {
+  if (CONVERTED_PLATE_PATTERN.test(plate)) {
+    throw new FieldError('the plate was saved as a date; format the spreadsheet column as text');
+  }
+  if (!PLATE_PATTERN.test(plate)) {
     throw new FieldError('expected a plate such as ABC-1234');
   }
   return plate;
+}
+
+export function parseNationalId(text) {
+  const nationalId = normalizeNationalId(text);
+  if (!isIdCardNumber(nationalId) && !isBan(nationalId)) {
+    throw new FieldError('expected a national ID, resident certificate or company number with a valid checksum');
+  }
+  return nationalId;
 }

@@ -4,6 +4,7 @@ import { acquireTransactionLock, getImportLockName } from '../db/locks.js';
 import { recordImports } from '../db/schema/index.js';
 import { createRowErrorReport } from './errors.js';
 import { parseRows } from './parseRows.js';
+import { previewChanges } from './previewChanges.js';
 import {
   copyToStagingTable,
   createStagingTable,
@@ -14,6 +15,7 @@ import {
   updateChangedRows,
 } from './staging.js';
 import { checkStagedRows, createKeyConflictErrors } from './stagingChecks.js';
+import { resolveReferences } from './stagingReferences.js';
 
 async function storeImportResult(transaction, { recordType, importedAt, changedRowCount }) {
   await transaction
@@ -32,20 +34,33 @@ async function storeImportResult(transaction, { recordType, importedAt, changedR
  * @param {import('./types/index.js').RecordType} parameters.recordType
  * @param {import('./sources.js').RecordSource} parameters.source
  * @param {object} [parameters.options] Passed to the record type's hooks.
+ * @param {boolean} [parameters.isDryRun] Writes nothing, and adds the result of `previewChanges`.
  * @param {(rowCount: number) => void} [parameters.onProgress]
+ * @param {(message: string) => void} [parameters.onWarning] Called for each ignored column and skipped row.
  * @returns {Promise<{ rowCount: number, insertedCount: number, updatedCount: number }>}
  */
-export function importRecords({ database, clock, config, recordType, source, options = {}, onProgress }) {
+export function importRecords({
+  database,
+  clock,
+  config,
+  recordType,
+  source,
+  options = {},
+  isDryRun,
+  onProgress,
+  onWarning,
+}) {
   const context = { clock, config, options };
 
   async function importRows(transaction, client) {
     const rowErrors = [];
-    const rows = parseRows({ recordType, source, context, rowErrors });
+    const rows = parseRows({ recordType, source, context, rowErrors, onWarning });
     await createStagingTable(transaction, recordType);
     const rowCount = await copyToStagingTable({ client, recordType, rows, onProgress });
 
     // The steps below compare with the stored rows, which a concurrent import must not change.
     await acquireTransactionLock(transaction, getImportLockName(recordType.name));
+    rowErrors.push(...(await resolveReferences(transaction, recordType)));
     await mergeStoredValues(transaction, recordType);
     const conflictingRows = await deleteRepeatedRows(transaction, recordType);
     rowErrors.push(...createKeyConflictErrors(conflictingRows, recordType, source));
@@ -55,6 +70,9 @@ export function importRecords({ database, clock, config, recordType, source, opt
     rowErrors.push(...(await checkStagedRows(transaction, recordType, source)));
     if (rowErrors.length > 0) {
       throw createRowErrorReport(rowErrors, source);
+    }
+    if (isDryRun) {
+      return { rowCount, ...(await previewChanges(transaction, recordType)) };
     }
 
     await recordType.beforeWrite?.(transaction, context);

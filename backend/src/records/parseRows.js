@@ -1,4 +1,7 @@
+import { getCellText } from './cellText.js';
 import { describeValue, FieldError, MAX_ROW_ERROR_COUNT } from './errors.js';
+
+const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#+)$/;
 
 function convertToText(value) {
   if (value === undefined || value === null) {
@@ -7,21 +10,28 @@ function convertToText(value) {
   if (typeof value === 'object') {
     throw new FieldError('expected a string, number or boolean');
   }
-  const text = String(value).trim();
+  if (Number.isInteger(value) && !Number.isSafeInteger(value)) {
+    throw new FieldError('the number is too large for JSON to keep its digits; send it as a string');
+  }
+  const text = getCellText(value);
   if (text.includes('\0')) {
     throw new FieldError('contains a NUL character');
+  }
+  if (SPREADSHEET_ERROR_PATTERN.test(text)) {
+    throw new FieldError("is a spreadsheet's error value");
   }
   return text;
 }
 
 /** Returns undefined for an absent value and null for an empty one. */
-function parseValue(field, value, context) {
+function parseValue(field, value, { values, context }) {
   const text = convertToText(value);
   if (text !== '') {
     return field.parse(text, context);
   }
-  if (field.isRequired) {
-    throw new FieldError('a value is required');
+  const { isRequired, alternativeName } = field;
+  if (isRequired && !getCellText(values[alternativeName])) {
+    throw new FieldError(alternativeName ? `a value is required here or in ${alternativeName}` : 'a value is required');
   }
   return value === undefined ? undefined : null;
 }
@@ -37,7 +47,7 @@ function parseFields(fieldEntries, values, context) {
   const errors = [];
   for (const [name, field] of fieldEntries) {
     try {
-      record[name] = parseValue(field, values[name], context);
+      record[name] = parseValue(field, values[name], { values, context });
     } catch (error) {
       assertFieldError(error);
       errors.push({ field: name, reason: error.message + (field.isSensitive ? '' : describeValue(values[name])) });
@@ -47,7 +57,7 @@ function parseFields(fieldEntries, values, context) {
 }
 
 function assertDateOrder(record, [earlierName, laterName]) {
-  if (record[laterName] < record[earlierName]) {
+  if (record[laterName] < record[earlierName]?.slice(0, 'YYYY-MM-DD'.length)) {
     throw new FieldError(`expected a date on or after ${earlierName}; received "${record[laterName]}"`, laterName);
   }
 }
@@ -75,9 +85,9 @@ function createRowParser({ fields, dateOrder, transform = (record) => record }, 
 }
 
 /** Yields `{ position, record }` for each valid row of `source`, and appends the other rows' errors to `rowErrors`. */
-export async function* parseRows({ recordType, source, context, rowErrors }) {
+export async function* parseRows({ recordType, source, context, rowErrors, onWarning = () => {} }) {
   const parseRow = createRowParser(recordType, context);
-  for await (const row of source.readRows(recordType.fields)) {
+  for await (const row of source.readRows(recordType.fields, onWarning)) {
     const { position } = row;
     const { record, errors } = parseRow(row);
     if (errors.length === 0) {

@@ -16,6 +16,7 @@ import { MAX_ROW_ERROR_COUNT } from './errors.js';
 // - source_position: the row's line number or index
 // - provided_columns: the names of the optional columns that the input has, with a value or empty
 // - is_new: no stored row has the key
+// - owner_id_hash: the hash of a nationalId that names the owner
 
 const COPY_BATCH_SIZE = 1000;
 
@@ -26,7 +27,7 @@ function getOptionalColumnNames(recordType) {
 export async function createStagingTable(transaction, recordType) {
   await transaction.execute(sql`
     create temporary table incoming on commit drop as
-    select 0 as source_position, array[]::text[] as provided_columns, true as is_new,
+    select 0 as source_position, array[]::text[] as provided_columns, true as is_new, ''::text as owner_id_hash,
       ${listColumns(getColumnNames(recordType))}
     from ${recordType.table}
     with no data`);
@@ -39,7 +40,7 @@ function createRowEncoder(recordType) {
   return ({ position, record }) => {
     const providedNames = optionalNames.filter((name) => record[name] !== undefined);
     const values = names.map((name, index) => record[name] ?? defaults[index]);
-    return [position, `{${providedNames.join(',')}}`, true, ...values];
+    return [position, `{${providedNames.join(',')}}`, true, record.nationalId, ...values];
   };
 }
 

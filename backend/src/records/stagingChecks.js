@@ -1,6 +1,6 @@
 import { getTableName, sql } from 'drizzle-orm';
 import { getTableConfig } from 'drizzle-orm/pg-core';
-import { areColumnsDistinct, areColumnsEqual, getColumnNames, listColumns } from './columnSql.js';
+import { areColumnsDistinct, areColumnsEqual, getColumnNames, listColumns, quoteColumn } from './columnSql.js';
 import { describeValue, MAX_ROW_ERROR_COUNT } from './errors.js';
 import { selectRepeatedValues } from './staging.js';
 
@@ -18,6 +18,29 @@ function createExistingKeyCheck({ table, key }) {
     columnNames: key,
     query: sql`select source_position from incoming where is_new`,
     describe: () => `matches no record in ${getTableName(table)}`,
+  };
+}
+
+/**
+ * A spreadsheet saves the key 0001234567 as 1234567, which would be a second record. So that the key's index serves the
+ * search, it tries each number of leading zeros up to that of the smallest stored key.
+ */
+function createLeadingZeroCheck({ table, key }) {
+  const storedKey = quoteColumn(key[0], 'stored');
+  const incomingKey = quoteColumn(key[0], 'incoming');
+  return {
+    columnNames: key,
+    query: sql`
+      with padding as materialized (
+        select repeat('0', generate_series(0, length(substring(min(${storedKey}) from '^0*')))) as zeros
+        from ${table} stored where ${storedKey} >= '0'
+      )
+      select source_position, stored_key from incoming, padding, lateral (
+        select ${storedKey} as stored_key from ${table} stored where ${storedKey} = zeros || ltrim(${incomingKey}, '0') limit 1
+      ) original
+      where is_new and ${incomingKey} ~ '^[0-9]+$'`,
+    describe: (row) =>
+      `differs from the stored key ${row.stored_key} only in leading zeros; format the spreadsheet column as text`,
   };
 }
 
@@ -63,8 +86,10 @@ function createChecks(recordType, positionLabel) {
     ...indexes.filter(({ config }) => config.unique).map(({ config }) => getNames(config.columns)),
   ];
   const stagedNames = getColumnNames(recordType);
+  const hasTextKey = recordType.key.length === 1 && recordType.table[recordType.key[0]].getSQLType() === 'text';
   return [
     ...(recordType.isUpdateOnly ? [createExistingKeyCheck(recordType)] : []),
+    ...(hasTextKey ? [createLeadingZeroCheck(recordType)] : []),
     ...foreignKeys.map(createReferenceCheck),
     ...uniqueColumnSets.flatMap((columnNames) => createUniqueChecks(recordType, columnNames, positionLabel)),
     ...(recordType.checks ?? []),

@@ -69,6 +69,26 @@ describe('PUT /authority/{recordType}', () => {
     ]);
   });
 
+  it('matches property names as CSV headers are matched', async () => {
+    await insertTicket({ ownerRef: (await insertPerson()).userRef, voided_at: '2026-07-10T00:00:00Z' });
+
+    expect(await database.select().from(tickets)).toMatchObject([{ voidedAt: new Date('2026-07-10') }]);
+  });
+
+  it('rejects a property that resembles a field which the item lacks', async () => {
+    const response = await putRecords('tickets', [buildTicket({ ownerRef: 'owner', paid: true })]);
+
+    expect(response.body.message).toBe('index 0: "paid" is not a field, but resembles paidAt, which is absent');
+  });
+
+  it('warns once of each ignored property', async () => {
+    const fields = { ownerRef: (await insertPerson()).userRef, remark: 'checked' };
+
+    const response = await putRecords('tickets', [buildTicket(fields), buildTicket({ ...fields, placeEn: 'Taipei' })]);
+
+    expect(response.body).toEqual({ rowCount: 2, warnings: ['Ignored the property "remark"'] });
+  });
+
   it('stores no item if one is invalid', async () => {
     const validTicket = buildTicket({ ownerRef: (await insertPerson()).userRef });
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { parseDate, parseTimestamp, parseYear } from '../../src/records/dateFields.js';
+import { parseBirthDate, parseDate, parsePastDate, parseTimestamp, parseYear } from '../../src/records/dateFields.js';
 import {
   createDecimalParser,
   parseAmount,
@@ -8,6 +8,7 @@ import {
   parsePlate,
   parseText,
 } from '../../src/records/fields.js';
+import { clock } from '../support/clock.js';
 
 describe('parseDate', () => {
   it.each([
@@ -18,6 +19,9 @@ describe('parseDate', () => {
     '115.7.2',
     '1150702',
     '民國115年7月2日',
+    '中華民國115年7月2日',
+    '2026年7月2日 (四)',
+    '1150702.0',
     '２０２６／７／２',
     '2026/7/2 00:00',
     '2026-07-01T16:00:00Z',
@@ -33,6 +37,26 @@ describe('parseDate', () => {
   it.each(['07/02/2026', '26/7/2', '78/07/02', '780702'])('rejects %s as ambiguous', (text) => {
     expect(() => parseDate(text)).toThrow('ambiguous date');
   });
+
+  it.each(['202/08/01', '2020801', '198/07/02'])('rejects %s, whose Western year lost a digit', (text) => {
+    expect(() => parseDate(text)).toThrow('expected a year from 1900 to 2200');
+  });
+});
+
+describe('parsePastDate', () => {
+  it('rejects a date in the future', () => {
+    expect(() => parsePastDate('2062-07-01', { clock })).toThrow('not in the future');
+  });
+});
+
+describe('parseBirthDate', () => {
+  it.each(['780702', '0780702', '78年7月2日', '78/07/02', '民國78年7月2日', '19890702'])('reads %s', (text) => {
+    expect(parseBirthDate(text, { clock })).toBe('1989-07-02');
+  });
+
+  it('rejects a date that may have its year last', () => {
+    expect(() => parseBirthDate('07/02/01', { clock })).toThrow('ambiguous date');
+  });
 });
 
 describe('parseTimestamp', () => {
@@ -40,14 +64,32 @@ describe('parseTimestamp', () => {
     '2026-07-02 14:30',
     '115/7/2 下午 02:30:00',
     '2026/7/2 2:30 pm',
+    '2026/7/2 02:30 下午',
+    '115年07月02日 14時30分',
+    '115年7月2日下午2:30',
+    '中華民國115年7月2日下午2點30分',
+    '1150702 1430',
+    '1150702143000',
+    '20260702143000',
+    '202607021430',
+    '20260702T063000Z',
     '2026-07-02T06:30:00.000Z',
     '2026-07-02 15:30:00+09',
   ])('reads %s', (text) => {
     expect(new Date(parseTimestamp(text))).toEqual(new Date('2026-07-02T14:30:00+08:00'));
   });
 
-  it('rejects a time that does not exist', () => {
-    expect(() => parseTimestamp('2026-07-02 25:00')).toThrow('expected a time that exists');
+  it('reads 上午 12 as midnight', () => {
+    expect(parseTimestamp('115/7/2 上午 12:05')).toBe('2026-07-02T00:05:00+08:00');
+  });
+
+  it.each([
+    ['2026-07-02 25:00', 'expected a time that exists'],
+    ['1150702 1475', 'expected a time that exists'],
+    ['1150702 900', 'the time has lost its leading zeros'],
+    ['2026-07-02 noon', 'invalid time'],
+  ])('rejects %s', (text, expectedMessage) => {
+    expect(() => parseTimestamp(text)).toThrow(expectedMessage);
   });
 });
 
@@ -71,8 +113,20 @@ describe('the other parsers', () => {
     expect(parseBoolean(text)).toBe(expectedValue);
   });
 
-  it.each(['abc-1234', 'ＡＢＣ－１２３４', 'ABC – 1234'])('reads the plate %s', (text) => {
+  it.each(['abc-1234', 'ＡＢＣ－１２３４', 'ABC – 1234', 'ABC.1234'])('reads the plate %s', (text) => {
     expect(parsePlate(text)).toBe('ABC-1234');
+  });
+
+  it.each(['1-Mar', 'Mar-01', '3月1日', '2001-03-01'])('rejects the plate %s, which was saved as a date', (text) => {
+    expect(() => parsePlate(text)).toThrow('saved as a date');
+  });
+
+  it.each(['MAR-2001', '568-TT', '軍A-12345'])('keeps the plate %s', (text) => {
+    expect(parsePlate(text)).toBe(text);
+  });
+
+  it('rejects a plate without a digit', () => {
+    expect(() => parsePlate('不詳')).toThrow('expected a plate');
   });
 
   it('reads a decimal number', () => {

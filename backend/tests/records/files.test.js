@@ -14,6 +14,8 @@ import { config, database } from '../support/testApp.js';
 const HEADER = 'ticketNo,ownerRef,issuedAt,amount,dueDate,place,offence';
 const ROW = 'T1,owner,2026-07-02T14:30:00+08:00,1800,2026-08-01,Taipei,超速';
 const CSV = `${HEADER}\n${ROW}\n`;
+const CHINESE_CSV = `罰單號碼,身份證字號,違規時間,違規日期,金額（元）,應到案日,違規地點,違規事實
+T1,A123456789,143000,20260702,1800,1150801,Taipei,超速`;
 const BIG5_CSV = Buffer.concat([Buffer.from(CSV.replace('超速\n', '')), Buffer.from('b657b374', 'hex')]);
 const EXPECTED_TICKET = {
   ticketNo: 'T1',
@@ -25,13 +27,16 @@ const EXPECTED_TICKET = {
 };
 
 beforeEach(async () => {
-  await insertPerson({ userRef: 'owner' });
+  await insertPerson({ userRef: 'owner', nationalId: 'A123456789' });
 });
 
 describe('a CSV file', () => {
-  function importCsv(content) {
-    const source = createCsvSource(writeTemporaryFile('tickets.csv', content), 'utf-8');
-    return importRecords({ database, clock, config, recordType: ticketRecordType, source });
+  async function importCsv(content, columnOverrides) {
+    const source = createCsvSource(writeTemporaryFile('tickets.csv', content), 'utf-8', columnOverrides);
+    const warnings = [];
+    const onWarning = (message) => warnings.push(message);
+    await importRecords({ database, clock, config, recordType: ticketRecordType, source, onWarning });
+    return warnings;
   }
 
   it.each([
@@ -44,6 +49,9 @@ describe('a CSV file', () => {
     ['headers in another case', CSV.replace('ticketNo,ownerRef', 'Ticket No,OWNER_REF')],
     ['an extra column', `note,${HEADER}\nchecked,${ROW}`],
     ['title and blank rows', `"July" tickets; amount in NT$\n\n${HEADER}\n,,,,,,\n${ROW}\n\n`],
+    ['Chinese headers, an ID number and a time column', CHINESE_CSV],
+    ['an English time column', `${HEADER},time\nT1,owner,2026/7/2 00:00,1800,2026-08-01,Taipei,超速,1430`],
+    ['a repeated header', CSV + CSV],
     ['local formats', `${HEADER}\nＴ１,owner,115/7/2 14:30,"NT$1,800",1150801,Taipei,超速`],
   ])('is read with %s', async (_description, content) => {
     await importCsv(content);
@@ -52,16 +60,73 @@ describe('a CSV file', () => {
   });
 
   it.each([
-    ['no content', '', 'The header lacks the required columns: ticketNo,'],
-    ['a missing column', CSV.replace('dueDate', 'deadline'), 'The header lacks the required columns: dueDate'],
-    ['a repeated column', `${HEADER},Amount\n${ROW},900`, 'The header has the column amount more than once'],
+    ['no content', '', 'lacks the required columns ticketNo (單號),'],
+    ['a missing column', CSV.replace('dueDate', 'deadline'), 'dueDate (應到案日期); its unknown columns are deadline'],
+    ['a repeated column', `${HEADER},Amount\n${ROW},900`, 'amount is given more than once, as "amount" and "Amount"'],
     ['an unquoted comma', CSV.replace('1800', '1,800'), 'line 2: the row has 8 cells; expected 7'],
-    ['an unclosed quote', `${CSV}"T2,owner`, 'line 3: a quote is misplaced, or was never closed'],
+    ['an unclosed quote', [HEADER, ROW, ROW, `"${ROW}`, ROW, ''].join('\r\n'), /^line 4: a quote in this row/],
+    [
+      'two stray quotes',
+      [HEADER, ROW.replace('Taipei', '"Taipei'), ROW, ROW.replace('Taipei', 'Taipei"')].join('\n'),
+      /^line 2: a quote in this row/,
+    ],
+    ['a last record that was cut off', `${CSV}T2`, 'line 3: the row has 1 cells'],
+    ['a record that has only its key', `${CSV}T2,,,,,,`, 'line 3, column issuedAt: a value is required'],
+    ["a spreadsheet's error value", CSV.replace('Taipei', '#REF!'), "column place: is a spreadsheet's error value"],
+    ['a bad value under a Chinese header', CHINESE_CSV.replace('1150801', '202/08/01'), 'column dueDate (應到案日)'],
     ['bytes of another encoding', BIG5_CSV, 'is not valid utf-8'],
   ])('is rejected with %s', async (_description, content, expectedMessage) => {
     await expect(importCsv(content)).rejects.toThrow(expectedMessage);
 
     expect(await database.$count(tickets)).toBe(0);
+  });
+
+  it.each([
+    ['paidDate', 'paidAt'],
+    ['繳費日', 'paidAt'],
+    ['撤銷日期', 'voidedAt'],
+  ])('has its column %s read as %s', async (name, fieldName) => {
+    await importCsv(`${HEADER},${name}\n${ROW},115/07/10`);
+
+    expect(await database.select().from(tickets)).toMatchObject([{ [fieldName]: new Date('2026-07-10T00:00+08:00') }]);
+  });
+
+  it.each([
+    ['isPaid', 'paidAt'],
+    ['是否撤銷', 'voidedAt'],
+    ['recieptNo', 'receiptNo'],
+    ['Licence plate', 'plate'],
+  ])('is rejected with the column %s, which resembles %s', async (name, fieldName) => {
+    await expect(importCsv(`${HEADER},${name}\n${ROW},1`)).rejects.toThrow(
+      `"${name}" is not a field, but resembles ${fieldName}`,
+    );
+  });
+
+  it('may have a column that resembles a field which it also has', async () => {
+    expect(await importCsv(`${HEADER},voidedAt,voidedBy\n${ROW},,`)).toEqual(['Ignored the column "voidedBy"']);
+  });
+
+  it.each(['合計,,,1800,,,', '資料提供日期：115年7月14日', '共 1 筆', 'Total,,,1800'])(
+    'has its closing row %s skipped, with a warning',
+    async (row) => {
+      expect(await importCsv(CSV + row)).toEqual([`Skipped line 3, a total or a note: "${row.split(',')[0]}"`]);
+    },
+  );
+
+  it.each(['="000123"', "'000123", '"=""000123"""'])('has its key %s read without the text marker', async (key) => {
+    await importCsv(CSV.replace('T1', key));
+
+    expect(await database.select().from(tickets)).toMatchObject([{ ticketNo: '000123' }]);
+  });
+
+  it('has NULL read as an empty cell', async () => {
+    await importCsv(`${HEADER},plate,paidAt\n${ROW},NULL,NULL`);
+
+    expect(await database.select().from(tickets)).toMatchObject([{ plate: null, paidAt: null }]);
+  });
+
+  it('is rejected if a column override names none of its columns', async () => {
+    await expect(importCsv(CSV, [['結案日', 'paidAt']])).rejects.toThrow('"結案日", which the header does not have');
   });
 
   it('has its lines counted across title rows, blank rows and line breaks in cells', async () => {
@@ -91,6 +156,34 @@ describe('the import command', () => {
 
     expect(result).toEqual({ exitCode: 0, output: 'Imported people: 1 read, 1 inserted, 0 updated.\n' });
     expect((await signInAsGuest({ nationalId: 'A223456781', birthDate: '1989-07-02' })).status).toBe(201);
+  });
+
+  it('maps and ignores columns with --column', async () => {
+    const filePath = writeTemporaryFile('tickets.csv', `${HEADER.replace('dueDate', '期限')},繳費方式\n${ROW},超商`);
+
+    await runImport('tickets', filePath, '--column', '期限=dueDate', '--column', '繳費方式=');
+
+    expect(await database.select().from(tickets)).toMatchObject([EXPECTED_TICKET]);
+  });
+
+  it('lists the fields if --column names an unknown one', async () => {
+    const { output } = await runImport('tickets', 'tickets.csv', '--column', '期限=deadline');
+
+    expect(output).toContain('--column is "期限=deadline"; expected HEADER=field with one of ticketNo,');
+  });
+
+  it('lists the changes of a --dry-run and writes nothing', async () => {
+    await runImport('tickets', writeTemporaryFile('tickets.csv', CSV));
+    const content = CSV.replace('1800', '900') + ROW.replace('T1', 'T2');
+
+    const { output } = await runImport('tickets', writeTemporaryFile('tickets.csv', content), '--dry-run');
+
+    expect(output.trimEnd().split('\n')).toEqual([
+      'line 3: would insert "T2"',
+      'line 2: would update amount of "T1"',
+      'Dry run of tickets: 2 read, 1 to insert, 1 to update. Nothing was written.',
+    ]);
+    expect(await database.select().from(tickets)).toMatchObject([EXPECTED_TICKET]);
   });
 
   it('reads Big5 with --encoding', async () => {

@@ -1,10 +1,12 @@
 import { generateKey, storeRecord } from './records.js';
 
+const ISSUED_AT = '2026-07-01T06:30:00.000Z';
+
 export function buildTicket(overrides) {
   return {
     ticketNo: generateKey('AB'),
     plate: 'ABC-1234',
-    issuedAt: '2026-07-01T06:30:00.000Z',
+    issuedAt: overrides?.dueDate < ISSUED_AT ? overrides.dueDate : ISSUED_AT,
     place: '臺北市大安區',
     offence: '違規停車',
     amount: 900,

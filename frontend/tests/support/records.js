@@ -23,8 +23,8 @@ export async function putRecords(recordType, items) {
 /** The date in Taipei `dayOffset` days from today. */
 export const getRelativeDate = (dayOffset) => getTaipeiDate(Date.now() + dayOffset * DAY_MS);
 
-/** Test files share one database, so every record needs a key of its own. */
-export const generateKey = () => randomUUID().replaceAll('-', '').slice(0, 9).toUpperCase();
+/** Test files share one database, so every record needs a key of its own. The leading digit is for plates. */
+export const generateKey = () => randomInt(1, 10) + randomUUID().slice(0, 8).toUpperCase();
 
 function generateIdNumber(prefix) {
   const stem = `${prefix}${randomInt(1_000_000, 10_000_000)}`;
@@ -55,11 +55,12 @@ export function insertForeignResident() {
 
 /** Pass a stored ticket in `fields` to update it. */
 export async function insertTicket(owner, fields = {}) {
+  const issueDate = fields.dueDate < getRelativeDate(-10) ? fields.dueDate : getRelativeDate(-10);
   const ticket = {
     ticketNo: generateKey(),
     ownerRef: owner.userRef,
     plate: 'BKR-2368',
-    issuedAt: `${getRelativeDate(-10)}T09:30:00+08:00`,
+    issuedAt: `${issueDate}T09:30:00+08:00`,
     place: '臺北市大安區復興南路一段',
     placeEn: 'Section 1, Fuxing South Road, Taipei',
     offence: '違規停車',

@@ -1,27 +1,19 @@
 import { sql } from 'drizzle-orm';
-import { isBan, isIdCardNumber } from 'taiwan-id-validator';
+import { isBan } from 'taiwan-id-validator';
 import { people } from '../../db/schema/index.js';
 import { CREDENTIAL_COLUMN_NAMES, revokeSessions } from '../../services/sessionService.js';
 import { computeHmac } from '../../utils/crypto.js';
-import { maskIdNumber, normalizeNationalId, normalizeUsername } from '../../utils/identity.js';
+import { maskIdNumber, normalizeUsername } from '../../utils/identity.js';
 import { areColumnsDistinct } from '../columnSql.js';
-import { parsePastDate } from '../dateFields.js';
+import { parseBirthDate } from '../dateFields.js';
 import { FieldError } from '../errors.js';
-import { createTextParser, defineOptional, defineRequired, parseKey } from '../fields.js';
-import { PERSON_REF_ALIASES } from './sharedFields.js';
+import { createTextParser, defineOptional, defineRequired, parseKey, parseNationalId } from '../fields.js';
+import { NATIONAL_ID_ALIASES, PERSON_REF_ALIASES } from './sharedFields.js';
 
 const BCRYPT_HASH_PATTERN = /^\$2[aby]\$(0[4-9]|1[0-6])\$[./A-Za-z\d]{53}$/;
 const NATIONAL_PREFIX_PATTERN = /^[A-Z][12]/;
 
 const parseName = createTextParser(100);
-
-function parseNationalId(text) {
-  const nationalId = normalizeNationalId(text);
-  if (!isIdCardNumber(nationalId) && !isBan(nationalId)) {
-    throw new FieldError('expected a national ID, resident certificate or company number with a valid checksum');
-  }
-  return nationalId;
-}
 
 function parseUsername(text) {
   return parseName(normalizeUsername(text));
@@ -64,9 +56,9 @@ export const personRecordType = {
   key: ['userRef'],
   fields: {
     userRef: defineRequired(parseKey, PERSON_REF_ALIASES),
-    nationalId: defineRequired(parseNationalId, ['身分證字號'], { isSensitive: true }),
+    nationalId: defineRequired(parseNationalId, NATIONAL_ID_ALIASES, { isSensitive: true }),
     name: defineRequired(parseName, ['姓名', '名稱', '車主姓名'], { isSensitive: true }),
-    birthDate: defineOptional(parsePastDate, ['出生日期', '出生年月日', '生日'], { isSensitive: true }),
+    birthDate: defineOptional(parseBirthDate, ['出生日期', '生日', 'birthday', 'dateOfBirth'], { isSensitive: true }),
     username: defineOptional(parseUsername, ['帳號', '會員帳號'], { isSensitive: true }),
     passwordHash: defineOptional(parsePasswordHash, ['密碼雜湊'], { isSensitive: true }),
   },

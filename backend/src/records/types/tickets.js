@@ -29,7 +29,7 @@ export const ticketRecordType = {
     ticketNo: defineRequired(parseKey, ['單號', '舉發單號', '罰單號碼', '罰單編號', '違規單號', '通知單號']),
     kind: defineOptional(parseVehicleKind, VEHICLE_KIND_ALIASES),
     plate: defineOptional(parsePlate, PLATE_ALIASES),
-    issuedAt: defineRequired(parsePastTimestamp, ['違規時間']),
+    issuedAt: defineRequired(parsePastTimestamp, ['違規時間', '發生時間', '時間', 'offenceTime', 'violationTime']),
     place: defineRequired(parseText, ['違規地點', '地點']),
     placeEn: defineOptional(parseText, ['英文違規地點']),
     offence: defineRequired(parseText, ['違規事實', '違規事由', '違規項目', 'offense']),
@@ -47,6 +47,7 @@ export const ticketRecordType = {
     amountAfter60Days: defineOptional(parseAmount, ['逾期60日以上罰鍰']),
     ...BILL_FIELDS,
   },
+  dateOrder: ['issuedAt', 'dueDate'],
   async beforeWrite(transaction, context) {
     await updateLedger(transaction, TICKET, context);
     await clearStaleBarcodes(transaction, ticketRecordType);
