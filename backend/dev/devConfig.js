@@ -3,6 +3,7 @@ import dotenv from 'dotenv';
 import { loadServerConfig } from '../src/config/settings.js';
 
 export const GATEWAY_PATH = '/dev/gateway';
+export const EVIDENCE_PATH = '/dev/evidence';
 
 // Expo Go and the browser preview.
 const DEV_RETURN_URL_PATTERN = /^(exps?:\/\/[^/\s]+\/--|http:\/\/[^/\s]+)\/payment$/;
@@ -10,7 +11,7 @@ const DEV_RETURN_URL_PATTERN = /^(exps?:\/\/[^/\s]+\/--|http:\/\/[^/\s]+)\/payme
 // `.env` is not read: it may name a production database, which must never receive the test logins.
 export const devEnvironment = { ...dotenv.parse(readFileSync(new URL('dev.env', import.meta.url))), ...process.env };
 
-/** Returns the settings of a server that listens on `port` and serves the fake payment gateway itself. */
+/** Returns the settings of a server that listens on `port` and serves the fake gateways itself. */
 export function createDevEnvironment({ databaseUrl, port }) {
   const publicUrl = `http://127.0.0.1:${port}`;
   return {
@@ -19,6 +20,7 @@ export function createDevEnvironment({ databaseUrl, port }) {
     PORT: String(port),
     PUBLIC_URL: publicUrl,
     PAYMENT_GATEWAY_URL: publicUrl + GATEWAY_PATH,
+    EVIDENCE_URL: publicUrl + EVIDENCE_PATH,
   };
 }
 

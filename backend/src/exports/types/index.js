@@ -2,6 +2,7 @@ import { addressExportType } from './addresses.js';
 import { appointmentExportType } from './appointments.js';
 import { eslipExportType } from './eslips.js';
 import { paymentExportType } from './payments.js';
+import { ticketRequestExportType } from './ticketRequests.js';
 
 /**
  * An export finds the keys that have changed, a page at a time, and then reads the current rows of those keys.
@@ -22,6 +23,12 @@ import { paymentExportType } from './payments.js';
  */
 
 /** @type {ExportType[]} */
-const DEFINITIONS = [paymentExportType, appointmentExportType, addressExportType, eslipExportType];
+const DEFINITIONS = [
+  paymentExportType,
+  appointmentExportType,
+  addressExportType,
+  eslipExportType,
+  ticketRequestExportType,
+];
 
 export const EXPORT_TYPES = new Map(DEFINITIONS.map((exportType) => [exportType.name, exportType]));

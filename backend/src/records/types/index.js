@@ -8,6 +8,7 @@ import { messageRecordType } from './messages.js';
 import { officeRecordType } from './offices.js';
 import { personRecordType } from './people.js';
 import { refundRecordType } from './refunds.js';
+import { requestDecisionRecordType } from './requestDecisions.js';
 import { slotRecordType } from './slots.js';
 import { ticketRecordType } from './tickets.js';
 import { mileageReadingRecordType, vehicleRecordType } from './vehicles.js';
@@ -51,6 +52,7 @@ const DEFINITIONS = [
   learnerPermitRecordType,
   slotRecordType,
   attendanceRecordType,
+  requestDecisionRecordType,
   messageRecordType,
 ];
 

@@ -1,0 +1,60 @@
+import { createApiError } from '../../utils/apiError.js';
+import { addCalendarDays, getTaipeiDate } from '../../utils/time.js';
+
+export const OPEN_STATUSES = ['submitted', 'in_review'];
+
+const OBJECTION_DAYS_AFTER_PAYMENT = 30;
+const MIN_INSTALMENT_COUNT = 2;
+const MAX_INSTALMENT_COUNT = 18;
+const MIN_MONTHLY_AMOUNT = 500;
+
+/** The amount of each instalment but the last, which is the remainder. */
+export function computeMonthlyAmount(amount, instalmentCount) {
+  return Math.max(Math.ceil(amount / instalmentCount), MIN_MONTHLY_AMOUNT);
+}
+
+const createRuleError = (message) => createApiError(409, 'request_not_allowed', message);
+
+// The 30 days for an unpaid ticket start on the day of service, which is not on record, so the office decides those.
+function assertCanObject({ ticketNo, status, paidAt }, request, today) {
+  if (status !== 'paid') {
+    return;
+  }
+  const deadline = addCalendarDays(getTaipeiDate(paidAt), OBJECTION_DAYS_AFTER_PAYMENT);
+  if (today > deadline) {
+    throw createRuleError(`ticketNo ${ticketNo} is paid, and its objection period ended on ${deadline}`);
+  }
+}
+
+function assertCanTransfer({ ticketNo, dueDate }, request, today) {
+  if (today > dueDate) {
+    throw createRuleError(`ticketNo ${ticketNo} was due on ${dueDate}, the last day for a driver_transfer`);
+  }
+}
+
+function assertCanPayInInstalments({ ticketNo, status, balance }, { instalmentCount }) {
+  if (status !== 'unpaid' && status !== 'overdue') {
+    throw createRuleError(`ticketNo ${ticketNo} has status "${status}"; expected "unpaid" or "overdue"`);
+  }
+  const maxCount = Math.min(Math.ceil(balance / MIN_MONTHLY_AMOUNT), MAX_INSTALMENT_COUNT);
+  if (instalmentCount < MIN_INSTALMENT_COUNT || instalmentCount > maxCount) {
+    throw createRuleError(
+      `instalmentCount is ${instalmentCount}; expected at least ${MIN_INSTALMENT_COUNT}, ` +
+        `and at most ${maxCount} for the balance ${balance}`,
+    );
+  }
+}
+
+const ASSERTIONS_BY_TYPE = {
+  objection: assertCanObject,
+  driver_transfer: assertCanTransfer,
+  instalments: assertCanPayInInstalments,
+};
+
+/** Throws a 409 unless `request` can be filed for `ticket` on the date `today`. */
+export function assertCanFile(ticket, request, today) {
+  if (ticket.isVoided) {
+    throw createRuleError(`ticketNo ${ticket.ticketNo} is withdrawn`);
+  }
+  ASSERTIONS_BY_TYPE[request.type](ticket, request, today);
+}
