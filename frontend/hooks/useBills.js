@@ -1,5 +1,6 @@
 import { getTicket, listBills } from '../services/billService';
 import { PERSONAL_SCOPE } from '../services/queryClient';
+import { createLedgerQueryFunction } from './ledgerQueries';
 import { useListedItemQuery } from './useListedItemQuery';
 import { usePagedScreenQuery, useScreenQuery } from './useScreenQuery';
 
@@ -11,7 +12,7 @@ const getPollInterval = (bills) => bills.some((bill) => bill?.status === 'proces
 export function useUnpaidBills(billType) {
   return useScreenQuery({
     queryKey: [PERSONAL_SCOPE, 'bills', billType, 'unpaid'],
-    queryFn: () => listBills(billType, { status: 'unpaid' }),
+    queryFn: createLedgerQueryFunction(() => listBills(billType, { status: 'unpaid' })),
     refetchInterval: ({ state }) => getPollInterval(state.data?.items ?? []),
   });
 }
@@ -20,7 +21,7 @@ export function useUnpaidBills(billType) {
 export function usePaidBills(billType) {
   return usePagedScreenQuery({
     queryKey: [PERSONAL_SCOPE, 'bills', billType, 'paid'],
-    fetchPage: (cursor) => listBills(billType, { status: 'paid', cursor }),
+    fetchPage: (cursor) => listBills(billType, { status: 'history', cursor }),
   });
 }
 
@@ -30,6 +31,8 @@ export function useTicket(ticketNo) {
     queryFn: () => getTicket(ticketNo),
     listKey: [PERSONAL_SCOPE, 'bills', 'ticket'],
     isMatch: (ticket) => ticket.ticketNo === ticketNo,
+    // The list's copy lacks the details.
+    staleTime: 0,
     refetchInterval: ({ state }) => getPollInterval([state.data]),
   });
 }

@@ -2,7 +2,7 @@ import { queryClient } from '../services/queryClient';
 import { useScreenQuery } from './useScreenQuery';
 
 /** Finds the most recently fetched copy of an item in the plain and paged lists under `listKey`. */
-function findListedItem(listKey, isMatch) {
+export function findListedItem(listKey, isMatch) {
   return queryClient
     .getQueryCache()
     .findAll({ queryKey: listKey, predicate: ({ state }) => Boolean(state.data) })

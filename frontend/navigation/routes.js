@@ -33,6 +33,7 @@ import { PointsScreen } from '../screens/points/PointsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { RestrictionNoticeScreen } from '../screens/signIn/RestrictionNoticeScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { StatementScreen } from '../screens/statement/StatementScreen';
 import { TicketDetailScreen } from '../screens/tickets/TicketDetailScreen';
 import { TicketsScreen } from '../screens/tickets/TicketsScreen';
 
@@ -104,6 +105,7 @@ export const STACK_ROUTES = {
   Checkout: { component: CheckoutScreen, access: 'national', titleKey: 'payment.checkout.title', path: 'checkout' },
   Payment: { component: PaymentScreen, access: 'national', titleKey: 'payment.title', path: 'payments/:paymentId' },
   Receipt: { component: ReceiptScreen, access: 'national', titleKey: 'payment.receipt.title' },
+  Statement: { component: StatementScreen, access: 'national', titleKey: 'payment.statement.title', path: 'statement' },
   MockTest: { component: MockTestScreen, access: 'public', titleKey: 'mockTest.title', path: 'mock-test' },
   MockAttempt: { component: MockAttemptScreen, access: 'public', titleKey: 'mockTest.title', options: NO_HEADER },
   MockResult: { component: MockResultScreen, access: 'public', titleKey: 'mockTest.result.title' },

@@ -5,6 +5,7 @@ export const SCREEN_ICONS = {
   RestrictionNotice: 'globe-outline',
   Tickets: 'receipt-outline',
   Checkout: 'card-outline',
+  Statement: 'document-text-outline',
   Points: 'speedometer-outline',
   FuelFees: 'water-outline',
   Mileage: 'analytics-outline',

@@ -11,5 +11,5 @@ const LIST_PATHS = { ticket: '/tickets', fuel_fee: '/fuel-fees' };
  */
 export const listBills = (billType, params) => api.get(LIST_PATHS[billType], { params });
 
-/** @returns {Promise<Schemas['Ticket']>} */
+/** @returns {Promise<Schemas['TicketDetail']>} */
 export const getTicket = (ticketNo) => api.get(`/tickets/${encodeURIComponent(ticketNo)}`);

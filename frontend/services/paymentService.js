@@ -13,3 +13,9 @@ export const getPayment = (paymentId) => api.get(`/payments/${encodeURIComponent
 
 /** @returns {Promise<Schemas['Payment']>} */
 export const cancelPayment = (paymentId) => api.post(`/payments/${encodeURIComponent(paymentId)}/cancel`);
+
+/**
+ * @param {import('./api-types').operations['listPayments']['parameters']['query']} params
+ * @returns {Promise<Schemas['PaymentList']>}
+ */
+export const listPayments = (params) => api.get('/payments', { params });

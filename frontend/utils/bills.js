@@ -14,6 +14,14 @@ export const isOutstanding = (bill) => bill.status === 'unpaid' || bill.status =
 /** @param {Bill} bill */
 export const isPayable = (bill) => bill.isPayableOnline && isOutstanding(bill);
 
+/** @param {Bill} bill */
+export const isPartlyPaid = (bill) => bill.balance > 0 && bill.balance < bill.amount;
+
+/** @param {Bill} bill A ticket from a list has no `receipts`, only the fields of its latest one. */
+export function listReceipts({ receipts, status, paymentId, receiptNo, paidAt }) {
+  return receipts ?? (paidAt && status !== 'processing' ? [{ paymentId, receiptNo, paidAt, amount: null }] : []);
+}
+
 /** @param {{ balance: number }[]} bills */
 export const sumBalances = (bills) => bills.reduce((total, bill) => total + bill.balance, 0);
 

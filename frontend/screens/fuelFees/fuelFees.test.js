@@ -46,6 +46,7 @@ describe('fuel fees', () => {
     await pressButton('Fuel fees');
     await pressSegment('History');
     await pressButton(/^Fuel fee 2026, NT\$6,180, Paid/);
+    await pressButton(/^Paid in Luban/);
 
     expect(await screen.findByRole('button', { name: 'Share receipt' })).toBeOnTheScreen();
   });
@@ -70,7 +71,7 @@ describe('fuel fees', () => {
     await pressSegment('History');
     await pressButton(/^Fuel fee 2026/);
 
-    expect(await screen.findByLabelText('Receipt number, S 4 2')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Paid elsewhere, .+, Receipt number, S 4 2$/)).toBeOnTheScreen();
   });
 });
 

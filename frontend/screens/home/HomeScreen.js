@@ -37,10 +37,12 @@ function GreetingHeader({ name }) {
   return <TabHeader title={useGreeting(name)} />;
 }
 
-/** The most urgent notices, and the first inspection warning even if it ranks below them. */
+/** The most urgent notices, and a refund and the first inspection warning even if they rank below them. */
 function selectHomeNotices(notices) {
   const inspectionNotice = notices.find((notice) => notice.type.startsWith('inspection_'));
-  return notices.filter((notice, index) => index < URGENT_NOTICE_COUNT || notice === inspectionNotice);
+  return notices.filter(
+    (notice, index) => index < URGENT_NOTICE_COUNT || notice === inspectionNotice || notice.type === 'refund_due',
+  );
 }
 
 function PersonalSummary() {

@@ -2,20 +2,38 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Figure } from '../../components/Figure';
 import { Icon } from '../../components/Icon';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { RoadCard } from '../../components/RoadCard';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
+import { openExternalUrl } from '../../navigation/openExternalUrl';
+import { useSession } from '../../stores/sessionStore';
+import { WEBSITE_URL } from '../../utils/contacts';
 import { formatMoney, joinDetails } from '../../utils/formatters';
 
 /** @param {{ summary: import('../../services/api-types').components['schemas']['Summary'] }} props */
-export function SummaryCard({ summary: { amountDue, payableAmount, ticketCount, fuelFeeCount } }) {
-  const { t } = useLocale();
-  if (amountDue === 0) {
-    return <NothingDueCard />;
-  }
+export function SummaryCard({ summary }) {
+  const { isForeignOrEntity } = useSession();
+  // A restricted session's summary has no fuel fees.
+  const textContext = isForeignOrEntity ? 'ticketsOnly' : undefined;
+  return (
+    <>
+      {summary.amountDue > 0 ? (
+        <AmountDueCard summary={summary} textContext={textContext} />
+      ) : (
+        <NothingDueCard textContext={textContext} />
+      )}
+      {isForeignOrEntity && <FuelFeeWebsiteLink />}
+    </>
+  );
+}
 
+function AmountDueCard({ summary, textContext }) {
+  const { t } = useLocale();
+  const { amountDue, payableAmount, counterAmount, ticketCount, fuelFeeCount } = summary;
   const counts = joinDetails(
     ticketCount > 0 && t('home.summary.ticketCount', { count: ticketCount }),
     fuelFeeCount > 0 && t('home.summary.fuelFeeCount', { count: fuelFeeCount }),
@@ -25,12 +43,20 @@ export function SummaryCard({ summary: { amountDue, payableAmount, ticketCount, 
     <RoadCard className="items-start gap-3">
       <View accessible className="self-stretch">
         <Text variant="small" color="onInverseMuted">
-          {t('home.summary.amountDue')}
+          {t('home.summary.amountDue', { context: textContext })}
         </Text>
         <Figure value={formatMoney(amountDue)} color="onInverse" />
         <Text variant="small" color="onInverseMuted">
           {counts}
         </Text>
+        {counterAmount > 0 && (
+          <Text variant="small" color="onInverseMuted" className="w-3/4">
+            {t('home.summary.counterAmount', {
+              context: counterAmount === amountDue ? 'all' : undefined,
+              amount: formatMoney(counterAmount),
+            })}
+          </Text>
+        )}
       </View>
       <Button
         label={t(canPay ? 'home.summary.pay' : 'home.summary.viewDetails')}
@@ -41,17 +67,31 @@ export function SummaryCard({ summary: { amountDue, payableAmount, ticketCount, 
   );
 }
 
-function NothingDueCard() {
+function FuelFeeWebsiteLink() {
+  const { t } = useLocale();
+  return (
+    <ListCard>
+      <ListRow
+        icon="water-outline"
+        title={t('home.summary.fuelFeesExcluded.title')}
+        subtitle={t('home.summary.fuelFeesExcluded.detail')}
+        onPress={() => openExternalUrl(WEBSITE_URL)}
+      />
+    </ListCard>
+  );
+}
+
+function NothingDueCard({ textContext }) {
   const { t } = useLocale();
   return (
     <RoadCard accessible className="min-h-36 justify-between gap-3">
       <Icon name="shield-checkmark-outline" size={32} color="accent" />
       <View className="w-2/3 gap-1">
         <Text variant="title" color="onInverse">
-          {t('home.summary.nothingDue')}
+          {t('home.summary.nothingDue', { context: textContext })}
         </Text>
         <Text variant="small" color="onInverseMuted">
-          {t('home.summary.nothingDueDetail')}
+          {t('home.summary.nothingDueDetail', { context: textContext })}
         </Text>
       </View>
     </RoadCard>

@@ -1,19 +1,25 @@
 import { useEffect } from 'react';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
 import { ResultScreen } from '../../components/ResultScreen';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useScreenReaderMessage } from '../../components/useScreenReaderMessage';
 import { useDevice } from '../../device/DeviceContext';
 import { usePayment } from '../../hooks/usePayments';
 import { useLocale } from '../../locales/useLocale';
 import { showToast } from '../../stores/toastStore';
-import { HOTLINE_NUMBER } from '../../utils/contacts';
-import { formatMoney } from '../../utils/formatters';
+import { OutdatedPayment } from './OutdatedPayment';
 import { PaymentCard } from './PaymentCard';
 import { ProcessingPayment } from './ProcessingPayment';
+import { ReceiptList } from './ReceiptList';
 import { ShareReceiptButton } from './ShareReceiptButton';
+import { UnmatchedPayment } from './UnmatchedPayment';
+
+function getDisplayStatus({ status, isOutdated }) {
+  return isOutdated && (status === 'processing' || status === 'cancelled') ? 'outdated' : status;
+}
 
 /** Follows one payment to its outcome, which comes only from the server. */
 export function PaymentScreen({ navigation, route }) {
@@ -21,7 +27,7 @@ export function PaymentScreen({ navigation, route }) {
   const { haptics } = useDevice();
   const query = usePayment(route.params.paymentId);
   const payment = query.data;
-  const status = payment?.status;
+  const status = payment && getDisplayStatus(payment);
 
   useEffect(() => {
     if (status === 'succeeded') {
@@ -37,8 +43,10 @@ export function PaymentScreen({ navigation, route }) {
   switch (status) {
     case 'processing':
       return <ProcessingPayment query={query} />;
+    case 'outdated':
+      return <OutdatedPayment query={query} onDone={() => navigation.goBack()} />;
     case 'succeeded':
-      return <SucceededPayment payment={payment} onDone={() => navigation.popToTop()} />;
+      return <SucceededPayment query={query} onDone={() => navigation.popToTop()} />;
     case 'failed':
       return <FailedPayment payment={payment} onBack={() => navigation.goBack()} />;
     default:
@@ -52,48 +60,44 @@ export function PaymentScreen({ navigation, route }) {
   }
 }
 
-function SucceededPayment({ payment, onDone }) {
+function SucceededPayment({ query, onDone }) {
   const { t } = useLocale();
+  const title = t('payment.succeeded.title');
+  useScreenReaderMessage(title);
   return (
-    <ResultScreen
-      icon="checkmark"
-      tone="success"
-      title={t('payment.succeeded.title')}
-      figure={formatMoney(payment.amount)}
-      actions={
-        <>
-          <ShareReceiptButton payment={payment} variant="secondary" />
-          <Button label={t('common.done')} onPress={onDone} />
-        </>
-      }
-    >
-      <PaymentCard payment={payment} />
-      <Text variant="small" color="muted" className="text-center">
-        {t('payment.succeeded.note')}
-      </Text>
-    </ResultScreen>
+    <Screen>
+      <ReceiptList
+        query={query}
+        icon="checkmark"
+        title={title}
+        ListFooterComponent={
+          <Text variant="small" color="muted" className="text-center">
+            {t('payment.succeeded.note')}
+          </Text>
+        }
+      />
+      <Footer>
+        <ShareReceiptButton payment={query.data} variant="secondary" />
+        <Button label={t('common.done')} onPress={onDone} />
+      </Footer>
+    </Screen>
   );
 }
 
 function FailedPayment({ payment, onBack }) {
   const { t } = useLocale();
+  const retryButton = <Button label={t('payment.failed.action')} onPress={onBack} />;
+  if (payment.unmatchedAmount > 0) {
+    return <UnmatchedPayment payment={payment} actions={retryButton} />;
+  }
   return (
     <ResultScreen
       icon="close"
       tone="danger"
       title={t('payment.failed.title')}
       message={t('payment.failed.message')}
-      actions={<Button label={t('payment.failed.action')} onPress={onBack} />}
+      actions={retryButton}
     >
-      {payment.unmatchedAmount > 0 && (
-        <Banner
-          tone="warning"
-          message={t('payment.failed.unmatchedAmount', {
-            amount: formatMoney(payment.unmatchedAmount),
-            hotline: HOTLINE_NUMBER,
-          })}
-        />
-      )}
       <PaymentCard payment={payment} />
     </ResultScreen>
   );

@@ -2,20 +2,31 @@ import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { CachedDataBanner } from '../../components/query/CachedDataBanner';
 import { ResultScreen } from '../../components/ResultScreen';
-import { useCancelPayment, useIsPaymentPageOpen, useOpenPaymentPage } from '../../hooks/usePayments';
+import { useCancelPayment, useIsPaymentPageOpen, useResumePayment } from '../../hooks/usePayments';
 import { useLocale } from '../../locales/useLocale';
 import { useIsOnline } from '../../stores/connectivity';
+import { showToast } from '../../stores/toastStore';
 import { PaymentCard } from './PaymentCard';
 
-/** A payment without an outcome: its page is open, or was closed before the gateway decided. */
+function getAppearance(payment, isPageOpen) {
+  if (isPageOpen) {
+    return { icon: 'card-outline', tone: 'info', textKey: 'payment.pageOpen' };
+  }
+  if (!payment.paymentUrl) {
+    return { icon: 'cloud-offline-outline', tone: 'warning', textKey: 'payment.unstarted' };
+  }
+  return { icon: 'hourglass-outline', tone: 'info', textKey: 'payment.confirming' };
+}
+
+/** A payment without an outcome: its page is not ready, is open, or was closed before the gateway decided. */
 export function ProcessingPayment({ query }) {
   const { t } = useLocale();
   const isPageOpen = useIsPaymentPageOpen();
-  const textKey = isPageOpen ? 'payment.pageOpen' : 'payment.confirming';
+  const { icon, tone, textKey } = getAppearance(query.data, isPageOpen);
   return (
     <ResultScreen
-      icon={isPageOpen ? 'card-outline' : 'hourglass-outline'}
-      tone="info"
+      icon={icon}
+      tone={tone}
       title={t(`${textKey}.title`)}
       message={t(`${textKey}.message`)}
       actions={!isPageOpen && <ProcessingActions payment={query.data} />}
@@ -27,27 +38,30 @@ export function ProcessingPayment({ query }) {
 }
 
 function ProcessingActions({ payment }) {
-  const { t } = useLocale();
+  const { t, describeError } = useLocale();
   const isOnline = useIsOnline();
-  const openPaymentPage = useOpenPaymentPage();
+  const resumePayment = useResumePayment();
   const cancelPayment = useCancelPayment();
+  // A toast, because a banner would stay after the gateway has recovered.
+  const callbacks = { onError: (error) => showToast(describeError(error)) };
 
   if (!isOnline) {
     return <Button label={t('payment.confirming.offline')} isDisabled />;
   }
   return (
     <>
-      <ErrorBanner error={cancelPayment.error} />
+      {cancelPayment.isPending && <ErrorBanner error={cancelPayment.error} />}
       <Button
         label={t('payment.confirming.cancel')}
         variant="secondary"
         isLoading={cancelPayment.isPending}
-        onPress={() => cancelPayment.mutate(payment.id)}
+        onPress={() => cancelPayment.mutate(payment.id, callbacks)}
       />
       <Button
         label={t(payment.paymentUrl ? 'payment.confirming.continue' : 'payment.confirming.pageUnavailable')}
         isDisabled={!payment.paymentUrl}
-        onPress={() => openPaymentPage.mutate(payment)}
+        isLoading={resumePayment.isPending}
+        onPress={() => resumePayment.mutate(payment.id, callbacks)}
       />
     </>
   );

@@ -1,33 +1,32 @@
-import { Figure } from '../../components/Figure';
 import { Footer } from '../../components/Footer';
-import { QueryScrollView } from '../../components/query/QueryScrollView';
 import { Screen } from '../../components/Screen';
-import { StatusMessage } from '../../components/StatusMessage';
 import { usePayment } from '../../hooks/usePayments';
 import { useLocale } from '../../locales/useLocale';
-import { formatMoney } from '../../utils/formatters';
-import { PaymentCard } from './PaymentCard';
+import { ReceiptList } from './ReceiptList';
 import { ShareReceiptButton } from './ShareReceiptButton';
+import { UnmatchedPayment } from './UnmatchedPayment';
 
-/** The receipt of a succeeded payment, reopened from the history. */
+/** A past payment, reopened from a bill, the statement or a refund notice. */
 export function ReceiptScreen({ route }) {
   const { t } = useLocale();
   const query = usePayment(route.params.paymentId);
+  const payment = query.data;
+  const hasSucceeded = payment?.status === 'succeeded';
+
+  if (!hasSucceeded && payment?.unmatchedAmount > 0) {
+    return <UnmatchedPayment payment={payment} />;
+  }
   return (
     <Screen>
-      <QueryScrollView query={query} errorTitle={t('payment.receipt.loadError')}>
-        {(payment) => (
-          <>
-            <StatusMessage icon="receipt-outline" tone="success" title={t('bills.status.paid')} className="py-4">
-              <Figure value={formatMoney(payment.amount)} />
-            </StatusMessage>
-            <PaymentCard payment={payment} />
-          </>
-        )}
-      </QueryScrollView>
-      {query.data?.status === 'succeeded' && (
+      {/* The cache can still hold the payment as it was before its success, which is no receipt. */}
+      <ReceiptList
+        query={hasSucceeded ? query : { ...query, data: undefined }}
+        icon="receipt-outline"
+        title={t('bills.status.paid')}
+      />
+      {hasSucceeded && (
         <Footer>
-          <ShareReceiptButton payment={query.data} />
+          <ShareReceiptButton payment={payment} />
         </Footer>
       )}
     </Screen>

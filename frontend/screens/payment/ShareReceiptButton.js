@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Button } from '../../components/Button';
 import { useDevice } from '../../device/DeviceContext';
 import { useLocale } from '../../locales/useLocale';
+import { useSession } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
 import { getReceiptNo } from './describeReceipt';
 import { renderReceiptHtml } from './receiptHtml';
@@ -9,11 +10,12 @@ import { renderReceiptHtml } from './receiptHtml';
 export function ShareReceiptButton({ payment, variant }) {
   const localizer = useLocale();
   const { t } = localizer;
+  const session = useSession();
   const { pdfSharer } = useDevice();
   const shareReceipt = useMutation({
     mutationFn: () =>
       pdfSharer.sharePdf({
-        html: renderReceiptHtml(payment, localizer),
+        html: renderReceiptHtml(payment, session, localizer),
         fileName: `Luban-${getReceiptNo(payment).replace(/[^\w-]/g, '_')}.pdf`,
       }),
     onError: () => showToast(t('payment.receipt.shareFailed')),

@@ -1,34 +1,55 @@
-import { formatMoney, joinDetails } from '../../utils/formatters';
+import { formatMoney, joinDetails, spellOut } from '../../utils/formatters';
 import { getBillTitle } from '../shared/bills/describeBill';
+import { getRefundStatus } from '../shared/bills/describeRefund';
 
 /** @typedef {import('../../services/api-types').components['schemas']} Schemas */
+/** @typedef {import('../../locales/useLocale').Localizer} Localizer */
+
+/** A payment that an earlier release cached can lack its number, which is then its ID. */
+export const getReceiptNo = (payment) => payment.receiptNo ?? payment.id;
+
+/** @param {Schemas['Session']} session */
+export const describePayer = ({ name, maskedNationalId }) => joinDetails(name, maskedNationalId);
 
 /**
- * The text of one receipt line, for the screen and the PDF.
+ * What a receipt leads with, on the screen and in the PDF.
  *
+ * @param {Schemas['Payment']} payment
+ * @param {Localizer} localizer
+ */
+export function listReceiptFields(payment, session, { t, formatDateTime }) {
+  const receiptNo = getReceiptNo(payment);
+  return [
+    { label: t('payment.receipt.receiptNo'), value: receiptNo, spokenValue: spellOut(receiptNo) },
+    { label: t('payment.receipt.paidAt'), value: formatDateTime(payment.paidAt) },
+    { label: t('payment.receipt.payer'), value: describePayer(session) },
+    { label: t('payment.receipt.total'), value: formatMoney(payment.amount) },
+  ];
+}
+
+/**
  * @param {Schemas['PaymentItem']} item
- * @param {import('../../locales/useLocale').Localizer} localizer
+ * @param {Localizer} localizer
  */
 export function describePaymentItem(item, localizer) {
+  const date = item.issuedAt && localizer.formatDate(item.issuedAt);
   return {
-    key: `${item.type}:${item.key}`,
-    label: joinDetails(getBillTitle(item, localizer), item.key),
+    title: getBillTitle(item, localizer),
+    details: joinDetails(date, item.key),
+    spokenDetails: joinDetails(date, spellOut(item.key)),
     amount: formatMoney(item.amount),
   };
 }
 
-/** @returns {string | null} The refund or balance that remains on an item of a succeeded payment. */
-export function describeAdjustment(item, { t }) {
-  if (item.refundDue > 0) {
-    return t('bills.status.refundDue', { amount: formatMoney(item.refundDue) });
+/** @returns {object | null} Props for a Pill: what has happened to an item since its payment succeeded. */
+export function getPaidItemStatus(item, localizer) {
+  if (item.balance > 0) {
+    return { tone: 'warning', label: localizer.t('payment.receipt.balance', { amount: formatMoney(item.balance) }) };
   }
-  return item.balance > 0 ? t('payment.receipt.balance', { amount: formatMoney(item.balance) }) : null;
+  return getRefundStatus(item, localizer);
 }
 
-/** @param {Schemas['Payment']} payment */
-export function listPlates(payment) {
-  return [...new Set(payment.items.map((item) => item.plate).filter(Boolean))];
+/** @returns {object | null} Props for a Pill: why an item can no longer be paid as it was. */
+export function getChangeStatus({ change, balance }, { t }) {
+  return change ? { tone: 'warning', label: t(`payment.changes.${change}`, { amount: formatMoney(balance) }) } : null;
 }
-
-/** The gateway's `receiptNo` is optional; the payment's ID identifies the order as well. */
-export const getReceiptNo = (payment) => payment.receiptNo ?? payment.id;

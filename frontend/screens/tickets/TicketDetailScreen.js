@@ -15,6 +15,8 @@ import { openScreen } from '../../navigation/navigationRef';
 import { useSession } from '../../stores/sessionStore';
 import { getDisplayAmount, isPayable } from '../../utils/bills';
 import { formatMoney, spellOut } from '../../utils/formatters';
+import { BillBanner } from '../shared/bills/BillBanner';
+import { BillReceipts } from '../shared/bills/BillReceipts';
 import { getBillStatus, getBillTitle } from '../shared/bills/describeBill';
 import { PayButton } from '../shared/bills/PayButton';
 import { RestrictedPaymentFooter } from './RestrictedPaymentFooter';
@@ -29,8 +31,10 @@ export function TicketDetailScreen({ route }) {
         {(ticket) => (
           <>
             <TicketHeadline ticket={ticket} />
+            <BillBanner bill={ticket} />
             <TicketBanner ticket={ticket} />
             <TicketFields ticket={ticket} />
+            <BillReceipts bill={ticket} />
             <TicketOptions ticket={ticket} />
           </>
         )}
@@ -66,16 +70,6 @@ function TicketFields({ ticket }) {
       <DetailRow label={t('tickets.detail.issuedAt')} value={formatDateTime(ticket.issuedAt)} />
       <DetailRow label={t('tickets.detail.place')} value={localizeField(ticket, 'place')} />
       <DetailRow label={t('tickets.detail.dueDate')} value={formatDate(ticket.dueDate)} />
-      {Boolean(ticket.paidAt) && (
-        <DetailRow label={t('payment.receipt.paidAt')} value={formatDateTime(ticket.paidAt)} />
-      )}
-      {Boolean(ticket.receiptNo) && (
-        <DetailRow
-          label={t('payment.receipt.receiptNo')}
-          value={ticket.receiptNo}
-          spokenValue={spellOut(ticket.receiptNo)}
-        />
-      )}
     </Card>
   );
 }

@@ -5,29 +5,21 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { isOutstanding } from '../../utils/bills';
-import { HOTLINE_NUMBER } from '../../utils/contacts';
-import { formatMoney } from '../../utils/formatters';
 
 /** @typedef {import('../../services/api-types').components['schemas']['Ticket']} Ticket */
 
 /** @param {Ticket} ticket */
 function getBannerContent(ticket) {
-  if (ticket.refundDue > 0) {
-    return { tone: 'info', textKey: ticket.isVoided ? 'voided' : 'refundDue' };
-  }
   if (!isOutstanding(ticket)) {
     return null;
   }
   if (!ticket.isPayableOnline) {
     return { tone: 'warning', textKey: 'counterOnly' };
   }
-  if (ticket.balance < ticket.amount) {
-    return { tone: 'warning', textKey: 'balance' };
-  }
   return ticket.status === 'overdue' ? { tone: 'danger', textKey: 'overdue' } : null;
 }
 
-/** Explains a ticket that is not simply unpaid or paid. */
+/** Explains a ticket that is overdue or needs a visit. */
 export function TicketBanner({ ticket }) {
   const { t } = useLocale();
   const content = getBannerContent(ticket);
@@ -35,17 +27,11 @@ export function TicketBanner({ ticket }) {
     return null;
   }
 
-  const values = {
-    amount: formatMoney(ticket.amount),
-    balance: formatMoney(ticket.balance),
-    refund: formatMoney(ticket.refundDue),
-    hotline: HOTLINE_NUMBER,
-  };
   return (
     <Banner
       tone={content.tone}
       title={t(`tickets.banners.${content.textKey}.title`)}
-      message={t(`tickets.banners.${content.textKey}.message`, values)}
+      message={t(`tickets.banners.${content.textKey}.message`)}
     />
   );
 }

@@ -9,14 +9,23 @@ import { getBillDetails, getBillStatus, getBillTitle } from './describeBill';
 
 /**
  * A ticket or a fuel fee in a list. `leading` fills the left column, with a checkbox or an icon.
+ * `displayAmount` and `displayStatus` replace the bill's own figure and pill.
  *
  * @param {{ bill: import('../../../utils/bills').Bill, onPress: (bill: object) => void }} props
  */
-export function BillCard({ bill, leading, isSelected = false, isPlateHidden = false, onPress }) {
+export function BillCard({
+  bill,
+  displayAmount,
+  displayStatus,
+  leading,
+  isSelected = false,
+  isPlateHidden = false,
+  onPress,
+}) {
   const localizer = useLocale();
   const title = getBillTitle(bill, localizer);
-  const amount = formatMoney(getDisplayAmount(bill));
-  const status = getBillStatus(bill, localizer);
+  const amount = formatMoney(displayAmount ?? getDisplayAmount(bill));
+  const status = displayStatus ?? getBillStatus(bill, localizer);
   const spokenDetails = getBillDetails(bill, localizer, spellOut);
 
   return (

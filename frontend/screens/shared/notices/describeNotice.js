@@ -5,6 +5,7 @@ import { formatMoney } from '../../../utils/formatters';
 
 const ICONS = {
   payment_processing: 'hourglass-outline',
+  refund_due: 'arrow-undo-outline',
   ticket_overdue: 'receipt-outline',
   ticket_due: 'receipt-outline',
   fuel_fee_overdue: 'water-outline',
