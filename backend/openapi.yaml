@@ -797,6 +797,7 @@ components:
           refundDue,
           refundedAmount,
           dueDate,
+          dueSoonDate,
           status,
           isPayableOnline,
           isVoided,
@@ -811,6 +812,7 @@ components:
         refundedAmount: { type: integer, description: The part of `refundDue` that the authority has paid back. }
         refundedAt: { type: string, format: date-time, description: The latest refund. }
         dueDate: { type: string, format: date }
+        dueSoonDate: { type: string, format: date, description: The first day on which the bill counts as due soon. }
         status:
           type: string
           enum: [unpaid, overdue, processing, paid]

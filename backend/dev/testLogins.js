@@ -24,6 +24,13 @@ export const TEST_LOGINS = {
     username: 'fleet',
     description: 'A fleet owner: 200 tickets, long texts and large amounts',
   },
+  bigfleet: {
+    name: '王建國',
+    nationalId: 'H122578309',
+    birthDate: '1971-09-08',
+    username: 'bigfleet',
+    description: 'Ten times the fleet: 2,000 tickets and 200 vehicles',
+  },
   learner: {
     name: '張家豪',
     nationalId: 'B120863514',

@@ -14,7 +14,7 @@ const STATES_BY_LOGIN = {
     ['mileage-excessive-overdue', `mileage?plate=${FLEET_PLATES[0]}`, 'mileage.abnormal'],
     ['mileage-normal', `mileage?plate=${FLEET_PLATES[1]}`, 'mileage.normal'],
     ['mileage-single-reading', `mileage?plate=${FLEET_PLATES[2]}`, 'mileage.singleReading'],
-    ['mileage-same-day', `mileage?plate=${FLEET_PLATES[3]}`, 'mileage.normal'],
+    ['mileage-reinspection', `mileage?plate=${FLEET_PLATES[3]}`, 'mileage.abnormal'],
     ['learner-permit-expired', 'learner-permit', 'learnerPermit.issuedAt'],
     ['fuel-fees-large', 'fuel-fees', 'fuelFees.eslip.request'],
   ],

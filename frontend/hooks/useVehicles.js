@@ -1,5 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
 import { PERSONAL_SCOPE } from '../services/queryClient';
-import { getMileage, listVehicles } from '../services/vehicleService';
+import { getMileage, listVehicles, lookUpMileage } from '../services/vehicleService';
 import { useScreenQuery } from './useScreenQuery';
 
 export function useVehicles() {
@@ -11,4 +12,9 @@ export function useMileage({ kind, plate }) {
     queryKey: [PERSONAL_SCOPE, 'mileage', kind, plate],
     queryFn: () => getMileage({ kind, plate }),
   });
+}
+
+/** Not a query, because each refetch would count against the daily limit. */
+export function useMileageLookup() {
+  return useMutation({ mutationFn: lookUpMileage });
 }

@@ -16,6 +16,7 @@ import { BirthdayScreen } from '../screens/member/BirthdayScreen';
 import { MemberScreen } from '../screens/member/MemberScreen';
 import { MessageDetailScreen } from '../screens/messages/MessageDetailScreen';
 import { MessagesScreen } from '../screens/messages/MessagesScreen';
+import { MileageLookupScreen } from '../screens/mileage/MileageLookupScreen';
 import { MileageScreen } from '../screens/mileage/MileageScreen';
 import { MockAttemptScreen } from '../screens/mockTest/MockAttemptScreen';
 import { MockHistoryScreen } from '../screens/mockTest/MockHistoryScreen';
@@ -34,8 +35,10 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { RestrictionNoticeScreen } from '../screens/signIn/RestrictionNoticeScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { StatementScreen } from '../screens/statement/StatementScreen';
+import { TicketCheckScreen } from '../screens/tickets/TicketCheckScreen';
 import { TicketDetailScreen } from '../screens/tickets/TicketDetailScreen';
 import { TicketsScreen } from '../screens/tickets/TicketsScreen';
+import { VehicleScreen } from '../screens/vehicles/VehicleScreen';
 
 /**
  * @typedef {object} Route
@@ -78,10 +81,23 @@ export const STACK_ROUTES = {
     titleKey: 'tickets.detail.title',
     path: 'tickets/:ticketNo',
   },
+  TicketCheck: {
+    component: TicketCheckScreen,
+    access: 'session',
+    titleKey: 'ticketSearch.check.title',
+    path: 'ticket-check',
+  },
   Points: { component: PointsScreen, access: 'national', titleKey: 'points.title', path: 'points' },
   FuelFees: { component: FuelFeesScreen, access: 'national', titleKey: 'fuelFees.title', path: 'fuel-fees' },
   Eslip: { component: EslipScreen, access: 'national', titleKey: 'fuelFees.eslip.title' },
   Mileage: { component: MileageScreen, access: 'national', titleKey: 'mileage.title', path: 'mileage' },
+  MileageLookup: {
+    component: MileageLookupScreen,
+    access: 'national',
+    titleKey: 'mileage.lookup.title',
+    path: 'mileage-lookup',
+  },
+  Vehicle: { component: VehicleScreen, access: 'national', titleKey: 'vehicles.title', path: 'vehicles/:plate' },
   LearnerPermit: {
     component: LearnerPermitScreen,
     access: 'national',

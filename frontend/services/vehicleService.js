@@ -10,6 +10,12 @@ export const getMileage = ({ kind, plate }) =>
   api.get(`/vehicles/${encodeURIComponent(plate)}/mileage`, { params: { kind } });
 
 /**
+ * @param {Schemas['MileageLookupRequest']} lookupRequest
+ * @returns {Promise<Schemas['MileageLookup']>}
+ */
+export const lookUpMileage = (lookupRequest) => api.post('/mileage-lookups', lookupRequest);
+
+/**
  * @param {Schemas['EslipRequest']} eslipRequest
  * @returns {Promise<Schemas['Eslip']>}
  */

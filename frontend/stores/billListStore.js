@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 import { getBillKey } from '../utils/bills';
 
-const EMPTY_LIST = { selectedKeys: new Set(), isPreselectionDone: false, searchText: '' };
+const EMPTY_LIST = { selectedKeys: new Set(), isPreselectionDone: false, criteria: { searchText: '' } };
 
 /**
- * What the user has selected and typed in each list of bills, by list ID. It is not component state, because an expired
+ * What the user has selected and searched for in each list of bills, by list ID. It is not component state, because an expired
  * session unmounts the screen. It is in memory only: a restart opens new lists.
  */
 export const useBillListStore = create(() => ({}));
@@ -18,8 +18,9 @@ function updateBillList(listId, changes) {
   useBillListStore.setState({ [listId]: { ...getBillList(listId), ...changes } });
 }
 
-export function setSearchText(listId, searchText) {
-  updateBillList(listId, { searchText });
+/** @param {{ searchText?: string, filter?: string | null, vehicle?: { kind, plate } | null }} changes */
+export function setCriteria(listId, changes) {
+  updateBillList(listId, { criteria: { ...getBillList(listId).criteria, ...changes } });
 }
 
 export function setBillsSelected(listId, bills, isSelected) {

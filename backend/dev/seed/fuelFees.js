@@ -4,6 +4,7 @@ import { subMonths } from 'date-fns/subMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { addCalendarDays } from '../../src/utils/time.js';
 import { createBarcodes } from './barcodes.js';
+import { BIG_FLEET_VEHICLES } from './bigFleet.js';
 import { FLEET_PLATES, YIJUN_CAR_PLATE, YIJUN_MOTORCYCLE_PLATE } from './plates.js';
 
 // Each vehicle has `periodCount` fees, of which the latest `unpaidCount` are unpaid.
@@ -35,6 +36,13 @@ const VEHICLES = [
     periodCount: 6,
     unpaidCount: index === 0 ? 2 : 1,
     isQuarterly: true,
+  })),
+  ...BIG_FLEET_VEHICLES.map((vehicle) => ({
+    ...vehicle,
+    amount: vehicle.kind === 'car' ? 6180 : 450,
+    dueInDays: 24,
+    periodCount: 1,
+    unpaidCount: 1,
   })),
 ];
 

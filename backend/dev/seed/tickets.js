@@ -1,4 +1,5 @@
 import { createBarcodes } from './barcodes.js';
+import { BIG_FLEET_VEHICLES } from './bigFleet.js';
 import { COMPANY_PLATE, FLEET_PLATES, RESIDENT_PLATE, YIJUN_CAR_PLATE, YIJUN_MOTORCYCLE_PLATE } from './plates.js';
 
 const PAYMENT_PERIOD_DAYS = 30;
@@ -106,8 +107,16 @@ const TICKETS = [
   { ticketNo: 'ZAB204871', ...COMPANY_TRUCK, ...TAILGATING, dueInDays: 17 },
   { ticketNo: 'A04C9X563', ...COMPANY_TRUCK, ...PARKING, dueInDays: 5 },
   { ticketNo: 'ZDC300918', ownerRef: 'fleet', plate: FLEET_PLATES[0], ...OVERLOADING, dueInDays: -21 },
-  ...createFleetTickets('ZFA', 199, (index) => ({ dueInDays: Math.floor(index / 4) - 20 })),
+  ...createFleetTickets('ZFA', 199, (index) => ({
+    dueInDays: Math.floor(index / 4) - 20,
+    isPayableOnline: index < 195,
+  })),
   ...createFleetTickets('ZFB', 60, (index) => ({ dueInDays: -30 - index * 6, isPaid: true })),
+  ...createFleetTickets('ZGA', 2000, (index) => ({
+    ...BIG_FLEET_VEHICLES[index % BIG_FLEET_VEHICLES.length],
+    dueInDays: Math.floor(index / 40) - 20,
+    isPayableOnline: index < 1960,
+  })),
 ];
 
 /** @type {import('./index.js').Seed} */

@@ -1,3 +1,4 @@
+import { BIG_FLEET_VEHICLES } from './bigFleet.js';
 import { FLEET_PLATES, YIJUN_CAR_PLATE, YIJUN_MOTORCYCLE_PLATE } from './plates.js';
 
 const INSPECTION = { source: '定期檢驗', sourceEn: 'Periodic inspection' };
@@ -7,7 +8,12 @@ const CONTRACTED_INSPECTION = {
   sourceEn: 'Periodic inspection at Yongshun Heavy Vehicle Service Co., Ltd., a contracted garage in Zhongli, Taoyuan',
 };
 
-const createFleetVehicle = (index) => ({ ownerRef: 'fleet', kind: 'car', plate: FLEET_PLATES[index] });
+const createFleetVehicle = (index) => ({
+  ownerRef: 'fleet',
+  kind: 'car',
+  plate: FLEET_PLATES[index],
+  manufactureMonth: '2015-06',
+});
 
 // Together these cover each mileage anomaly, each number of readings and each inspection status.
 const VEHICLES = [
@@ -15,6 +21,7 @@ const VEHICLES = [
     ownerRef: 'yijun',
     kind: 'car',
     plate: YIJUN_CAR_PLATE,
+    manufactureMonth: '2018-01',
     inspectionInDays: 18,
     readings: [
       { dayOffset: -172, km: 49_000, ...INSPECTION },
@@ -46,19 +53,22 @@ const VEHICLES = [
     readings: [
       { dayOffset: -16, km: 402_118, ...REINSPECTION },
       { dayOffset: -16, km: 402_106, ...INSPECTION },
+      { dayOffset: -200, km: 455_300, ...INSPECTION },
     ],
   },
   { ...createFleetVehicle(4), inspectionInDays: 75, readings: [] },
+  ...BIG_FLEET_VEHICLES.map((vehicle, index) => ({ ...vehicle, inspectionInDays: 10 + index, readings: [] })),
 ];
 
 /** @type {import('./index.js').Seed} */
 export const vehicleSeed = {
   recordType: 'vehicles',
   createItems: ({ getDate }) =>
-    VEHICLES.map(({ ownerRef, kind, plate, inspectionInDays }) => ({
+    VEHICLES.map(({ ownerRef, kind, plate, manufactureMonth = null, inspectionInDays }) => ({
       ownerRef,
       kind,
       plate,
+      manufactureMonth,
       nextInspection: inspectionInDays === undefined ? null : getDate(inspectionInDays),
     })),
 };

@@ -9,12 +9,12 @@ import { UnpaidFuelFeeList } from './UnpaidFuelFeeList';
 export function FuelFeesScreen() {
   const [tab, setTab] = useState('unpaid');
   const unpaidQuery = useUnpaidBills('fuel_fee');
-  const selection = useBillSelection({ isSelectedByDefault: true });
+  const listId = useBillSelection({ query: unpaidQuery, isSelectedByDefault: true });
 
   return (
     <Screen>
       <BillTabs value={tab} unpaidCount={unpaidQuery.data?.items.length} onChange={setTab} />
-      {tab === 'unpaid' ? <UnpaidFuelFeeList query={unpaidQuery} selection={selection} /> : <FuelFeeHistory />}
+      {tab === 'unpaid' ? <UnpaidFuelFeeList query={unpaidQuery} listId={listId} /> : <FuelFeeHistory />}
     </Screen>
   );
 }

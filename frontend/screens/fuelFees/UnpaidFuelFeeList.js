@@ -12,7 +12,7 @@ import { BillSkeleton } from '../shared/bills/BillSkeleton';
 import { SelectableBillCard } from '../shared/bills/SelectableBillCard';
 import { SelectionFooter } from '../shared/bills/SelectionFooter';
 
-export function UnpaidFuelFeeList({ query, selection }) {
+export function UnpaidFuelFeeList({ query, listId }) {
   const { t } = useLocale();
   const fuelFees = query.data?.items ?? [];
 
@@ -26,9 +26,9 @@ export function UnpaidFuelFeeList({ query, selection }) {
         empty={<NoFuelFees />}
         ListFooterComponent={fuelFees.length > 0 ? StorePaymentNote : null}
         keyExtractor={([fuelFee]) => getVehicleKey(fuelFee)}
-        renderItem={({ item }) => <VehicleFuelFees fuelFees={item} selection={selection} />}
+        renderItem={({ item }) => <VehicleFuelFees fuelFees={item} listId={listId} />}
       />
-      <SelectionFooter bills={fuelFees} selection={selection} query={query} />
+      <SelectionFooter bills={fuelFees} listId={listId} query={query} />
     </>
   );
 }
@@ -45,7 +45,7 @@ export function NoFuelFees() {
   );
 }
 
-function VehicleFuelFees({ fuelFees, selection }) {
+function VehicleFuelFees({ fuelFees, listId }) {
   const { t } = useLocale();
   const [{ kind, plate }] = fuelFees;
   return (
@@ -57,7 +57,7 @@ function VehicleFuelFees({ fuelFees, selection }) {
         )}
       </View>
       {fuelFees.map((fuelFee) => (
-        <SelectableBillCard key={fuelFee.id} bill={fuelFee} selection={selection} isPlateHidden />
+        <SelectableBillCard key={fuelFee.id} bill={fuelFee} listId={listId} isPlateHidden />
       ))}
     </View>
   );

@@ -1,8 +1,10 @@
 import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { QueryState } from '../../components/query/QueryState';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { SkeletonCards } from '../../components/Skeleton';
 import { useLicences } from '../../hooks/useLicences';
 import { useVehicles } from '../../hooks/useVehicles';
 import { useLocale } from '../../locales/useLocale';
@@ -13,6 +15,7 @@ import { SignInCard } from '../signIn/SignInCard';
 import { ContactList } from './ContactList';
 import { IdentityCard } from './IdentityCard';
 import { MemberOverview } from './MemberOverview';
+import { VehicleSection } from './VehicleSection';
 
 export function MemberScreen() {
   const { t } = useLocale();
@@ -39,6 +42,7 @@ function GuestOverview({ session }) {
   return (
     <ScrollContent>
       {session ? <IdentityCard session={session} /> : <SignInCard />}
+      {session && !session.isForeignOrEntity && <GuestVehicles />}
       <ListCard>
         <ListRow
           icon="person-outline"
@@ -50,5 +54,14 @@ function GuestOverview({ session }) {
       </ListCard>
       <ContactList />
     </ScrollContent>
+  );
+}
+
+function GuestVehicles() {
+  const { t } = useLocale();
+  return (
+    <QueryState query={useVehicles()} errorTitle={t('vehicles.loadError')} skeleton={<SkeletonCards count={1} />}>
+      {({ items }) => <VehicleSection vehicles={items} />}
+    </QueryState>
   );
 }

@@ -13,7 +13,7 @@ import { VehicleSheet } from '../shared/vehicles/VehicleSheet';
 
 const MAX_ROW_COUNT = 4;
 
-const openVehicle = ({ kind, plate }) => openScreen('Mileage', { kind, plate });
+const openVehicle = ({ kind, plate }) => openScreen('Vehicle', { kind, plate });
 
 /** @param {{ vehicles: import('../../utils/vehicles').Vehicle[] }} props */
 export function VehicleSection({ vehicles }) {

@@ -1,18 +1,23 @@
+import { Button } from '../../components/Button';
 import { CachedDataBanner } from '../../components/query/CachedDataBanner';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
 import { QueryState } from '../../components/query/QueryState';
 import { useRefreshControl } from '../../components/query/useRefreshControl';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonBlock, SkeletonCards } from '../../components/Skeleton';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useMileage, useVehicles } from '../../hooks/useVehicles';
 import { useLocale } from '../../locales/useLocale';
+import { openScreen } from '../../navigation/navigationRef';
 import { getSelectedVehicle } from '../../utils/vehicles';
 import { VehiclePicker } from '../shared/vehicles/VehiclePicker';
 import { InspectionCard } from './InspectionCard';
 import { InspectionFooter } from './InspectionFooter';
 import { Readings, ReadingsSkeleton } from './Readings';
+
+const openLookup = () => openScreen('MileageLookup');
 
 /** Shows the vehicle that the optional route parameters `plate` and `kind` name, else the first. */
 export function MileageScreen({ navigation, route }) {
@@ -27,7 +32,9 @@ export function MileageScreen({ navigation, route }) {
       ) : (
         <QueryScrollView query={vehiclesQuery} errorTitle={t('vehicles.loadError')} skeleton={<MileageSkeleton />}>
           {() => (
-            <StatusMessage icon="car-outline" title={t('vehicles.empty.title')} message={t('vehicles.empty.message')} />
+            <StatusMessage icon="car-outline" title={t('vehicles.empty.title')} message={t('vehicles.empty.message')}>
+              <Button label={t('mileage.lookup.title')} icon="search-outline" onPress={openLookup} />
+            </StatusMessage>
           )}
         </QueryScrollView>
       )}
@@ -56,10 +63,11 @@ function VehicleMileage({ vehicle, vehiclesQuery, onSelect }) {
   return (
     <>
       <ScrollContent refreshControl={refreshControl}>
+        <SectionHeader title={t('vehicles.title')} actionLabel={t('mileage.lookup.title')} onAction={openLookup} />
         <VehiclePicker vehicles={vehiclesQuery.data.items} vehicle={vehicle} onSelect={onSelect} />
         {!mileageQuery.data && <CachedDataBanner query={vehiclesQuery} />}
         <QueryState query={mileageQuery} errorTitle={t('mileage.loadError')} skeleton={<ReadingsSkeleton />}>
-          {({ readings }) => <Readings readings={readings} />}
+          {({ readings }) => <Readings readings={readings} anomalyAdvice={t('mileage.correctionAdvice')} />}
         </QueryState>
         <InspectionCard vehicle={vehicle} />
       </ScrollContent>

@@ -11,7 +11,7 @@ import { formatNumber, joinDetails, joinLabels } from '../../utils/formatters';
 import { compareReadings, MAX_KM_PER_DAY } from '../../utils/mileage';
 
 /** @param {{ readings: import('../../utils/mileage').MileageReading[] }} props At most two, latest first. */
-export function Readings({ readings: [latestReading, previousReading] }) {
+export function Readings({ readings: [latestReading, previousReading], anomalyAdvice }) {
   const { t } = useLocale();
   if (!latestReading) {
     return (
@@ -20,7 +20,8 @@ export function Readings({ readings: [latestReading, previousReading] }) {
       </ListCard>
     );
   }
-  if (!previousReading) {
+  // Release 1.0 cached two readings of one day, which are one inspection.
+  if (!previousReading || previousReading.readAt === latestReading.readAt) {
     return (
       <Card className="gap-3">
         <Reading name={t('mileage.latest')} reading={latestReading} />
@@ -28,16 +29,17 @@ export function Readings({ readings: [latestReading, previousReading] }) {
       </Card>
     );
   }
-  return <ReadingComparison latestReading={latestReading} previousReading={previousReading} />;
+  return (
+    <ReadingComparison latestReading={latestReading} previousReading={previousReading} anomalyAdvice={anomalyAdvice} />
+  );
 }
 
-function ReadingComparison({ latestReading, previousReading }) {
+function ReadingComparison({ latestReading, previousReading, anomalyAdvice }) {
   const { t } = useLocale();
   const { distanceKm, dayCount, kmPerDay, anomaly } = compareReadings(previousReading, latestReading);
   const maxKm = Math.max(latestReading.km, previousReading.km, 1);
   const textValues = {
     count: dayCount,
-    context: dayCount === 0 ? 'sameDay' : undefined,
     distanceKm: formatNumber(Math.abs(distanceKm)),
     kmPerDay: formatNumber(Math.round(kmPerDay)),
     maxKmPerDay: formatNumber(MAX_KM_PER_DAY),
@@ -59,7 +61,7 @@ function ReadingComparison({ latestReading, previousReading }) {
         </Reading>
         {anomaly && (
           <Text variant="small" color="muted">
-            {t('mileage.correctionAdvice')}
+            {anomalyAdvice}
           </Text>
         )}
       </Card>

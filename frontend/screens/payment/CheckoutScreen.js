@@ -1,44 +1,73 @@
+import { useMemo } from 'react';
+import { Banner } from '../../components/Banner';
 import { QueryList } from '../../components/query/QueryList';
 import { Screen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
-import { useUnpaidBills } from '../../hooks/useBills';
+import { useOwedBills } from '../../hooks/useOwedBills';
 import { useLocale } from '../../locales/useLocale';
-import { getBillKey, isPayable, isTicket } from '../../utils/bills';
-import { combineQueries } from '../../utils/combineQueries';
+import { isCounterOnly } from '../../utils/billFilters';
+import { getBillKey, isPayable, isTicket, sumBalances } from '../../utils/bills';
+import { formatMoney } from '../../utils/formatters';
 import { BillSkeleton } from '../shared/bills/BillSkeleton';
 import { SelectableBillCard } from '../shared/bills/SelectableBillCard';
 import { SelectionFooter } from '../shared/bills/SelectionFooter';
 import { useBillSelection } from '../shared/bills/useBillSelection';
 import { openTicket } from '../tickets/openTicket';
 
-/** Every unpaid ticket and fuel fee, with all that can be paid already selected. */
-export function CheckoutScreen() {
+/** Returns the bills of `billType`, or of both types without it, with those that can be paid first. */
+function listCheckoutBills(owedBills, billType) {
+  const bills = billType ? owedBills.filter((bill) => isTicket(bill) === (billType === 'ticket')) : owedBills;
+  return [...bills.filter(isPayable), ...bills.filter((bill) => !isPayable(bill))];
+}
+
+/**
+ * The unpaid tickets and fuel fees, with all that can be paid already selected. The optional route parameters `plate`
+ * and `kind` limit them to a vehicle, and `billType` to a type.
+ */
+export function CheckoutScreen({ route }) {
   const { t } = useLocale();
-  const query = combineQueries([useUnpaidBills('ticket'), useUnpaidBills('fuel_fee')]);
-  const selection = useBillSelection({ isSelectedByDefault: true });
-  const bills = query.data?.flatMap((list) => list.items) ?? [];
+  const { kind, plate, billType } = route.params ?? {};
+  const { query, bills: owedBills } = useOwedBills({ kind, plate });
+  const bills = useMemo(() => listCheckoutBills(owedBills, billType), [owedBills, billType]);
+  const listId = useBillSelection({ query, bills, isSelectedByDefault: true });
+  const counterBills = bills.filter(isCounterOnly);
 
   return (
     <Screen>
       <QueryList
         query={query}
-        items={[...bills.filter(isPayable), ...bills.filter((bill) => !isPayable(bill))]}
+        items={bills}
         errorTitle={t('payment.checkout.loadError')}
         skeleton={<BillSkeleton />}
+        header={counterBills.length > 0 && <CounterBanner bills={counterBills} />}
         empty={
           <StatusMessage
             icon="shield-checkmark-outline"
             tone="success"
             title={t('payment.checkout.empty.title')}
-            message={t('payment.checkout.empty.message')}
+            message={
+              plate ? t('vehicles.nothingUnpaid', { plate, context: billType }) : t('payment.checkout.empty.message')
+            }
           />
         }
         keyExtractor={getBillKey}
         renderItem={({ item }) => (
-          <SelectableBillCard bill={item} selection={selection} onPress={isTicket(item) ? openTicket : undefined} />
+          <SelectableBillCard bill={item} listId={listId} onPress={isTicket(item) ? openTicket : undefined} />
         )}
       />
-      <SelectionFooter bills={bills} selection={selection} query={query} />
+      <SelectionFooter bills={bills} listId={listId} query={query} />
     </Screen>
+  );
+}
+
+function CounterBanner({ bills }) {
+  const { t } = useLocale();
+  return (
+    <Banner
+      tone="warning"
+      icon="business-outline"
+      title={t('bills.counterOnly.title', { amount: formatMoney(sumBalances(bills)) })}
+      message={t('bills.counterOnly.message', { count: bills.length })}
+    />
   );
 }

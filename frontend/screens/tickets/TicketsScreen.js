@@ -13,7 +13,7 @@ export function TicketsScreen({ navigation, route }) {
   // A route parameter, not state, so that a link to Tickets always opens the unpaid list.
   const tab = route.params?.tab === 'paid' ? 'paid' : 'unpaid';
   const unpaidQuery = useUnpaidBills('ticket');
-  const selection = useBillSelection();
+  const listId = useBillSelection({ query: unpaidQuery });
 
   return (
     <Screen>
@@ -24,7 +24,7 @@ export function TicketsScreen({ navigation, route }) {
         onChange={(nextTab) => navigation.setParams({ tab: nextTab })}
       />
       {tab === 'unpaid' ? (
-        <UnpaidTicketList query={unpaidQuery} selection={selection} />
+        <UnpaidTicketList key={listId} query={unpaidQuery} listId={listId} initialFilter={route.params?.filter} />
       ) : (
         <BillHistoryList billType="ticket" onPressBill={openTicket} />
       )}

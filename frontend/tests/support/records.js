@@ -53,10 +53,9 @@ export function insertForeignResident() {
   return insertPerson({ nationalId: generateIdNumber('B8'), name: 'Daniel Miller' });
 }
 
-/** Pass a stored ticket in `fields` to update it. */
-export async function insertTicket(owner, fields = {}) {
+function buildTicket(owner, fields) {
   const issueDate = fields.dueDate < getRelativeDate(-10) ? fields.dueDate : getRelativeDate(-10);
-  const ticket = {
+  return {
     ticketNo: generateKey(),
     ownerRef: owner.userRef,
     plate: 'BKR-2368',
@@ -69,7 +68,17 @@ export async function insertTicket(owner, fields = {}) {
     dueDate: getRelativeDate(20),
     ...fields,
   };
-  await putRecords('tickets', [ticket]);
+}
+
+export async function insertTickets(owner, fieldSets) {
+  const tickets = fieldSets.map((fields) => buildTicket(owner, fields));
+  await putRecords('tickets', tickets);
+  return tickets;
+}
+
+/** Pass a stored ticket in `fields` to update it. */
+export async function insertTicket(owner, fields = {}) {
+  const [ticket] = await insertTickets(owner, [fields]);
   return ticket;
 }
 

@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { openScreen } from '../../navigation/navigationRef';
 import { insertBooking } from './appointments';
+import { insertVehicle } from './driverRecords';
 import { insertMessage, requestAsMember } from './members';
 import { fillAnswers, startTest, submitTest } from './mockTests';
 import { insertAnnouncement, insertOffice, insertCoach } from './offices';
@@ -40,6 +41,7 @@ const PARAM_FACTORIES = {
   Payment: payNewTicket,
   Receipt: payNewTicket,
   TicketDetail: async (member) => ({ ticketNo: (await insertTicket(member)).ticketNo }),
+  Vehicle: async (member) => ({ plate: (await insertVehicle(member)).plate }),
 };
 
 async function openAttempt() {

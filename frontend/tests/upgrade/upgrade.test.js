@@ -39,6 +39,8 @@ describe('the query cache of the first release', () => {
     { routeName: 'Receipt', params: SUCCEEDED_PAYMENT, text: 'R20270109262972' },
     { routeName: 'Points', text: 'Running a red light' },
     { routeName: 'Mileage', text: '52,000' },
+    { routeName: 'Vehicle', params: { plate: 'BKR-2368' }, text: '6,180' },
+    { routeName: 'TicketCheck', params: { text: 'AB0000001' }, text: 'Illegal parking' },
     { routeName: 'LearnerPermit', text: 'LP0000001' },
     { routeName: 'Offices', text: 'Shilin Station' },
     { routeName: 'OfficeDetail', params: { officeId: 'shilin' }, text: 'Chengde Rd.' },

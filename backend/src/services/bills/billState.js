@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { getValuesWhenPaid, selectBillAccounts } from './billAccounts.js';
 
+const DUE_SOON_DAY_COUNT = 14;
+
 /** Adds up what was paid and refunded here. Money that former owners left on the bill is applied before the owner's. */
 function selectTotals(billType, userRef) {
   const { ownerRef } = billType.table;
@@ -66,6 +68,7 @@ export function deriveBillState(billType, userRef) {
     fields: {
       amount: table.amount,
       dueDate: table.dueDate,
+      dueSoonDate: sql`${table.dueDate} - ${DUE_SOON_DAY_COUNT}::integer`,
       balance: sql`${balance}`.mapWith(Number),
       refundDue: sql`ledger.refunded_amount + ${unpaidRefund}`.mapWith(Number),
       refundedAmount: sql`ledger.refunded_amount`.mapWith(Number),

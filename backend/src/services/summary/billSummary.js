@@ -1,7 +1,4 @@
 import { sumAmounts } from '../../utils/money.js';
-import { addCalendarDays } from '../../utils/time.js';
-
-const DUE_NOTICE_DAY_COUNT = 14;
 
 const isProcessing = (bill) => bill.status === 'processing';
 const sumBalances = (bills) => bills.reduce((total, bill) => total + bill.balance, 0);
@@ -12,9 +9,8 @@ function createNotice(type, severity, screen, bills) {
 }
 
 function createDeadlineNotices(billTypeName, screen, bills, today) {
-  const lastDueDate = addCalendarDays(today, DUE_NOTICE_DAY_COUNT);
   const overdueBills = bills.filter((bill) => bill.status === 'overdue');
-  const dueBills = bills.filter((bill) => bill.status === 'unpaid' && bill.dueDate <= lastDueDate);
+  const dueBills = bills.filter((bill) => bill.status === 'unpaid' && bill.dueSoonDate <= today);
   return [
     createNotice(`${billTypeName}_overdue`, 'danger', screen, overdueBills),
     createNotice(`${billTypeName}_due`, 'warning', screen, dueBills),

@@ -5,10 +5,8 @@ import { openScreen } from '../../../navigation/navigationRef';
 import { useIsLive, useIsOnline } from '../../../stores/connectivity';
 import { hideToast, showToast } from '../../../stores/toastStore';
 import { isTicket, sumBalances } from '../../../utils/bills';
+import { MAX_PAYMENT_BILL_COUNT } from '../../../utils/billSelection';
 import { formatMoney } from '../../../utils/formatters';
-
-// The `maxItems` of BillKeys in openapi.yaml.
-const MAX_BILL_COUNT = 500;
 
 function getDisabledLabelKey({ isOnline, isLive, billCount }) {
   if (!isLive) {
@@ -17,7 +15,7 @@ function getDisabledLabelKey({ isOnline, isLive, billCount }) {
   if (billCount === 0) {
     return 'bills.selectToPay';
   }
-  return billCount > MAX_BILL_COUNT ? 'bills.tooManyToPay' : null;
+  return billCount > MAX_PAYMENT_BILL_COUNT ? 'bills.tooManyToPay' : null;
 }
 
 /** Starts a payment for `bills`, or says why it cannot. `query` is where the bills came from. */
@@ -41,7 +39,9 @@ export function PayButton({ bills, query, className }) {
 
   const disabledLabelKey = getDisabledLabelKey({ isOnline, isLive, billCount: bills.length });
   if (disabledLabelKey) {
-    return <Button label={t(disabledLabelKey, { maxCount: MAX_BILL_COUNT })} isDisabled className={className} />;
+    return (
+      <Button label={t(disabledLabelKey, { maxCount: MAX_PAYMENT_BILL_COUNT })} isDisabled className={className} />
+    );
   }
 
   const label = t(bills.every(isTicket) ? 'bills.payTickets' : 'bills.payBills', {

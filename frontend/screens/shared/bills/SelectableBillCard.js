@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Checkbox } from '../../../components/Checkbox';
 import { Icon } from '../../../components/Icon';
 import { useLocale } from '../../../locales/useLocale';
 import { openScreen } from '../../../navigation/navigationRef';
-import { isPayable } from '../../../utils/bills';
+import { setBillsSelected, useBillList } from '../../../stores/billListStore';
+import { getBillKey, isPayable } from '../../../utils/bills';
 import { formatMoney } from '../../../utils/formatters';
 import { BillCard } from './BillCard';
 import { getBillTitle } from './describeBill';
@@ -18,10 +18,10 @@ const openPayment = (bill) => openScreen('Payment', { paymentId: bill.paymentId 
  * An unpaid bill, with a checkbox if it can be paid now. A processing bill opens its payment.
  * Without `onPress`, a tap anywhere on the card toggles the checkbox. Other props go to the BillCard.
  */
-export const SelectableBillCard = memo(function SelectableBillCard({ bill, selection, onPress, ...cardProps }) {
+export const SelectableBillCard = memo(function SelectableBillCard({ bill, listId, onPress, ...cardProps }) {
   const localizer = useLocale();
-  const isSelected = useStore(selection, (state) => state.isSelected(bill));
-  const toggleSelection = () => selection.getState().setSelected([bill], !isSelected);
+  const isSelected = useBillList(listId, (list) => list.selectedKeys.has(getBillKey(bill)));
+  const toggleSelection = () => setBillsSelected(listId, [bill], !isSelected);
 
   if (bill.status === 'processing') {
     return (

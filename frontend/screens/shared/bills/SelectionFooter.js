@@ -1,33 +1,58 @@
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Checkbox } from '../../../components/Checkbox';
 import { Footer } from '../../../components/Footer';
 import { Text } from '../../../components/Text';
+import { TextButton } from '../../../components/TextButton';
+import { useScreenReaderMessage } from '../../../components/useScreenReaderMessage';
 import { useLocale } from '../../../locales/useLocale';
+import { setBillsSelected, useBillList } from '../../../stores/billListStore';
 import { useIsLive } from '../../../stores/connectivity';
-import { isPayable } from '../../../utils/bills';
+import { MAX_PAYMENT_BILL_COUNT, summarizeSelection } from '../../../utils/billSelection';
+import { formatNumber } from '../../../utils/formatters';
 import { PayButton } from './PayButton';
 
-/** "Select all" and the running total. It renders nothing when none of `bills` can be paid. */
-export function SelectionFooter({ bills, selection, query }) {
+/** "Select all" for `visibleBills`, and the total of all selected `bills`. It renders nothing if there is nothing to pay. */
+export function SelectionFooter({ bills, visibleBills = bills, listId, query }) {
   const { t } = useLocale();
   const isLive = useIsLive(query);
-  const { isSelected, setSelected } = useStore(selection);
-  const payableBills = bills.filter(isPayable);
-  if (payableBills.length === 0) {
+  const selectedKeys = useBillList(listId, (list) => list.selectedKeys);
+  const { selectedBills, hiddenBills, unselectedBills, addableBills } = summarizeSelection({
+    bills,
+    visibleBills,
+    selectedKeys,
+  });
+  if (selectedBills.length === 0 && unselectedBills.length === 0) {
     return null;
   }
 
-  const selectedBills = payableBills.filter(isSelected);
-  const isAllSelected = selectedBills.length === payableBills.length;
+  const isAllSelected = addableBills.length === 0;
+  const canToggleAll = !isAllSelected || selectedBills.length > hiddenBills.length;
   return (
     <Footer>
+      {hiddenBills.length > 0 && (
+        <SelectionNote color="warning" message={t('bills.hiddenSelection', { count: hiddenBills.length })}>
+          <TextButton
+            label={t('bills.deselectHidden')}
+            onPress={() => setBillsSelected(listId, hiddenBills, false)}
+            className="-my-2"
+          />
+        </SelectionNote>
+      )}
+      {selectedBills.length === MAX_PAYMENT_BILL_COUNT && unselectedBills.length > 0 && (
+        <SelectionNote
+          color="muted"
+          message={t('bills.paymentLimit', {
+            maxCount: MAX_PAYMENT_BILL_COUNT,
+            remainingCount: formatNumber(unselectedBills.length),
+          })}
+        />
+      )}
       <View className="flex-row items-center gap-4">
-        {isLive && (
+        {isLive && canToggleAll && (
           <Checkbox
             label={t('bills.selectAll')}
             isChecked={isAllSelected}
-            onToggle={() => setSelected(payableBills, !isAllSelected)}
+            onToggle={() => setBillsSelected(listId, isAllSelected ? visibleBills : addableBills, !isAllSelected)}
             className="items-center"
           >
             <Text variant="small" weight="bold">
@@ -38,5 +63,17 @@ export function SelectionFooter({ bills, selection, query }) {
         <PayButton bills={selectedBills} query={query} className="flex-1" />
       </View>
     </Footer>
+  );
+}
+
+function SelectionNote({ color, message, children }) {
+  useScreenReaderMessage(message);
+  return (
+    <View className="flex-row items-center gap-3">
+      <Text variant="small" color={color} className="flex-1">
+        {message}
+      </Text>
+      {children}
+    </View>
   );
 }

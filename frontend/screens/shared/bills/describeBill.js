@@ -1,11 +1,10 @@
+import { isDueSoon, isOverdue } from '../../../utils/billFilters';
 import { isTicket } from '../../../utils/bills';
-import { countDaysUntil } from '../../../utils/dates';
+import { countDaysUntil, getTaipeiDate } from '../../../utils/dates';
 import { formatMoney, joinDetails } from '../../../utils/formatters';
 
 /** @typedef {import('../../../utils/bills').Bill} Bill */
 /** @typedef {import('../../../locales/useLocale').Localizer} Localizer */
-
-const DUE_SOON_DAY_COUNT = 14;
 
 /**
  * @param {Bill | import('../../../services/api-types').components['schemas']['PaymentItem']} bill
@@ -49,16 +48,16 @@ export function getBillStatus(bill, { t, formatDate, formatShortDate }) {
 
   const date = formatShortDate(bill.dueDate);
   const dayCount = countDaysUntil(bill.dueDate);
-  // The date decides as well as the status, because a cached list can be days old.
-  if (bill.status === 'overdue' || dayCount < 0) {
+  const today = getTaipeiDate();
+  if (isOverdue(bill, today)) {
     const labelKey = bill.isPayableOnline ? 'bills.status.overdue' : 'bills.status.overdueAtCounter';
     return { tone: 'danger', label: t(labelKey, { date, dayCount: Math.max(-dayCount, 1) }) };
   }
   if (!bill.isPayableOnline) {
-    return { tone: 'neutral', label: t('bills.status.dueAtCounter', { date }) };
+    return { tone: 'accent', label: t('bills.status.dueAtCounter', { date }) };
   }
   return {
-    tone: dayCount <= DUE_SOON_DAY_COUNT ? 'warning' : 'neutral',
+    tone: isDueSoon(bill, today) ? 'warning' : 'neutral',
     label: t(dayCount === 0 ? 'bills.status.dueToday' : 'bills.status.due', { date, dayCount }),
   };
 }

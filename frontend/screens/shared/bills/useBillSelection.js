@@ -1,20 +1,34 @@
-import { useState } from 'react';
-import { createStore } from 'zustand';
-import { getBillKey } from '../../../utils/bills';
+import { useRoute } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+import { useIsBillDeferred } from '../../../hooks/useIsBillDeferred';
+import { openScreen } from '../../../navigation/navigationRef';
+import { syncSelection } from '../../../stores/billListStore';
+import { filterBills } from '../../../utils/billFilters';
+import { isPayable } from '../../../utils/bills';
+import { MAX_PAYMENT_BILL_COUNT } from '../../../utils/billSelection';
 
-function createSelectionStore(isSelectedByDefault) {
-  return createStore((set, get) => ({
-    choicesByKey: {},
-    isSelected: (bill) => get().choicesByKey[getBillKey(bill)] ?? isSelectedByDefault,
-    setSelected: (bills, isSelected) => {
-      const newChoices = Object.fromEntries(bills.map((bill) => [getBillKey(bill), isSelected]));
-      set({ choicesByKey: { ...get().choicesByKey, ...newChoices } });
-    },
-  }));
-}
+/** Opens Tickets or FuelFees as a new list, in which the bills that match `filter` are selected. */
+export const openFilteredBills = (screenName, filter) => openScreen(screenName, { filter, openedAt: Date.now() });
 
-/** A store, not React state, so that a change re-renders only its subscribers: the changed row and the footer. */
-export function useBillSelection({ isSelectedByDefault = false } = {}) {
-  const [selectionStore] = useState(() => createSelectionStore(isSelectedByDefault));
-  return selectionStore;
+/**
+ * Returns the ID of the screen's list in `billListStore`, and preselects `bills`: those of the route's `filter`, else all
+ * or none. Only the rows and the footer subscribe to the selection, so that a change re-renders nothing else.
+ */
+export function useBillSelection({ query, bills = query.data?.items, isSelectedByDefault = false }) {
+  const { key, params: { filter, openedAt } = {} } = useRoute();
+  const isBillDeferred = useIsBillDeferred();
+  const listId = [key, filter, openedAt].join(':');
+  const hasData = query.data !== undefined;
+  const isLoaded = !query.isFetching;
+
+  useLayoutEffect(() => {
+    if (hasData) {
+      const preselectedBills = (isSelectedByDefault && !filter ? bills : filterBills(bills, filter))
+        .filter((bill) => isPayable(bill) && !isBillDeferred(bill))
+        .slice(0, MAX_PAYMENT_BILL_COUNT);
+      syncSelection(listId, { bills, preselectedBills, isLoaded });
+    }
+  }, [listId, bills, filter, hasData, isLoaded, isSelectedByDefault, isBillDeferred]);
+
+  return listId;
 }

@@ -1,10 +1,8 @@
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { useLocale } from '../../../locales/useLocale';
-import { openScreen } from '../../../navigation/navigationRef';
 import { describeNotice, isKnownNotice } from './describeNotice';
-
-const openNotice = ({ screen, paymentId, kind, plate }) => openScreen(screen, { paymentId, kind, plate });
+import { openNotice } from './openNotice';
 
 /**
  * Each row leads to the screen that resolves the notice. It renders nothing without notices.

@@ -1,0 +1,136 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
+import { ASCII_KEYBOARD } from '../../components/keyboardTypes';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useScreenReaderMessage } from '../../components/useScreenReaderMessage';
+import { useMileageLookup } from '../../hooks/useVehicles';
+import { useLocale } from '../../locales/useLocale';
+import { SCREEN_ICONS } from '../../navigation/screenIcons';
+import { useIsOnline } from '../../stores/connectivity';
+import { mileageLookupSchema } from '../../utils/mileageLookupSchema';
+import { VehicleHeader } from '../shared/vehicles/VehicleHeader';
+import { Readings } from './Readings';
+
+const EMPTY_VALUES = { plate: '', manufactureMonth: '' };
+
+/** The submitted values are the route's parameters, so that they survive an expired session. */
+export function MileageLookupScreen({ navigation, route }) {
+  const lookup = useMileageLookup();
+
+  function lookUpCar(car) {
+    if (!lookup.isPending) {
+      Keyboard.dismiss();
+      navigation.setParams(car);
+      lookup.mutate(car);
+    }
+  }
+
+  function resetLookup() {
+    navigation.setParams(EMPTY_VALUES);
+    lookup.reset();
+  }
+
+  return (
+    <Screen>
+      {lookup.isSuccess ? (
+        <LookupResult car={lookup.variables} result={lookup.data} onReset={resetLookup} />
+      ) : (
+        <LookupForm initialValues={route.params} lookup={lookup} onSubmit={lookUpCar} />
+      )}
+    </Screen>
+  );
+}
+
+function LookupForm({ initialValues: { plate = '', manufactureMonth = '' } = {}, lookup, onSubmit }) {
+  const { t } = useLocale();
+  const isOnline = useIsOnline();
+  const form = useForm({ resolver: yupResolver(mileageLookupSchema), defaultValues: { plate, manufactureMonth } });
+  const submitForm = form.handleSubmit(onSubmit);
+
+  return (
+    <>
+      <ScrollContent>
+        <Text color="muted">{t('mileage.lookup.intro')}</Text>
+        <TextField
+          control={form.control}
+          name="plate"
+          label={t('common.plate')}
+          placeholder="ABC-1234"
+          keyboardType={ASCII_KEYBOARD}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('manufactureMonth')}
+        />
+        <TextField
+          control={form.control}
+          name="manufactureMonth"
+          label={t('mileage.lookup.month')}
+          hint={t('mileage.lookup.monthHint')}
+          placeholder="201803"
+          keyboardType="number-pad"
+          returnKeyType="search"
+          onSubmitEditing={submitForm}
+        />
+        <Banner
+          icon="document-text-outline"
+          title={t('mileage.lookup.monthSource.title')}
+          message={t('mileage.lookup.monthSource.message')}
+        />
+      </ScrollContent>
+      <Footer>
+        {lookup.isError && <LookupError error={lookup.error} />}
+        <Button
+          label={t(isOnline ? 'mileage.lookup.submit' : 'mileage.lookup.connectToCheck')}
+          isDisabled={!isOnline}
+          isLoading={lookup.isPending}
+          onPress={submitForm}
+        />
+      </Footer>
+    </>
+  );
+}
+
+function LookupError({ error }) {
+  const { t, describeError } = useLocale();
+  const message = t(`mileage.lookup.errors.${error.code}`, { defaultValue: describeError(error) });
+  useScreenReaderMessage(message);
+  return <Banner tone="danger" message={message} />;
+}
+
+function LookupResult({ car, result: { readings, nextInspection }, onReset }) {
+  const { t, formatLongDate } = useLocale();
+  return (
+    <>
+      <ScrollContent>
+        <VehicleHeader vehicle={{ ...car, kind: 'car', plate: readings[0]?.plate ?? car.plate }} />
+        <Readings readings={readings} anomalyAdvice={t('mileage.lookup.anomalyAdvice')} />
+        <ListCard>
+          <ListRow
+            icon={SCREEN_ICONS.InspectionBooking}
+            title={t('vehicles.inspection.title')}
+            subtitle={nextInspection ? formatLongDate(nextInspection) : t('vehicles.inspection.noDate')}
+          />
+        </ListCard>
+        {readings.length > 0 && (
+          <Text variant="small" color="muted" className="text-center">
+            {t('mileage.lookup.odometerAdvice')}
+          </Text>
+        )}
+      </ScrollContent>
+      <Footer>
+        <Button label={t('mileage.lookup.title')} variant="secondary" onPress={onReset} />
+      </Footer>
+    </>
+  );
+}
