@@ -15,6 +15,7 @@ info:
     - `national`: a session without `isForeignOrEntity`. Other sessions get 403 `restricted`.
     - `member`: a member's session. A guest gets 403 `member_required`.
     - `national_member`: both, and the restriction wins.
+    - `device`: a remembered phone's `pollToken`.
     - `authority`, `gateway`: the authority's API key, the payment gateway's signature.
 servers:
   - url: /
@@ -42,7 +43,8 @@ paths:
       summary: Signs in
       description: |
         401 `credentials_mismatch`. The fifth failure for an ID number or username, and every attempt in the 15 minutes
-        after it, gets 423 `locked`. Too many failures from one IP address get 429 `rate_limited`.
+        after it, gets 423 `locked`. Too many failures from one IP address get 429 `rate_limited`. Neither limit applies to
+        the mode `device`, which returns a session in the device's original mode, or 401 `device_revoked`.
       x-access: public
       security: []
       requestBody:
@@ -56,6 +58,7 @@ paths:
     delete:
       operationId: deleteSession
       summary: Signs out
+      description: Also revokes the device that the session came from or created.
       x-access: session
       responses:
         '204': { description: The session has ended. }
@@ -68,6 +71,59 @@ paths:
       x-access: session
       responses:
         '204': { description: The session is extended. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /devices:
+    get:
+      operationId: listDevices
+      summary: Lists the person's remembered phones, the most recently used first
+      description: A guest's session sees only the devices that guest sessions created.
+      x-access: session
+      responses:
+        '200':
+          description: The devices.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DeviceList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createDevice
+      summary: Remembers a phone
+      description: |
+        A person has at most 10 devices. One more displaces the least recently used guest device or, if a member has
+        none, the least recently used device. A guest who can displace none gets 409 `device_limit`.
+
+        A device ends when the person's credentials change, and after 365 days without a sign-in or a poll.
+      x-access: session
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DeviceRequest' } } }
+      responses:
+        '201':
+          description: The tokens. The server keeps only their hashes.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DeviceTokens' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /devices/{id}:
+    delete:
+      operationId: deleteDevice
+      summary: Revokes a device, and ends its sessions except the caller's
+      x-access: session
+      parameters:
+        - $ref: '#/components/parameters/Uuid'
+      responses:
+        '204': { description: The device has ended. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /device-updates:
+    get:
+      operationId: getDeviceUpdates
+      summary: Returns what a remembered phone needs in order to notify while the app is closed
+      x-access: device
+      security:
+        - pollToken: []
+      responses:
+        '200':
+          description: The updates. They identify no person and no record.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DeviceUpdates' } } }
         default: { $ref: '#/components/responses/Error' }
 
   /summary:
@@ -601,6 +657,7 @@ paths:
 components:
   securitySchemes:
     sessionToken: { type: http, scheme: bearer }
+    pollToken: { type: http, scheme: bearer }
     authorityApiKey: { type: http, scheme: bearer }
     gatewaySignature:
       type: apiKey
@@ -682,6 +739,7 @@ components:
       oneOf:
         - $ref: '#/components/schemas/GuestCredentials'
         - $ref: '#/components/schemas/MemberCredentials'
+        - $ref: '#/components/schemas/DeviceCredentials'
     GuestCredentials:
       type: object
       additionalProperties: false
@@ -698,6 +756,13 @@ components:
         mode: { type: string, enum: [member] }
         username: { type: string, minLength: 1, maxLength: 100 }
         password: { type: string, minLength: 1, maxLength: 200 }
+    DeviceCredentials:
+      type: object
+      additionalProperties: false
+      required: [mode, signInToken]
+      properties:
+        mode: { type: string, enum: [device] }
+        signInToken: { type: string, minLength: 1, maxLength: 200 }
     Session:
       type: object
       required: [mode, userRef, isForeignOrEntity, token, expiresAt, name, maskedNationalId]
@@ -709,6 +774,65 @@ components:
         expiresAt: { type: string, format: date-time }
         name: { type: string, description: Masked for a guest. }
         maskedNationalId: { type: string }
+
+    DeviceRequest:
+      type: object
+      additionalProperties: false
+      required: [name]
+      properties:
+        id: { type: string, format: uuid, description: A repeated request with this ID replaces the device's tokens. }
+        name: { type: string, maxLength: 100, pattern: '\S' }
+    DeviceTokens:
+      type: object
+      required: [id, signInToken, pollToken]
+      properties:
+        id: { type: string, format: uuid }
+        signInToken: { type: string, description: Only for `POST /session`. }
+        pollToken: { type: string, description: Only for `GET /device-updates`. }
+    Device:
+      type: object
+      required: [id, name, mode, createdAt, lastUsedAt]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        mode: { type: string, enum: [id_birthday, member] }
+        createdAt: { type: string, format: date-time }
+        lastUsedAt: { type: string, format: date-time, description: A poll moves it at most once in 7 days. }
+    DeviceList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Device' } }
+    Marker:
+      type: string
+      format: date-time
+      description: When something arrived. It is new to a phone if it is later than every marker of its kind before.
+    DeviceUpdates:
+      type: object
+      required: [ticketMarker, messageMarkers, upcomingDates]
+      properties:
+        ticketMarker:
+          type: string
+          format: date-time
+          nullable: true
+          description: The Marker of the latest new ticket, unless it was since settled, withdrawn or reassigned.
+        messageMarkers:
+          type: array
+          description: A member's latest unread message of each kind, except the one about new tickets.
+          items:
+            type: object
+            required: [topic, marker]
+            properties:
+              topic: { type: string, enum: [payment, inspection, appointment, birthday, other] }
+              marker: { $ref: '#/components/schemas/Marker' }
+        upcomingDates: { type: array, items: { $ref: '#/components/schemas/UpcomingDate' } }
+        preferences:
+          type: object
+          description: Members only.
+          required: [pushOptIn, reminderOptIn]
+          properties:
+            pushOptIn: { type: boolean }
+            reminderOptIn: { type: boolean }
 
     Summary:
       type: object
@@ -732,9 +856,23 @@ components:
             locale: { $ref: '#/components/schemas/Locale' }
             pushOptIn: { type: boolean }
             reminderOptIn: { type: boolean }
+        latestTicket:
+          type: object
+          description: What the `ticketMarker` of `GET /device-updates` stands for.
+          required: [marker, ticketNo]
+          properties:
+            marker: { $ref: '#/components/schemas/Marker' }
+            ticketNo: { type: string, nullable: true, description: Null if several tickets arrived together. }
+        latestMessage:
+          type: object
+          description: Members only. What the latest of the `messageMarkers` stands for.
+          required: [marker, id]
+          properties:
+            marker: { $ref: '#/components/schemas/Marker' }
+            id: { type: string }
         upcomingDates:
           type: array
-          description: Members only. What the app schedules reminders for; from today, earliest first, 60 at most.
+          description: What the app schedules reminders for; from today, earliest first, 60 at most.
           items: { $ref: '#/components/schemas/UpcomingDate' }
     UpcomingDate:
       type: object

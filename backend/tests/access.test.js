@@ -27,6 +27,7 @@ const REJECTION_CODES_BY_ACCESS = {
   national: { ...SIGNED_OUT_CODES, ...RESIDENT_CODES },
   member: { ...SIGNED_OUT_CODES, 'a guest': 'member_required' },
   national_member: { ...SIGNED_OUT_CODES, ...RESIDENT_CODES, 'a guest': 'member_required' },
+  device: { ...SIGNED_OUT_CODES, 'a member': 'unauthorized' },
   authority: { ...SIGNED_OUT_CODES, 'a member': 'unauthorized' },
   gateway: { ...SIGNED_OUT_CODES, 'a member': 'unauthorized' },
 };

@@ -2,8 +2,9 @@
 export const cleanupJob = {
   name: 'cleanup',
   schedule: '*/10 * * * *',
-  async run({ sessionService, rateLimitService }) {
+  async run({ sessionService, deviceService, rateLimitService }) {
     await sessionService.deleteExpiredSessions();
+    await deviceService.deleteExpiredDevices();
     await rateLimitService.deleteExpiredCounters();
   },
 };

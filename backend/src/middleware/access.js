@@ -8,7 +8,7 @@ function getBearerToken(request) {
 }
 
 /** Creates one middleware for each `x-access` value of openapi.yaml. The session ones set `request.session`. */
-export function createAccessMiddleware({ services: { sessionService }, config, clock }) {
+export function createAccessMiddleware({ services: { sessionService, deviceUpdateService }, config, clock }) {
   const createSessionGuard =
     (...assertions) =>
     async (request, response, next) => {
@@ -33,6 +33,15 @@ export function createAccessMiddleware({ services: { sessionService }, config, c
     async loadOptionalSession(request, response, next) {
       const token = getBearerToken(request);
       request.session = token ? await sessionService.findSession(token) : null;
+      next();
+    },
+
+    /** One query both verifies the poll token and reads `request.deviceUpdates`. */
+    async requireDevice(request, response, next) {
+      request.deviceUpdates = await deviceUpdateService.findUpdates(getBearerToken(request));
+      if (!request.deviceUpdates) {
+        throw createApiError(401, 'unauthorized', 'The poll token is unknown, revoked or expired');
+      }
       next();
     },
 

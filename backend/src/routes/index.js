@@ -4,6 +4,7 @@ import { addAssistantRoutes } from './assistantRoutes.js';
 import { addAuthorityRoutes } from './authorityRoutes.js';
 import { addBillRoutes } from './billRoutes.js';
 import { addCoachRoutes } from './coachRoutes.js';
+import { addDeviceRoutes } from './deviceRoutes.js';
 import { addEslipRoutes } from './eslipRoutes.js';
 import { addHealthRoutes } from './healthRoutes.js';
 import { addLicenceRoutes } from './licenceRoutes.js';
@@ -38,6 +39,7 @@ export function createRouter(context) {
   addAuthorityRoutes(router, context);
   addBillRoutes(router, context);
   addCoachRoutes(router, context);
+  addDeviceRoutes(router, context);
   addEslipRoutes(router, context);
   addHealthRoutes(router, context);
   addLicenceRoutes(router, context);

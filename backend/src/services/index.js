@@ -6,6 +6,8 @@ import { createAssistantService } from './assistant/assistantService.js';
 import { createBillService } from './bills/billService.js';
 import { FUEL_FEE, TICKET } from './bills/billTypes.js';
 import { createCoachService } from './coachService.js';
+import { createDeviceService } from './devices/deviceService.js';
+import { createDeviceUpdateService } from './devices/deviceUpdateService.js';
 import { createEslipService } from './eslips/eslipService.js';
 import { createHealthService } from './healthService.js';
 import { createLicenceService } from './licenceService.js';
@@ -45,7 +47,16 @@ export function createServices({ database, paymentGateway, mailer, clock, logger
 
   const rateLimitService = createRateLimitService({ database, clock, config });
   const sessionService = createSessionService({ database, clock });
-  const signInService = createSignInService({ database, clock, config, rateLimitService, sessionService });
+  const deviceService = createDeviceService({ database, clock });
+  const deviceUpdateService = createDeviceUpdateService({ database, clock });
+  const signInService = createSignInService({
+    database,
+    clock,
+    config,
+    rateLimitService,
+    sessionService,
+    deviceService,
+  });
 
   const vehicleService = createVehicleService({ database });
   const licenceService = createLicenceService({ database, clock });
@@ -87,6 +98,7 @@ export function createServices({ database, paymentGateway, mailer, clock, logger
     appointmentService,
     profileService,
     messageService,
+    deviceUpdateService,
   });
   const assistantService = createAssistantService({
     clock,
@@ -104,6 +116,8 @@ export function createServices({ database, paymentGateway, mailer, clock, logger
     assistantService,
     bookingService,
     coachService,
+    deviceService,
+    deviceUpdateService,
     eslipService,
     fuelFeeService,
     healthService,

@@ -1,11 +1,15 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { isConstraintViolation } from '../db/errors.js';
 import { people } from '../db/schema/index.js';
+import { createApiError } from '../utils/apiError.js';
 import { computeHmac } from '../utils/crypto.js';
 import { maskName, normalizeNationalId, normalizeUsername } from '../utils/identity.js';
 import { comparePassword } from '../utils/passwords.js';
 import { createMismatchError, createSignInLimits } from './signInLimits.js';
 
-export function createSignInService({ database, clock, config, rateLimitService, sessionService }) {
+const createRevokedError = () => createApiError(401, 'device_revoked', 'signInToken is unknown, revoked or expired');
+
+export function createSignInService({ database, clock, config, rateLimitService, sessionService, deviceService }) {
   const limits = createSignInLimits({ clock, rateLimitService });
   const selectPeople = (condition) => database.select().from(people).where(condition);
   const isMember = and(isNotNull(people.username), isNotNull(people.passwordHash));
@@ -42,20 +46,45 @@ export function createSignInService({ database, clock, config, rateLimitService,
     return member;
   }
 
-  function verifyCredentials(credentials, clientAddress) {
+  /** Returns null if an import has changed the person's credentials since they were read. */
+  async function createSession(person, mode, deviceId) {
+    const session = await sessionService.createSession(person, mode, deviceId);
+    const name = mode === 'member' ? person.name : maskName(person.name);
+    return session && { ...session, name, maskedNationalId: person.maskedNationalId };
+  }
+
+  async function signInWithCredentials(credentials, clientAddress) {
     const authenticate = credentials.mode === 'member' ? authenticateMember : authenticateGuest;
-    return limits.limitAddressFailures(clientAddress, () => authenticate(credentials));
+    const person = await limits.limitAddressFailures(clientAddress, () => authenticate(credentials));
+    const session = await createSession(person, credentials.mode);
+    if (!session) {
+      throw createMismatchError();
+    }
+    return session;
+  }
+
+  /** A token cannot be guessed, so no limit applies, and other people's failed attempts lock nobody out. */
+  async function signInWithDevice({ signInToken }) {
+    try {
+      const device = await deviceService.authenticateDevice(signInToken);
+      const session = device && (await createSession(device.person, device.mode, device.deviceId));
+      if (session) {
+        return session;
+      }
+    } catch (error) {
+      // The device was deleted between the two statements.
+      if (!isConstraintViolation(error, 'sessions_device_id_devices_id_fk')) {
+        throw error;
+      }
+    }
+    throw createRevokedError();
   }
 
   return {
-    async signIn(credentials, clientAddress) {
-      const person = await verifyCredentials(credentials, clientAddress);
-      const session = await sessionService.createSession(person, credentials.mode);
-      if (!session) {
-        throw createMismatchError();
-      }
-      const name = session.mode === 'member' ? person.name : maskName(person.name);
-      return { ...session, name, maskedNationalId: person.maskedNationalId };
+    signIn(credentials, clientAddress) {
+      return credentials.mode === 'device'
+        ? signInWithDevice(credentials)
+        : signInWithCredentials(credentials, clientAddress);
     },
   };
 }

@@ -37,6 +37,7 @@ async function runWholeFlow({ person, token }, inputs, transformInput) {
 function listPrivateValues({ person, token }, inputs) {
   return [
     ...[person.nationalId, person.birthDate, person.name, person.username, person.passwordHash, PASSWORD, token],
+    inputs.getDeviceUpdates.pollToken,
     ...[POSITION.lat, POSITION.lng, EMAIL, WORK_ADDRESS.street],
     ...[inputs.getTicket.params.ticketNo, inputs.getMileage.params.plate],
     ...[config.authorityApiKey, config.paymentGateway.apiKey, config.paymentCallbackSecret, config.nationalIdHmacKey],

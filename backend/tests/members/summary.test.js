@@ -58,6 +58,13 @@ it('has no locale until the member chooses one', async () => {
   expect(preferences).toEqual({ pushOptIn: true, reminderOptIn: true });
 });
 
-it.each(['unreadCount', 'preferences', 'upcomingDates'])('gives a guest no %s', async (field) => {
+it.each(['unreadCount', 'preferences'])('gives a guest no %s', async (field) => {
   expect(await getSummary(await createGuestClient())).not.toHaveProperty(field);
+});
+
+it('gives a guest the due dates without the birthday', async () => {
+  const guest = await createGuestClient();
+  await insertTicket({ ownerRef: guest.userRef, dueDate: '2026-08-31' });
+
+  expect((await getSummary(guest)).upcomingDates).toEqual([{ type: 'ticket_due', date: '2026-08-31' }]);
 });

@@ -6,6 +6,7 @@ import { bookSlot, insertSlot } from './appointments.js';
 import { insertFuelFee, insertTicket } from './bills.js';
 import { createMemberClient } from './clients.js';
 import { reportCoach } from './coaches.js';
+import { createDevice } from './devices.js';
 import { insertLearnerPermit, insertLicence, insertPointEntry } from './licences.js';
 import { insertMessage, putAddresses, RESIDENCE_ADDRESS, WORK_ADDRESS } from './members.js';
 import { openPayment } from './payments.js';
@@ -44,14 +45,19 @@ async function insertRecords(owner) {
     slot: await insertSlot({ type: 'inspection' }),
     message: await insertMessage(ownership),
     coach: await reportCoach(),
+    oldDevice: await createDevice(owner),
+    device: await createDevice(owner),
   };
 }
 
-function buildInputs(person, { vehicle, ticket, payment, appointment, slot, message, coach }) {
+function buildInputs(person, { vehicle, ticket, payment, appointment, slot, message, coach, oldDevice, device }) {
   const { plate, kind } = vehicle;
   const { ticketNo, amount } = ticket;
   return {
     createSession: { body: { mode: 'member', username: person.username, password: PASSWORD } },
+    createDevice: { body: { name: 'Pixel 9' } },
+    deleteDevice: { params: { id: oldDevice.id } },
+    getDeviceUpdates: { pollToken: device.pollToken },
     listTickets: { query: { status: 'unpaid' } },
     getTicket: { params: { ticketNo } },
     listFuelFees: { query: { status: 'unpaid' } },
@@ -89,10 +95,14 @@ export async function setUpOwner() {
   return { owner, inputs: buildInputs(owner.person, await insertRecords(owner)) };
 }
 
-/** Sends `token`, or the authority's key or the gateway's signature where the operation needs those. */
-export function sendOperation(api, { method, path, accessLevel }, { token, params, query = {}, body, rawBody }) {
+/** Sends `token`, or `pollToken`, the authority's key or the gateway's signature where the operation needs those. */
+export function sendOperation(
+  api,
+  { method, path, accessLevel },
+  { token, pollToken, params, query = {}, body, rawBody },
+) {
   const url = path.replaceAll(/{(\w+)}/g, (_, name) => encodeURIComponent(params[name]));
-  const bearerToken = accessLevel === 'authority' ? config.authorityApiKey : token;
+  const bearerToken = accessLevel === 'authority' ? config.authorityApiKey : (pollToken ?? token);
   const request = api[method](url).query(query).auth(bearerToken, { type: 'bearer' });
   const content = rawBody ?? JSON.stringify(body);
   if (content === undefined) {

@@ -40,6 +40,14 @@ describe('an account from the first release', () => {
     expect(response.body).toMatchObject({ userRef: 'P001', mode: credentials.mode });
   });
 
+  it('remembers a phone, which is told of no earlier ticket', async () => {
+    const { pollToken } = (await server.member.post('/devices').send({ name: 'Pixel 9' }).expect(201)).body;
+
+    const response = await server.api.get('/device-updates').auth(pollToken, { type: 'bearer' }).expect(200);
+
+    expect(response.body.ticketMarker).toBeNull();
+  });
+
   it('keeps its preferences', async () => {
     expect(await getAsMember('/profile')).toMatchObject({ locale: 'en', pushOptIn: false, reminderOptIn: true });
   });

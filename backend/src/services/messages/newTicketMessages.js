@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { getTaipeiDate } from '../../utils/time.js';
+import { advanceTicketMarkers } from '../devices/markers.js';
 import { getEventStart, insertMessages } from './insertMessages.js';
 
 // A ticket that is reassigned to the real driver is new to that driver.
@@ -21,7 +22,10 @@ const BATCH = {
   offenceEn: sql`batch.offence_en`,
 };
 
-/** The `beforeWrite` hook of a ticket import. Each member gets one message for all their new, unsettled tickets. */
+/**
+ * Runs before a ticket import writes. For all of a person's new, unsettled tickets, a member gets one message and each
+ * remembered phone one notification.
+ */
 export async function createNewTicketMessages(transaction, { clock, options: { notify = true } }) {
   if (!notify) {
     return;
@@ -37,4 +41,5 @@ export async function createNewTicketMessages(transaction, { clock, options: { n
     screen: 'Tickets',
   };
   await insertMessages(transaction, rule, now);
+  await advanceTicketMarkers(transaction, NEW_TICKETS_BY_OWNER);
 }

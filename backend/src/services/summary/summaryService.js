@@ -2,6 +2,7 @@ import { getTaipeiDate } from '../../utils/time.js';
 import { summarizeAppointments } from './appointmentSummary.js';
 import { summarizeBills } from './billSummary.js';
 import { summarizeLicences } from './licenceSummary.js';
+import { summarizeMarkers } from './markerSummary.js';
 import { summarizeMember } from './memberSummary.js';
 import { mergeUpcomingDates } from './upcomingDates.js';
 import { summarizeVehicles } from './vehicleSummary.js';
@@ -15,6 +16,7 @@ const CONTRIBUTORS = [
   summarizeLicences,
   summarizeAppointments,
   summarizeMember,
+  summarizeMarkers,
 ];
 
 const MAX_NOTICE_COUNT = 20;
@@ -37,7 +39,7 @@ export function createSummaryService({ clock, ...services }) {
       const notices = contributions.flatMap((contribution) => contribution.notices ?? []).sort(compareUrgency);
       return Object.assign({}, ...contributions, {
         notices: notices.slice(0, MAX_NOTICE_COUNT),
-        upcomingDates: session.mode === 'member' ? mergeUpcomingDates(contributions, context.today) : undefined,
+        upcomingDates: mergeUpcomingDates(contributions, context.today),
       });
     },
   };
