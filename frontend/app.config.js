@@ -46,11 +46,13 @@ module.exports = {
   },
   plugins: [
     withStorageSize,
+    'expo-background-task',
     'expo-localization',
     'expo-web-browser',
     ['expo-calendar', { calendarPermission: nativeTexts.ios.NSCalendarsUsageDescription, remindersPermission: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', enableRemoteNotifications: false }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-local-authentication', { faceIDPermission: nativeTexts.ios.NSFaceIDUsageDescription }],
+    'expo-secure-store',
     [
       'expo-location',
       {

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { createDevice } from './device/createDevice';
+import { defineBackgroundCheck } from './device/defineBackgroundCheck';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {
@@ -9,4 +10,5 @@ if (!apiUrl) {
 
 const device = createDevice({ sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN });
 
+defineBackgroundCheck({ apiUrl, device });
 registerRootComponent(() => <App apiUrl={apiUrl} device={device} />);

@@ -94,7 +94,7 @@ test('a pushed message and its calendar event', async ({ app }) => {
   await app.signIn(person);
   await captureLoadedPath(app, 'messages', 'messages.empty.title', 'messages-empty');
   await insertTicket(person);
-  await app.page.getByText(app.t('notifications.tapToView')).click();
+  await app.page.getByText(app.t('notifications.alerts.message.body')).click();
   await app.waitForText('calendar.add');
   await app.captureScreen('message');
   await app.pressButton('calendar.add');

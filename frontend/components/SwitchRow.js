@@ -4,13 +4,14 @@ import { joinLabels } from '../utils/formatters';
 import { Text } from './Text';
 
 /** A setting that is on or off. The whole row is the control. */
-export function SwitchRow({ title, subtitle, isOn, onChange }) {
+export function SwitchRow({ title, subtitle, isOn, isDisabled = false, onChange }) {
   const colors = useColors();
   return (
     <Pressable
       role="switch"
       aria-label={joinLabels(title, subtitle)}
       aria-checked={isOn}
+      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
       className="min-h-14 flex-row items-center gap-3 py-3 active:opacity-70"
     >
@@ -20,7 +21,7 @@ export function SwitchRow({ title, subtitle, isOn, onChange }) {
           {subtitle}
         </Text>
       </View>
-      <View aria-hidden style={{ pointerEvents: 'none' }}>
+      <View aria-hidden className={isDisabled ? 'opacity-40' : 'opacity-100'} style={{ pointerEvents: 'none' }}>
         <Switch
           value={isOn}
           trackColor={{ true: colors.success, false: colors.muted }}

@@ -1,27 +1,38 @@
 import { createPushGateway } from '../device/pushGateway';
+import { fakeBackgroundTask } from './fakes/fakeBackgroundTask';
 import { fakeCalendar } from './fakes/fakeCalendar';
 import { fakeFileStorage } from './fakes/fakeFileStorage';
+import { fakeHardware } from './fakes/fakeHardware';
 import { fakeLocation } from './fakes/fakeLocation';
 import { fakeNetwork } from './fakes/fakeNetwork';
 import { fakeNotifications } from './fakes/fakeNotifications';
 import { fakePaymentBrowser } from './fakes/fakePaymentBrowser';
 import { fakePdfSharer } from './fakes/fakePdfSharer';
+import { fakeScreenLock } from './fakes/fakeScreenLock';
+import { fakeTokenStorage } from './fakes/fakeTokenStorage';
 import { fakeMap } from './fakes/map/fakeMap';
 
 /** @returns {import('../device/createDevice').Device} Stand-ins for what a browser lacks. */
 export function createBrowserDevice() {
+  const pushAdapters = {
+    backgroundTask: fakeBackgroundTask,
+    backgroundTokenStorage: fakeTokenStorage,
+    notifications: fakeNotifications,
+  };
   return {
+    ...pushAdapters,
     calendar: fakeCalendar,
     crashReporter: { reportError: console.error },
     fileStorage: fakeFileStorage,
     haptics: { notifySuccess: () => {}, notifyFailure: () => {} },
+    hardware: fakeHardware,
     location: fakeLocation,
     map: fakeMap,
     network: fakeNetwork,
-    notifications: fakeNotifications,
     paymentBrowser: fakePaymentBrowser,
     pdfSharer: fakePdfSharer,
-    pushGateway: createPushGateway({ notifications: fakeNotifications }),
-    tokenStorage: window.localStorage,
+    pushGateway: createPushGateway(pushAdapters),
+    screenLock: fakeScreenLock,
+    tokenStorage: fakeTokenStorage,
   };
 }

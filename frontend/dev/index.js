@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { App } from '../App';
+import { defineBackgroundCheck } from '../device/defineBackgroundCheck';
 import { createFakePushGateway } from './fakes/fakePushGateway';
 import { getApiUrl, replaceLocalhost } from './serverAddress';
 
@@ -24,4 +25,9 @@ if (process.env.EXPO_PUBLIC_FAKE_PUSH) {
   globalThis.emitMessage = device.pushGateway.emitMessage;
 }
 
-registerRootComponent(() => <App apiUrl={getApiUrl()} device={device} />);
+// For the JavaScript console. It also works in Expo Go, where the system never runs the task.
+globalThis.runBackgroundCheck = device.pushGateway.runBackgroundCheck;
+
+const apiUrl = getApiUrl();
+defineBackgroundCheck({ apiUrl, device });
+registerRootComponent(() => <App apiUrl={apiUrl} device={device} />);

@@ -1,7 +1,9 @@
+import { backgroundTask } from './backgroundTask';
 import { calendar } from './calendar';
 import { createCrashReporter } from './crashReporter';
 import { fileStorage } from './fileStorage';
 import { haptics } from './haptics';
+import { hardware } from './hardware';
 import { location } from './location';
 import { map } from './map';
 import { network } from './network';
@@ -9,24 +11,29 @@ import { notifications } from './notifications';
 import { paymentBrowser } from './paymentBrowser';
 import { pdfSharer } from './pdfSharer';
 import { createPushGateway } from './pushGateway';
-import { tokenStorage } from './tokenStorage';
+import { screenLock } from './screenLock';
+import { backgroundTokenStorage, tokenStorage } from './tokenStorage';
 
 /** @typedef {ReturnType<typeof createDevice>} Device */
 
 /** Creates the adapters for a phone. Screens reach them through `useDevice`. */
 export function createDevice({ sentryDsn }) {
   return {
+    backgroundTask,
+    backgroundTokenStorage,
     calendar,
     crashReporter: createCrashReporter(sentryDsn),
     fileStorage,
     haptics,
+    hardware,
     location,
     map,
     network,
     notifications,
     paymentBrowser,
     pdfSharer,
-    pushGateway: createPushGateway({ notifications }),
+    pushGateway: createPushGateway({ notifications, backgroundTask, backgroundTokenStorage }),
+    screenLock,
     tokenStorage,
   };
 }

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { i18n } from '../locales/i18n';
@@ -25,7 +26,8 @@ Notifications.setNotificationHandler({
 
 /** Android prompts for permission only once a channel exists. Repeating the call renames it in the current language. */
 async function createChannel() {
-  if (Platform.OS === 'android') {
+  // Expo Go cannot be relied on to have the channel provider that this needs. The library's fallback channel serves there.
+  if (Platform.OS === 'android' && !isRunningInExpoGo()) {
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name: i18n.t('notifications.channelName'),
       // eslint-disable-next-line import/namespace -- The rule misses this enum, which the package re-exports.

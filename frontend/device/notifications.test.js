@@ -1,53 +1,125 @@
-import * as Notifications from 'expo-notifications';
-import { notifications } from './notifications';
+import { Platform } from 'react-native';
+import { fakeNotifications } from '../dev/fakes/fakeNotifications';
+import { installBrowserGlobals, removeBrowserGlobals } from '../tests/support/browserGlobals';
+import { loadWithNativeModules } from '../tests/support/nativeModules';
+import { createNativeNotificationModules } from '../tests/support/nativeNotificationModules';
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  addNotificationResponseReceivedListener: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  dismissAllNotificationsAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
+const ALERT = { title: 'Title', body: 'Body', target: { screen: 'Tickets' } };
+const REMINDER = { ...ALERT, triggerAt: new Date('2040-03-01') };
 
-const REMINDER = { title: 'Title', body: 'Body', target: { screen: 'Tickets' }, triggerAt: new Date('2040-03-01') };
+function loadAdapter({ permission, replacedModules } = {}) {
+  const { nativeModules, center, tapNotification } = createNativeNotificationModules({ permission });
+  return {
+    ...loadWithNativeModules({ ...nativeModules, ...replacedModules }, () => require('./notifications')),
+    center,
+    tapNotification,
+    listTriggerDates: () => center.scheduled.map(({ trigger }) => new Date(trigger.timestamp)),
+    countDelivered: () => center.delivered.length,
+  };
+}
 
-let scheduledRequests;
+function loadFake({ permission = 'granted' } = {}) {
+  installBrowserGlobals();
+  // A banner starts a timer that would outlive the test.
+  jest.useFakeTimers();
+  localStorage.setItem('fakeNotifications', permission);
+  return {
+    notifications: fakeNotifications,
+    tapNotification: () => [...document.body.children].at(-1).click(),
+    listTriggerDates: () =>
+      JSON.parse(localStorage.getItem('fakeReminders') ?? '[]').map(({ triggerAt }) => new Date(triggerAt)),
+    countDelivered: () => document.body.children.size,
+  };
+}
 
-beforeEach(() => {
-  scheduledRequests = [];
-  Notifications.scheduleNotificationAsync.mockImplementation(async (request) => scheduledRequests.push(request));
-  Notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () => (scheduledRequests = []));
+afterEach(removeBrowserGlobals);
+
+describe.each([
+  ['notifications', loadAdapter],
+  ['fakeNotifications', loadFake],
+])('%s', (_name, loadNotifications) => {
+  it.each(['granted', 'undecided', 'denied', 'blocked'])('reads the permission "%s"', async (permission) => {
+    expect(await loadNotifications({ permission }).notifications.getPermission()).toBe(permission);
+  });
+
+  it.each([
+    ['undecided', 'granted'],
+    ['blocked', 'blocked'],
+  ])('goes from "%s" to "%s" at a request that the user would accept', async (permission, expectedPermission) => {
+    const { notifications } = loadNotifications({ permission });
+
+    await notifications.requestPermission();
+
+    expect(await notifications.getPermission()).toBe(expectedPermission);
+  });
+
+  it('replaces the scheduled reminders', async () => {
+    const { notifications, listTriggerDates } = loadNotifications();
+    await notifications.replaceReminders([REMINDER, REMINDER]);
+
+    await notifications.replaceReminders([REMINDER]);
+
+    expect(listTriggerDates()).toEqual([REMINDER.triggerAt]);
+  });
+
+  it('clears the reminders that are still being scheduled', async () => {
+    const { notifications, listTriggerDates } = loadNotifications();
+
+    await Promise.all([notifications.replaceReminders([REMINDER]), notifications.clearNotifications()]);
+
+    expect(listTriggerDates()).toEqual([]);
+  });
+
+  it('clears a delivered notification', async () => {
+    const { notifications, countDelivered } = loadNotifications();
+    await notifications.showNotification(ALERT);
+
+    await notifications.clearNotifications();
+
+    expect(countDelivered()).toBe(0);
+  });
+
+  it('reports the target of a tapped notification', async () => {
+    const { notifications, tapNotification } = loadNotifications();
+    const listener = jest.fn();
+    notifications.subscribeToTaps(listener);
+    await notifications.showNotification(ALERT);
+
+    tapNotification();
+
+    expect(listener.mock.calls).toEqual([[ALERT.target]]);
+  });
 });
 
-it('replaces the scheduled reminders', async () => {
-  await notifications.replaceReminders([REMINDER, REMINDER]);
-
-  await notifications.replaceReminders([REMINDER]);
-
-  expect(scheduledRequests).toMatchObject([
-    { content: { data: { screen: 'Tickets' } }, trigger: { type: 'date', date: REMINDER.triggerAt } },
-  ]);
-});
-
-it('clears the reminders that are still being scheduled', async () => {
-  await Promise.all([notifications.replaceReminders([REMINDER]), notifications.clearNotifications()]);
-
-  expect(scheduledRequests).toEqual([]);
-});
-
-it('reports the tap that launched the app only once', () => {
-  let lastResponse = { notification: { request: { content: { data: { screen: 'Tickets' } } } } };
-  Notifications.getLastNotificationResponse.mockImplementation(() => lastResponse);
-  Notifications.clearLastNotificationResponse.mockImplementation(() => (lastResponse = null));
+it('reports the tap that launched the app only once', async () => {
+  const { notifications, tapNotification } = loadAdapter();
+  await notifications.showNotification(ALERT);
+  tapNotification();
   const listener = jest.fn();
 
   notifications.subscribeToTaps(listener);
   notifications.subscribeToTaps(listener);
 
-  expect(listener.mock.calls).toEqual([[{ screen: 'Tickets' }]]);
+  expect(listener.mock.calls).toEqual([[ALERT.target]]);
+});
+
+it('creates its channel only on Android', async () => {
+  const { notifications, center } = loadAdapter();
+
+  await notifications.replaceReminders([REMINDER]);
+
+  expect([...center.channelIds]).toEqual(Platform.select({ android: ['default'], ios: [] }));
+});
+
+it('schedules reminders in Expo Go, where creating a channel throws', async () => {
+  // The library warns that Expo Go has no remote notifications.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const channelManager = { setNotificationChannelAsync: () => Promise.reject(new Error('NullPointerException')) };
+  const { notifications, listTriggerDates } = loadAdapter({
+    replacedModules: { ExpoGo: {}, ExpoNotificationChannelManager: channelManager },
+  });
+
+  await notifications.replaceReminders([REMINDER]);
+
+  expect(listTriggerDates()).toEqual([REMINDER.triggerAt]);
 });

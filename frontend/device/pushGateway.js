@@ -1,35 +1,37 @@
-import { i18n } from '../locales/i18n';
 import { openSocket } from '../services/socket';
-import { createLocaleFormatters } from '../utils/localeFormatters';
+import { recordSeenMarker } from '../stores/alertStore';
+import { createBackgroundCheck } from './backgroundCheck';
+import { buildAlert } from './notificationContent';
 
 /** @typedef {ReturnType<typeof createPushGateway>} PushGateway */
 
-/** The body stays out of the notification, which can be read on the lock screen. */
-function buildNotification(message) {
-  return {
-    title: createLocaleFormatters(i18n.language).localizeField(message, 'title'),
-    body: i18n.t('notifications.tapToView'),
-    target: { screen: 'MessageDetail', params: { messageId: message.id } },
-  };
-}
-
 /**
- * Receives a member's messages from the app's own server, and shows them through the `notifications` adapter.
+ * Learns of tickets and messages from the app's own server, and shows them through the `notifications` adapter: over a
+ * socket while a member uses the app, and by a background check while a remembered phone's app is closed.
  *
- * @param {{ notifications: typeof import('./notifications').notifications, openConnection?: typeof openSocket }} adapters
+ * @param {Parameters<typeof createBackgroundCheck>[0] & { openConnection?: typeof openSocket }} adapters
  */
-export function createPushGateway({ notifications, openConnection = openSocket }) {
+export function createPushGateway({
+  notifications,
+  backgroundTask,
+  backgroundTokenStorage,
+  openConnection = openSocket,
+}) {
   const listeners = new Set();
   let isOptedIn = false;
 
   async function handleMessage(message) {
+    recordSeenMarker('message', message.receivedAt);
     listeners.forEach((listener) => listener(message));
     if (isOptedIn && (await notifications.getPermission()) === 'granted') {
-      await notifications.showNotification(buildNotification(message));
+      const target = { screen: 'MessageDetail', params: { messageId: message.id } };
+      await notifications.showNotification(buildAlert('message', target));
     }
   }
 
   return {
+    ...createBackgroundCheck({ notifications, backgroundTask, backgroundTokenStorage }),
+
     /**
      * Connects with a session's token. A failure is silent, because the inbox works without a connection.
      *

@@ -1,9 +1,17 @@
-import { getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-secure-store';
-
-const OPTIONS = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+import * as SecureStore from 'expo-secure-store';
 
 /** Encrypted storage: the iOS Keychain or the Android Keystore. */
-export const tokenStorage = {
-  getItem: (key) => getItemAsync(key, OPTIONS),
-  setItem: (key, value) => setItemAsync(key, value, OPTIONS),
-};
+function createTokenStorage(keychainAccessible) {
+  const options = { keychainAccessible };
+  return {
+    getItem: (key) => SecureStore.getItemAsync(key, options),
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, options),
+    removeItem: (key) => SecureStore.deleteItemAsync(key, options),
+  };
+}
+
+/** On iOS it cannot be read while the phone is locked. */
+export const tokenStorage = createTokenStorage(SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY);
+
+/** For the background task, which runs while the phone is locked. */
+export const backgroundTokenStorage = createTokenStorage(SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY);

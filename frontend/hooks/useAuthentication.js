@@ -3,6 +3,7 @@ import { invalidatePersonalQueries } from '../services/queryClient';
 import { createSession, deleteSession } from '../services/sessionService';
 import { useChatStore } from '../stores/chatStore';
 import { endSession, getSessionToken, isCacheOwner, startSession, useSessionStore } from '../stores/sessionStore';
+import { clearLocaleChoice } from '../stores/settingsStore';
 import { useClearPersonalData } from './useClearPersonalData';
 
 /** What was entered before anyone signed in belongs to the person who then does. */
@@ -17,6 +18,9 @@ export function useSignOut() {
 
   return async function signOut({ keptStores } = {}) {
     const token = getSessionToken();
+    if (useSessionStore.getState().cacheOwner) {
+      clearLocaleChoice();
+    }
     endSession();
     await clearPersonalData(keptStores);
     if (token) {

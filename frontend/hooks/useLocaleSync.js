@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useIsOnline } from '../stores/connectivity';
-import { setLocale, useSettingsStore } from '../stores/settingsStore';
+import { adoptProfileLocale, useSettingsStore } from '../stores/settingsStore';
 import { useUpdatePreferences } from './useProfile';
 
 /**
- * Saves the language that was chosen on this phone to the member's profile. A phone without a choice adopts the
+ * Saves the language that the member chose on this phone to their profile. Without such a choice, the phone adopts the
  * profile's. A failed save is repeated at the next launch, sign-in or reconnection.
  */
 export function useLocaleSync(preferences) {
-  const chosenLocale = useSettingsStore((state) => state.locale);
+  const chosenLocale = useSettingsStore((state) => (state.isLocaleChosen ? state.locale : null));
   const { mutate: updatePreferences, isPending: isSaving } = useUpdatePreferences();
   const isOnline = useIsOnline();
   const canSync = isOnline && preferences !== undefined;
@@ -16,7 +16,7 @@ export function useLocaleSync(preferences) {
   // The profile's language is no dependency: two phones with different choices would keep overwriting each other.
   const syncLocale = useEffectEvent((locale) => {
     if (!locale && preferences.locale) {
-      setLocale(preferences.locale);
+      adoptProfileLocale(preferences.locale);
     } else if (locale && (isSaving || locale !== preferences.locale)) {
       updatePreferences({ locale });
     }

@@ -8,6 +8,22 @@ import { persistQueries } from '../services/queryClient';
 import { hydrateStores } from '../stores';
 import { persistSessionChanges, restoreSession } from '../stores/sessionStore';
 
+/** iOS launches the app for its background task while the phone is locked, when the session cannot be read. */
+function waitUntilForeground() {
+  return new Promise((resolve) => {
+    if (AppState.currentState !== 'background') {
+      resolve();
+      return;
+    }
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') {
+        subscription.remove();
+        resolve();
+      }
+    });
+  });
+}
+
 /** Loads what is stored on the phone and connects the query cache to the phone's state. Returns true when done. */
 export function useStartup({ apiUrl, device }) {
   const [isReady, setIsReady] = useState(false);
@@ -25,7 +41,7 @@ export function useStartup({ apiUrl, device }) {
     Promise.allSettled([
       queriesRestored,
       hydrateStores(),
-      restoreSession(device.tokenStorage),
+      waitUntilForeground().then(() => restoreSession(device.tokenStorage)),
       loadAsync(Ionicons.font),
     ]).then(() => setIsReady(true));
 

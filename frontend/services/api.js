@@ -1,5 +1,12 @@
 import { create as createAxios } from 'axios';
-import { expireSession, getSessionToken, setSessionExpiry } from '../stores/sessionStore';
+import { endRememberedDevice } from '../stores/rememberedDeviceStore';
+import {
+  expireSession,
+  getSessionToken,
+  setSessionExpiry,
+  startSession,
+  useSessionStore,
+} from '../stores/sessionStore';
 import { ApiError } from './ApiError';
 import { isUserActive } from './userActivity';
 
@@ -9,6 +16,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 export const api = createAxios({ timeout: REQUEST_TIMEOUT_MS });
 
 let writeAbortController = new AbortController();
+let pendingExchange = null;
 
 export function setApiUrl(apiUrl) {
   api.defaults.baseURL = apiUrl;
@@ -20,7 +28,38 @@ export function abortPendingWrites() {
   writeAbortController = new AbortController();
 }
 
-function prepareRequest(config) {
+/** @returns {Promise<import('../stores/sessionStore').Session>} */
+export function createDeviceSession(signInToken, requestConfig) {
+  return api.post('/session', { mode: 'device', signInToken }, requestConfig);
+}
+
+/** Gives an offline session its token, unless that session ends first. */
+async function exchangeSignInToken(signInToken) {
+  const isStillPending = () => useSessionStore.getState().pendingSignInToken === signInToken;
+  try {
+    const session = await createDeviceSession(signInToken);
+    if (isStillPending()) {
+      startSession(session);
+    }
+  } catch (error) {
+    if (error.code === 'device_revoked' && isStillPending()) {
+      endRememberedDevice('revoked');
+      expireSession();
+    }
+    throw error;
+  } finally {
+    pendingExchange = null;
+  }
+}
+
+async function prepareRequest(config) {
+  const { pendingSignInToken, expiresAtMs } = useSessionStore.getState();
+  const hasOwnCredentials = config.url === '/session' || config.headers.has('Authorization');
+  if (pendingSignInToken && expiresAtMs > Date.now() && !hasOwnCredentials) {
+    pendingExchange ??= exchangeSignInToken(pendingSignInToken);
+    await pendingExchange;
+  }
+
   const token = getSessionToken();
   if (token) {
     config.headers.Authorization ??= `Bearer ${token}`;
@@ -56,6 +95,6 @@ api.interceptors.response.use(
     if (error.response) {
       syncSession(error.response);
     }
-    throw new ApiError(error);
+    throw error instanceof ApiError ? error : new ApiError(error);
   },
 );

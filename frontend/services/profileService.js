@@ -2,14 +2,17 @@ import { api } from './api';
 
 /** @typedef {import('./api-types').components['schemas']} Schemas */
 
+/** The profile is cached, and a birth date is half of a guest's credentials. The app needs only the birthday. */
+const maskBirthYear = (profile) => ({ ...profile, birthDate: profile.birthDate?.replace(/^\d{4}/, '****') });
+
 /** @returns {Promise<Schemas['Profile']>} */
-export const getProfile = () => api.get('/profile');
+export const getProfile = () => api.get('/profile').then(maskBirthYear);
 
 /**
  * @param {Schemas['Addresses']} addresses
  * @returns {Promise<Schemas['Profile']>}
  */
-export const putAddresses = (addresses) => api.put('/profile/addresses', addresses);
+export const putAddresses = (addresses) => api.put('/profile/addresses', addresses).then(maskBirthYear);
 
 /**
  * @param {Schemas['PreferenceChanges']} changes

@@ -1,4 +1,4 @@
-import { IDLE_TIMEOUT_MS, useSessionStore } from '../stores/sessionStore';
+import { IDLE_TIMEOUT_MS, setSessionExpiry, useSessionStore } from '../stores/sessionStore';
 import { extendSession } from './sessionService';
 
 const EXTENSION_INTERVAL_MS = 2 * 60 * 1000;
@@ -10,6 +10,11 @@ export async function extendSessionIfDue() {
   const { session, expiresAtMs } = useSessionStore.getState();
   const elapsedMs = IDLE_TIMEOUT_MS - (expiresAtMs - Date.now());
   if (!session || isExtending || elapsedMs < EXTENSION_INTERVAL_MS) {
+    return;
+  }
+  if (session.token === null) {
+    // The server does not know an offline session.
+    setSessionExpiry(IDLE_TIMEOUT_MS / 1000);
     return;
   }
   isExtending = true;

@@ -7,8 +7,10 @@ export const IDLE_TIMEOUT_MS = 30 * 60 * 1000;
 const EXPIRY_TOLERANCE_MS = 5000;
 
 export const useSessionStore = create(() => ({
-  /** @type {Session | null} */
+  /** @type {Session | null} Its `token` is null after an offline unlock. */
   session: null,
+  /** After an offline unlock, what the next request exchanges for a session token. It is never stored. */
+  pendingSignInToken: null,
   /** On the phone's clock, which can differ from the server's. */
   expiresAtMs: null,
   /** The person and mode whose data is cached on this phone. It outlives an expired session. */
@@ -33,13 +35,19 @@ export function isCacheOwner(session) {
 }
 
 /** @param {Session} session */
-export function startSession(session) {
+export function startSession(session, pendingSignInToken = null) {
   useSessionStore.setState({
     session,
+    pendingSignInToken,
     expiresAtMs: Date.now() + IDLE_TIMEOUT_MS,
     cacheOwner: { userRef: session.userRef, mode: session.mode },
     hasExpired: false,
   });
+}
+
+/** Shows the cached data of a remembered `person` while the server cannot be reached. */
+export function startOfflineSession(person, signInToken) {
+  startSession({ ...person, token: null }, signInToken);
 }
 
 /** Adopts the server's remaining time. Network jitter is ignored, since each change is a Keychain write. */
@@ -51,7 +59,7 @@ export function setSessionExpiry(remainingSeconds) {
 }
 
 export function expireSession() {
-  useSessionStore.setState({ session: null, expiresAtMs: null, hasExpired: true });
+  useSessionStore.setState({ session: null, pendingSignInToken: null, expiresAtMs: null, hasExpired: true });
 }
 
 export function acknowledgeExpiry() {
@@ -62,12 +70,13 @@ export function endSession() {
   useSessionStore.setState(useSessionStore.getInitialState());
 }
 
-/** Loads the stored session, unless it has expired. */
+/** Loads the stored session, unless it has expired or has no token. */
 export async function restoreSession(tokenStorage) {
   const storedValue = await tokenStorage.getItem(STORAGE_KEY);
   if (storedValue) {
     const { session, expiresAtMs, cacheOwner } = JSON.parse(storedValue);
-    useSessionStore.setState(expiresAtMs > Date.now() ? { session, expiresAtMs, cacheOwner } : { cacheOwner });
+    const isUsable = session?.token && expiresAtMs > Date.now();
+    useSessionStore.setState(isUsable ? { session, expiresAtMs, cacheOwner } : { cacheOwner });
   }
 }
 

@@ -1,8 +1,14 @@
 import { i18n } from '../locales/i18n';
 import { createPersistedStore } from './createPersistedStore';
 
-/** `locale` is null until the user chooses one; the phone's language applies until then. */
-export const useSettingsStore = createPersistedStore({ name: 'settings', initialState: { locale: null } });
+/**
+ * The phone's language applies while `locale` is null. `isLocaleChosen` says that the current person chose it here;
+ * otherwise it came from a profile or from the previous person.
+ */
+export const useSettingsStore = createPersistedStore({
+  name: 'settings',
+  initialState: { locale: null, isLocaleChosen: false },
+});
 
 useSettingsStore.subscribe(({ locale }) => {
   if (locale) {
@@ -11,6 +17,16 @@ useSettingsStore.subscribe(({ locale }) => {
 });
 
 /** @param {'zh' | 'en'} locale */
-export function setLocale(locale) {
+export function chooseLocale(locale) {
+  useSettingsStore.setState({ locale, isLocaleChosen: true });
+}
+
+/** @param {'zh' | 'en'} locale */
+export function adoptProfileLocale(locale) {
   useSettingsStore.setState({ locale });
+}
+
+/** Keeps the language on screen, but out of the next member's profile. */
+export function clearLocaleChoice() {
+  useSettingsStore.setState({ isLocaleChosen: false });
 }

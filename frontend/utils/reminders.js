@@ -8,7 +8,7 @@ const HOUR_MS = 60 * 60 * 1000;
 const SCHEDULES = {
   ticket_due: { dayCounts: [3, 0], hour: 9, topic: 'payment', screen: 'Tickets' },
   fuel_fee_due: { dayCounts: [3, 0], hour: 9, topic: 'payment', screen: 'FuelFees' },
-  inspection_due: { dayCounts: [30, 7, 0], hour: 9, topic: 'inspection', screen: 'Member' },
+  inspection_due: { dayCounts: [30, 7, 0], hour: 9, topic: 'inspection', screen: 'Home' },
   appointment: { dayCounts: [1], hour: 19, topic: 'appointment', screen: 'Appointments' },
   birthday: { dayCounts: [0], hour: 9, topic: 'birthday', screen: 'Member' },
 };

@@ -6,6 +6,7 @@ const BANNER_STYLE = `position: fixed; inset: 12px 12px auto; z-index: 10000; pa
   white-space: pre-line`;
 
 let tapListener = null;
+const banners = new Set();
 
 const grantPermission = async () => localStorage.setItem(PERMISSION_KEY, 'granted');
 
@@ -15,10 +16,20 @@ const grantPermission = async () => localStorage.setItem(PERMISSION_KEY, 'grante
  */
 export const fakeNotifications = {
   getPermission: async () => localStorage.getItem(PERMISSION_KEY) ?? 'undecided',
-  requestPermission: grantPermission,
   openAppSettings: grantPermission,
   replaceReminders: async (reminders) => localStorage.setItem(REMINDERS_KEY, JSON.stringify(reminders)),
-  clearNotifications: async () => localStorage.removeItem(REMINDERS_KEY),
+
+  async requestPermission() {
+    if (localStorage.getItem(PERMISSION_KEY) !== 'blocked') {
+      await grantPermission();
+    }
+  },
+
+  async clearNotifications() {
+    localStorage.removeItem(REMINDERS_KEY);
+    banners.forEach((banner) => banner.remove());
+    banners.clear();
+  },
 
   async showNotification({ title, body, target }) {
     const banner = document.createElement('button');
@@ -28,6 +39,7 @@ export const fakeNotifications = {
       banner.remove();
       tapListener?.(target);
     });
+    banners.add(banner);
     document.body.append(banner);
     setTimeout(() => banner.remove(), BANNER_DURATION_MS);
   },

@@ -1,6 +1,7 @@
 import { createPushGateway } from '../../device/pushGateway';
 import { api } from '../../services/api';
 import { getMessage } from '../../services/messageService';
+import { getSummary } from '../../services/summaryService';
 import { useSessionStore } from '../../stores/sessionStore';
 
 // AUTHORITY_API_KEY in backend/dev/dev.env.
@@ -24,11 +25,15 @@ const SAMPLE_MESSAGES = {
 };
 
 /** A PushGateway without a socket. It delivers only what `emitMessage` sends. */
-export function createFakePushGateway({ notifications }) {
+export function createFakePushGateway(adapters) {
   let connectionListeners = null;
 
   function openConnection(namespacePath, auth, listeners) {
     connectionListeners = listeners;
+    getSummary().then(
+      ({ unreadCount }) => listeners.unreadCount(unreadCount),
+      () => {},
+    );
     return () => (connectionListeners = null);
   }
 
@@ -47,5 +52,5 @@ export function createFakePushGateway({ notifications }) {
     connectionListeners.message(await getMessage(record.id));
   }
 
-  return { ...createPushGateway({ notifications, openConnection }), emitMessage };
+  return { ...createPushGateway({ ...adapters, openConnection }), emitMessage };
 }

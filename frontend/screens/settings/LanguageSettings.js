@@ -3,7 +3,7 @@ import { OptionRow } from '../../components/OptionRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { LANGUAGE_NAMES } from '../../locales/i18n';
 import { useLocale } from '../../locales/useLocale';
-import { setLocale } from '../../stores/settingsStore';
+import { chooseLocale } from '../../stores/settingsStore';
 
 export function LanguageSettings() {
   const { t, locale: currentLocale } = useLocale();
@@ -16,7 +16,7 @@ export function LanguageSettings() {
             key={locale}
             title={name}
             isSelected={locale === currentLocale}
-            onPress={() => setLocale(locale)}
+            onPress={() => chooseLocale(locale)}
           />
         ))}
       </ListCard>

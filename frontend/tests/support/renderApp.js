@@ -20,6 +20,7 @@ async function resetMemory() {
   focusManager.setFocused(true);
   endSession();
   hideToast();
+  await i18n.changeLanguage('en');
   await resetStores(persistedStores);
   await AsyncStorage.clear();
   await Promise.all(storedEntries.map(([key, value]) => AsyncStorage.setItem(key, value)));
@@ -32,7 +33,8 @@ async function storeSession(credentials, tokenStorage) {
   stopPersisting();
 }
 
-async function launchApp({ device, path, locale = 'en' }) {
+/** Launches the app with what it has stored. */
+export async function launchApp({ device, path, locale = 'en' }) {
   await resetMemory();
   await i18n.changeLanguage(locale);
   Linking.getInitialURL.mockResolvedValue(path ? `luban://${path}` : null);
@@ -74,10 +76,14 @@ async function waitUntilCacheSaved() {
   await waitFor(async () => expect(await readAsyncStorage()).toContain(marker));
 }
 
-/** Kills the app and launches it again with what it has stored. */
-export async function restartApp(device, launchOptions) {
+export async function killApp() {
   await waitUntilCacheSaved();
   await screen.unmount();
+  await resetMemory();
+}
+
+export async function restartApp(device, launchOptions) {
+  await killApp();
   await launchApp({ device, ...launchOptions });
 }
 

@@ -4,14 +4,35 @@ import { createTestLocation } from './testLocation';
 import { testMap } from './testMap';
 import { createTestNotifications, createTestPushGateway } from './testNotifications';
 
+export function createTestTokenStorage() {
+  const values = new Map();
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => values.set(key, value),
+    removeItem: async (key) => values.delete(key),
+  };
+}
+
+export function createTestScreenLock(method = 'fingerprint') {
+  return { getMethod: jest.fn(async () => method), authenticateOwner: jest.fn(async () => 'unlocked') };
+}
+
 /** @returns {import('../../device/createDevice').Device} Mock adapters. A test replaces the ones that it drives. */
 export function createTestDevice() {
-  const secureValues = new Map();
   return {
+    backgroundTask: {
+      isAvailable: jest.fn(async () => true),
+      defineTask: jest.fn(),
+      registerTask: jest.fn(async () => {}),
+      unregisterTask: jest.fn(async () => {}),
+    },
+    backgroundTokenStorage: createTestTokenStorage(),
     calendar: createTestCalendar(),
     crashReporter: { reportError: jest.fn() },
     fileStorage: createTestFileStorage(),
     haptics: { notifySuccess: jest.fn(), notifyFailure: jest.fn() },
+    hardware: { getModelName: () => 'Pixel 9' },
     location: createTestLocation(),
     map: testMap,
     network: { subscribe: jest.fn(() => () => {}) },
@@ -19,6 +40,7 @@ export function createTestDevice() {
     paymentBrowser: { returnUrl: 'luban://payment', openPage: jest.fn() },
     pdfSharer: { sharePdf: jest.fn(), deletePdfs: jest.fn() },
     pushGateway: createTestPushGateway(),
-    tokenStorage: { getItem: (key) => secureValues.get(key), setItem: (key, value) => secureValues.set(key, value) },
+    screenLock: createTestScreenLock('none'),
+    tokenStorage: createTestTokenStorage(),
   };
 }

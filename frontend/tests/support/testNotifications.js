@@ -10,7 +10,7 @@ export function createTestNotifications({ permission = 'granted', launchTarget }
     reminders: [],
     getPermission: jest.fn(async () => permission),
     requestPermission: jest.fn(async () => {
-      notifications.getPermission.mockResolvedValue('granted');
+      notifications.getPermission.mockResolvedValue(permission === 'blocked' ? 'blocked' : 'granted');
     }),
     openAppSettings: jest.fn(),
     showNotification: jest.fn(),
@@ -32,5 +32,11 @@ export function createTestNotifications({ permission = 'granted', launchTarget }
 
 /** Creates a mock PushGateway that never connects. */
 export function createTestPushGateway() {
-  return { register: jest.fn(() => () => {}), onMessage: jest.fn(() => () => {}), setOptIn: jest.fn() };
+  return {
+    register: jest.fn(() => () => {}),
+    onMessage: jest.fn(() => () => {}),
+    setOptIn: jest.fn(),
+    startBackgroundChecks: jest.fn(),
+    stopBackgroundChecks: jest.fn(),
+  };
 }

@@ -1,0 +1,1 @@
+export const fakeHardware = { getModelName: () => 'Pixel 9' };

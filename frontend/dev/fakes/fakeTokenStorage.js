@@ -1,0 +1,6 @@
+/** Not encrypted. */
+export const fakeTokenStorage = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async (key) => localStorage.removeItem(key),
+};
