@@ -212,6 +212,14 @@ describe('bookings from the first release', () => {
     ]);
   });
 
+  it('gives each stored booking its own reference', async () => {
+    const lists = [await getAsMember('/appointments?period=upcoming'), await getAsMember('/appointments?period=past')];
+
+    const referenceNos = lists.flatMap(({ items }) => items.map(({ referenceNo }) => referenceNo));
+
+    expect([...new Set(referenceNos)]).toEqual(Array(3).fill(expect.stringMatching(/^\d{7}$/)));
+  });
+
   it('keeps the booked seat taken', async () => {
     expect(await listSlots()).toMatchObject([{ id: 'S-BOOKED', seatsLeft: 2 }]);
   });
