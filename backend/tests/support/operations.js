@@ -42,7 +42,7 @@ async function insertRecords(owner) {
     ticket: await insertTicket(ownership),
     payment: await openPayment(owner, [await insertTicket(ownership)]),
     appointment: await bookSlot(owner, await insertSlot()),
-    slot: await insertSlot({ type: 'inspection' }),
+    slot: await insertSlot({ type: 'inspection', slotStart: '2026-07-21 09:30' }),
     message: await insertMessage(ownership),
     coach: await reportCoach(),
     oldDevice: await createDevice(owner),
