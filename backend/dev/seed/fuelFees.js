@@ -37,9 +37,9 @@ const VEHICLES = [
     unpaidCount: index === 0 ? 2 : 1,
     isQuarterly: true,
   })),
-  ...BIG_FLEET_VEHICLES.map((vehicle) => ({
+  ...BIG_FLEET_VEHICLES.filter(({ kind }) => kind === 'car').map((vehicle) => ({
     ...vehicle,
-    amount: vehicle.kind === 'car' ? 6180 : 450,
+    amount: 6180,
     dueInDays: 24,
     periodCount: 1,
     unpaidCount: 1,
