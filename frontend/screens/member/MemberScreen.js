@@ -12,6 +12,7 @@ import { openScreen } from '../../navigation/navigationRef';
 import { useSession } from '../../stores/sessionStore';
 import { TabHeader } from '../shared/header/TabHeader';
 import { SignInCard } from '../signIn/SignInCard';
+import { AppointmentsRow } from './AppointmentsRow';
 import { ContactList } from './ContactList';
 import { IdentityCard } from './IdentityCard';
 import { MemberOverview } from './MemberOverview';
@@ -51,6 +52,7 @@ function GuestOverview({ session }) {
           subtitle={t('member.benefits')}
           onPress={() => openScreen('SignIn', { mode: 'member' })}
         />
+        {!session?.isForeignOrEntity && <AppointmentsRow />}
       </ListCard>
       <ContactList />
     </ScrollContent>

@@ -4,6 +4,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { SCREEN_ICONS } from '../../navigation/screenIcons';
+import { AppointmentsRow } from './AppointmentsRow';
 
 export function ServiceList({ canBookInspection, isRestricted }) {
   const { t } = useLocale();
@@ -11,6 +12,7 @@ export function ServiceList({ canBookInspection, isRestricted }) {
     <>
       <SectionHeader title={t('member.services')} />
       <ListCard>
+        {!isRestricted && <AppointmentsRow />}
         {canBookInspection && (
           <ListRow
             icon={SCREEN_ICONS.InspectionBooking}
