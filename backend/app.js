@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { createAccessMiddleware } from './src/middleware/access.js';
@@ -8,6 +9,9 @@ import { createOpenApiValidator } from './src/middleware/openApiValidator.js';
 import { createRequestLogger } from './src/middleware/requestLogger.js';
 import { createRouter } from './src/routes/index.js';
 import { createServices } from './src/services/index.js';
+
+// A smaller response saves too few packets to be worth the CPU time.
+const COMPRESSION_THRESHOLD = '4kb';
 
 /** @param {import('./src/services/index.js').Dependencies} dependencies */
 export function createApp(dependencies) {
@@ -20,8 +24,9 @@ export function createApp(dependencies) {
   app.set('etag', false);
   app.set('trust proxy', config.trustedProxyCount);
 
-  app.use(createRequestLogger(logger));
+  app.use(createRequestLogger({ logger, metricsService: services.metricsService }));
   app.use(helmet());
+  app.use(compression({ threshold: COMPRESSION_THRESHOLD }));
   app.use(disableCaching);
   // The API key is checked first, so that only the authority can make the server parse a large body.
   app.use('/authority', access.requireAuthority, parseRecordBatchBody);

@@ -1,11 +1,11 @@
-import { createLogger } from './src/config/logger.js';
+import { createBufferedDestination, createLogger } from './src/config/logger.js';
 import { loadServerConfig, readEnvironment } from './src/config/settings.js';
 import { createMailer } from './src/gateways/mailer.js';
 import { createPaymentGateway } from './src/gateways/paymentGateway.js';
 import { createListeningServer, startServer, stopOnSignals } from './src/startServer.js';
 
 const config = loadServerConfig(readEnvironment());
-const logger = createLogger({ level: config.logLevel });
+const logger = createLogger({ level: config.logLevel, destination: createBufferedDestination() });
 
 const server = startServer({
   httpServer: await createListeningServer(config),

@@ -609,6 +609,19 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/AssistantAnswer' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  /authority/metrics:
+    get:
+      operationId: getMetrics
+      summary: Returns this process's metrics for Prometheus
+      x-access: authority
+      security:
+        - authorityApiKey: []
+      responses:
+        '200':
+          description: The Prometheus text format. Each metric has a HELP line.
+          content: { text/plain: { schema: { type: string } } }
+        default: { $ref: '#/components/responses/Error' }
+
   /authority/{recordType}:
     get:
       operationId: exportRecords
@@ -632,7 +645,10 @@ paths:
     put:
       operationId: putRecords
       summary: Inserts or updates a batch of the authority's records, all or nothing
-      description: An invalid item gets 400 `invalid_records`, with its index, field and cause in `message`.
+      description: |
+        An invalid item gets 400 `invalid_records`, with its index, field and cause in `message`.
+        A body may have 10 MB and 100,000 values (else 413), and 16 levels of nesting (else 400).
+        While another import of the type is running, the batch gets 503: send it again after `Retry-After`.
       x-access: authority
       security:
         - authorityApiKey: []

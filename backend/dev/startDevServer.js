@@ -9,6 +9,8 @@ import { createDevConfig, GATEWAY_PATH } from './devConfig.js';
 import { createFakeMailer } from './fakeMailer.js';
 import { createFakePaymentGateway } from './fakePaymentGateway.js';
 import { createFaultInjector } from './faultInjector.js';
+import { requireLocalClient } from './localAccess.js';
+import { createSampleMessageRouter } from './sampleMessages.js';
 
 // The browser preview has another origin, so it can read only the response headers that are exposed.
 const PREVIEW_CORS_OPTIONS = { exposedHeaders: ['Session-Expires-In', 'Retry-After'] };
@@ -18,7 +20,7 @@ export async function startDevServer({ databaseUrl, host, port }) {
   const httpServer = await createListeningServer({ host, port });
   const config = createDevConfig({ databaseUrl, port: httpServer.address().port });
   const logger = createLogger({ level: 'warn', destination: pretty({ sync: true, ignore: 'pid,hostname' }) });
-  const gatewayDatabase = createDatabase(databaseUrl, logger);
+  const devToolDatabase = createDatabase(databaseUrl, logger);
 
   const server = startServer({
     httpServer,
@@ -28,15 +30,17 @@ export async function startDevServer({ databaseUrl, host, port }) {
     mailer: createFakeMailer(config.mailer),
     wrapApp: (app) =>
       express()
+        .use(['/authority', '/dev/faults'], requireLocalClient)
         .use(cors(PREVIEW_CORS_OPTIONS))
-        .use(GATEWAY_PATH, createFakePaymentGateway({ database: gatewayDatabase, config, logger }))
+        .use(GATEWAY_PATH, createFakePaymentGateway({ database: devToolDatabase, config, logger }))
+        .use(createSampleMessageRouter({ database: devToolDatabase, services: app.locals.services, config }))
         .use(createFaultInjector())
         .use(app),
   });
 
   async function shutDown() {
     await server.stop();
-    await closeDatabase(gatewayDatabase);
+    await closeDatabase(devToolDatabase);
   }
 
   let shutdownPromise;

@@ -8,7 +8,9 @@ import { systemClock } from './utils/time.js';
 
 // Longer than a proxy's usual 60 seconds, so that the server never closes a connection that the proxy is about to reuse.
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
-const SHUTDOWN_TIMEOUT_MS = 10_000;
+const REQUEST_DRAIN_TIMEOUT_MS = 9000;
+// Supervisors commonly send SIGKILL 10 seconds after SIGTERM.
+const EXIT_TIMEOUT_MS = 9500;
 const IDLE_CONNECTION_POLL_MS = 50;
 
 /** Binds the port before the app exists, so that a caller that passes port 0 can put the real port in its config. */
@@ -21,7 +23,7 @@ export async function createListeningServer({ host, port }) {
 async function closeHttpServer(httpServer) {
   // close() leaves a keep-alive connection open if it was serving a request at that moment.
   const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
-  const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), REQUEST_DRAIN_TIMEOUT_MS);
   await once(httpServer.close(), 'close');
   clearInterval(idleTimer);
   clearTimeout(timeoutTimer);
@@ -52,7 +54,13 @@ export function startServer({ httpServer, wrapApp = (app) => app, ...dependencie
   return { services, stop: () => (shutdownPromise ??= shutDown()) };
 }
 
+/** Ends the process with code 1 if it outlasts the timeout, as it does while a silent database keeps sockets open. */
 export function stopOnSignals(stop) {
-  process.on('SIGINT', stop);
-  process.on('SIGTERM', stop);
+  function handleSignal() {
+    setTimeout(() => process.exit(1), EXIT_TIMEOUT_MS).unref();
+    stop();
+  }
+
+  process.on('SIGINT', handleSignal);
+  process.on('SIGTERM', handleSignal);
 }

@@ -3,6 +3,7 @@ import express from 'express';
 import supertest from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createFaultInjector } from '../dev/faultInjector.js';
+import { requireLocalClient } from '../dev/localAccess.js';
 import { seedDatabase } from '../dev/seed/index.js';
 import { startDevServer } from '../dev/startDevServer.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/testLogins.js';
@@ -77,12 +78,47 @@ describe('the seed', () => {
   });
 });
 
+describe('requireLocalClient', () => {
+  function createClient(remoteAddress) {
+    function setRemoteAddress(request, response, next) {
+      Object.defineProperty(request.socket, 'remoteAddress', { value: remoteAddress });
+      next();
+    }
+    return supertest(express().use(setRemoteAddress, requireLocalClient, (request, response) => response.end()));
+  }
+
+  it.each([
+    ['::1', 200],
+    ['::ffff:127.0.0.1', 200],
+    ['::ffff:192.168.1.20', 403],
+  ])('responds to %s with %i, whatever X-Forwarded-For says', async (remoteAddress, expectedStatus) => {
+    const response = await createClient(remoteAddress).get('/').set('X-Forwarded-For', '127.0.0.1');
+
+    expect(response.status).toBe(expectedStatus);
+  });
+});
+
 describe('the dev server', () => {
-  it('exposes the session and retry headers to the browser preview', async () => {
+  async function startServerAndCreateClient() {
     const server = await startDevServer({ databaseUrl: config.databaseUrl, host: '127.0.0.1', port: 0 });
     onTestFinished(server.stop);
+    return supertest(server.config.publicUrl);
+  }
 
-    const response = await supertest(server.config.publicUrl).get('/health').set('Origin', 'http://localhost:8081');
+  it.each([
+    ['get', '/Authority/payments'],
+    ['put', '/authority/tickets'],
+    ['put', '/dev/faults'],
+  ])('serves %s %s only to a local client', async (method, path) => {
+    const client = await startServerAndCreateClient();
+
+    expect((await client[method](path).set('Origin', 'https://example.com')).status).toBe(403);
+  });
+
+  it('exposes the session and retry headers to the browser preview', async () => {
+    const client = await startServerAndCreateClient();
+
+    const response = await client.get('/health').set('Origin', 'http://localhost:8081');
 
     expect(response.headers).toMatchObject({
       'access-control-allow-origin': '*',

@@ -183,19 +183,19 @@ describe('the limit per IP address', () => {
     }
   }
 
-  it('rejects attempts after 100 failures, whatever X-Forwarded-For says', async () => {
-    await failWithDistinctUsernames(100);
+  it('rejects attempts after 100 failures, whatever X-Forwarded-For says, if no proxy is trusted', async () => {
+    const directClient = supertest(createTestApp({ config: { ...config, trustedProxyCount: 0 } }));
+    await failWithDistinctUsernames(100, directClient);
 
-    const response = await signInAsGuest(await insertPerson()).set('X-Forwarded-For', '192.0.2.2');
+    const response = await signInAsGuest(await insertPerson(), directClient).set('X-Forwarded-For', '192.0.2.2');
 
     expect(response).toMatchObject({ status: 429, body: { code: 'rate_limited' }, headers: { 'retry-after': '900' } });
   });
 
-  it('counts each client of a trusted proxy separately', async () => {
-    const proxiedClient = supertest(createTestApp({ config: { ...config, trustedProxyCount: 1 } }));
-    await failWithDistinctUsernames(100, proxiedClient);
+  it('counts each client of a loopback proxy separately by default', async () => {
+    await failWithDistinctUsernames(100);
 
-    const response = await signInAsGuest(await insertPerson(), proxiedClient).set('X-Forwarded-For', '192.0.2.2');
+    const response = await signInAsGuest(await insertPerson()).set('X-Forwarded-For', '192.0.2.2');
 
     expect(response.status).toBe(201);
   });

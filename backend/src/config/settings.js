@@ -1,6 +1,7 @@
 import dotenv from 'dotenv';
 import { cleanEnv, email, host, makeValidator, port, str, url } from 'envalid';
 import { DEFAULT_DATABASE_TIMEOUT_MS } from '../db/database.js';
+import { isLoopback } from '../utils/loopback.js';
 
 const APP_RETURN_URL = 'luban://payment';
 const MAIL_SENDER_NAME = '路伴 Luban';
@@ -32,7 +33,11 @@ const SERVER_SETTINGS = {
   HOST: host({ default: '127.0.0.1' }),
   PORT: port({ default: 3000 }),
   PUBLIC_URL: url(),
-  TRUSTED_PROXY_COUNT: defineCountSetting({ default: 0 }),
+  TRUSTED_PROXY_COUNT: defineCountSetting({
+    default: undefined,
+    requiredWhen: ({ HOST }) => !isLoopback(HOST ?? ''),
+    desc: 'the number of reverse proxies, required when HOST is not a loopback address',
+  }),
   LOG_LEVEL: str({ choices: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' }),
   AUTHORITY_API_KEY: defineSecretSetting(),
   PAYMENT_GATEWAY_URL: url(),
@@ -67,7 +72,8 @@ export function loadServerConfig(environment) {
     host: settings.HOST,
     port: settings.PORT,
     publicUrl: settings.PUBLIC_URL.replace(/\/$/, ''),
-    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    // Only a proxy on this machine can reach a loopback HOST.
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT ?? 1,
     logLevel: settings.LOG_LEVEL,
     authorityApiKey: settings.AUTHORITY_API_KEY,
     paymentGateway: { url: settings.PAYMENT_GATEWAY_URL, apiKey: settings.PAYMENT_GATEWAY_API_KEY },

@@ -1,7 +1,14 @@
+import { allowPublicCaching } from '../middleware/caching.js';
+
+// The response includes the live queues.
+const OFFICES_MAX_AGE_SECONDS = 15;
+
 export function createOfficeController({ officeService, announcementService }) {
   return {
     async listOffices(request, response) {
-      response.json({ items: await officeService.listOffices() });
+      const items = await officeService.listOffices();
+      allowPublicCaching(response, OFFICES_MAX_AGE_SECONDS);
+      response.json({ items });
     },
 
     async listAnnouncements(request, response) {

@@ -1,9 +1,14 @@
+import { allowPublicCaching } from '../middleware/caching.js';
+
+const BANK_MAX_AGE_SECONDS = 60;
+
 export function createQuestionController({ questionService }) {
   return {
     async getQuestionBank(request, response) {
       const { version, ...bankKey } = request.query;
       const { bank, gzippedJson } = await questionService.getBank(bankKey);
 
+      allowPublicCaching(response, BANK_MAX_AGE_SECONDS);
       response.vary('Accept-Encoding');
       if (version === bank.version) {
         response.status(204).end();

@@ -41,3 +41,8 @@ export async function runWithDatabase(databaseUrl, callback) {
 export function runTransaction(database, callback, { workload = 'request' } = {}) {
   return database.$client.runTransaction(callback, workload);
 }
+
+/** Has the timeout of a job, since the rows can be many. */
+export async function deleteRowsInJob(database, table, condition) {
+  await runTransaction(database, (transaction) => transaction.delete(table).where(condition), { workload: 'job' });
+}

@@ -15,7 +15,7 @@ const MAX_RETRY_DELAY_MS = 800;
 // With the notification listener, transactions hold at most 7 connections, so 3 are always left for single statements.
 const WORKLOAD_LIMITS = {
   request: { concurrency: 3, timeoutFactor: 1 },
-  import: { concurrency: 2, timeoutFactor: 3 },
+  import: { concurrency: 2, timeoutFactor: 2 },
   job: { concurrency: 1, timeoutFactor: 60 },
 };
 
@@ -86,9 +86,9 @@ export class ServerPool extends CommandPool {
     });
     this.timeoutMs = timeoutMs;
     this.#queues = new Map(
-      Object.entries(WORKLOAD_LIMITS).map(([name, { concurrency }]) => [
+      Object.entries(WORKLOAD_LIMITS).map(([name, { concurrency, timeoutFactor }]) => [
         name,
-        createBoundedQueue({ name, concurrency, maxWaitMs: timeoutMs }),
+        createBoundedQueue({ name, concurrency, maxWaitMs: timeoutMs * timeoutFactor }),
       ]),
     );
   }

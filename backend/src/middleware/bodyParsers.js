@@ -1,4 +1,5 @@
 import express from 'express';
+import { assertWithinJsonLimits } from './jsonLimits.js';
 
 // PostgreSQL cannot store a NUL character.
 function rejectNulCharacter(key, value) {
@@ -15,4 +16,7 @@ function storeRawBody(request, response, rawBody) {
 
 export const parseJsonBody = express.json({ limit: '100kb', reviver: rejectNulCharacter, verify: storeRawBody });
 
-export const parseRecordBatchBody = express.json({ limit: '10mb' });
+export const parseRecordBatchBody = express.json({
+  limit: '10mb',
+  verify: (request, response, rawBody) => assertWithinJsonLimits(rawBody),
+});

@@ -1,4 +1,5 @@
 import { between, eq, sql } from 'drizzle-orm';
+import { createBatchLoader, isInBatch } from '../db/batchLoader.js';
 import { coaches } from '../db/schema/index.js';
 import { createNotFoundError } from '../utils/apiError.js';
 import { filterByPlate, getPlateSearchKey } from '../utils/plates.js';
@@ -24,6 +25,12 @@ export function createCoachService({ database }) {
     .where(eq(storedSearchKey, sql.placeholder('searchKey')))
     .prepare('select_coaches_by_key');
 
+  const selectCoachesByPlate = database
+    .select()
+    .from(coaches)
+    .where(isInBatch(coaches.plate))
+    .prepare('select_coaches_by_plate');
+
   async function findCoach(plate) {
     const matches = filterByPlate(await selectCoachesByKey.execute({ searchKey: getPlateSearchKey(plate) }), plate);
     return matches.length === 1 ? matches[0] : undefined;
@@ -31,6 +38,9 @@ export function createCoachService({ database }) {
 
   return {
     findCoach,
+
+    /** Takes a plate as it is stored. */
+    loadCoach: createBatchLoader(selectCoachesByPlate, 'plate'),
 
     async getCoach(plate) {
       const coach = await findCoach(plate);

@@ -13,6 +13,7 @@ import { createHealthService } from './healthService.js';
 import { createLicenceService } from './licenceService.js';
 import { createMessageService } from './messages/messageService.js';
 import { createReminderService } from './messages/reminderService.js';
+import { createMetricsService } from './metricsService.js';
 import { createOfficeService } from './officeService.js';
 import { createLedgerMetricsService } from './payments/ledgerMetricsService.js';
 import { createOrderService } from './payments/orderService.js';
@@ -81,7 +82,7 @@ export function createServices({ database, paymentGateway, mailer, clock, logger
   });
   const reconciliationService = createReconciliationService({ database, clock, logger, orderService });
   const refundService = createRefundService({ database });
-  const ledgerMetricsService = createLedgerMetricsService({ database, refundService });
+  const ledgerMetricsService = createLedgerMetricsService({ database, clock, config, logger });
 
   const profileService = createProfileService({ database });
   const messageService = createMessageService({ database });
@@ -110,6 +111,8 @@ export function createServices({ database, paymentGateway, mailer, clock, logger
     appointmentService,
   });
 
+  const metricsService = createMetricsService({ database, clock, logger, ledgerMetricsService });
+
   return {
     announcementService,
     appointmentService,
@@ -124,6 +127,7 @@ export function createServices({ database, paymentGateway, mailer, clock, logger
     ledgerMetricsService,
     licenceService,
     messageService,
+    metricsService,
     officeService,
     orderService,
     paymentService,

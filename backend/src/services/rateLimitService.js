@@ -1,5 +1,6 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { and, eq, lte, not, sql } from 'drizzle-orm';
+import { deleteRowsInJob } from '../db/database.js';
 import { rateLimits } from '../db/schema/index.js';
 import { computeHmac } from '../utils/crypto.js';
 
@@ -63,7 +64,7 @@ export function createRateLimitService({ database, clock, config }) {
     },
 
     async deleteExpiredCounters() {
-      await database.delete(rateLimits).where(lte(rateLimits.resetAt, clock.now()));
+      await deleteRowsInJob(database, rateLimits, lte(rateLimits.resetAt, clock.now()));
     },
   };
 }

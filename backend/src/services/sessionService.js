@@ -1,6 +1,7 @@
-import DataLoader from 'dataloader';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, getTableColumns, lte, sql } from 'drizzle-orm';
+import { createBatchLoader, isInBatch } from '../db/batchLoader.js';
+import { deleteRowsInJob } from '../db/database.js';
 import { devices, people, sessions } from '../db/schema/index.js';
 import { generateToken, hashToken } from '../utils/crypto.js';
 import { MINUTE_MS } from '../utils/time.js';
@@ -42,7 +43,6 @@ function prepareSessionInsert(database) {
   return database.insert(sessions).select(newSession).prepare('insert_session');
 }
 
-/** The requests of one event loop iteration share one query. Nothing is cached: each lookup reads the table. */
 function createSessionLoader(database) {
   const selectSessions = database
     .select(getTableColumns(sessions))
@@ -51,22 +51,15 @@ function createSessionLoader(database) {
       people,
       and(eq(people.userRef, sessions.userRef), eq(people.credentialVersion, sessions.credentialVersion)),
     )
-    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .where(isInBatch(sessions.tokenHash))
     .prepare('select_sessions');
-
-  async function loadSessions(tokenHashes) {
-    const rows = await selectSessions.execute({ tokenHashes });
-    const sessionsByHash = new Map(rows.map((session) => [session.tokenHash, session]));
-    return tokenHashes.map((tokenHash) => sessionsByHash.get(tokenHash));
-  }
-
-  return new DataLoader(loadSessions, { cache: false, batchScheduleFn: setImmediate });
+  return createBatchLoader(selectSessions, 'tokenHash');
 }
 
 export function createSessionService({ database, clock }) {
   const insertSession = prepareSessionInsert(database);
   const hasTokenHash = eq(sessions.tokenHash, sql.placeholder('tokenHash'));
-  const sessionLoader = createSessionLoader(database);
+  const loadSession = createSessionLoader(database);
   const updateExpiry = database
     .update(sessions)
     .set({ expiresAt: sql.placeholder('expiresAt') })
@@ -86,7 +79,7 @@ export function createSessionService({ database, clock }) {
     /** @returns {Promise<Session | null>} null if `token` is unknown or expired. */
     async findSession(token, { shouldExtend = false } = {}) {
       const now = clock.now();
-      const session = await sessionLoader.load(hashToken(token));
+      const session = await loadSession(hashToken(token));
       if (!session || session.expiresAt <= now) {
         return null;
       }
@@ -109,7 +102,7 @@ export function createSessionService({ database, clock }) {
     },
 
     async deleteExpiredSessions() {
-      await database.delete(sessions).where(lte(sessions.expiresAt, clock.now()));
+      await deleteRowsInJob(database, sessions, lte(sessions.expiresAt, clock.now()));
     },
   };
 }

@@ -17,12 +17,13 @@ export const coachNamespace = {
   },
 
   async handleConnection(socket, { coachService }) {
-    socket.emit('coach', await coachService.getCoach(socket.data.room));
+    socket.emit('coach', await coachService.loadCoach(socket.data.room));
   },
 
-  async handleNotification(namespace, plate, { coachService }) {
-    if (namespace.adapter.rooms.has(plate)) {
-      namespace.local.to(plate).emit('coach', await coachService.getCoach(plate));
-    }
+  getNotifiedRoom: (plate) => plate,
+
+  async handleNotification(sockets, plate, { coachService }) {
+    const coach = await coachService.loadCoach(plate);
+    sockets.forEach((socket) => socket.emit('coach', coach));
   },
 };

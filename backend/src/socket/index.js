@@ -12,8 +12,10 @@ import { memberNamespace } from './memberNamespace.js';
  *   unvalidated `auth`. Without a room the connection is refused.
  * @property {(socket: import('socket.io').Socket, services: object) => Promise<void>} [handleConnection] The socket
  *   has joined `socket.data.room`.
- * @property {(namespace: import('socket.io').Namespace, payload: string, services: object) => Promise<void>} handleNotification
- *   Runs in every server process, so it must emit through `namespace.local`.
+ * @property {(payload: string) => string} getNotifiedRoom
+ * @property {(sockets: import('socket.io').Socket[], payload: string, services: object) => Promise<void>} handleNotification
+ *   Receives the room's sockets in this process. One import can cause thousands of calls, and a restart thousands of
+ *   connections, so every handler reads through a batch loader.
  */
 
 /** @type {SocketNamespace[]} */

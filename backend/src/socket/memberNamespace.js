@@ -34,13 +34,11 @@ export const memberNamespace = {
     socket.emit('unreadCount', await services.messageService.countUnreadMessages(socket.data.room));
   },
 
-  async handleNotification(namespace, payload, services) {
-    const { userRef, messageId } = JSON.parse(payload);
-    const room = namespace.local.to(userRef);
-    const sockets = await room.fetchSockets();
-    if (sockets.length > 0) {
-      await Promise.all(sockets.map((socket) => disconnectIfSessionEnded(socket, services)));
-      room.emit('message', await services.messageService.getMessage(userRef, messageId));
-    }
+  getNotifiedRoom: (payload) => JSON.parse(payload).userRef,
+
+  async handleNotification(sockets, payload, services) {
+    const message = await services.messageService.loadMessage(JSON.parse(payload).messageId);
+    await Promise.all(sockets.map((socket) => disconnectIfSessionEnded(socket, services)));
+    sockets.filter((socket) => socket.connected).forEach((socket) => socket.emit('message', message));
   },
 };

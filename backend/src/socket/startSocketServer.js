@@ -29,6 +29,21 @@ function addNamespace(io, { path, findRoom, handleConnection }, { services, logE
     });
 }
 
+/** If the delivery fails, the room's clients reconnect and so catch up. */
+async function deliverNotification(io, { channel, payload }, services) {
+  const definition = SOCKET_NAMESPACES.find((candidate) => candidate.channel === channel);
+  const sockets = await io.of(definition.path).in(definition.getNotifiedRoom(payload)).fetchSockets();
+  if (sockets.length === 0) {
+    return;
+  }
+  try {
+    await definition.handleNotification(sockets, payload, services);
+  } catch (error) {
+    sockets.forEach(closeTransport);
+    throw error;
+  }
+}
+
 /** Serves the namespaces over WebSocket. Call it after `httpServer` has its request listener, which socket.io wraps. */
 export function startSocketServer({ httpServer, database, services, logger }) {
   const logError = (error) => logger.error({ error }, 'socket operation failed');
@@ -45,10 +60,7 @@ export function startSocketServer({ httpServer, database, services, logger }) {
     database,
     logger,
     channels: SOCKET_NAMESPACES.map(({ channel }) => channel),
-    onNotification({ channel, payload }) {
-      const { path, handleNotification } = SOCKET_NAMESPACES.find((definition) => definition.channel === channel);
-      handleNotification(io.of(path), payload, services).catch(logError);
-    },
+    onNotification: (notification) => deliverNotification(io, notification, services).catch(logError),
     // Sockets that are already connected may have missed a notification. They catch up when they reconnect.
     onListening: () => SOCKET_NAMESPACES.forEach(({ path }) => io.of(path).sockets.forEach(closeTransport)),
   });

@@ -52,6 +52,51 @@ describe('bill reminders', () => {
   });
 });
 
+describe('several items with the same date', () => {
+  it.each([
+    [insertTicket, { amount: 900, dueDate: '2026-07-20' }, '3 tickets are due soon', '3 張罰單即將到期'],
+    [insertFuelFee, { amount: 900, dueDate: '2026-07-20' }, '3 fuel fees are due soon', '3 筆公路養管費即將到期'],
+    [insertVehicle, { nextInspection: '2026-07-20' }, '3 inspections are coming up', '3 輛車的驗車日快到了'],
+  ])('share one reminder (%#)', async (insertRecord, fields, titleEn, title) => {
+    const client = await createMemberClient();
+    for (const plate of ['ABC-0001', 'ABC-0002', 'ABC-0003']) {
+      await insertRecord({ ownerRef: client.userRef, plate, ...fields });
+    }
+
+    expect(await runJobAndListReminders(client)).toMatchObject([{ title, titleEn }]);
+  });
+
+  it('are totalled without those that are settled', async () => {
+    const client = await createMemberClient();
+    for (const fields of [{ amount: 600 }, { amount: 1200 }, { amount: 900, paidAt: TODAY }]) {
+      await insertTicket({ ownerRef: client.userRef, dueDate: '2026-07-20', ...fields });
+    }
+
+    expect(await runJobAndListReminders(client)).toMatchObject([
+      { bodyEn: 'NT$1,800 in total is due on 20 July 2026. The fines may rise after that.' },
+    ]);
+  });
+
+  it('get no second reminder when another is added', async () => {
+    const client = await createMemberClient();
+    await insertTicket({ ownerRef: client.userRef, dueDate: '2026-07-20' });
+    await reminderJob.run(services);
+
+    await insertTicket({ ownerRef: client.userRef, dueDate: '2026-07-20' });
+
+    expect(await runJobAndListReminders(client)).toHaveLength(1);
+  });
+});
+
+it('creates one reminder for each date and kind', async () => {
+  const client = await createMemberClient();
+  await insertTicket({ ownerRef: client.userRef, dueDate: '2026-07-20' });
+  await insertTicket({ ownerRef: client.userRef, dueDate: '2026-07-21' });
+  await insertFuelFee({ ownerRef: client.userRef, dueDate: '2026-07-21' });
+
+  expect(await runJobAndListReminders(client)).toHaveLength(3);
+});
+
 describe('inspection reminders', () => {
   it.each([
     [0, { nextInspection: '2026-07-14' }],

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createReminderRules } from '../../src/services/messages/reminderRules.js';
 import { renderMessage } from '../../src/services/messages/renderMessage.js';
 
@@ -16,12 +16,15 @@ const PARAMS = {
 
 const renderGeneratedMessage = (type, params) => renderMessage({ type, params, title: null });
 
-it.each(createReminderRules(new Date()))('renders $type from the params that its rule stores', (rule) => {
-  const params = Object.fromEntries(Object.keys(rule.params ?? {}).map((name) => [name, PARAMS[name]]));
+describe.each([1, 2])('with an itemCount of %i', (itemCount) => {
+  it.each(createReminderRules(new Date()))('renders $type from the params that its rule stores', (rule) => {
+    const values = { ...PARAMS, itemCount };
+    const params = Object.fromEntries(Object.keys(rule.params ?? {}).map((name) => [name, values[name]]));
 
-  const texts = Object.values(renderGeneratedMessage(rule.type, params)).join('\n');
+    const texts = Object.values(renderGeneratedMessage(rule.type, params)).join('\n');
 
-  expect(texts).not.toMatch(/\{\{|\$t\(|\.title|\.body/);
+    expect(texts).not.toMatch(/\{\{|\$t\(|\.title|\.body/);
+  });
 });
 
 it('describes an appointment in both languages', () => {

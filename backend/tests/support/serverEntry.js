@@ -4,13 +4,13 @@ import { createLogger } from '../../src/config/logger.js';
 import { loadServerConfig } from '../../src/config/settings.js';
 import { createMailer } from '../../src/gateways/mailer.js';
 import { createPaymentGateway } from '../../src/gateways/paymentGateway.js';
-import { createListeningServer, startServer } from '../../src/startServer.js';
+import { createListeningServer, startServer, stopOnSignals } from '../../src/startServer.js';
 
 const config = loadServerConfig(process.env);
 const httpServer = await createListeningServer({ host: '127.0.0.1', port: 0 });
 let currentTime;
 
-startServer({
+const server = startServer({
   httpServer,
   config,
   clock: { now: () => new Date(currentTime) },
@@ -18,6 +18,7 @@ startServer({
   paymentGateway: createPaymentGateway(config.paymentGateway),
   mailer: createMailer(config.mailer),
 });
+stopOnSignals(server.stop);
 
 const tasks = [...cron.getTasks().values()];
 await Promise.all(tasks.map((task) => task.stop()));

@@ -3,10 +3,18 @@ import { once } from 'node:events';
 import supertest from 'supertest';
 import { afterAll, beforeEach, onTestFinished } from 'vitest';
 import { createDevEnvironment } from '../../dev/devConfig.js';
+import { createListeningServer } from '../../src/startServer.js';
 import { clock } from './clock.js';
 import { config } from './testApp.js';
 
 export const POLL_OPTIONS = { timeout: 15_000 };
+
+export async function findFreePort() {
+  const httpServer = await createListeningServer({ host: '127.0.0.1', port: 0 });
+  const { port } = httpServer.address();
+  await once(httpServer.close(), 'close');
+  return port;
+}
 
 /** The process uses the test file's database and fake payment gateway, unless `settings` names others. */
 async function forkServer(settings) {
@@ -41,6 +49,11 @@ async function forkServer(settings) {
     getOutput: () => output,
     synchronizeClock: () => sendCommand(),
     runJob: (jobName) => sendCommand({ jobName }),
+    /** Returns the exit code. */
+    async terminate() {
+      child.kill('SIGTERM');
+      return (await exit)[0];
+    },
     async kill() {
       child.kill('SIGKILL');
       await exit;

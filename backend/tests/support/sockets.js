@@ -5,8 +5,14 @@ import { createListeningServer } from '../../src/startServer.js';
 import { database, logger, services } from './testApp.js';
 
 /** `payloads` collects the payload of every event, and `errors` the message of every refusal. */
-export function connectSocket(namespaceUrl, auth) {
-  const socket = io(namespaceUrl, { auth, transports: ['websocket'], forceNew: true, reconnectionDelay: 20 });
+export function connectSocket(namespaceUrl, auth, options) {
+  const socket = io(namespaceUrl, {
+    auth,
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelay: 20,
+    ...options,
+  });
   const payloads = [];
   const errors = [];
   socket.onAny((eventName, payload) => payloads.push(payload));

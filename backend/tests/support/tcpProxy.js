@@ -8,8 +8,8 @@ const DEFAULT_POSTGRES_PORT = 5432;
 export async function startTcpProxy(targetUrl) {
   const url = new URL(targetUrl);
   const target = { host: url.hostname, port: Number(url.port) || DEFAULT_POSTGRES_PORT, noDelay: true };
-  const clientSockets = new Set();
-  let isAvailable = true;
+  const connections = new Set();
+  let connectionFault;
   let interceptor;
 
   function handleChunk(connection) {
@@ -23,27 +23,25 @@ export async function startTcpProxy(targetUrl) {
   }
 
   function handleConnection(clientSocket) {
-    if (!isAvailable) {
-      clientSocket.destroy();
-      return;
-    }
     const targetSocket = connect(target).on('error', () => clientSocket.destroy());
     targetSocket.pipe(clientSocket);
-    clientSockets.add(clientSocket);
+    connections.add({ clientSocket, targetSocket });
     clientSocket
       .on('data', (chunk) => handleChunk({ chunk, clientSocket, targetSocket }))
       .on('error', () => {})
       .on('close', () => targetSocket.end().resume());
+    connectionFault?.({ clientSocket, targetSocket });
   }
 
-  function startOutage() {
-    isAvailable = false;
-    clientSockets.forEach((socket) => socket.destroy());
-    clientSockets.clear();
+  function startFault(fault) {
+    connectionFault = fault;
+    connections.forEach((connection) => fault(connection));
   }
+
+  const startOutage = () => startFault(dropRequest);
 
   function clearFaults() {
-    isAvailable = true;
+    connectionFault = undefined;
     interceptor = undefined;
   }
 
@@ -60,6 +58,8 @@ export async function startTcpProxy(targetUrl) {
     url: url.href,
     /** Drops every connection, and each new one until `clearFaults`. */
     startOutage,
+    /** Forwards nothing more on any connection, or on a new one until `clearFaults`, and closes none. */
+    startSilence: () => startFault(silenceConnection),
     clearFaults,
     /** Calls `handler({ chunk, clientSocket, targetSocket })` instead of forwarding the next chunk that has `text`. */
     interceptOnce(text, handler) {
@@ -69,6 +69,11 @@ export async function startTcpProxy(targetUrl) {
 }
 
 export const dropRequest = ({ clientSocket }) => clientSocket.destroy();
+
+export function silenceConnection({ clientSocket, targetSocket }) {
+  targetSocket.unpipe(clientSocket);
+  clientSocket.pause();
+}
 
 export function dropResponse({ chunk, clientSocket, targetSocket }) {
   targetSocket.unpipe(clientSocket);

@@ -2,10 +2,7 @@ import { createPushGateway } from '../../device/pushGateway';
 import { api } from '../../services/api';
 import { getMessage } from '../../services/messageService';
 import { getSummary } from '../../services/summaryService';
-import { useSessionStore } from '../../stores/sessionStore';
 
-// AUTHORITY_API_KEY in backend/dev/dev.env.
-const AUTHORITY_HEADERS = { Authorization: 'Bearer dev-authority-api-key' };
 const EVENT_DELAY_MS = 7 * 24 * 60 * 60 * 1000;
 
 const SAMPLE_MESSAGES = {
@@ -46,9 +43,8 @@ export function createFakePushGateway(adapters) {
     if (!connectionListeners) {
       throw new Error('The push gateway is not registered; sign in as a member first');
     }
-    const { userRef } = useSessionStore.getState().session;
-    const record = { id: `fake-${Date.now()}`, ownerRef: userRef, ...SAMPLE_MESSAGES[sampleName] };
-    await api.put('/authority/messages', { items: [record] }, { headers: AUTHORITY_HEADERS });
+    const record = { id: `fake-${Date.now()}`, ...SAMPLE_MESSAGES[sampleName] };
+    await api.post('/dev/messages', record);
     connectionListeners.message(await getMessage(record.id));
   }
 

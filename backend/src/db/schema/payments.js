@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   foreignKey,
   index,
   integer,
@@ -119,3 +120,10 @@ export const ledgerChanges = pgTable(
     index('ledger_changes_updated_at_index').on(table.updatedAt),
   ],
 );
+
+/** At most one row: the cached totals of the unpaid refunds, for the metrics. */
+export const refundTotals = pgTable('refund_totals', {
+  refundCount: integer().notNull(),
+  amount: bigint({ mode: 'number' }).notNull(),
+  expiresAt: timestamptz().primaryKey(),
+});

@@ -1,4 +1,5 @@
 import { and, count, desc, eq, getTableColumns, not, sql } from 'drizzle-orm';
+import { createBatchLoader, isInBatch } from '../../db/batchLoader.js';
 import { messages } from '../../db/schema/index.js';
 import { createNotFoundError } from '../../utils/apiError.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
@@ -19,11 +20,17 @@ export function createMessageService({ database }) {
     .orderBy(desc(messages.receivedAt), desc(messages.id))
     .limit(PAGE_SIZE + 1)
     .prepare('select_messages');
-  const selectUnreadCount = database
-    .select({ unreadCount: count() })
+  const selectUnreadCounts = database
+    .select({ ownerRef, unreadCount: count() })
     .from(messages)
-    .where(isOwnedAndUnread)
-    .prepare('select_unread_message_count');
+    .where(and(isInBatch(ownerRef), not(messages.read)))
+    .groupBy(ownerRef)
+    .prepare('select_unread_message_counts');
+  const loadUnreadCount = createBatchLoader(selectUnreadCounts, 'ownerRef');
+  const loadMessageRow = createBatchLoader(
+    selectMessages(isInBatch(messages.id)).prepare('select_messages_by_id'),
+    'id',
+  );
 
   async function getMessage(userRef, id) {
     const [message] = await selectMessage.execute({ userRef, id });
@@ -36,14 +43,18 @@ export function createMessageService({ database }) {
   return {
     getMessage,
 
+    /** Does not check the owner: `id` must come from the database, never from a client. */
+    async loadMessage(id) {
+      return renderMessage(await loadMessageRow(id));
+    },
+
     async listMessages(userRef, { cursor }) {
       const rows = await selectPage.execute({ userRef, ...decodeCursor(cursor) });
       return createPage(rows.map(renderMessage), (message) => [message.receivedAt, message.id]);
     },
 
     async countUnreadMessages(userRef) {
-      const [{ unreadCount }] = await selectUnreadCount.execute({ userRef });
-      return unreadCount;
+      return (await loadUnreadCount(userRef))?.unreadCount ?? 0;
     },
 
     async updateMessage(userRef, id, changes) {

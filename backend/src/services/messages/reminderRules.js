@@ -1,4 +1,4 @@
-import { and, between, eq, gt, isNull, lt, sql } from 'drizzle-orm';
+import { and, between, count, eq, gt, isNull, lt, min, sql, sum } from 'drizzle-orm';
 import { appointments, offices, slots, vehicles } from '../../db/schema/index.js';
 import { getNextBirthday } from '../../utils/birthday.js';
 import { addCalendarDays, getTaipeiDate, TAIPEI_OFFSET } from '../../utils/time.js';
@@ -10,10 +10,41 @@ import { getEventStart } from './insertMessages.js';
 const BILL_REMINDER_DAY_COUNT = 7;
 const LEAP_DAY = '2000-02-29';
 
+/**
+ * @typedef {import('./insertMessages.js').MessageRule & { recordTypes?: string[] }} ReminderRule
+ *   With `recordTypes`, the rule runs again only on a new day, or after an import has changed people or one of them.
+ */
+
+/**
+ * Returns a rule with one message for all the rows of `source` that have the same owner and `date`.
+ * `aggregates` are the message's params, besides `itemCount`.
+ */
+function createDateRule({ source, ownerRef, date, condition, aggregates, ...properties }) {
+  const paramEntries = Object.entries({ itemCount: count(), ...aggregates });
+  const paramColumns = paramEntries.map(([name, value]) => sql`${value} as ${sql.identifier(name)}`);
+  const eventStart = getEventStart(sql`batch.date`);
+  return {
+    source: sql`(
+      select ${ownerRef} as owner_ref, ${date} as date, ${sql.join(paramColumns, sql`, `)}
+      from ${source} where ${condition} group by 1, 2
+    ) batch`,
+    // Matches by date, not by ID: stored reminders include those that have the ID of a single bill or vehicle.
+    condition: sql`not exists (
+      select from messages
+      where owner_ref = batch.owner_ref and event_start = ${eventStart} and starts_with(id, ${`${properties.type}-`})
+    )`,
+    ownerRef: sql`batch.owner_ref`,
+    key: [sql`batch.date`],
+    params: Object.fromEntries(paramEntries.map(([name]) => [name, sql`batch.${sql.identifier(name)}`])),
+    eventStart,
+    ...properties,
+  };
+}
+
 function createBillRule(billType, properties, today) {
   const { name, table, keyField } = billType;
   const { ledger, fields } = deriveBillState(billType, table.ownerRef);
-  return {
+  return createDateRule({
     type: `${name}_due`,
     source: sql`${table} cross join lateral ${ledger}`,
     condition: and(
@@ -21,28 +52,32 @@ function createBillRule(billType, properties, today) {
       gt(fields.balance, 0),
     ),
     ownerRef: table.ownerRef,
-    key: [table[keyField], table.dueDate],
-    params: { [keyField]: table[keyField], plate: table.plate, balance: fields.balance, dueDate: table.dueDate },
-    eventStart: getEventStart(table.dueDate),
+    date: table.dueDate,
+    aggregates: {
+      [keyField]: min(table[keyField]),
+      plate: min(table.plate),
+      balance: sum(fields.balance),
+      dueDate: table.dueDate,
+    },
     ...properties,
-  };
+  });
 }
 
 function createInspectionRule(today) {
-  return {
+  return createDateRule({
     type: 'inspection_due',
+    recordTypes: ['vehicles'],
     source: vehicles,
     condition: and(
       between(vehicles.nextInspection, today, addCalendarDays(today, INSPECTION_NOTICE_DAY_COUNT)),
       isNull(vehicles.voidedAt),
     ),
     ownerRef: vehicles.ownerRef,
-    key: [vehicles.kind, vehicles.plate, vehicles.nextInspection],
+    date: vehicles.nextInspection,
+    aggregates: { plate: min(vehicles.plate), nextInspection: vehicles.nextInspection },
     isNationalOnly: true,
-    params: { plate: vehicles.plate, nextInspection: vehicles.nextInspection },
-    eventStart: getEventStart(vehicles.nextInspection),
     screen: 'InspectionBooking',
-  };
+  });
 }
 
 function createAppointmentRule({ condition, ...properties }, now) {
@@ -76,6 +111,7 @@ function createAppointmentRules(now, today) {
     },
     {
       type: 'appointment_withdrawn',
+      recordTypes: ['slots'],
       condition: eq(appointments.cancellationReason, 'slot_withdrawn'),
     },
   ];
@@ -87,6 +123,7 @@ function createBirthdayRule(today) {
   const birthDays = getNextBirthday(LEAP_DAY, today) === today ? [day, 29] : [day];
   return {
     type: 'birthday',
+    recordTypes: [],
     source: sql`(
       select user_ref from people
       where extract(month from birth_date) = ${month} and extract(day from birth_date) in ${birthDays}
@@ -101,13 +138,17 @@ function createBirthdayRule(today) {
  * Each rule selects what is still ahead at `now`, not what changed since the previous run. So a run after downtime
  * creates the reminders that were missed and none that are outdated.
  *
- * @returns {import('./insertMessages.js').MessageRule[]}
+ * @returns {ReminderRule[]}
  */
 export function createReminderRules(now) {
   const today = getTaipeiDate(now);
   return [
-    createBillRule(TICKET, { screen: 'Tickets' }, today),
-    createBillRule(FUEL_FEE, { screen: 'FuelFees', isNationalOnly: true }, today),
+    createBillRule(TICKET, { recordTypes: ['tickets', 'refunds'], screen: 'Tickets' }, today),
+    createBillRule(
+      FUEL_FEE,
+      { recordTypes: ['fuel-fees', 'refunds'], screen: 'FuelFees', isNationalOnly: true },
+      today,
+    ),
     createInspectionRule(today),
     ...createAppointmentRules(now, today),
     createBirthdayRule(today),

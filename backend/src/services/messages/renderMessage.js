@@ -3,9 +3,10 @@ import { getTranslator } from '../../locales/i18n.js';
 const translateToChinese = getTranslator('zh', 'messages');
 const translateToEnglish = getTranslator('en', 'messages');
 
-/** Chinese has one plural form, so i18next's `count` cannot select the text for a single ticket. */
+/** Chinese has one plural form, so i18next's `count` cannot select the text for a single item. */
 function getTextKey(type, params) {
-  return type === 'ticket_new' && params.ticketCount > 1 ? 'ticket_new_batch' : type;
+  const itemCount = type === 'ticket_new' ? params.ticketCount : params.itemCount;
+  return itemCount > 1 ? `${type}_batch` : type;
 }
 
 /** Replaces each param that has an English version with it, as `offence` with `offenceEn`. */

@@ -20,38 +20,43 @@ function buildRefundPrefilter({ table, keyField }) {
   )`;
 }
 
-export function createRefundService({ database }) {
-  /** `buildCondition` takes the column that holds the payer. */
-  function prepareQueries(name, buildCondition) {
-    const itemQueries = BILL_TYPES.map((billType) => {
-      const condition = and(
-        buildCondition(paymentItems.payerRef),
-        eq(paymentItems.status, 'succeeded'),
-        buildRefundPrefilter(billType),
-        gt(deriveItemState(billType).unpaidRefund, 0),
-      );
-      return selectPaymentItems(database, billType, condition).prepare(`${name}_of_${billType.name}s`);
-    });
-    const isUnpaidCharge = and(
-      buildCondition(unmatchedCharges.payerRef),
-      gt(unmatchedCharges.amount, sql`refund.amount`),
+/** `buildCondition` takes the column that holds the payer. */
+function prepareQueries(database, name, buildCondition) {
+  const itemQueries = BILL_TYPES.map((billType) => {
+    const condition = and(
+      buildCondition(paymentItems.payerRef),
+      eq(paymentItems.status, 'succeeded'),
+      buildRefundPrefilter(billType),
+      gt(deriveItemState(billType).unpaidRefund, 0),
     );
-    return [...itemQueries, selectUnmatchedCharges(database, isUnpaidCharge).prepare(`${name}_of_unmatched_charges`)];
-  }
+    return selectPaymentItems(database, billType, condition).prepare(`${name}_of_${billType.name}s`);
+  });
+  const isUnpaidCharge = and(
+    buildCondition(unmatchedCharges.payerRef),
+    gt(unmatchedCharges.amount, sql`refund.amount`),
+  );
+  return [...itemQueries, selectUnmatchedCharges(database, isUnpaidCharge).prepare(`${name}_of_unmatched_charges`)];
+}
 
-  const payerQueries = prepareQueries('select_payer_refunds', (payerRef) => eq(payerRef, sql.placeholder('payerRef')));
-  const totalQueries = prepareQueries('select_all_refunds', () => sql`true`);
+const convertToRefund = (row) => ({ paymentId: row.paymentId, amount: row.refundDue - row.refundedAmount });
 
-  async function executeQueries(queries, parameters) {
-    const rowGroups = await Promise.all(queries.map((query) => query.execute(parameters)));
-    return rowGroups.flat().map((row) => ({ paymentId: row.paymentId, amount: row.refundDue - row.refundedAmount }));
-  }
+/** Like `listUnpaidRefunds`, for all people. It reads every payment. */
+export async function listAllUnpaidRefunds(transaction) {
+  const queries = prepareQueries(transaction, 'select_all_refunds', () => sql`true`);
+  const rowGroups = await Array.fromAsync(queries, (query) => query.execute());
+  return rowGroups.flat().map(convertToRefund);
+}
+
+export function createRefundService({ database }) {
+  const payerQueries = prepareQueries(database, 'select_payer_refunds', (payerRef) =>
+    eq(payerRef, sql.placeholder('payerRef')),
+  );
 
   return {
     /** Returns `{ paymentId, amount }` for each of the person's export rows with a refund that is due and not yet paid. */
-    listUnpaidRefunds: (payerRef) => executeQueries(payerQueries, { payerRef }),
-
-    /** The same for all people. It reads every payment. */
-    listAllUnpaidRefunds: () => executeQueries(totalQueries),
+    async listUnpaidRefunds(payerRef) {
+      const rowGroups = await Promise.all(payerQueries.map((query) => query.execute({ payerRef })));
+      return rowGroups.flat().map(convertToRefund);
+    },
   };
 }
