@@ -33,6 +33,8 @@ export class CommandPool extends pg.Pool {
       connectionTimeoutMillis: timeoutMs,
       keepAlive: true,
       keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+      // From a few thousand bills on, compiling the ledger's expressions takes longer than evaluating them.
+      options: '-c jit=off',
       ...options,
     });
     // Without these listeners a dropped connection ends the process. A client in use also rejects its query.
