@@ -1,5 +1,6 @@
 import { createBufferedDestination, createLogger } from './src/config/logger.js';
 import { loadServerConfig, readEnvironment } from './src/config/settings.js';
+import { createEvidenceGateway } from './src/gateways/evidenceGateway.js';
 import { createMailer } from './src/gateways/mailer.js';
 import { createPaymentGateway } from './src/gateways/paymentGateway.js';
 import { createListeningServer, startServer, stopOnSignals } from './src/startServer.js';
@@ -11,6 +12,7 @@ const server = startServer({
   httpServer: await createListeningServer(config),
   paymentGateway: createPaymentGateway(config.paymentGateway),
   mailer: createMailer(config.mailer),
+  evidenceGateway: config.evidence && createEvidenceGateway(config.evidence),
   config,
   logger,
 });

@@ -31,11 +31,11 @@ module.exports = {
     // A backup would copy the cached personal records off the phone.
     allowBackup: false,
     // Added by the project template or by libraries, and not used by the app.
+    // WRITE_EXTERNAL_STORAGE stays, because expo-image-picker's camera needs it on Android 9 and older.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'com.google.android.c2dm.permission.RECEIVE',
     ],
     adaptiveIcon: {
@@ -50,6 +50,14 @@ module.exports = {
     'expo-localization',
     'expo-web-browser',
     ['expo-calendar', { calendarPermission: nativeTexts.ios.NSCalendarsUsageDescription, remindersPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: nativeTexts.ios.NSCameraUsageDescription,
+        photosPermission: nativeTexts.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', enableRemoteNotifications: false }],
     ['expo-local-authentication', { faceIDPermission: nativeTexts.ios.NSFaceIDUsageDescription }],
     'expo-secure-store',

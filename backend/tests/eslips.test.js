@@ -2,10 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { eslips } from '../src/db/schema/index.js';
 import { insertFuelFee } from './support/bills.js';
 import { createGuestClient } from './support/clients.js';
+import { decodeCode39 } from './support/images.js';
 import { database, logEntries, mailer } from './support/testApp.js';
 import { insertVehicle } from './support/vehicles.js';
 
 const EMAIL = 'driver@example.com';
+
+const BARCODES = { barcode1: '150831K6A', barcode2: '0000123456789012', barcode3: '0831AB000006180' };
 
 const requestEslip = (client, fields) => client.post('/eslip').send({ plate: 'ABC-1234', email: EMAIL, ...fields });
 const getSentMessage = () => mailer.sendMail.mock.lastCall[0];
@@ -40,6 +43,33 @@ describe('the e-slip email', () => {
     await requestEslip(client, { kind: 'car' });
 
     expect(getSentMessage().text).not.toContain(otherFee.id);
+  });
+
+  it('has inline barcodes that an independent reader decodes', async () => {
+    const { client } = await setUpFuelFee(BARCODES);
+
+    await requestEslip(client);
+
+    const { html, attachments } = getSentMessage();
+    const inlineImages = attachments.filter(({ cid }) => html.includes(`src="cid:${cid}"`));
+    const values = await Promise.all(inlineImages.map(({ content }) => decodeCode39(content)));
+    expect(values).toEqual(Object.values(BARCODES));
+  });
+
+  it('has no barcodes for an overdue fee', async () => {
+    const { client } = await setUpFuelFee({ ...BARCODES, dueDate: '2026-06-30' });
+
+    await requestEslip(client);
+
+    expect(getSentMessage().attachments).toEqual([]);
+  });
+
+  it("escapes a bill's number in its HTML", async () => {
+    const { client } = await setUpFuelFee({ id: '<b>1' });
+
+    await requestEslip(client);
+
+    expect(getSentMessage().html).toContain('&lt;b&gt;1');
   });
 
   it('is in Chinese by default', async () => {
@@ -77,6 +107,18 @@ describe('POST /eslip', () => {
 
     expect(response).toMatchObject({ status: 201, body: { status: 'failed' } });
     expect(await database.select().from(eslips)).toMatchObject([{ status: 'failed' }]);
+  });
+
+  it.each([
+    ['an unknown mailbox', { command: 'RCPT TO', responseCode: 550 }, 'recipient_rejected'],
+    ['greylisting', { command: 'RCPT TO', responseCode: 451 }, 'mail_unavailable'],
+    ['a refused sender', { command: 'MAIL FROM', responseCode: 550 }, 'mail_unavailable'],
+    ['an outage', { command: 'CONN' }, 'mail_unavailable'],
+  ])('gives the failureReason for %s', async (_case, errorFields, failureReason) => {
+    const { client } = await setUpFuelFee();
+    mailer.sendMail.mockRejectedValue(Object.assign(new Error('SMTP failure'), errorFields));
+
+    expect((await requestEslip(client)).body).toMatchObject({ failureReason });
   });
 
   it('logs a delivery failure without the recipient', async () => {

@@ -1,5 +1,7 @@
+import { photoPicker } from '../device/photoPicker';
 import { createPushGateway } from '../device/pushGateway';
 import { fakeBackgroundTask } from './fakes/fakeBackgroundTask';
+import { fakeBrightness } from './fakes/fakeBrightness';
 import { fakeCalendar } from './fakes/fakeCalendar';
 import { fakeFileStorage } from './fakes/fakeFileStorage';
 import { fakeHardware } from './fakes/fakeHardware';
@@ -8,6 +10,7 @@ import { fakeNetwork } from './fakes/fakeNetwork';
 import { fakeNotifications } from './fakes/fakeNotifications';
 import { fakePaymentBrowser } from './fakes/fakePaymentBrowser';
 import { fakePdfSharer } from './fakes/fakePdfSharer';
+import { createFakePhotoStorage } from './fakes/fakePhotoStorage';
 import { fakeScreenLock } from './fakes/fakeScreenLock';
 import { fakeTokenStorage } from './fakes/fakeTokenStorage';
 import { fakeMap } from './fakes/map/fakeMap';
@@ -21,6 +24,7 @@ export function createBrowserDevice() {
   };
   return {
     ...pushAdapters,
+    brightness: fakeBrightness,
     calendar: fakeCalendar,
     crashReporter: { reportError: console.error },
     fileStorage: fakeFileStorage,
@@ -31,6 +35,9 @@ export function createBrowserDevice() {
     network: fakeNetwork,
     paymentBrowser: fakePaymentBrowser,
     pdfSharer: fakePdfSharer,
+    // Its libraries work in a browser, where both pickers open the file dialog.
+    photoPicker,
+    photoStorage: createFakePhotoStorage(window.localStorage),
     pushGateway: createPushGateway(pushAdapters),
     screenLock: fakeScreenLock,
     tokenStorage: fakeTokenStorage,

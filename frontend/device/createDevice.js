@@ -1,4 +1,5 @@
 import { backgroundTask } from './backgroundTask';
+import { brightness } from './brightness';
 import { calendar } from './calendar';
 import { createCrashReporter } from './crashReporter';
 import { fileStorage } from './fileStorage';
@@ -10,6 +11,8 @@ import { network } from './network';
 import { notifications } from './notifications';
 import { paymentBrowser } from './paymentBrowser';
 import { pdfSharer } from './pdfSharer';
+import { photoPicker } from './photoPicker';
+import { photoStorage } from './photoStorage';
 import { createPushGateway } from './pushGateway';
 import { screenLock } from './screenLock';
 import { backgroundTokenStorage, tokenStorage } from './tokenStorage';
@@ -21,6 +24,7 @@ export function createDevice({ sentryDsn }) {
   return {
     backgroundTask,
     backgroundTokenStorage,
+    brightness,
     calendar,
     crashReporter: createCrashReporter(sentryDsn),
     fileStorage,
@@ -32,6 +36,8 @@ export function createDevice({ sentryDsn }) {
     notifications,
     paymentBrowser,
     pdfSharer,
+    photoPicker,
+    photoStorage,
     pushGateway: createPushGateway({ notifications, backgroundTask, backgroundTokenStorage }),
     screenLock,
     tokenStorage,

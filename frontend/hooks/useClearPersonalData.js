@@ -2,12 +2,13 @@ import { useDevice } from '../device/DeviceContext';
 import { abortPendingWrites } from '../services/api';
 import { removePersonalQueries } from '../services/queryClient';
 import { personalStores, resetStores } from '../stores';
+import { clearDriverId } from '../stores/driverIdStorage';
 import { eraseBirthdayGreetings } from '../stores/promptStore';
 import { useForgetDevice } from './useRememberedDevices';
 
 /** Returns the one function that erases everything the phone holds about a person. */
 export function useClearPersonalData() {
-  const { notifications, pdfSharer } = useDevice();
+  const { notifications, pdfSharer, photoStorage, tokenStorage } = useDevice();
   const forgetDevice = useForgetDevice();
 
   return async function clearPersonalData(keptStores = []) {
@@ -18,6 +19,8 @@ export function useClearPersonalData() {
       removePersonalQueries(),
       resetStores(personalStores.filter((store) => !keptStores.includes(store))),
       pdfSharer.deletePdfs(),
+      photoStorage.deleteAllPhotos(),
+      clearDriverId(tokenStorage),
       notifications.clearNotifications(),
     ]);
   };

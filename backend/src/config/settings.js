@@ -46,6 +46,7 @@ const SERVER_SETTINGS = {
   SMTP_URL: url(),
   MAIL_FROM: email(),
 };
+const EVIDENCE_SETTINGS = { EVIDENCE_URL: url(), EVIDENCE_API_KEY: defineSecretSetting() };
 
 /** Returns the process's environment variables, completed from the `.env` file in the working directory. */
 export function readEnvironment() {
@@ -64,6 +65,11 @@ export function loadRecordConfig(environment) {
   return { databaseUrl: settings.DATABASE_URL, nationalIdHmacKey: settings.NATIONAL_ID_HMAC_KEY };
 }
 
+function loadEvidenceConfig(environment) {
+  const settings = cleanEnv(environment, EVIDENCE_SETTINGS);
+  return { url: settings.EVIDENCE_URL, apiKey: settings.EVIDENCE_API_KEY };
+}
+
 export function loadServerConfig(environment) {
   const settings = cleanEnv(environment, SERVER_SETTINGS);
   return {
@@ -79,6 +85,7 @@ export function loadServerConfig(environment) {
     paymentGateway: { url: settings.PAYMENT_GATEWAY_URL, apiKey: settings.PAYMENT_GATEWAY_API_KEY },
     paymentCallbackSecret: settings.PAYMENT_CALLBACK_SECRET,
     mailer: { smtpUrl: settings.SMTP_URL, from: { name: MAIL_SENDER_NAME, address: settings.MAIL_FROM } },
+    evidence: environment.EVIDENCE_URL ? loadEvidenceConfig(environment) : null,
     isAllowedReturnUrl: (returnUrl) => returnUrl === APP_RETURN_URL,
     shouldValidateResponses: false,
   };

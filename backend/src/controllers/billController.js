@@ -1,15 +1,36 @@
-export function createBillController({ ticketService, fuelFeeService }) {
+import { pipeline } from 'node:stream/promises';
+
+// The app cancels a photo's transfer whenever the user leaves its screen.
+function ignoreClientAbort(error) {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+    throw error;
+  }
+}
+
+export function createBillController({ ticketDetailService, fuelFeeService, barcodeService }) {
   return {
     async listTickets(request, response) {
-      response.json(await ticketService.listBills(request.session.userRef, request.query));
+      response.json(await ticketDetailService.listTickets(request.session.userRef, request.query));
     },
 
     async getTicket(request, response) {
-      response.json(await ticketService.getBill(request.session.userRef, request.params.ticketNo));
+      response.json(await ticketDetailService.getTicket(request.session, request.params.ticketNo));
+    },
+
+    async getTicketPhoto(request, response) {
+      const abortController = new AbortController();
+      response.once('close', () => abortController.abort());
+      const photo = await ticketDetailService.openPhoto(
+        request.session.userRef,
+        request.params,
+        abortController.signal,
+      );
+      await pipeline(photo.stream, response.type(photo.contentType)).catch(ignoreClientAbort);
     },
 
     async listFuelFees(request, response) {
-      response.json(await fuelFeeService.listBills(request.session.userRef, request.query));
+      const page = await fuelFeeService.listBills(request.session.userRef, request.query);
+      response.json({ ...page, items: await barcodeService.addBarcodes(fuelFeeService.billType, page.items) });
     },
   };
 }

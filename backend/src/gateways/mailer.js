@@ -2,7 +2,7 @@ import { createTransport } from 'nodemailer';
 
 /**
  * @typedef {object} Mailer
- * @property {(message: { to: string, subject: string, text: string }) => Promise<unknown>} sendMail Rejects unless the
+ * @property {(message: import('nodemailer').SendMailOptions) => Promise<unknown>} sendMail Rejects unless the
  *   message was accepted for delivery.
  */
 

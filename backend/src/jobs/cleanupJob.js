@@ -2,9 +2,10 @@
 export const cleanupJob = {
   name: 'cleanup',
   schedule: '*/10 * * * *',
-  async run({ sessionService, deviceService, rateLimitService }) {
+  async run({ attachmentService, sessionService, deviceService, rateLimitService }) {
     await sessionService.deleteExpiredSessions();
     await deviceService.deleteExpiredDevices();
     await rateLimitService.deleteExpiredCounters();
+    await attachmentService.deleteExpiredAttachments();
   },
 };

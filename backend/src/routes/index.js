@@ -15,6 +15,7 @@ import { addProfileRoutes } from './profileRoutes.js';
 import { addQuestionRoutes } from './questionRoutes.js';
 import { addSessionRoutes } from './sessionRoutes.js';
 import { addSummaryRoutes } from './summaryRoutes.js';
+import { addTicketRequestRoutes } from './ticketRequestRoutes.js';
 import { addVehicleRoutes } from './vehicleRoutes.js';
 
 /**
@@ -50,6 +51,7 @@ export function createRouter(context) {
   addQuestionRoutes(router, context);
   addSessionRoutes(router, context);
   addSummaryRoutes(router, context);
+  addTicketRequestRoutes(router, context);
   addVehicleRoutes(router, context);
   return router;
 }

@@ -3,6 +3,7 @@ import { createAppointmentService } from './appointments/appointmentService.js';
 import { createBookingService } from './appointments/bookingService.js';
 import { createSlotService } from './appointments/slotService.js';
 import { createAssistantService } from './assistant/assistantService.js';
+import { createBarcodeService } from './barcodeService.js';
 import { createBillService } from './bills/billService.js';
 import { FUEL_FEE, TICKET } from './bills/billTypes.js';
 import { createCoachService } from './coachService.js';
@@ -26,6 +27,10 @@ import { createRateLimitService } from './rateLimitService.js';
 import { createSessionService } from './sessionService.js';
 import { createSignInService } from './signInService.js';
 import { createSummaryService } from './summary/summaryService.js';
+import { createAttachmentService } from './tickets/attachmentService.js';
+import { createFilingService } from './tickets/filingService.js';
+import { createTicketDetailService } from './tickets/ticketDetailService.js';
+import { createTicketRequestService } from './tickets/ticketRequestService.js';
 import { createVehicleService } from './vehicleService.js';
 
 /**
@@ -33,13 +38,14 @@ import { createVehicleService } from './vehicleService.js';
  * @property {import('../db/database.js').Database} database
  * @property {ReturnType<import('../gateways/paymentGateway.js').createPaymentGateway>} paymentGateway
  * @property {import('../gateways/mailer.js').Mailer} mailer
+ * @property {ReturnType<import('../gateways/evidenceGateway.js').createEvidenceGateway>} [evidenceGateway]
  * @property {import('../utils/time.js').Clock} clock
  * @property {import('pino').Logger} logger
  * @property {ReturnType<import('../config/settings.js').loadServerConfig>} config
  */
 
 /** @param {Dependencies} dependencies */
-export function createServices({ database, paymentGateway, mailer, clock, logger, config }) {
+export function createServices({ database, paymentGateway, mailer, evidenceGateway, clock, logger, config }) {
   const healthService = createHealthService({ database });
   const questionService = createQuestionService({ database });
   const officeService = createOfficeService({ database });
@@ -68,7 +74,27 @@ export function createServices({ database, paymentGateway, mailer, clock, logger
 
   const ticketService = createBillService(TICKET, { database, clock });
   const fuelFeeService = createBillService(FUEL_FEE, { database, clock });
-  const eslipService = createEslipService({ database, clock, logger, mailer, vehicleService, fuelFeeService });
+  const barcodeService = createBarcodeService({ database });
+  const eslipService = createEslipService({
+    database,
+    clock,
+    logger,
+    mailer,
+    vehicleService,
+    fuelFeeService,
+    barcodeService,
+  });
+
+  const attachmentService = createAttachmentService({ database, clock });
+  const ticketRequestService = createTicketRequestService({ database, clock });
+  const ticketDetailService = createTicketDetailService({
+    database,
+    evidenceGateway,
+    ticketService,
+    ticketRequestService,
+    barcodeService,
+  });
+  const filingService = createFilingService({ database, clock, config, ticketDetailService, ticketRequestService });
 
   const orderService = createOrderService({ database, paymentGateway, clock, config, logger });
   const paymentService = createPaymentService({
@@ -117,11 +143,14 @@ export function createServices({ database, paymentGateway, mailer, clock, logger
     announcementService,
     appointmentService,
     assistantService,
+    attachmentService,
+    barcodeService,
     bookingService,
     coachService,
     deviceService,
     deviceUpdateService,
     eslipService,
+    filingService,
     fuelFeeService,
     healthService,
     ledgerMetricsService,
@@ -141,6 +170,8 @@ export function createServices({ database, paymentGateway, mailer, clock, logger
     signInService,
     slotService,
     summaryService,
+    ticketDetailService,
+    ticketRequestService,
     ticketService,
     vehicleService,
   };

@@ -4,11 +4,13 @@ import express from 'express';
 import supertest from 'supertest';
 import { afterAll, beforeEach, inject, vi } from 'vitest';
 import { createApp } from '../../app.js';
-import { createDevConfig, GATEWAY_PATH } from '../../dev/devConfig.js';
+import { createDevConfig, EVIDENCE_PATH, GATEWAY_PATH } from '../../dev/devConfig.js';
 import { copyDatabase, dropDatabase, generateTestDatabaseUrl } from '../../dev/devDatabase.js';
+import { createFakeEvidenceServer } from '../../dev/fakeEvidenceServer.js';
 import { createFakePaymentGateway } from '../../dev/fakePaymentGateway.js';
 import { createLogger } from '../../src/config/logger.js';
 import { closeDatabase, createDatabase } from '../../src/db/database.js';
+import { createEvidenceGateway } from '../../src/gateways/evidenceGateway.js';
 import { createPaymentGateway } from '../../src/gateways/paymentGateway.js';
 import { createListeningServer } from '../../src/startServer.js';
 import { clock } from './clock.js';
@@ -43,12 +45,17 @@ export const mailer = { sendMail: vi.fn() };
 /** Creates another app on the same database, as a second server process would. */
 export function createTestApp(overrides) {
   const paymentGateway = createPaymentGateway(config.paymentGateway);
-  return createApp({ database, paymentGateway, mailer, clock, logger, config, ...overrides });
+  const evidenceGateway = createEvidenceGateway(config.evidence);
+  return createApp({ database, paymentGateway, mailer, evidenceGateway, clock, logger, config, ...overrides });
 }
 
 const app = createTestApp();
 const fakeGateway = createFakePaymentGateway({ database, config, logger });
-httpServer.on('request', express().use(GATEWAY_PATH, gatewayInterceptor, fakeGateway).use(app));
+const fakeEvidenceServer = createFakeEvidenceServer({ database, config });
+httpServer.on(
+  'request',
+  express().use(GATEWAY_PATH, gatewayInterceptor, fakeGateway).use(EVIDENCE_PATH, fakeEvidenceServer).use(app),
+);
 
 export const { services } = app.locals;
 

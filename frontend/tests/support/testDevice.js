@@ -1,8 +1,10 @@
+import { fakeBrightness } from '../../dev/fakes/fakeBrightness';
 import { createTestCalendar } from './testCalendar';
 import { createTestFileStorage } from './testFileStorage';
 import { createTestLocation } from './testLocation';
 import { testMap } from './testMap';
 import { createTestNotifications, createTestPushGateway } from './testNotifications';
+import { createTestPhotoPicker, createTestPhotoStorage } from './testPhotos';
 
 export function createTestTokenStorage() {
   const values = new Map();
@@ -28,6 +30,7 @@ export function createTestDevice() {
       unregisterTask: jest.fn(async () => {}),
     },
     backgroundTokenStorage: createTestTokenStorage(),
+    brightness: fakeBrightness,
     calendar: createTestCalendar(),
     crashReporter: { reportError: jest.fn() },
     fileStorage: createTestFileStorage(),
@@ -39,6 +42,8 @@ export function createTestDevice() {
     notifications: createTestNotifications(),
     paymentBrowser: { returnUrl: 'luban://payment', openPage: jest.fn() },
     pdfSharer: { sharePdf: jest.fn(), deletePdfs: jest.fn() },
+    photoPicker: createTestPhotoPicker(),
+    photoStorage: createTestPhotoStorage(),
     pushGateway: createTestPushGateway(),
     screenLock: createTestScreenLock('none'),
     tokenStorage: createTestTokenStorage(),

@@ -1,18 +1,31 @@
 import { eq, sql } from 'drizzle-orm';
 import { eslips } from '../../db/schema/index.js';
 import { createApiError } from '../../utils/apiError.js';
+import { FUEL_FEE } from '../bills/billTypes.js';
 import { matchVehicleByPlate } from '../vehicleService.js';
 import { buildEslipMessage } from './eslipMessage.js';
 
-export function createEslipService({ database, clock, logger, mailer, vehicleService, fuelFeeService }) {
+// SMTP replies. Any other refusal, such as a denied relay or greylisting, is no fault of the address.
+const UNKNOWN_MAILBOX_CODES = [501, 550, 551, 553];
+
+export function createEslipService({
+  database,
+  clock,
+  logger,
+  mailer,
+  vehicleService,
+  fuelFeeService,
+  barcodeService,
+}) {
   async function sendMessage(message) {
     try {
       await mailer.sendMail(message);
-      return 'sent';
+      return { status: 'sent' };
     } catch ({ code, command, responseCode }) {
       // The error's message is not logged, because an SMTP response can quote the recipient.
       logger.warn({ code, command, responseCode }, 'e-slip delivery failed');
-      return 'failed';
+      const isRecipientRejected = command === 'RCPT TO' && UNKNOWN_MAILBOX_CODES.includes(responseCode);
+      return { status: 'failed', failureReason: isRecipientRejected ? 'recipient_rejected' : 'mail_unavailable' };
     }
   }
 
@@ -31,18 +44,24 @@ export function createEslipService({ database, clock, logger, mailer, vehicleSer
         throw createApiError(409, 'nothing_due', `plate ${plate} has no fuel fee with status "unpaid" or "overdue"`);
       }
 
+      const message = await buildEslipMessage(
+        { kind, plate },
+        await barcodeService.addBarcodes(FUEL_FEE, dueFees),
+        locale,
+      );
+
       // Recorded first, so that the request survives a crash during the delivery.
       const eslip = { kind, plate, email, requestedAt: clock.now() };
       const [{ id }] = await database
         .insert(eslips)
         .values({ ...eslip, ownerRef: userRef, status: 'failed' })
         .returning({ id: eslips.id });
-      const status = await sendMessage({ to: email, ...buildEslipMessage({ kind, plate }, dueFees, locale) });
+      const { status, failureReason } = await sendMessage({ to: email, ...message });
       await database
         .update(eslips)
         .set({ status, updatedAt: sql`now()` })
         .where(eq(eslips.id, id));
-      return { id, ...eslip, status };
+      return { id, ...eslip, status, failureReason };
     },
   };
 }

@@ -23,6 +23,7 @@ export function renderMessage({ type, params, ...message }) {
   const englishParams = getEnglishParams(params);
   return {
     ...message,
+    requestId: params.requestId,
     title: translateToChinese(`${textKey}.title`, params),
     titleEn: translateToEnglish(`${textKey}.title`, englishParams),
     body: translateToChinese(`${textKey}.body`, params),
