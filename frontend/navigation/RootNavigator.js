@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { useSessionTimeout } from '../hooks/useSessionTimeout';
 import { useLocale } from '../locales/useLocale';
-import { MemberEffects } from '../screens/member/MemberEffects';
+import { AppEffects } from '../screens/app/AppEffects';
 import { extendSessionIfDue } from '../services/sessionExtension';
 import { recordUserActivity } from '../services/userActivity';
 import { useColors } from '../theme/useColors';
@@ -67,7 +67,7 @@ export function RootNavigator() {
           {renderRoutes(Stack.Screen, STACK_ROUTES, t)}
         </Stack.Navigator>
       </NavigationContainer>
-      {isReady && <MemberEffects />}
+      {isReady && <AppEffects />}
     </View>
   );
 }

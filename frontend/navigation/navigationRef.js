@@ -13,3 +13,8 @@ export function openScreen(name, params) {
     navigationRef.navigate(name, params);
   }
 }
+
+/** Discards every screen and tab state, so that the next person starts at Home. `keptRoutes` stay open above it. */
+export function resetToHome(...keptRoutes) {
+  navigationRef.resetRoot({ index: keptRoutes.length, routes: [{ name: 'Tabs' }, ...keptRoutes] });
+}

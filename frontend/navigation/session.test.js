@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { App } from '../App';
 import { getSessionToken, useSessionStore } from '../stores/sessionStore';
 import { insertForeignResident, insertPerson, insertTicket } from '../tests/support/records';
 import {
+  killApp,
   readAsyncStorage,
   renderApp,
   restartApp,
@@ -11,6 +14,7 @@ import {
   setServerFault,
 } from '../tests/support/renderApp';
 import { pressButton, pressTab, submitGuestForm } from '../tests/support/userActions';
+import { navigationRef, openScreen } from './navigationRef';
 
 const MINUTE_MS = 60 * 1000;
 
@@ -114,8 +118,35 @@ it("erases one person's cache when another signs in", async () => {
 
   await submitGuestForm(nextPerson);
 
-  expect(await screen.findByText('No outstanding tickets')).toBeOnTheScreen();
+  await screen.findByText('Nothing to pay');
   expect(await readAsyncStorage()).not.toContain(ticket.ticketNo);
+});
+
+it("starts another person at Home, with none of the last person's screens behind it", async () => {
+  await renderTicketList();
+  await act(() => openScreen('Points'));
+  await returnFromBackground(30 * MINUTE_MS);
+
+  await submitGuestForm(await insertPerson());
+
+  await screen.findByText('Nothing to pay');
+  expect([navigationRef.getCurrentRoute().name, navigationRef.canGoBack()]).toEqual(['Home', false]);
+});
+
+it('restores the session only once a launch in the background reaches the foreground', async () => {
+  const { device } = await renderTicketList();
+  await killApp();
+  const getItem = jest.spyOn(device.tokenStorage, 'getItem').mockRejectedValue(new Error('The phone is locked'));
+  const { currentState } = AppState;
+  AppState.currentState = 'background';
+  AppState.addEventListener.mockClear();
+  await render(<App apiUrl={process.env.TEST_API_URL} device={device} />);
+
+  getItem.mockRestore();
+  AppState.currentState = currentState;
+  await act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+  expect(await screen.findByText('Illegal parking')).toBeOnTheScreen();
 });
 
 it('caches the tickets without the ID number or the token', async () => {

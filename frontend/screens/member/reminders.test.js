@@ -86,3 +86,12 @@ it('keeps the reminders when the session expires', async () => {
   await screen.findByRole('button', { name: 'Sign in' });
   expect(listReminderScreens(device)).toEqual(SCHEDULED_SCREENS);
 });
+
+it("schedules a guest's reminders", async () => {
+  const guest = await insertPerson();
+  await insertTicket(guest, { dueDate: getRelativeDate(20) });
+
+  const device = await renderApp({ guest });
+
+  await waitForReminderScreens(device, ['Tickets', 'Tickets']);
+});

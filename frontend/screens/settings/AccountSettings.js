@@ -6,7 +6,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useSignOut } from '../../hooks/useAuthentication';
 import { useClearLocalData } from '../../hooks/useClearLocalData';
 import { useLocale } from '../../locales/useLocale';
-import { openScreen } from '../../navigation/navigationRef';
+import { resetToHome } from '../../navigation/navigationRef';
 import { useSessionStore } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
 
@@ -36,7 +36,7 @@ function ConfirmedActionRow({ icon, textKey, action, isDestructive = false }) {
     setIsConfirming(false);
     await action();
     showToast(t(`${textKey}.done`));
-    openScreen('Home');
+    resetToHome();
   }
 
   return (

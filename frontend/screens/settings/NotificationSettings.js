@@ -12,24 +12,38 @@ import { useUpdatePreferences } from '../../hooks/useProfile';
 import { useSummary } from '../../hooks/useSummary';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
+import { updateGuestPreferences, useAlertStore } from '../../stores/alertStore';
+import { useIsLive } from '../../stores/connectivity';
+import { useRememberedDevice } from '../../stores/rememberedDeviceStore';
 import { useSession } from '../../stores/sessionStore';
 import { showToast } from '../../stores/toastStore';
 
+const PREFERENCE_NAMES = ['reminderOptIn', 'pushOptIn'];
+
 export function NotificationSettings() {
   const { t } = useLocale();
-  const isMember = useSession()?.mode === 'member';
+  const session = useSession();
+  const isRemembered = useRememberedDevice() !== null;
   return (
     <>
       <SectionHeader title={t('settings.notifications.title')} />
-      {isMember ? (
-        <MemberNotificationSettings />
+      {session ? (
+        <>
+          <PermissionStatus />
+          {session.mode === 'member' ? <MemberSwitches /> : <GuestSwitches />}
+          {!isRemembered && (
+            <Text variant="small" color="muted" className="px-1">
+              {t('settings.notifications.limitation')}
+            </Text>
+          )}
+        </>
       ) : (
         <ListCard>
           <ListRow
             icon="notifications-outline"
-            title={t('signIn.memberPrompt.action')}
-            subtitle={t('settings.notifications.membersOnly')}
-            onPress={() => openScreen('SignIn', { mode: 'member' })}
+            title={t('signIn.prompt.action')}
+            subtitle={t('settings.notifications.signedOut')}
+            onPress={() => openScreen('SignIn')}
           />
         </ListCard>
       )}
@@ -37,28 +51,38 @@ export function NotificationSettings() {
   );
 }
 
-function MemberNotificationSettings() {
+function GuestSwitches() {
+  const { t } = useLocale();
+  const preferences = useAlertStore((state) => state.guestPreferences);
+  return (
+    <ListCard>
+      {PREFERENCE_NAMES.map((name) => (
+        <SwitchRow
+          key={name}
+          title={t(`settings.notifications.guest.${name}.title`)}
+          subtitle={t(`settings.notifications.guest.${name}.detail`)}
+          isOn={preferences[name]}
+          onChange={(isOn) => updateGuestPreferences({ [name]: isOn })}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+function MemberSwitches() {
   const { t } = useLocale();
   const query = useSummary();
+  const isLive = useIsLive(query);
   return (
-    <>
-      <PermissionStatus />
-      <QueryState
-        query={query}
-        errorTitle={t('settings.notifications.loadError')}
-        skeleton={<SkeletonCards count={1} />}
-      >
-        {({ preferences }) => (
-          <ListCard>
-            <PreferenceRow name="reminderOptIn" savedValue={preferences.reminderOptIn} />
-            <PreferenceRow name="pushOptIn" savedValue={preferences.pushOptIn} />
-          </ListCard>
-        )}
-      </QueryState>
-      <Text variant="small" color="muted" className="px-1">
-        {t('settings.notifications.limitation')}
-      </Text>
-    </>
+    <QueryState query={query} errorTitle={t('settings.notifications.loadError')} skeleton={<SkeletonCards count={1} />}>
+      {({ preferences }) => (
+        <ListCard>
+          {PREFERENCE_NAMES.map((name) => (
+            <PreferenceRow key={name} name={name} savedValue={preferences[name]} isDisabled={!isLive} />
+          ))}
+        </ListCard>
+      )}
+    </QueryState>
   );
 }
 
@@ -87,7 +111,7 @@ function PermissionStatus() {
 }
 
 /** The switch moves at once, and moves back if the save fails. */
-function PreferenceRow({ name, savedValue }) {
+function PreferenceRow({ name, savedValue, isDisabled }) {
   const { t, describeError } = useLocale();
   const { mutate: updatePreferences, isPending, variables } = useUpdatePreferences();
   const reportFailure = (error) => showToast(t('settings.notifications.saveError', { reason: describeError(error) }));
@@ -96,6 +120,7 @@ function PreferenceRow({ name, savedValue }) {
       title={t(`settings.notifications.${name}.title`)}
       subtitle={t(`settings.notifications.${name}.detail`)}
       isOn={isPending ? variables[name] : savedValue}
+      isDisabled={isDisabled}
       onChange={(isOn) => updatePreferences({ [name]: isOn }, { onError: reportFailure })}
     />
   );

@@ -8,8 +8,10 @@ import { TextButton } from '../../components/TextButton';
 import { useLocale } from '../../locales/useLocale';
 import { openExternalUrl } from '../../navigation/openExternalUrl';
 import { AccountSettings } from './AccountSettings';
+import { DeviceList } from './DeviceList';
 import { LanguageSettings } from './LanguageSettings';
 import { NotificationSettings } from './NotificationSettings';
+import { RememberSettings } from './RememberSettings';
 
 const PRIVACY_POLICY_URL = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
 
@@ -20,6 +22,8 @@ export function SettingsScreen() {
       <ScrollContent>
         <LanguageSettings />
         <NotificationSettings />
+        <RememberSettings />
+        <DeviceList />
         <AccountSettings />
         <View className="grow items-center justify-end gap-2 pt-6">
           <Logo size={40} />

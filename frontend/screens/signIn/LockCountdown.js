@@ -1,7 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useScreenReaderMessage } from '../../components/useScreenReaderMessage';
 import { useNow } from '../../hooks/useNow';
 import { useLocale } from '../../locales/useLocale';
 import { formatCountdown } from '../../utils/formatters';
@@ -11,7 +9,6 @@ export function LockCountdown({ durationSeconds, onEnd }) {
   const { t } = useLocale();
   const [endsAtMs] = useState(() => Date.now() + durationSeconds * 1000);
   const remainingMs = endsAtMs - useNow(1000);
-  useScreenReaderMessage(t('errors.locked'));
 
   useEffect(() => {
     if (remainingMs <= 0) {
@@ -19,10 +16,5 @@ export function LockCountdown({ durationSeconds, onEnd }) {
     }
   }, [remainingMs, onEnd]);
 
-  return (
-    <>
-      <Banner tone="danger" icon="lock-closed" message={t('errors.locked')} />
-      <Button label={t('signIn.retryIn', { time: formatCountdown(remainingMs) })} isDisabled />
-    </>
-  );
+  return <Button label={t('signIn.retryIn', { time: formatCountdown(remainingMs) })} isDisabled />;
 }

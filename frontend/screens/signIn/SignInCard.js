@@ -4,10 +4,14 @@ import { RoadCard } from '../../components/RoadCard';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
+import { useRememberedDevice } from '../../stores/rememberedDeviceStore';
+import { useUnlockIcon } from './useUnlockIcon';
 
 /** Heads Home and Me without a session. */
 export function SignInCard() {
   const { t } = useLocale();
+  const isRemembered = useRememberedDevice() !== null;
+  const unlockIcon = useUnlockIcon();
   return (
     <RoadCard className="items-start gap-4">
       <View className="w-3/4 gap-1">
@@ -15,10 +19,19 @@ export function SignInCard() {
           {t('signIn.card.title')}
         </Text>
         <Text variant="small" color="onInverseMuted">
-          {t('signIn.card.message')}
+          {t(isRemembered ? 'signIn.unlockPrompt.message' : 'signIn.card.message')}
         </Text>
       </View>
-      <Button label={t('signIn.card.action')} variant="accent" onPress={() => openScreen('SignIn')} />
+      {isRemembered ? (
+        <Button
+          label={t('signIn.card.unlockAction')}
+          icon={unlockIcon}
+          variant="accent"
+          onPress={() => openScreen('SignIn', { shouldPrompt: true })}
+        />
+      ) : (
+        <Button label={t('signIn.card.action')} variant="accent" onPress={() => openScreen('SignIn')} />
+      )}
     </RoadCard>
   );
 }

@@ -4,12 +4,14 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { StatusMessage } from '../../components/StatusMessage';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
+import { useRememberedDevice } from '../../stores/rememberedDeviceStore';
 import { TabHeader } from '../shared/header/TabHeader';
 
 /** What a protected screen shows without the session that it needs. `mode` is 'member' for a members' screen. */
 export function SignInPrompt({ mode, tabTitleKey }) {
   const { t } = useLocale();
-  const textKey = mode === 'member' ? 'signIn.memberPrompt' : 'signIn.prompt';
+  const defaultTextKey = useRememberedDevice() ? 'signIn.unlockPrompt' : 'signIn.prompt';
+  const textKey = mode === 'member' ? 'signIn.memberPrompt' : defaultTextKey;
   return (
     <Screen>
       {tabTitleKey && <TabHeader title={t(tabTitleKey)} />}

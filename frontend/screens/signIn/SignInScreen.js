@@ -1,102 +1,54 @@
 import { useEffect, useState } from 'react';
-import { Keyboard } from 'react-native';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { ErrorBanner } from '../../components/ErrorBanner';
-import { Footer } from '../../components/Footer';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
-import { SegmentedTabs } from '../../components/SegmentedTabs';
-import { TextButton } from '../../components/TextButton';
-import { useSignIn } from '../../hooks/useAuthentication';
-import { useLocale } from '../../locales/useLocale';
-import { openScreen } from '../../navigation/navigationRef';
+import { useScreenLockMethod } from '../../hooks/useScreenLock';
+import { resetToHome } from '../../navigation/navigationRef';
+import { acknowledgeDeviceEnd, claimRememberOffer, useRememberedDevice } from '../../stores/rememberedDeviceStore';
 import { acknowledgeExpiry, useSessionStore } from '../../stores/sessionStore';
-import { isCompanyNumber } from '../../utils/nationalId';
-import { buildGuestCredentials, GuestFields, useGuestForm } from './GuestFields';
-import { LockCountdown } from './LockCountdown';
-import { buildMemberCredentials, MemberFields, useMemberForm } from './MemberFields';
-import { SignInHeader } from './SignInHeader';
+import { CredentialForm } from './CredentialForm';
+import { RememberOffer } from './RememberOffer';
+import { UnlockView } from './UnlockView';
 
+/** Its params are `mode`, which is 'member' where only a member may continue, and `shouldPrompt`: see UnlockView. */
 export function SignInScreen({ navigation, route }) {
-  const { t } = useLocale();
-  const hasExpired = useSessionStore((state) => state.hasExpired);
-  const previousMode = useSessionStore((state) => state.cacheOwner?.mode);
-  const [mode, setMode] = useState((route.params?.mode ?? previousMode) === 'member' ? 'member' : 'id_birthday');
-  const guestForm = useGuestForm();
-  const memberForm = useMemberForm();
-  const signIn = useSignIn();
-  const isMemberMode = mode === 'member';
+  const { mode: requiredMode, shouldPrompt } = route.params ?? {};
+  const rememberedPerson = useRememberedDevice()?.person;
+  const screenLockMethod = useScreenLockMethod();
+  const [{ session: previousSession, cacheOwner: previousOwner }] = useState(useSessionStore.getState);
+  const canUnlock = !previousSession && (requiredMode !== 'member' || rememberedPerson?.mode === 'member');
+  const [step, setStep] = useState(canUnlock ? 'unlock' : 'form');
+  const closeScreen = () => navigation.goBack();
 
   useEffect(() => navigation.addListener('beforeRemove', acknowledgeExpiry), [navigation]);
+  useEffect(() => navigation.addListener('beforeRemove', acknowledgeDeviceEnd), [navigation]);
 
-  // The server's refusal applies only to the values that were sent, so any edit clears it.
-  const { subscribe } = isMemberMode ? memberForm : guestForm;
-  const { isError, reset: clearError } = signIn;
-  useEffect(
-    () => (isError ? subscribe({ formState: { values: true }, callback: clearError }) : undefined),
-    [isError, subscribe, clearError],
-  );
-
-  function changeMode(nextMode) {
-    if (isError) {
-      clearError();
+  function continueAfterSignIn(session) {
+    if (previousOwner && previousOwner.userRef !== session.userRef) {
+      resetToHome(route);
     }
-    setMode(nextMode);
-  }
-
-  function sendCredentials(credentials) {
-    Keyboard.dismiss();
-    signIn.mutate(credentials, { onSuccess: () => navigation.goBack() });
-  }
-
-  function submitForm() {
-    if (signIn.isPending) {
-      return;
-    }
-    if (isMemberMode) {
-      memberForm.handleSubmit((values) => sendCredentials(buildMemberCredentials(values)))();
-    } else if (isCompanyNumber(guestForm.getValues('nationalId'))) {
-      openScreen('RestrictionNotice');
+    if (screenLockMethod && screenLockMethod !== 'none' && claimRememberOffer()) {
+      setStep('offer');
     } else {
-      guestForm.handleSubmit((values) => sendCredentials(buildGuestCredentials(values)))();
+      closeScreen();
     }
   }
 
+  if (step === 'offer') {
+    return <RememberOffer onClose={closeScreen} />;
+  }
+  if (step === 'unlock' && rememberedPerson) {
+    return (
+      <UnlockView
+        person={rememberedPerson}
+        shouldPrompt={shouldPrompt}
+        onSwitchPerson={() => setStep('form')}
+        onClose={closeScreen}
+      />
+    );
+  }
   return (
-    <Screen className="bg-surface">
-      <ScrollContent>
-        <SignInHeader onClose={() => navigation.goBack()} />
-        {hasExpired && <Banner icon="time" message={t('signIn.sessionExpired')} />}
-        <SegmentedTabs
-          value={mode}
-          onChange={changeMode}
-          options={[
-            { value: 'id_birthday', label: t('signIn.guestTab') },
-            { value: 'member', label: t('signIn.memberTab') },
-          ]}
-        />
-        {isMemberMode ? (
-          <MemberFields form={memberForm} onSubmit={submitForm} />
-        ) : (
-          <GuestFields form={guestForm} onSubmit={submitForm} />
-        )}
-      </ScrollContent>
-      <Footer>
-        {signIn.error?.code === 'locked' ? (
-          <LockCountdown durationSeconds={signIn.error.retryAfterSeconds} onEnd={clearError} />
-        ) : (
-          <>
-            <ErrorBanner error={signIn.error} />
-            <Button label={t('signIn.submit')} isLoading={signIn.isPending} onPress={submitForm} />
-          </>
-        )}
-        <TextButton
-          label={t('signIn.restriction.title')}
-          className="-mb-2"
-          onPress={() => openScreen('RestrictionNotice')}
-        />
-      </Footer>
-    </Screen>
+    <CredentialForm
+      initialMode={requiredMode ?? previousOwner?.mode}
+      onSignIn={continueAfterSignIn}
+      onClose={closeScreen}
+    />
   );
 }
