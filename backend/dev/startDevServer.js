@@ -15,7 +15,7 @@ import { requireLocalClient } from './localAccess.js';
 import { createSampleMessageRouter } from './sampleMessages.js';
 
 // The browser preview has another origin, so it can read only the response headers that are exposed.
-const PREVIEW_CORS_OPTIONS = { exposedHeaders: ['Session-Expires-In', 'Retry-After'] };
+const PREVIEW_CORS_OPTIONS = { exposedHeaders: ['Session-Expires-In', 'Retry-After', 'Json-Length'] };
 
 /** Starts the production server behind the fault injector, with the fake gateways on the same port. */
 export async function startDevServer({ databaseUrl, host, port }) {

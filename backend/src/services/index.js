@@ -1,6 +1,7 @@
 import { createAnnouncementService } from './announcementService.js';
 import { createAppointmentService } from './appointments/appointmentService.js';
 import { createBookingService } from './appointments/bookingService.js';
+import { createEligibilityService } from './appointments/eligibilityService.js';
 import { createSlotService } from './appointments/slotService.js';
 import { createAssistantService } from './assistant/assistantService.js';
 import { createBarcodeService } from './barcodeService.js';
@@ -68,6 +69,7 @@ export function createServices({ database, paymentGateway, mailer, evidenceGatew
   const vehicleService = createVehicleService({ database });
   const licenceService = createLicenceService({ database, clock });
 
+  const eligibilityService = createEligibilityService({ database, clock });
   const slotService = createSlotService({ database, clock });
   const appointmentService = createAppointmentService({ database, clock });
   const bookingService = createBookingService({ database, clock, appointmentService, vehicleService });
@@ -149,6 +151,7 @@ export function createServices({ database, paymentGateway, mailer, evidenceGatew
     coachService,
     deviceService,
     deviceUpdateService,
+    eligibilityService,
     eslipService,
     filingService,
     fuelFeeService,
