@@ -8,6 +8,7 @@ import { readText } from './readText.js';
 
 const QUOTE_ERROR = 'a quote in this row is misplaced, or was never closed';
 
+const TOTAL_PATTERN = /^([合總小]\s*計|total)[:：]?$/i;
 // The first text of a row that is not a record.
 const NOTE_PATTERNS = [
   /^([合總小共]\s*計|總?筆數|共\s*\d)/,
@@ -22,7 +23,11 @@ const countLineBreaks = (cell) => cell.match(LINE_BREAK_PATTERN)?.length ?? 0;
 
 /** A total or a note leaves most cells empty. So does a record that was cut off, but it has no such label. */
 function isNoteRow(texts, { columns }) {
-  return texts.length <= Math.max(columns.length / 2, 2) && NOTE_PATTERNS.some((pattern) => pattern.test(texts[0]));
+  const isSparse = texts.length <= Math.max(columns.length / 2, 2);
+  return (
+    isSparse &&
+    (NOTE_PATTERNS.some((pattern) => pattern.test(texts[0])) || texts.some((text) => TOTAL_PATTERN.test(text)))
+  );
 }
 
 /** Concatenated files and paged reports repeat the header. */

@@ -41,6 +41,7 @@ const WEEKDAY_PATTERN = /\((?:星期|週)?[一二三四五六日]\)|(?:星期|�
 const MERIDIEM_PATTERN = /上午|下午|AM|PM/;
 const ZONE_PATTERN = /(?:Z|UTC|[+-](?:0\d|1[0-4])(?::?\d\d)?)$/;
 const AMBIGUOUS_DATE_PATTERN = /^(\d{1,2}[-/.年]\d{1,2}[-/.月]\d|\d{6}\b)/;
+const SERIAL_DATE_PATTERN = /^\d{5}(\.\d+)?$/;
 // 900 can be 0900 or 000900.
 const UNPADDED_TIME_PATTERN = /^(\d{1,3}|\d{5})$/;
 
@@ -59,6 +60,9 @@ export function parseYear(text) {
 function splitDate(text, formats) {
   const normalizedText = text.normalize('NFKC').toUpperCase();
   const format = formats.find((candidate) => candidate.test(normalizedText));
+  if (SERIAL_DATE_PATTERN.test(normalizedText)) {
+    throw new FieldError('the date was saved as a serial number; format the spreadsheet column as a date');
+  }
   if (!format) {
     const reason = AMBIGUOUS_DATE_PATTERN.test(normalizedText) ? 'ambiguous date' : 'invalid date';
     throw new FieldError(`${reason}; expected the full year first, as in 2026-07-02 or 115/07/02`);

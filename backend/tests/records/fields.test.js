@@ -38,6 +38,10 @@ describe('parseDate', () => {
     expect(() => parseDate(text)).toThrow('ambiguous date');
   });
 
+  it("names the cause of a spreadsheet's serial number", () => {
+    expect(() => parseDate('46205')).toThrow('saved as a serial number');
+  });
+
   it.each(['202/08/01', '2020801', '198/07/02'])('rejects %s, whose Western year lost a digit', (text) => {
     expect(() => parseDate(text)).toThrow('expected a year from 1900 to 2200');
   });

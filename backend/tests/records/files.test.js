@@ -113,6 +113,12 @@ describe('a CSV file', () => {
     },
   );
 
+  it('has a total skipped whose label follows the sum', async () => {
+    await importCsv(`${CSV},,,1800,,,合計`);
+
+    expect(await database.$count(tickets)).toBe(1);
+  });
+
   it.each(['="000123"', "'000123", '"=""000123"""'])('has its key %s read without the text marker', async (key) => {
     await importCsv(CSV.replace('T1', key));
 
