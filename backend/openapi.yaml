@@ -379,7 +379,13 @@ paths:
       x-access: public
       security: []
       parameters:
-        - { name: plate, in: query, required: true, schema: { $ref: '#/components/schemas/PlateInput' } }
+        - {
+            name: plate,
+            in: query,
+            required: true,
+            allowReserved: true,
+            schema: { $ref: '#/components/schemas/PlateInput' },
+          }
       responses:
         '200':
           description: The coaches.
@@ -410,7 +416,7 @@ paths:
       security: []
       parameters:
         - { name: type, in: query, required: true, schema: { $ref: '#/components/schemas/AppointmentType' } }
-        - { name: officeId, in: query, schema: { $ref: '#/components/schemas/RecordKey' } }
+        - { name: officeId, in: query, allowReserved: true, schema: { $ref: '#/components/schemas/RecordKey' } }
       responses:
         '200':
           description: The slots.
@@ -500,6 +506,18 @@ paths:
           description: The profile.
           content: { application/json: { schema: { $ref: '#/components/schemas/Profile' } } }
         default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateAddresses
+      summary: Replaces only the addresses that the request has
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AddressChanges' } } }
+      responses:
+        '200':
+          description: The profile.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Profile' } } }
+        default: { $ref: '#/components/responses/Error' }
 
   /profile/preferences:
     patch:
@@ -577,6 +595,7 @@ paths:
         - {
             name: version,
             in: query,
+            allowReserved: true,
             description: The version that the caller has.,
             schema: { $ref: '#/components/schemas/RecordKey' },
           }
@@ -688,6 +707,7 @@ components:
     Cursor:
       name: cursor
       in: query
+      allowReserved: true
       description: The `nextCursor` of the previous page.
       schema: { type: string, maxLength: 400 }
     BillListStatus:
@@ -1411,8 +1431,8 @@ components:
     Address:
       type: object
       additionalProperties: false
-      required: [postcode, city, district, street]
-      properties:
+      required: &addressFieldNames [postcode, city, district, street]
+      properties: &addressFields
         postcode: { type: string, pattern: '^\d{3,6}$' }
         city: { type: string, minLength: 1, maxLength: 20 }
         district: { type: string, minLength: 1, maxLength: 20 }
@@ -1425,6 +1445,19 @@ components:
       properties:
         residenceAddress: { $ref: '#/components/schemas/Address' }
         workAddress: { $ref: '#/components/schemas/Address' }
+    AddressChanges:
+      type: object
+      description: A null `workAddress` removes it. `residenceAddress` is required until one is stored.
+      additionalProperties: false
+      minProperties: 1
+      properties:
+        residenceAddress: { $ref: '#/components/schemas/Address' }
+        workAddress:
+          type: object
+          nullable: true
+          additionalProperties: false
+          required: *addressFieldNames
+          properties: *addressFields
     PreferenceChanges:
       type: object
       additionalProperties: false

@@ -16,9 +16,10 @@ const SHEET_MARGIN = 16;
 /**
  * Closes on Android back, on a tap outside and on a downward drag of its header, unless `isBusy`: a sheet that
  * has started a write stays open to show its result.
+ * `onBack` replaces closing on Android back, for a sheet with steps.
  * Content that can be tall must be a ScrollView or a FlatList.
  */
-export function BottomSheet({ isVisible, isBusy = false, title, onClose, children }) {
+export function BottomSheet({ isVisible, isBusy = false, title, onClose, onBack, children }) {
   // A Modal is above every screen, so it would cover one that an expired session or a notification opens.
   const isFocused = useIsFocused();
   const closeIfIdle = () => !isBusy && onClose();
@@ -29,7 +30,7 @@ export function BottomSheet({ isVisible, isBusy = false, title, onClose, childre
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={closeIfIdle}
+      onRequestClose={onBack ?? closeIfIdle}
     >
       <GestureHandlerRootView>
         <Pressable accessible={false} aria-hidden onPress={closeIfIdle} className="absolute inset-0 bg-scrim" />

@@ -1,4 +1,4 @@
-import { getProfile, putAddresses, updatePreferences } from '../services/profileService';
+import { getProfile, updateAddresses, updatePreferences } from '../services/profileService';
 import { invalidatePersonalQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
 import { useScreenQuery } from './useScreenQuery';
 import { SUMMARY_QUERY } from './useSummary';
@@ -14,8 +14,8 @@ export function useProfile() {
 
 export function useSaveAddresses() {
   return useWriteMutation({
-    mutationFn: putAddresses,
-    findResult: putAddresses,
+    mutationFn: updateAddresses,
+    findResult: updateAddresses,
     onMutate: () => queryClient.cancelQueries({ queryKey: PROFILE_KEY }),
     onSuccess: (profile) => queryClient.setQueryData(PROFILE_KEY, profile),
   });

@@ -9,10 +9,10 @@ const maskBirthYear = (profile) => ({ ...profile, birthDate: profile.birthDate?.
 export const getProfile = () => api.get('/profile').then(maskBirthYear);
 
 /**
- * @param {Schemas['Addresses']} addresses
+ * @param {Schemas['AddressChanges']} changes
  * @returns {Promise<Schemas['Profile']>}
  */
-export const putAddresses = (addresses) => api.put('/profile/addresses', addresses).then(maskBirthYear);
+export const updateAddresses = (changes) => api.patch('/profile/addresses', changes).then(maskBirthYear);
 
 /**
  * @param {Schemas['PreferenceChanges']} changes

@@ -8,6 +8,10 @@ export function createProfileController({ profileService }) {
       response.json(await profileService.replaceAddresses(request.session.userRef, request.body));
     },
 
+    async updateAddresses(request, response) {
+      response.json(await profileService.updateAddresses(request.session.userRef, request.body));
+    },
+
     async updatePreferences(request, response) {
       response.json(await profileService.updatePreferences(request.session.userRef, request.body));
     },

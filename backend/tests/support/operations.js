@@ -78,6 +78,7 @@ function buildInputs(person, { vehicle, ticket, payment, appointment, slot, mess
     getAppointment: { params: { id: appointment.id } },
     cancelAppointment: { params: { id: appointment.id } },
     putAddresses: { body: { residenceAddress: WORK_ADDRESS } },
+    updateAddresses: { body: { residenceAddress: WORK_ADDRESS, workAddress: RESIDENCE_ADDRESS } },
     updatePreferences: { body: { locale: 'en', pushOptIn: false } },
     listMessages: { query: { cursor: Buffer.from('9999-01-01T00:00:00.000Z A').toString('base64url') } },
     getMessage: { params: { id: message.id } },

@@ -18,8 +18,17 @@ const LARGE_FONT_SCALE = 1.5;
  * @param {import('react').ReactNode} [props.header] Shows above the cities.
  * @param {(region: import('../../utils/regions').Region) => void} props.onSelect
  */
-export function RegionSheet({ isVisible, onSelect, onClose, ...stepProps }) {
+export function RegionSheet({ isVisible, initialCity, onSelect, onClose, ...stepProps }) {
   const { t } = useLocale();
+  const [cityName, setCityName] = useState(initialCity);
+  const [wasVisible, setWasVisible] = useState(isVisible);
+  const city = findCity(cityName);
+
+  // The step is reset on opening, not on closing, when the sheet is still fading out.
+  if (isVisible !== wasVisible) {
+    setWasVisible(isVisible);
+    setCityName(isVisible ? initialCity : cityName);
+  }
 
   function selectRegion(region) {
     onClose();
@@ -27,15 +36,19 @@ export function RegionSheet({ isVisible, onSelect, onClose, ...stepProps }) {
   }
 
   return (
-    <BottomSheet isVisible={isVisible} title={t('location.chooseRegion')} onClose={onClose}>
-      <RegionSteps {...stepProps} onSelect={selectRegion} />
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('location.chooseRegion')}
+      onClose={onClose}
+      onBack={city && (() => setCityName(null))}
+    >
+      <RegionSteps {...stepProps} city={city} onChangeCity={setCityName} onSelect={selectRegion} />
     </BottomSheet>
   );
 }
 
-function RegionSteps({ value, initialCity, header, hasPostcodes = false, onSelect }) {
+function RegionSteps({ value, city, header, hasPostcodes = false, onChangeCity, onSelect }) {
   const { t, localizeField } = useLocale();
-  const [city, setCity] = useState(() => findCity(initialCity));
 
   if (!city) {
     return (
@@ -48,7 +61,7 @@ function RegionSteps({ value, initialCity, header, hasPostcodes = false, onSelec
               key={option.city}
               label={localizeField(option, 'city')}
               isSelected={option.city === value?.city}
-              onPress={() => setCity(option)}
+              onPress={() => onChangeCity(option.city)}
             />
           ))}
         </OptionGrid>
@@ -60,7 +73,7 @@ function RegionSteps({ value, initialCity, header, hasPostcodes = false, onSelec
       <SectionHeader
         title={localizeField(city, 'city')}
         actionLabel={t('location.changeCity')}
-        onAction={() => setCity(undefined)}
+        onAction={() => onChangeCity(null)}
       />
       <OptionGrid>
         {city.regions.map((region) => (

@@ -3,22 +3,50 @@ import { Card } from '../../components/Card';
 import { RegionPicker } from '../../components/region/RegionPicker';
 import { TextField } from '../../components/TextField';
 import { useLocale } from '../../locales/useLocale';
+import { showToast } from '../../stores/toastStore';
 import { maskPostcode } from '../../utils/addressSchema';
 import { joinLabels } from '../../utils/formatters';
-import { findRegion } from '../../utils/regions';
+import { applyLeadingRegion, findRegion } from '../../utils/regions';
+
+// Rewriting a field breaks Zhuyin composition on iOS, so typed text is split only when its editing ends.
+const MIN_PASTED_LENGTH = 6;
 
 /** @param {{ form: import('react-hook-form').UseFormReturn, name: 'residenceAddress' | 'workAddress' }} props */
-export function AddressFields({ form: { control, setValue }, name }) {
+export function AddressFields({ form: { control, setValue, trigger, formState }, name }) {
   const { t } = useLocale();
   const address = useWatch({ control, name });
   const { error: districtError } = useController({ control, name: `${name}.district` }).fieldState;
+  const { isSubmitted } = formState;
+
+  // The fields are validated together, because a street's error depends on the district.
+  function updateAddress(changes) {
+    Object.entries(changes).forEach(([field, value]) => setValue(`${name}.${field}`, value, { shouldDirty: true }));
+    if (isSubmitted) {
+      trigger(name);
+    }
+  }
 
   function selectRegion({ city, district, postcode }) {
-    // A longer postcode that already belongs to the district is kept.
-    const changes = { city, district, postcode: address.postcode.startsWith(postcode) ? address.postcode : postcode };
-    Object.entries(changes).forEach(([field, value]) =>
-      setValue(`${name}.${field}`, value, { shouldDirty: true, shouldValidate: true }),
-    );
+    // A postcode is kept if it is a longer form of the district's, or was entered for this district.
+    const isSameDistrict = city === address.city && district === address.district && address.postcode !== '';
+    const shouldKeepPostcode = isSameDistrict || address.postcode.startsWith(postcode);
+    updateAddress({ city, district, postcode: shouldKeepPostcode ? address.postcode : postcode });
+  }
+
+  function splitStreet(street) {
+    const splitAddress = applyLeadingRegion({ ...address, street });
+    updateAddress(splitAddress);
+    if (findRegion(splitAddress) !== findRegion(address)) {
+      showToast(t('addresses.regionChanged'));
+    }
+  }
+
+  function changeStreet(street) {
+    if (street.length - address.street.length >= MIN_PASTED_LENGTH) {
+      splitStreet(street);
+    } else {
+      updateAddress({ street });
+    }
   }
 
   const getFieldProps = (field) => ({
@@ -37,7 +65,13 @@ export function AddressFields({ form: { control, setValue }, name }) {
         hasPostcodes
         errorMessage={districtError && t(districtError.message)}
       />
-      <TextField {...getFieldProps('street')} autoComplete="street-address" returnKeyType="done" />
+      <TextField
+        {...getFieldProps('street')}
+        onChangeText={changeStreet}
+        onEndEditing={() => splitStreet(address.street)}
+        autoComplete="street-address"
+        returnKeyType="done"
+      />
       <TextField {...getFieldProps('postcode')} autoComplete="postal-code" inputMode="numeric" mask={maskPostcode} />
     </Card>
   );

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -10,20 +11,19 @@ import { LeaveGuard } from '../../components/LeaveGuard';
 import { CachedDataBanner } from '../../components/query/CachedDataBanner';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useSaveAddresses } from '../../hooks/useProfile';
 import { useLocale } from '../../locales/useLocale';
 import { clearAddressDraft } from '../../stores/addressDraftStore';
 import { useIsOnline } from '../../stores/connectivity';
-import { showToast } from '../../stores/toastStore';
-import { addressFormSchema, BLANK_ADDRESS } from '../../utils/addressSchema';
+import { addressFormSchema, hasUsualPostcode } from '../../utils/addressSchema';
+import { applyLeadingRegion } from '../../utils/regions';
 import { AddressFields } from './AddressFields';
+import { getFormValues, listEditedAddresses } from './addressValues';
+import { PostcodeSheet } from './PostcodeSheet';
 import { useAddressDraft } from './useAddressDraft';
+import { useAddressSave } from './useAddressSave';
 import { WorkAddressSection } from './WorkAddressSection';
 
-const getFormValues = ({ residenceAddress = BLANK_ADDRESS, workAddress = BLANK_ADDRESS }) => ({
-  residenceAddress,
-  workAddress,
-});
+const getPostcodeKey = ({ postcode, city, district }) => [postcode.slice(0, 3), city, district].join();
 
 function getSubmitLabelKey({ isOnline, isDirty }) {
   if (!isOnline) {
@@ -35,25 +35,46 @@ function getSubmitLabelKey({ isOnline, isDirty }) {
 export function AddressForm({ profileQuery }) {
   const { t } = useLocale();
   const isOnline = useIsOnline();
-  const { mutate: saveAddresses, isPending, isSuccess, error } = useSaveAddresses();
+  const storedValues = getFormValues(profileQuery.data);
   const form = useForm({
     resolver: yupResolver(addressFormSchema),
-    values: getFormValues(profileQuery.data),
+    values: storedValues,
     // A refetch of the profile must not overwrite what the user has typed.
     resetOptions: { keepDirtyValues: true },
   });
   const { isDirty, errors } = form.formState;
   const isDraftRestored = useAddressDraft(form);
+  const { saveChanges, hasUnsentEdits, isPending, isSuccess, error } = useAddressSave(form);
+  const [unconfirmedChanges, setUnconfirmedChanges] = useState({});
+  const [confirmedAddresses, setConfirmedAddresses] = useState([]);
 
-  function handleSaved(profile) {
-    form.reset(getFormValues(profile), { keepDirtyValues: false });
-    showToast(t('addresses.saved'));
+  function listUnconfirmedAddresses(changes) {
+    const confirmedKeys = [...Object.values(storedValues), ...confirmedAddresses].map(getPostcodeKey);
+    return Object.values(changes).filter(
+      (address) => address && !hasUsualPostcode(address) && !confirmedKeys.includes(getPostcodeKey(address)),
+    );
   }
 
-  const submitForm = form.handleSubmit((addresses) => {
-    Keyboard.dismiss();
-    saveAddresses(addresses, { onSuccess: handleSaved });
-  });
+  function confirmPostcodes() {
+    setConfirmedAddresses([...confirmedAddresses, ...listUnconfirmedAddresses(unconfirmedChanges)]);
+    setUnconfirmedChanges({});
+    saveChanges(unconfirmedChanges);
+  }
+
+  // Only edited addresses are sent, because another phone may have changed the other one.
+  function submitForm() {
+    const editedEntries = listEditedAddresses(form.getValues(), storedValues);
+    editedEntries.forEach(([name, address]) => form.setValue(name, applyLeadingRegion(address), { shouldDirty: true }));
+    return form.handleSubmit((addresses) => {
+      const changes = Object.fromEntries(editedEntries.map(([name]) => [name, addresses[name] ?? null]));
+      Keyboard.dismiss();
+      if (listUnconfirmedAddresses(changes).length > 0) {
+        setUnconfirmedChanges(changes);
+      } else {
+        saveChanges(changes);
+      }
+    })();
+  }
 
   return (
     <>
@@ -75,10 +96,15 @@ export function AddressForm({ profileQuery }) {
           onPress={submitForm}
         />
       </Footer>
+      <PostcodeSheet
+        addresses={listUnconfirmedAddresses(unconfirmedChanges)}
+        onConfirm={confirmPostcodes}
+        onClose={() => setUnconfirmedChanges({})}
+      />
       <LeaveGuard
-        isEnabled={isDirty}
+        isEnabled={hasUnsentEdits}
         title={t('addresses.discard.title')}
-        message={t('addresses.discard.message')}
+        message={t(isPending ? 'addresses.discard.laterEditsMessage' : 'addresses.discard.message')}
         confirmLabel={t('addresses.discard.confirm')}
         cancelLabel={t('addresses.discard.cancel')}
         isDestructive

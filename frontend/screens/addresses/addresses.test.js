@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef, openScreen } from '../../navigation/navigationRef';
 import { useAddressDraftStore } from '../../stores/addressDraftStore';
 import { expireSession } from '../../stores/sessionStore';
@@ -43,6 +43,80 @@ it('saves a residence with the postcode of the chosen district', async () => {
   expect((await saveAddresses()).residenceAddress).toEqual(RESIDENCE_ADDRESS);
 });
 
+it('returns from the districts to the cities on Android back', async () => {
+  await openAddresses();
+  await pressButton(/^City/);
+  await pressOption('Taipei City');
+
+  await fireEvent(screen.getByRole('radio', { name: /^Da'an/ }), 'requestClose');
+
+  expect(screen.getByRole('radio', { name: 'Tainan City' })).toBeOnTheScreen();
+});
+
+it('takes the city, district and postcode from a pasted address', async () => {
+  await openAddresses();
+
+  await enterText(STREET_LABEL, '高雄市苓雅區四維三路2號');
+
+  expect(screen.getByRole('button', { name: 'District, Lingya Dist.' })).toBeOnTheScreen();
+  expect(screen.getByLabelText(STREET_LABEL)).toHaveDisplayValue('四維三路2號');
+  expect(screen.getByLabelText(POSTCODE_LABEL)).toHaveDisplayValue('802');
+});
+
+it('saves a full address that replaces the street under its own district', async () => {
+  await openAddresses({ residenceAddress: RESIDENCE_ADDRESS });
+
+  await enterText(STREET_LABEL, '板橋區縣民大道二段 7 號');
+
+  expect((await saveAddresses()).residenceAddress).toEqual(WORK_ADDRESS);
+});
+
+describe("with another district's postcode", () => {
+  it('asks before it saves', async () => {
+    await openAddresses({ residenceAddress: RESIDENCE_ADDRESS });
+    await enterText(POSTCODE_LABEL, '110020');
+
+    await pressButton('Save addresses');
+    await pressButton("It's right, save");
+
+    await screen.findByText('Addresses saved');
+    expect((await requestAsMember('/profile')).residenceAddress.postcode).toBe('110020');
+  });
+
+  it('does not ask again once it is saved', async () => {
+    await openAddresses({ residenceAddress: { ...RESIDENCE_ADDRESS, postcode: '110020' } });
+
+    await enterText(STREET_LABEL, '和平東路 2 號');
+
+    expect((await saveAddresses()).residenceAddress.street).toBe('和平東路 2 號');
+  });
+});
+
+describe('during a slow save', () => {
+  beforeEach(async () => {
+    await openAddresses({ residenceAddress: RESIDENCE_ADDRESS });
+    await enterText(STREET_LABEL, '和平東路 2 號');
+    await setServerFault({ mode: 'delay', delayMs: 2000, method: 'PATCH' });
+    await pressButton('Save addresses');
+  });
+
+  it('keeps text that is typed, as unsaved', async () => {
+    await enterText(STREET_LABEL, '和平東路 2 號 5 樓');
+
+    await screen.findByText('Saved, but not what you typed afterwards');
+    expect(screen.getByLabelText(STREET_LABEL)).toHaveDisplayValue('和平東路 2 號 5 樓');
+    expect(await screen.findByRole('button', { name: 'Save addresses', disabled: false })).toBeOnTheScreen();
+  });
+
+  it('leaves without a question, and then reports the result', async () => {
+    await goBack();
+
+    expect(screen.queryByLabelText(STREET_LABEL)).toBeNull();
+    expect(await screen.findByText('Addresses saved')).toBeOnTheScreen();
+    expect(useAddressDraftStore.getState().draft).toEqual({});
+  });
+});
+
 it('accepts a full-width postcode with a hyphen', async () => {
   await openAddresses({ residenceAddress: RESIDENCE_ADDRESS });
 
@@ -52,7 +126,8 @@ it('accepts a full-width postcode with a hyphen', async () => {
 });
 
 it.each([
-  [POSTCODE_LABEL, '220', 'The first three digits do not match the district.'],
+  [POSTCODE_LABEL, '999', 'No postcode starts with these digits.'],
+  [STREET_LABEL, '新竹市自由路10號', /in another city or district/],
   [STREET_LABEL, ' ', 'Enter the street and number.'],
   [STREET_LABEL, '復興南路', 'Add the house number.'],
   ['Workplace, Street and number', '縣民大道 7 號', 'Choose a city and a district.'],
@@ -177,6 +252,13 @@ describe('with an unsaved street', () => {
       residenceAddress: { street: '和平東路 2 號' },
       workAddress: WORK_ADDRESS,
     });
+  });
+
+  it('keeps a workplace that another phone saved, which this one has not seen', async () => {
+    await editStreet();
+    await requestAsMember('/profile/addresses', { method: 'patch', data: { workAddress: WORK_ADDRESS } });
+
+    expect((await saveAddresses()).workAddress).toEqual(WORK_ADDRESS);
   });
 
   it('does not restore discarded text', async () => {

@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
-import { shallow } from 'zustand/shallow';
 import { setAddressDraft, useAddressDraftStore } from '../../stores/addressDraftStore';
+import { listEditedAddresses } from './addressValues';
 
 function storeEditedAddresses({ values, defaultValues }) {
-  const editedEntries = Object.entries(values).filter(([name, address]) => !shallow(address, defaultValues[name]));
-  setAddressDraft(Object.fromEntries(editedEntries));
+  setAddressDraft(Object.fromEntries(listEditedAddresses(values, defaultValues)));
 }
 
 /**

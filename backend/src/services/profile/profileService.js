@@ -1,5 +1,6 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { addresses, people, preferences } from '../../db/schema/index.js';
+import { createInvalidRequestError } from '../../utils/apiError.js';
 import { parseAddress } from './parseAddress.js';
 
 const DEFAULT_LOCALE = 'zh';
@@ -39,26 +40,42 @@ export function createProfileService({ database }) {
     };
   }
 
-  return {
-    getStoredProfile,
-    getProfile,
-
-    async replaceAddresses(userRef, { residenceAddress, workAddress }) {
-      const values = {
-        residenceAddress: parseAddress(residenceAddress, 'residenceAddress'),
-        workAddress: workAddress ? parseAddress(workAddress, 'workAddress') : null,
-      };
+  /** An address that `changes` lacks is kept, and a null `workAddress` is removed. */
+  async function updateAddresses(userRef, changes) {
+    const entries = Object.entries(changes).map(([name, address]) => [name, address && parseAddress(address, name)]);
+    const values = { ...Object.fromEntries(entries), updatedAt: sql`now()` };
+    // Saving the same addresses again must not put them in the authority's next export.
+    const isChanged = or(
+      ...entries.map(
+        ([name, address]) => sql`${addresses[name]} is distinct from ${sql.param(address, addresses[name])}`,
+      ),
+    );
+    if (values.residenceAddress) {
       await database
         .insert(addresses)
         .values({ userRef, ...values })
-        .onConflictDoUpdate({
-          target: addresses.userRef,
-          set: { ...values, updatedAt: sql`now()` },
-          // Saving the same addresses again must not put them in the authority's next export.
-          setWhere: sql`(${addresses.residenceAddress}, ${addresses.workAddress})
-            is distinct from (excluded.residence_address, excluded.work_address)`,
-        });
-      return getProfile(userRef);
+        .onConflictDoUpdate({ target: addresses.userRef, set: values, setWhere: isChanged });
+    } else {
+      await database
+        .update(addresses)
+        .set(values)
+        .where(and(eq(addresses.userRef, userRef), isChanged));
+    }
+
+    const profile = await getProfile(userRef);
+    if (!profile.residenceAddress) {
+      throw createInvalidRequestError('residenceAddress is required, because none is stored');
+    }
+    return profile;
+  }
+
+  return {
+    getStoredProfile,
+    getProfile,
+    updateAddresses,
+
+    replaceAddresses(userRef, { residenceAddress, workAddress = null }) {
+      return updateAddresses(userRef, { residenceAddress, workAddress });
     },
 
     async updatePreferences(userRef, changes) {
