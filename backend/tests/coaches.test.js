@@ -19,6 +19,8 @@ describe('GET /coaches', () => {
     ['kaa6001', ['KAA-6001']],
     ['ＫＡＡ－６００１', ['KAA-6001']],
     [' kaa 6001 ', ['KAA-6001']],
+    ['KAA.6001', ['KAA-6001']],
+    ['6001', ['KAA-6001']],
     ['568–tt', ['568-TT']],
     ['kaa', ['KAA-6001', 'KAA-6002']],
     ['-', []],
@@ -33,6 +35,12 @@ describe('GET /coaches', () => {
     await storePlates(['FA-2233', 'FA2-233']);
 
     expect(await searchPlates('FA2233')).toHaveLength(2);
+  });
+
+  it('lists plates that start with the text before those that end with it', async () => {
+    await storePlates(['AA-6001', '6001-ZZ']);
+
+    expect(await searchPlates('6001')).toEqual(['6001-ZZ', 'AA-6001']);
   });
 
   it('returns at most 10 coaches', async () => {

@@ -23,6 +23,10 @@ test('office list, map, search and offline', async ({ app, context }) => {
   await app.pressControl('tab', 'offices.views.map');
   await app.captureScreen('offices-map');
   await app.pressControl('tab', 'offices.views.list');
+  await app.fillField('offices.search', 'Neihu');
+  await app.captureScreen('offices-area');
+  await app.fillField('offices.search', '東區');
+  await app.captureScreen('offices-area-choice');
   await app.fillField('offices.search', 'Tokyo');
   await app.captureScreen('offices-empty');
   await app.fillField('offices.search', '基隆');

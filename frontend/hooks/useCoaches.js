@@ -1,11 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDebounce } from 'use-debounce';
 import { getCoach, searchCoaches, subscribeToCoach } from '../services/coachService';
 import { queryClient } from '../services/queryClient';
 import { useIsOnline } from '../stores/connectivity';
-import { selectLatestReport } from '../utils/coaches';
+import { narrowCoachList, selectLatestReport } from '../utils/coaches';
 import { useIsForeground } from './useIsForeground';
 import { useScreenQuery } from './useScreenQuery';
 
@@ -15,12 +14,13 @@ const MAX_SEARCH_LENGTH = 20;
 const getCoachKey = (plate) => ['coaches', 'detail', plate];
 
 export function useCoachSearch(searchText) {
-  const [plate] = useDebounce(searchText.trim().slice(0, MAX_SEARCH_LENGTH), SEARCH_DEBOUNCE_MS);
+  const plate = searchText.trim().slice(0, MAX_SEARCH_LENGTH);
+  const [debouncedPlate] = useDebounce(plate, SEARCH_DEBOUNCE_MS);
   return useScreenQuery({
     queryKey: ['coaches', 'search', plate],
     queryFn: () => searchCoaches(plate),
-    enabled: plate !== '',
-    placeholderData: plate === '' ? undefined : keepPreviousData,
+    enabled: plate !== '' && plate === debouncedPlate,
+    placeholderData: (previousList) => narrowCoachList(previousList, plate),
     gcTime: 0,
     meta: { isMemoryOnly: true },
   });

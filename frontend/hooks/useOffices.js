@@ -1,8 +1,13 @@
 import { listOffices } from '../services/officeService';
+import { sortByRegion } from '../utils/officeSearch';
 import { useNow } from './useNow';
 import { useScreenQuery } from './useScreenQuery';
 
-const OFFICES_QUERY = { queryKey: ['offices'], queryFn: listOffices };
+const OFFICES_QUERY = {
+  queryKey: ['offices'],
+  queryFn: listOffices,
+  select: ({ items }) => ({ items: sortByRegion(items) }),
+};
 const QUEUE_POLL_INTERVAL_MS = 60_000;
 const STALENESS_CHECK_INTERVAL_MS = 15_000;
 

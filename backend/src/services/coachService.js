@@ -5,6 +5,7 @@ import { createNotFoundError } from '../utils/apiError.js';
 import { filterByPlate, getPlateSearchKey } from '../utils/plates.js';
 
 const MAX_RESULT_COUNT = 10;
+const MAX_PLATE_PART_LENGTH = 4;
 const MAX_CODE_POINT = '\u{10FFFF}';
 
 // The expression of coaches_plate_search_index.
@@ -18,6 +19,18 @@ export function createCoachService({ database }) {
     .orderBy(storedSearchKey, coaches.plate)
     .limit(MAX_RESULT_COUNT)
     .prepare('select_coaches_in_range');
+
+  // No index serves this, which a table of the country's coaches is small enough for.
+  const selectCoachesBySecondPart = database
+    .select()
+    .from(coaches)
+    .where(
+      sql`strpos(${coaches.plate}, '-' || ${sql.placeholder('searchKey')}) > 0
+      and not starts_with(${storedSearchKey}, ${sql.placeholder('searchKey')})`,
+    )
+    .orderBy(coaches.plate)
+    .limit(sql.placeholder('maxCount'))
+    .prepare('select_coaches_by_second_part');
 
   const selectCoachesByKey = database
     .select()
@@ -50,9 +63,18 @@ export function createCoachService({ database }) {
       return coach;
     },
 
-    async searchCoaches(platePrefix) {
-      const minKey = getPlateSearchKey(platePrefix);
-      return { items: minKey ? await selectCoachesInRange.execute({ minKey, maxKey: minKey + MAX_CODE_POINT }) : [] };
+    /** Lists the plates that start with `text`, and then those whose part after the hyphen does. */
+    async searchCoaches(text) {
+      const searchKey = getPlateSearchKey(text);
+      if (searchKey === '') {
+        return { items: [] };
+      }
+      const items = await selectCoachesInRange.execute({ minKey: searchKey, maxKey: searchKey + MAX_CODE_POINT });
+      const maxCount = MAX_RESULT_COUNT - items.length;
+      if (maxCount > 0 && searchKey.length <= MAX_PLATE_PART_LENGTH) {
+        items.push(...(await selectCoachesBySecondPart.execute({ searchKey, maxCount })));
+      }
+      return { items };
     },
   };
 }

@@ -38,6 +38,21 @@ describe('the search', () => {
     expect(await screen.findByLabelText('Speed, 60 km/h')).toBeOnTheScreen();
   });
 
+  it('finds a plate that is typed with a space', async () => {
+    await enterText('Search by plate', plate.replace('-', ' '));
+
+    expect(await screen.findByText(plate)).toBeOnTheScreen();
+  });
+
+  it('removes a coach at once when the text no longer matches it', async () => {
+    await enterText('Search by plate', plate);
+    await screen.findByText(plate);
+
+    await enterText('Search by plate', 'ZZZ');
+
+    expect(screen.queryByText(plate)).toBeNull();
+  });
+
   it('says that nothing matches text that is longer than any plate', async () => {
     await enterText('Search by plate', 'Z'.repeat(50));
 

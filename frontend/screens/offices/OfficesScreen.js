@@ -10,10 +10,10 @@ import { useOfficeQueues } from '../../hooks/useOffices';
 import { useOrigin } from '../../hooks/useOrigin';
 import { useLocale } from '../../locales/useLocale';
 import { joinDetails } from '../../utils/formatters';
-import { sortByDistance } from '../../utils/geography';
-import { filterOffices } from '../../utils/officeSearch';
+import { findAreas, searchOffices } from '../../utils/officeSearch';
 import { TabHeader } from '../shared/header/TabHeader';
 import { OriginButton } from '../shared/location/OriginButton';
+import { AreaChoice } from './AreaChoice';
 import { OfficeCard, OfficeSkeleton } from './OfficeCard';
 import { OfficeMap } from './OfficeMap';
 
@@ -26,9 +26,12 @@ export function OfficesScreen() {
   const filterText = useDeferredValue(searchText.trim());
   const origin = useOrigin();
   const { query, nowMs } = useOfficeQueues();
+  const [chosenArea, setChosenArea] = useState(null);
+  const areas = useMemo(() => findAreas(filterText, origin.position), [filterText, origin.position]);
+  const area = areas.includes(chosenArea) ? chosenArea : areas[0];
   const offices = useMemo(
-    () => sortByDistance(filterOffices(query.data?.items ?? [], filterText), origin.position),
-    [query.data, filterText, origin.position],
+    () => searchOffices(query.data?.items ?? [], filterText, { area, position: origin.position }),
+    [query.data, filterText, area, origin.position],
   );
 
   return (
@@ -42,14 +45,18 @@ export function OfficesScreen() {
           onChange={setView}
           className="mt-3"
         />
-        <View className="flex-row items-center gap-3">
-          <Text variant="caption" color="muted" className="flex-1">
-            {joinDetails(t(`offices.captions.${view}`), query.data && formatTime(query.dataUpdatedAt))}
-          </Text>
-          <View className="max-w-[60%]">
-            <OriginButton origin={origin} />
+        {area ? (
+          <AreaChoice areas={areas} selectedArea={area} onSelect={setChosenArea} />
+        ) : (
+          <View className="flex-row items-center gap-3">
+            <Text variant="caption" color="muted" className="flex-1">
+              {joinDetails(t(`offices.captions.${view}`), query.data && formatTime(query.dataUpdatedAt))}
+            </Text>
+            <View className="max-w-[60%]">
+              <OriginButton origin={origin} />
+            </View>
           </View>
-        </View>
+        )}
       </View>
       {view === 'map' && offices.length > 0 ? (
         <OfficeMap query={query} offices={offices} origin={origin} isFiltered={filterText !== ''} nowMs={nowMs} />

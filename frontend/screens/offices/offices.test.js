@@ -4,7 +4,7 @@ import { api } from '../../services/api';
 import { generateRemotePosition, insertOffice, reportCounter } from '../../tests/support/offices';
 import { renderApp, setForeground } from '../../tests/support/renderApp';
 import { createTestLocation } from '../../tests/support/testLocation';
-import { enterText, pressButton, pressSegment, pressTab } from '../../tests/support/userActions';
+import { enterText, pressButton, pressOption, pressSegment, pressTab } from '../../tests/support/userActions';
 
 const MINUTE_MS = 60_000;
 
@@ -52,6 +52,17 @@ describe('the list', () => {
     await renderOffices();
 
     expect(await findCard(office)).toHaveAccessibleName(/Licences 3 waiting, Fines No data$/);
+  });
+
+  it('lists the offices nearest to a searched district', async () => {
+    const nearbyOffice = await insertOffice({ lat: 24.36, lng: 120.59 });
+    await renderApp({ path: 'offices' });
+    await enterText('Search by name or area', '大安區');
+
+    await pressOption('Taichung City');
+
+    expect(screen.getByText("Offices near Da'an Dist., Taichung City")).toBeOnTheScreen();
+    expect(await findCard(nearbyOffice)).toHaveAccessibleName(/, 0\.\d km/);
   });
 
   it('keeps only the offices that match the search', async () => {
