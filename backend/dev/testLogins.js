@@ -31,6 +31,13 @@ export const TEST_LOGINS = {
     username: 'bigfleet',
     description: 'Ten times the fleet: 2,000 tickets and 200 vehicles',
   },
+  payer: {
+    name: '蔡宗翰',
+    nationalId: 'H124590376',
+    birthDate: '1983-10-26',
+    username: 'payer',
+    description: 'Receipts and refunds: bills that were raised, withdrawn, reassigned or charged wrongly',
+  },
   learner: {
     name: '張家豪',
     nationalId: 'B120863514',

@@ -13,6 +13,7 @@ import { birthdaySeed, messageSeed } from './members.js';
 import { coachSeed, counterSeed } from './liveReports.js';
 import { officeSeed } from './offices.js';
 import { personSeed } from './people.js';
+import { refundSeed } from './refunds.js';
 import { slotSeed } from './slots.js';
 import { ticketSeed } from './tickets.js';
 import { mileageReadingSeed, vehicleSeed } from './vehicles.js';
@@ -20,7 +21,8 @@ import { mileageReadingSeed, vehicleSeed } from './vehicles.js';
 /**
  * @typedef {object} Seed
  * @property {string} recordType
- * @property {(calendar: ReturnType<typeof createCalendar>) => object[] | Promise<object[]>} createItems
+ * @property {(calendar: ReturnType<typeof createCalendar>, context: object) => object[] | Promise<object[]>} createItems
+ *   `context` is `{ database, importItems }`, for a seed that must first write what its items refer to.
  * @property {boolean} [isRepeatable] Runs at every start. Other seeds run once, so that a restart shifts no dates.
  * @property {(database: object, calendar: object) => Promise<void>} [afterImport] Writes what no record can carry.
  */
@@ -35,6 +37,7 @@ const SEEDS = [
   personSeed,
   ticketSeed,
   fuelFeeSeed,
+  refundSeed,
   vehicleSeed,
   mileageReadingSeed,
   licenceSeed,
@@ -58,10 +61,14 @@ export function seedDatabase(databaseUrl) {
     const appliedNames = (await database.select().from(appliedSeeds)).map((seed) => seed.name);
     const calendar = createCalendar();
 
+    function importItems(recordTypeName, items) {
+      const recordType = RECORD_TYPES.get(recordTypeName);
+      return importRecords({ database, clock: systemClock, config, recordType, source: createItemSource(items) });
+    }
+
     for (const { recordType, createItems, isRepeatable, afterImport } of SEEDS) {
       if (isRepeatable || !appliedNames.includes(recordType)) {
-        const source = createItemSource(await createItems(calendar));
-        await importRecords({ database, clock: systemClock, config, recordType: RECORD_TYPES.get(recordType), source });
+        await importItems(recordType, await createItems(calendar, { database, importItems }));
         await afterImport?.(database, calendar);
         await database.insert(appliedSeeds).values({ name: recordType }).onConflictDoNothing();
       }

@@ -11,7 +11,7 @@ const createLateFines = (amountWithin30Days, amountWithin60Days, amountAfter60Da
   amountAfter60Days,
 });
 
-const PARKING = {
+export const PARKING = {
   offence: '違規停車',
   offenceEn: 'Illegal parking',
   place: '臺北市大安區復興南路一段',
@@ -23,7 +23,7 @@ const PARKING = {
   officeId: 'TPE-ADJ',
   photoCount: 1,
 };
-const SPEEDING = {
+export const SPEEDING = {
   offence: '超速 20 公里以內',
   offenceEn: 'Speeding by up to 20 km/h',
   place: '新北市板橋區縣民大道二段',
@@ -38,7 +38,7 @@ const SPEEDING = {
   measuredSpeedKmh: 67,
   photoCount: 2,
 };
-const RED_LIGHT = {
+export const RED_LIGHT = {
   offence: '闖紅燈',
   offenceEn: 'Running a red light',
   place: '新北市中和區中正路與景平路口',
@@ -49,7 +49,7 @@ const RED_LIGHT = {
   officeId: 'NTP-ADJ',
   points: 3,
 };
-const LEFT_TURN = {
+export const LEFT_TURN = {
   offence: '機車未依規定兩段式左轉',
   offenceEn: 'Failing to make a two-stage left turn',
   place: '臺北市中正區羅斯福路三段',

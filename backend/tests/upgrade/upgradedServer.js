@@ -51,12 +51,14 @@ async function applyFirstMigration(database) {
 }
 
 /** Creates a database with the first release's schema and rows, then runs every later migration. */
-export async function createUpgradedDatabase(databaseUrl) {
+export async function createUpgradedDatabase(databaseUrl, fixtureNames = ['firstRelease.sql']) {
   const databaseName = sql.identifier(new URL(databaseUrl).pathname.slice(1));
   await executeOnServer(databaseUrl, sql`create database ${databaseName} template template0 encoding 'UTF8'`);
   await runWithDatabase(databaseUrl, async (database) => {
     await applyFirstMigration(database);
-    await database.execute(sql.raw(await readFile(new URL('firstRelease.sql', import.meta.url), 'utf8')));
+    for (const fixtureName of fixtureNames) {
+      await database.execute(sql.raw(await readFile(new URL(fixtureName, import.meta.url), 'utf8')));
+    }
   });
   await prepareDatabase(databaseUrl);
   await runWithDatabase(databaseUrl, (database) =>

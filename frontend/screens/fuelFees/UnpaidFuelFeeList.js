@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Plate } from '../../components/Plate';
 import { QueryList } from '../../components/query/QueryList';
@@ -8,6 +9,7 @@ import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { isPayable } from '../../utils/bills';
 import { getVehicleKey } from '../../utils/vehicles';
+import { BillBanner } from '../shared/bills/BillBanner';
 import { BillSkeleton } from '../shared/bills/BillSkeleton';
 import { SelectableBillCard } from '../shared/bills/SelectableBillCard';
 import { SelectionFooter } from '../shared/bills/SelectionFooter';
@@ -57,7 +59,10 @@ function VehicleFuelFees({ fuelFees, listId }) {
         )}
       </View>
       {fuelFees.map((fuelFee) => (
-        <SelectableBillCard key={fuelFee.id} bill={fuelFee} listId={listId} isPlateHidden />
+        <Fragment key={fuelFee.id}>
+          <SelectableBillCard bill={fuelFee} listId={listId} isPlateHidden />
+          <BillBanner bill={fuelFee} />
+        </Fragment>
       ))}
     </View>
   );

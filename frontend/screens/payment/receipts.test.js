@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { payBills } from '../../tests/support/payments';
 import { getRelativeDate, insertFuelFee, insertPerson, insertTicket } from '../../tests/support/records';
 import { renderApp } from '../../tests/support/renderApp';
-import { pressButton, pressSegment } from '../../tests/support/userActions';
+import { pressButton } from '../../tests/support/userActions';
 
 let guest;
 let ticket;
@@ -53,14 +53,12 @@ describe('a ticket that is raised to 1,400 after its payment', () => {
   });
 });
 
-it('explains a partly paid fuel fee in the history', async () => {
+it('explains a partly paid fuel fee', async () => {
   const fuelFee = await insertFuelFee(guest, { amount: 4800 });
   await payBills(guest, [fuelFee]);
   await insertFuelFee(guest, { ...fuelFee, amount: 6180 });
-  await renderApp({ guest, path: 'fuel-fees' });
 
-  await pressSegment('History');
-  await pressButton(/^Fuel fee 2026/);
+  await renderApp({ guest, path: 'fuel-fees' });
 
   expect(await screen.findByText(/NT\$4,800 has been paid, so NT\$1,380 is left/)).toBeOnTheScreen();
 });
@@ -72,6 +70,14 @@ it('reads a withdrawn ticket as withdrawn, with nothing to pay', async () => {
 
   expect(await screen.findByText('This ticket was withdrawn')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /pay/i })).not.toBeOnTheScreen();
+});
+
+it('keeps a withdrawn ticket in the history', async () => {
+  await insertTicket(guest, { ...ticket, voidedAt: getRelativeDate(0) });
+
+  await renderApp({ guest, path: 'tickets?tab=paid' });
+
+  expect(await screen.findByRole('button', { name: /NT\$900, Withdrawn/ })).toBeOnTheScreen();
 });
 
 it('shows a reassigned ticket to its payer as it was', async () => {

@@ -1,4 +1,5 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { inArrayPlaceholder } from '../../db/placeholders.js';
 import { ledgerChanges, paymentItems, payments, unmatchedCharges } from '../../db/schema/index.js';
 import { BILL_TYPES } from '../../services/bills/billTypes.js';
 import { selectPaymentItems, selectUnmatchedCharges } from '../../services/payments/paymentItemQuery.js';
@@ -16,15 +17,16 @@ const FIELD_NAMES = [
   'refundedAmount',
 ];
 
-function selectItems(database, billType, keys) {
-  const condition = and(eq(paymentItems.status, 'succeeded'), inArray(paymentItems.billKey, keys));
+function selectItems(database, billType) {
+  const condition = and(eq(paymentItems.status, 'succeeded'), inArrayPlaceholder(paymentItems.billKey, 'keys'));
   const { payerRef, receiptNo, paidAt } = payments;
   return selectPaymentItems(database, billType, condition, { id: paymentItems.id, payerRef, receiptNo, paidAt });
 }
 
-function selectCharges(database, keys) {
+function selectCharges(database) {
   const { id, payerRef } = unmatchedCharges;
-  return selectUnmatchedCharges(database, inArray(sql`${id}::text`, keys), { id, payerRef, type: sql`'unmatched'` });
+  const condition = inArrayPlaceholder(sql`${id}::text`, 'keys', 'text');
+  return selectUnmatchedCharges(database, condition, { id, payerRef, type: sql`'unmatched'` });
 }
 
 const pickFields = (row) => Object.fromEntries(FIELD_NAMES.map((name) => [name, row[name] ?? null]));
@@ -36,10 +38,8 @@ export const paymentExportType = {
   // An item's refund depends on its bill and on the bill's other payments, so a change exports all of a bill's items.
   changeSources: [{ from: ledgerChanges, key: ledgerChanges.key, updatedAt: ledgerChanges.updatedAt }],
   async selectRows(database, keys) {
-    const rowGroups = await Promise.all([
-      ...BILL_TYPES.map((billType) => selectItems(database, billType, keys)),
-      selectCharges(database, keys),
-    ]);
+    const queries = [...BILL_TYPES.map((billType) => selectItems(database, billType)), selectCharges(database)];
+    const rowGroups = await Promise.all(queries.map((query) => query.execute({ keys })));
     return rowGroups.flat().map(pickFields);
   },
 };

@@ -1,61 +1,24 @@
 import { and, desc, eq, inArray, isNotNull, not, or, sql } from 'drizzle-orm';
-import { paymentItems, payments } from '../../db/schema/index.js';
+import { paymentItems } from '../../db/schema/index.js';
 import { createNotFoundError } from '../../utils/apiError.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
 import { getTaipeiDate } from '../../utils/time.js';
-import { selectRefundTotal } from './billAccounts.js';
+import { createActivityLoader } from './billActivity.js';
 import { deriveBillState } from './billState.js';
-import { serializeBill } from './serializeBill.js';
 
 const USER_REF = sql.placeholder('userRef');
 
-function preparePaymentItemQuery(database, { name }) {
-  return database
-    .select({
-      key: paymentItems.billKey,
-      bill: paymentItems.bill,
-      amount: paymentItems.amount,
-      status: paymentItems.status,
-      paymentId: payments.id,
-      paymentUrl: payments.paymentUrl,
-      receiptNo: payments.receiptNo,
-      paidAt: payments.paidAt,
-      refundedAt: sql`refund.refunded_at`.mapWith(payments.paidAt),
-    })
-    .from(paymentItems)
-    .innerJoin(payments, eq(payments.id, paymentItems.paymentId))
-    .crossJoinLateral(selectRefundTotal(paymentItems.id))
-    .where(
-      and(
-        sql`${paymentItems.billKey} = any(${sql.placeholder('keys')})`,
-        eq(paymentItems.billType, name),
-        eq(paymentItems.payerRef, USER_REF),
-      ),
-    )
-    .orderBy(desc(payments.paidAt), desc(payments.id))
-    .prepare(`select_${name}_receipts`);
-}
-
 /** @param {import('./billTypes.js').BillType} billType */
 export function createBillService(billType, { database, clock }) {
-  const { name, table, keyField, detailColumns, hasReceiptsInLists } = billType;
+  const { name, table, keyField, detailColumns } = billType;
   const keyColumn = table[keyField];
-  const { ledger, fields, isOwner, hasExternalPayment, isVisible, isSettled } = deriveBillState(billType, USER_REF);
+  const { ledger, fields, isOwner, isVisible, isSettled } = deriveBillState(billType, USER_REF);
   const historyAt = sql`coalesce(${fields.paidAt}, ${table.voidedAt}, ${table.paidAt}, ${table.updatedAt})`;
-  const columns = {
-    ...detailColumns,
-    ...fields,
-    voidedAt: table.voidedAt,
-    isOwner,
-    externalPaidAt: sql`case when ${hasExternalPayment} then ${table.paidAt} end`.mapWith(table.paidAt),
-    externalReceiptNo: table.receiptNo,
-    externalAmount: table.paidAmount,
-  };
 
   const getParameters = (userRef) => ({ userRef, today: getTaipeiDate(clock.now()) });
   const selectBills = (executor, condition, extraColumns) =>
     executor
-      .select({ ...columns, ...extraColumns })
+      .select({ ...detailColumns, ...fields, ...extraColumns })
       .from(table)
       .crossJoinLateral(ledger)
       .where(and(isVisible, condition));
@@ -64,7 +27,7 @@ export function createBillService(billType, { database, clock }) {
     .orderBy(table.dueDate, keyColumn)
     .prepare(`select_unpaid_${name}s`);
   const selectBill = selectBills(database, eq(keyColumn, sql.placeholder('key'))).prepare(`select_${name}`);
-  const selectPaymentItems = preparePaymentItemQuery(database, billType);
+  const addActivity = createActivityLoader(database, billType);
 
   function prepareHistoryQuery(status, condition) {
     // A bill that was reassigned after its payment stays in the payer's history.
@@ -87,16 +50,8 @@ export function createBillService(billType, { database, clock }) {
     history: prepareHistoryQuery('history', or(isSettled, isNotNull(fields.paidAt))),
   };
 
-  async function serializeBills(userRef, rows, { hasReceipts = hasReceiptsInLists } = {}) {
-    // Most unpaid bills have no payment, so their list takes one query.
-    const keys = rows.filter((row) => row.paymentId || row.paidAt).map((row) => row[keyField]);
-    const items = keys.length > 0 ? await selectPaymentItems.execute({ userRef, keys }) : [];
-    const itemsByKey = Map.groupBy(items, (item) => item.key);
-    return rows.map((row) => serializeBill(row, itemsByKey.get(row[keyField]) ?? [], { hasReceipts }));
-  }
-
   async function listUnpaidBills(userRef) {
-    return serializeBills(userRef, await selectUnpaidBills.execute(getParameters(userRef)));
+    return addActivity(userRef, await selectUnpaidBills.execute(getParameters(userRef)));
   }
 
   return {
@@ -109,12 +64,13 @@ export function createBillService(billType, { database, clock }) {
       }
       const rows = await historyQueries[status].execute({ ...getParameters(userRef), ...decodeCursor(cursor) });
       const { items, nextCursor } = createPage(rows, (row) => [row.historyAt, row[keyField]]);
-      return { items: await serializeBills(userRef, items), nextCursor };
+      const bills = items.map((row) => ({ ...row, historyAt: undefined }));
+      return { items: await addActivity(userRef, bills), nextCursor };
     },
 
     async getBill(userRef, key) {
       const rows = await selectBill.execute({ ...getParameters(userRef), key });
-      const [bill] = await serializeBills(userRef, rows, { hasReceipts: true });
+      const [bill] = await addActivity(userRef, rows, { hasReceipts: true });
       if (!bill) {
         throw createNotFoundError(keyField, key);
       }

@@ -1,4 +1,5 @@
 import { and, between, desc, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { inArrayPlaceholder } from '../../db/placeholders.js';
 import { paymentItems, payments, unmatchedCharges } from '../../db/schema/index.js';
 import { createInvalidRequestError, createNotFoundError } from '../../utils/apiError.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
@@ -8,7 +9,7 @@ import { selectPaymentItems, selectUnmatchedCharges } from './paymentItemQuery.j
 import { serializePayment } from './serializePayment.js';
 
 const isOwn = eq(payments.payerRef, sql.placeholder('payerRef'));
-const isRequested = (paymentId) => sql`${paymentId} = any(${sql.placeholder('ids')})`;
+const isRequested = (paymentId) => inArrayPlaceholder(paymentId, 'ids');
 
 const FIRST_UNMATCHED_CHARGE_AT = sql`(
   select min(charge.paid_at) from unmatched_charges charge where charge.payment_id = payments.id and charge.amount > 0

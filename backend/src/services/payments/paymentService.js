@@ -3,6 +3,7 @@ import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { runTransaction } from '../../db/database.js';
 import { isConstraintViolation } from '../../db/errors.js';
 import { acquireTransactionLock } from '../../db/locks.js';
+import { inArrayPlaceholder } from '../../db/placeholders.js';
 import { paymentItems, payments } from '../../db/schema/index.js';
 import { createApiError, createInvalidRequestError } from '../../utils/apiError.js';
 import { createPaymentReader } from './paymentReader.js';
@@ -34,7 +35,7 @@ export function createPaymentService({ database, clock, config, logger, orderSer
   );
   const selectLockingPayments = prepareOpenPaymentQuery(
     'select_locking_payments',
-    and(ne(paymentItems.payerRef, payerRefPlaceholder), sql`${paymentItems.billKey} = any(${sql.placeholder('keys')})`),
+    and(ne(paymentItems.payerRef, payerRefPlaceholder), inArrayPlaceholder(paymentItems.billKey, 'keys')),
   );
 
   async function insertItems(transaction, { id: paymentId, status, payerRef }, items) {

@@ -1,7 +1,8 @@
 import { isDueSoon, isOverdue } from '../../../utils/billFilters';
 import { isTicket } from '../../../utils/bills';
 import { countDaysUntil, getTaipeiDate } from '../../../utils/dates';
-import { formatMoney, joinDetails } from '../../../utils/formatters';
+import { joinDetails } from '../../../utils/formatters';
+import { getRefundStatus } from './describeRefund';
 
 /** @typedef {import('../../../utils/bills').Bill} Bill */
 /** @typedef {import('../../../locales/useLocale').Localizer} Localizer */
@@ -29,21 +30,38 @@ export function getBillDetails(bill, { t, localizeField, formatDate }, formatIde
   return [joinDetails(t(`common.vehicleKinds.${bill.kind}`), formatIdentifier(bill.id))];
 }
 
+function getSettledStatus({ isVoided, paidAt }, { t, formatDate }) {
+  if (isVoided) {
+    return { tone: 'neutral', label: t('bills.status.withdrawn') };
+  }
+  return {
+    tone: 'success',
+    label: paidAt ? t('bills.status.paidOn', { date: formatDate(paidAt) }) : t('bills.status.paid'),
+  };
+}
+
+function getProcessingStatus(bill, localizer) {
+  // The bill was settled while its payment was open.
+  if (bill.balance === 0) {
+    return getSettledStatus(bill, localizer);
+  }
+  return bill.isPaymentUnstarted
+    ? { tone: 'warning', label: localizer.t('bills.status.unstarted') }
+    : { tone: 'info', label: localizer.t('bills.status.processing') };
+}
+
 /**
  * @param {Bill} bill
  * @param {Localizer} localizer
  * @returns {{ tone: import('../../../theme/tones').Tone, label: string }} Props for a Pill.
  */
-export function getBillStatus(bill, { t, formatDate, formatShortDate }) {
-  if (bill.refundDue > 0) {
-    return { tone: 'info', label: t('bills.status.refundDue', { amount: formatMoney(bill.refundDue) }) };
-  }
+export function getBillStatus(bill, localizer) {
+  const { t, formatShortDate } = localizer;
   if (bill.status === 'paid') {
-    const label = bill.paidAt ? t('bills.status.paidOn', { date: formatDate(bill.paidAt) }) : t('bills.status.paid');
-    return { tone: 'success', label };
+    return getRefundStatus(bill, localizer) ?? getSettledStatus(bill, localizer);
   }
   if (bill.status === 'processing') {
-    return { tone: 'info', label: t('bills.status.processing') };
+    return getProcessingStatus(bill, localizer);
   }
 
   const date = formatShortDate(bill.dueDate);
