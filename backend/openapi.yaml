@@ -423,6 +423,18 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/SlotList' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  /test-eligibility:
+    get:
+      operationId: getTestEligibility
+      summary: Returns the days on which the person's records allow a licence test
+      description: It is advice only. A booking is not checked against it, because driving schools are exempt.
+      x-access: national
+      responses:
+        '200':
+          description: The dates.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TestEligibility' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   /appointments:
     get:
       operationId: listAppointments
@@ -1392,6 +1404,22 @@ components:
           type: array
           description: Without `officeId`, the offices whose future slots of the type are all full.
           items: { type: string }
+    TestEligibility:
+      type: object
+      required: [minimumAgeDate, newPermitDate, carPermitPeriods]
+      properties:
+        minimumAgeDate:
+          { type: string, format: date, description: 'The 18th birthday, or today if that is past or unknown.' }
+        newPermitDate: { type: string, format: date, description: The earliest car test with a permit not yet issued. }
+        carPermitPeriods:
+          type: array
+          description: For each unexpired car permit, from the day it is three months old to its last day. Oldest first.
+          items:
+            type: object
+            required: [from, until]
+            properties:
+              from: { type: string, format: date }
+              until: { type: string, format: date }
     AppointmentRequest:
       type: object
       additionalProperties: false

@@ -71,17 +71,61 @@ test('booking confirmation', async ({ app, page }) => {
   await captureAfterText(app, 'mileage.empty.title', 'mileage-booked');
 });
 
-test('booking while signed out', async ({ app, page }) => {
+test('booking while signed out', async ({ app }) => {
   await app.openPath('appointments');
   await captureAfterText(app, 'appointments.signedOut.title', 'appointments-signed-out');
   await openBookingForm(app, 'bus_training');
   await captureAfterText(app, 'appointments.offices.prompt.title', 'booking-no-position');
   await app.pressButton('appointments.offices.choose');
-  await page
-    .getByRole('button', { name: app.t('appointments.offices.noSlots') })
-    .first()
-    .click();
-  await captureAfterText(app, 'appointments.slots.none', 'booking-no-slots');
+  await app.captureScreen('booking-training-offices');
+  await app.openPath('appointments');
+  await openBookingForm(app, 'licence_car');
+  await captureAfterText(app, 'appointments.offices.prompt.title', 'booking-requirements');
+});
+
+for (const [login, dayIndex, textKey, name] of [
+  ['zhiming', 0, 'unmet', 'booking-no-permit'],
+  ['learner', 0, 'met', 'booking-eligible'],
+  ['learner', -1, 'unmet', 'booking-permit-expired'],
+]) {
+  test(name, async ({ app }) => {
+    await grantLocation(app);
+    await app.signIn(login);
+    await app.openPath('appointments');
+    await openBookingForm(app, 'licence_car');
+    await selectOpenSlot(app, dayIndex);
+    await captureAfterText(app, `appointments.requirements.${textKey}`, name);
+  });
+}
+
+test('booking for another vehicle without a reply', async ({ app, page }) => {
+  const { member, plate } = await signInWithVehicle(app);
+  const otherVehicle = await insertVehicle(member, {
+    plate: `Z${plate.slice(1)}`,
+    kind: 'motorcycle',
+    nextInspection: getRelativeDate(18),
+  });
+  const { appointment } = await insertBooking(member, { type: 'inspection', plate, office: SHILIN_OFFICE });
+  await app.openPath(`inspection-booking?plate=${otherVehicle.plate}&kind=motorcycle&replacesId=${appointment.id}`);
+  await selectOpenSlot(app, 2);
+  await openReview(app);
+  await app.captureScreen('booking-vehicle-change');
+  await app.interceptApi('/appointments', 'fail');
+  await app.pressButton('appointments.booking.confirm');
+  await captureAfterText(app, 'errors.outcome_rechecking', 'booking-rechecking');
+  await captureAfterText(app, 'errors.outcome_unknown', 'booking-outcome-unknown');
+});
+
+test('cancelling a changed appointment', async ({ app }) => {
+  const { member } = await signInWithVehicle(app);
+  const { appointment } = await insertBooking(member, { office: SHILIN_OFFICE });
+  await app.openPath(`appointments/${appointment.id}`);
+  await app.pressButton('appointments.cancellation.cancel');
+  await bookSlot(member, await insertSlot(SHILIN_OFFICE, { slotStart: getSlotStart(6) }), {
+    replacesId: appointment.id,
+  });
+  await app.pressButton('appointments.cancellation.confirm');
+  await captureAfterText(app, 'appointments.replacement.title', 'appointment-replaced');
 });
 
 test('booking a slot that fills up', async ({ app, page }) => {

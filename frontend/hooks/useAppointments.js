@@ -2,6 +2,7 @@ import {
   cancelAppointment,
   createAppointment,
   getAppointment,
+  getTestEligibility,
   listAppointments,
   listSlots,
 } from '../services/appointmentService';
@@ -14,6 +15,7 @@ import { useWriteMutation } from './useWriteMutation';
 
 const LIST_KEY = [PERSONAL_SCOPE, 'appointments', 'list'];
 const UPCOMING_KEY = [...LIST_KEY, 'upcoming'];
+const UPCOMING_QUERY = { queryKey: UPCOMING_KEY, queryFn: () => listAppointments({ period: 'upcoming' }) };
 // Seat counts are outdated within minutes, so they are polled and never stored on the phone.
 const SLOT_QUERY_OPTIONS = { staleTime: 0, refetchInterval: 30_000, meta: { isMemoryOnly: true } };
 
@@ -33,8 +35,12 @@ export function useOfficeSlots(type, officeId) {
   });
 }
 
+export function useTestEligibility() {
+  return useScreenQuery({ queryKey: [PERSONAL_SCOPE, 'testEligibility'], queryFn: getTestEligibility });
+}
+
 export function useUpcomingAppointments() {
-  return useScreenQuery({ queryKey: UPCOMING_KEY, queryFn: () => listAppointments({ period: 'upcoming' }) });
+  return useScreenQuery(UPCOMING_QUERY);
 }
 
 /** `activeBooking` is the person's one appointment of `type` that has not started, if any. */
@@ -46,6 +52,13 @@ export function useActiveBooking(type) {
   );
   const canChange = Boolean(activeBooking) && isBeforeCancellationDeadline(activeBooking, nowMs);
   return { query, activeBooking, canChange };
+}
+
+/** The active booking that has taken the place of `appointment`, if its time was changed. */
+export function useReplacement({ id, type, cancellationReason }) {
+  const isReplaced = cancellationReason === 'replaced';
+  const { data } = useScreenQuery({ ...UPCOMING_QUERY, enabled: isReplaced, staleTime: 0 });
+  return isReplaced ? data?.items.find((booking) => booking.type === type && booking.id !== id) : undefined;
 }
 
 export function usePastAppointments() {

@@ -14,6 +14,9 @@ export const listSlots = (params) => api.get('/slots', { params });
  */
 export const listAppointments = (params) => api.get('/appointments', { params });
 
+/** @returns {Promise<Schemas['TestEligibility']>} */
+export const getTestEligibility = () => api.get('/test-eligibility');
+
 /** @returns {Promise<Schemas['Appointment']>} */
 export const getAppointment = (appointmentId) => api.get(`/appointments/${encodeURIComponent(appointmentId)}`);
 

@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 import { getBankId } from '../utils/mockTest';
 
-/** By bank ID, the fraction of its download that has arrived. */
+/** By bank ID, the fraction of its download that has arrived. It is undefined until a request starts. */
 const useBankDownloadStore = create(() => ({}));
 
-export const useDownloadFraction = (bankKey) => useBankDownloadStore((state) => state[getBankId(bankKey)] ?? 0);
+export const useDownloadFraction = (bankKey) => useBankDownloadStore((state) => state[getBankId(bankKey)]);
 
 export function setDownloadFraction(bankKey, fraction) {
   useBankDownloadStore.setState({ [getBankId(bankKey)]: fraction });

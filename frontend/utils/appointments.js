@@ -25,23 +25,13 @@ export const isBeforeCancellationDeadline = (slot, nowMs) => nowMs <= getCancell
  * `elapsed`: the time has passed, and the office has not reported attendance yet.
  *
  * @param {Appointment} appointment
- * @returns {'booked' | 'elapsed' | 'attended' | 'no_show' | 'by_user' | 'replaced' | 'slot_withdrawn'}
+ * @returns {'booked' | 'elapsed' | 'attended' | 'no_show' | Appointment['cancellationReason']}
  */
 export function getAppointmentState(appointment, nowMs) {
   if (appointment.status === 'booked' && hasStarted(appointment, nowMs)) {
     return 'elapsed';
   }
   return appointment.cancellationReason ?? appointment.status;
-}
-
-/** The future bookings that an office has withdrawn and the person has not booked again. */
-export function filterWithdrawnAppointments(pastAppointments, upcomingAppointments, nowMs) {
-  return pastAppointments.filter(
-    (appointment) =>
-      appointment.cancellationReason === 'slot_withdrawn' &&
-      !hasStarted(appointment, nowMs) &&
-      !upcomingAppointments.some(({ type }) => type === appointment.type),
-  );
 }
 
 /**

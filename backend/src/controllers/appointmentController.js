@@ -1,7 +1,11 @@
-export function createAppointmentController({ slotService, appointmentService, bookingService }) {
+export function createAppointmentController({ slotService, appointmentService, bookingService, eligibilityService }) {
   return {
     async listSlots(request, response) {
-      response.json({ items: await slotService.listSlots(request.query) });
+      response.json(await slotService.listSlots(request.query));
+    },
+
+    async getTestEligibility(request, response) {
+      response.json(await eligibilityService.getTestEligibility(request.session.userRef));
     },
 
     async listAppointments(request, response) {

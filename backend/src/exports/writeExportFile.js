@@ -1,30 +1,12 @@
-import { createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
-import { stringify } from 'csv-stringify';
-import { formatTaipeiTimestamp } from '../utils/time.js';
 import { readExportPage, startExport } from './readExportPage.js';
-import { getTemporaryPath, removeStaleTemporaryFiles } from './temporaryFiles.js';
-
-const OWNER_ONLY_MODE = 0o600;
-
-// Excel reads UTF-8 only after a byte order mark, and reads a timestamp only if it has no zone.
-const CSV_OPTIONS = {
-  bom: true,
-  header: true,
-  record_delimiter: 'windows',
-  quoted_match: /[\r\n]/,
-  escape_formulas: true,
-  cast: { date: formatTaipeiTimestamp },
-};
+import { writeCsvFile } from './writeCsvFile.js';
 
 /**
- * Streams an export to `filePath` as CSV. The file appears only once it is complete.
+ * Streams an export to `filePath` as CSV.
  *
  * @returns {Promise<{ rowCount: number, nextSince: Date }>}
  */
 export async function writeExportFile({ database, exportType, since, filePath }) {
-  await removeStaleTemporaryFiles(filePath);
   const firstPosition = await startExport(database, since);
   let rowCount = 0;
 
@@ -38,16 +20,6 @@ export async function writeExportFile({ database, exportType, since, filePath })
     }
   }
 
-  const temporaryPath = getTemporaryPath(filePath);
-  try {
-    await pipeline(
-      generateRows,
-      stringify({ ...CSV_OPTIONS, columns: exportType.fieldNames }),
-      createWriteStream(temporaryPath, { mode: OWNER_ONLY_MODE, flush: true }),
-    );
-    await rename(temporaryPath, filePath);
-  } finally {
-    await rm(temporaryPath, { force: true });
-  }
+  await writeCsvFile({ rows: generateRows(), fieldNames: exportType.fieldNames, filePath });
   return { rowCount, nextSince: firstPosition.nextSince };
 }

@@ -27,7 +27,8 @@ export function createQuestionService({ database }) {
     const bank = importedBank
       ? { source: 'official', ...importedBank }
       : { source: 'practice', ...(await readBuiltInBank(bankKey)) };
-    return { bank, gzippedJson: await compressText(JSON.stringify(bank)) };
+    const json = JSON.stringify(bank);
+    return { bank, jsonLength: json.length, gzippedJson: await compressText(json) };
   }
 
   return {
@@ -36,7 +37,7 @@ export function createQuestionService({ database }) {
      * another process.
      *
      * @param {import('./questions/questionBank.js').BankKey} bankKey
-     * @returns {Promise<{ bank: object, gzippedJson: Buffer }>}
+     * @returns {Promise<{ bank: object, jsonLength: number, gzippedJson: Buffer }>}
      */
     async getBank(bankKey) {
       const cacheKey = `${bankKey.class}:${bankKey.locale}`;

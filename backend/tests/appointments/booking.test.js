@@ -65,7 +65,7 @@ describe('POST /appointments', () => {
   it('accepts a booking of another type', async () => {
     const { client } = await setUpBooking({ type: 'licence_car' });
 
-    await bookSlot(client, await insertSlot({ type: 'licence_moto' }));
+    await bookSlot(client, await insertSlot({ type: 'licence_moto', slotStart: '2026-07-20 13:30' }));
 
     expect(await listAppointments(client)).toHaveLength(2);
   });

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { bookSlot, insertSlot, postAppointment } from '../support/appointments.js';
 import { createGuestClient, createMemberClient, signInAsGuest } from '../support/clients.js';
+import { listMessages } from '../support/members.js';
+import { insertPerson } from '../support/people.js';
 import { api } from '../support/testApp.js';
 import { insertVehicle } from '../support/vehicles.js';
 
@@ -69,5 +71,43 @@ describe('a guest session of a member with an inspection booking', () => {
     const { id, sendAsGuest } = await setUpGuestSession();
 
     expect((await sendAsGuest(method, `/appointments/${id}`)).body.code).toBe('member_required');
+  });
+});
+
+describe.each([
+  ['sold', async () => ({ ownerRef: (await insertPerson()).userRef })],
+  ['scrapped', () => ({ voidedAt: '2026-07-15' })],
+])('the booking of a vehicle that is %s', (_case, getChanges) => {
+  async function setUpRemoval(plate = 'ABC-1234') {
+    const { client, slot } = await setUpInspection();
+    const { id } = await bookSlot(client, slot, { plate: 'ABC-1234' });
+    await insertVehicle({ ownerRef: client.userRef, plate, ...(await getChanges()) });
+    return { client, slot, id };
+  }
+
+  it('is cancelled', async () => {
+    const { client, id } = await setUpRemoval();
+
+    expect((await client.get(`/appointments/${id}`)).body.cancellationReason).toBe('vehicle_removed');
+  });
+
+  it("frees its seat for the seller's other car", async () => {
+    const { client, slot } = await setUpRemoval();
+
+    expect((await postAppointment(client, slot, { plate: 'XYZ-5678' })).status).toBe(201);
+  });
+
+  it('is reported to the member', async () => {
+    const { client, id } = await setUpRemoval();
+
+    expect(await listMessages(client)).toMatchObject([
+      { appointmentId: id, bodyEn: expect.stringMatching(/^ABC-1234 is no longer registered to you/) },
+    ]);
+  });
+
+  it("does not affect the booking of the person's other vehicle", async () => {
+    const { client, id } = await setUpRemoval('XYZ-5678');
+
+    expect((await client.get(`/appointments/${id}`)).body.status).toBe('booked');
   });
 });

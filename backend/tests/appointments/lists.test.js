@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { bookSlot, insertSlot, listAppointments, setUpBooking, withdrawSlot } from '../support/appointments.js';
-import { createGuestClient } from '../support/clients.js';
+import { createGuestClient, createMemberClient } from '../support/clients.js';
 import { clock } from '../support/clock.js';
+import { listMessages } from '../support/members.js';
+import { storeRecord } from '../support/records.js';
 
 describe('GET /appointments', () => {
   it("lists only the person's upcoming bookings, earliest first", async () => {
@@ -10,6 +12,15 @@ describe('GET /appointments', () => {
     await bookSlot(client, await insertSlot({ type: 'licence_moto', slotStart: '2026-07-20 09:00' }));
 
     expect(await listAppointments(client)).toMatchObject([{ type: 'licence_moto' }, { type: 'licence_car' }]);
+  });
+
+  it('gives each booking its own seven-digit reference', async () => {
+    const bookings = [await setUpBooking(), await setUpBooking()];
+
+    const [firstReferenceNo, secondReferenceNo] = bookings.map(({ appointment }) => appointment.referenceNo);
+
+    expect(firstReferenceNo).toMatch(/^\d{7}$/);
+    expect(secondReferenceNo).not.toBe(firstReferenceNo);
   });
 
   it('moves a booking to the past at its start', async () => {
@@ -46,6 +57,40 @@ describe('the appointment_upcoming notice', () => {
 
     expect(body.notices).toMatchObject([
       { type: 'appointment_upcoming', appointmentType: 'licence_car', date, severity },
+    ]);
+  });
+});
+
+describe('a withdrawn booking', () => {
+  const listWithdrawnItems = async (client) => (await client.get('/appointments')).body.withdrawnItems;
+
+  it('is listed with the upcoming ones', async () => {
+    const { client, slot, appointment } = await setUpBooking();
+
+    await withdrawSlot(slot);
+
+    expect(await listWithdrawnItems(client)).toMatchObject([{ id: appointment.id }]);
+  });
+
+  it('does not come back after the person has attended an earlier slot instead', async () => {
+    const { client, slot } = await setUpBooking();
+    await withdrawSlot(slot);
+    const { id } = await bookSlot(client, await insertSlot({ slotStart: '2026-07-15 11:00' }));
+
+    await storeRecord('attendance', { appointmentId: id, status: 'attended' });
+
+    expect(await listWithdrawnItems(client)).toEqual([]);
+  });
+
+  it('is reported to a member by the import itself', async () => {
+    const client = await createMemberClient();
+    const slot = await insertSlot();
+    await bookSlot(client, slot);
+
+    await withdrawSlot(slot);
+
+    expect(await listMessages(client)).toMatchObject([
+      { bodyEn: expect.stringMatching(/^The car licence test at .+ on 20 July 2026 at 09:30 will not take place/) },
     ]);
   });
 });

@@ -145,7 +145,7 @@ describe('reminders of an appointment on 20 July at 09:30', () => {
     expect(await runJobAndListReminders(client)).toEqual([]);
   });
 
-  it('tells the member when the office withdraws the slot', async () => {
+  it('adds nothing to the message about a withdrawn slot', async () => {
     const { client, slot } = await setUpAppointment();
     await withdrawSlot(slot);
 

@@ -56,6 +56,12 @@ describe('GET /questions', () => {
     expect(plainResponse.body).toEqual(compressedResponse.body);
   });
 
+  it('states the length of the decoded body', async () => {
+    const { headers, text } = await requestBank().set('Accept-Encoding', 'gzip');
+
+    expect(Number(headers['json-length'])).toBe(text.length);
+  });
+
   it.each([{ class: 'bus' }, { locale: 'ja' }])('rejects %o', async (query) => {
     expect((await requestBank(query)).status).toBe(400);
   });

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';
 import { Plate } from '../../components/Plate';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
@@ -14,6 +15,7 @@ import { useLocale } from '../../locales/useLocale';
 import { DEADLINE_CHECK_INTERVAL_MS } from '../../utils/appointments';
 import { SignInPrompt } from '../signIn/SignInPrompt';
 import { AppointmentFooter } from './AppointmentFooter';
+import { ReferenceRow } from './BookingDetails';
 import { BookingNotes } from './BookingNotes';
 import { describeState, getCalendarEventKey } from './describeAppointment';
 import { OfficeContacts, VisitPreparation } from './VisitGuide';
@@ -50,7 +52,7 @@ export function AppointmentDetailScreen({ route }) {
 function AppointmentContent({ appointment, nowMs }) {
   const localizer = useLocale();
   const { t, formatDate, formatTime, formatWeekdayDate, localizeField } = localizer;
-  const { type, slotStart, plate, office } = appointment;
+  const { referenceNo, type, slotStart, plate, office } = appointment;
   const { state, tone, label } = describeState(appointment, nowMs, localizer);
   const isUpcoming = state === 'booked';
 
@@ -76,6 +78,11 @@ function AppointmentContent({ appointment, nowMs }) {
           {Boolean(plate) && <Plate plate={plate} />}
         </View>
       </RoadCard>
+      {Boolean(referenceNo) && (
+        <Card>
+          <ReferenceRow referenceNo={referenceNo} />
+        </Card>
+      )}
       {isUpcoming ? (
         <>
           <BookingNotes slot={appointment} />

@@ -1,85 +1,73 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Footer } from '../../components/Footer';
-import { useCancelAppointment } from '../../hooks/useAppointments';
+import { useReplacement } from '../../hooks/useAppointments';
 import { useLocale } from '../../locales/useLocale';
 import { useIsOnline } from '../../stores/connectivity';
-import { showToast } from '../../stores/toastStore';
 import { getAppointmentState, isBeforeCancellationDeadline } from '../../utils/appointments';
-import { openBooking } from './bookingNavigation';
+import { openAppointment, openBooking } from './bookingNavigation';
+import { CancellationSheet } from './CancellationSheet';
 
 const REBOOKABLE_STATES = ['by_user', 'slot_withdrawn', 'no_show'];
 
+/** The sheet is outside the actions, which a lost connection replaces while the sheet waits for its result. */
 export function AppointmentFooter({ appointment, nowMs }) {
+  const [isCancelling, setIsCancelling] = useState(false);
+  const replacement = useReplacement(appointment);
+  return (
+    <>
+      <AppointmentActions
+        appointment={appointment}
+        replacement={replacement}
+        nowMs={nowMs}
+        onCancel={() => setIsCancelling(true)}
+      />
+      {isCancelling && (
+        <CancellationSheet appointment={appointment} replacement={replacement} onClose={() => setIsCancelling(false)} />
+      )}
+    </>
+  );
+}
+
+function AppointmentActions({ appointment, replacement, nowMs, onCancel }) {
   const { t } = useLocale();
   const isOnline = useIsOnline();
   const state = getAppointmentState(appointment, nowMs);
-  const isCancellable = isBeforeCancellationDeadline(appointment, nowMs);
 
+  if (replacement) {
+    return <FooterButton label={t('appointments.replacement.view')} onPress={() => openAppointment(replacement)} />;
+  }
   if (REBOOKABLE_STATES.includes(state)) {
-    return (
-      <Footer>
-        <Button label={t('appointments.bookAgain')} onPress={() => openBooking(appointment)} />
-      </Footer>
-    );
+    return <FooterButton label={t('appointments.bookAgain')} onPress={() => openBooking(appointment)} />;
   }
   if (state !== 'booked') {
     return null;
   }
-  if (isCancellable && isOnline) {
-    return <ChangeActions appointment={appointment} />;
+  if (!isBeforeCancellationDeadline(appointment, nowMs)) {
+    return <FooterButton label={t('appointments.cancellation.closed')} isDisabled />;
+  }
+  if (!isOnline) {
+    return <FooterButton label={t('appointments.cancellation.offline')} isDisabled />;
   }
   return (
     <Footer>
-      <Button
-        label={t(isCancellable ? 'appointments.cancellation.offline' : 'appointments.cancellation.closed')}
-        isDisabled
-      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button label={t('appointments.cancellation.cancel')} variant="secondary" onPress={onCancel} className="grow" />
+        <Button
+          label={t('appointments.changeTime')}
+          onPress={() => openBooking(appointment, appointment.id)}
+          className="grow"
+        />
+      </View>
     </Footer>
   );
 }
 
-function ChangeActions({ appointment }) {
-  const { t, formatWeekdayDateTime } = useLocale();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const cancellation = useCancelAppointment({ onCancelled: () => showToast(t('appointments.cancellation.done')) });
-
-  function openConfirmSheet() {
-    cancellation.reset();
-    setIsConfirming(true);
-  }
-
+function FooterButton(buttonProps) {
   return (
-    <>
-      <Footer>
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            label={t('appointments.cancellation.cancel')}
-            variant="secondary"
-            onPress={openConfirmSheet}
-            className="grow"
-          />
-          <Button
-            label={t('appointments.changeTime')}
-            onPress={() => openBooking(appointment, appointment.id)}
-            className="grow"
-          />
-        </View>
-      </Footer>
-      <ConfirmSheet
-        isVisible={isConfirming}
-        title={t('appointments.cancellation.title')}
-        message={t('appointments.cancellation.message', { time: formatWeekdayDateTime(appointment.slotStart) })}
-        confirmLabel={t('appointments.cancellation.confirm')}
-        cancelLabel={t('appointments.cancellation.keep')}
-        isDestructive
-        isLoading={cancellation.isPending}
-        error={cancellation.error}
-        onConfirm={() => cancellation.mutate(appointment.id)}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <Footer>
+      <Button {...buttonProps} />
+    </Footer>
   );
 }

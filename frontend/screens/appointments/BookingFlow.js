@@ -11,16 +11,16 @@ import { openAppointment } from './bookingNavigation';
 
 /**
  * The booking form for `type`, or the active booking that blocks it.
- * It reads the optional route parameters `officeId` and `replacesId`. Other props go to BookingForm.
+ * It reads the optional route parameter `replacesId`. Other props go to BookingForm.
  */
 export function BookingFlow({ type, ...formProps }) {
-  const { officeId, replacesId } = useRoute().params ?? {};
+  const { replacesId } = useRoute().params ?? {};
   const { query, activeBooking, canChange } = useActiveBooking(type);
 
   if (activeBooking && (activeBooking.id !== replacesId || !canChange)) {
     return <BlockedBooking appointment={activeBooking} query={query} canChange={canChange} />;
   }
-  return <BookingForm {...formProps} type={type} initialOfficeId={officeId} replacedAppointment={activeBooking} />;
+  return <BookingForm {...formProps} type={type} replacedAppointment={activeBooking} />;
 }
 
 function BlockedBooking({ appointment, query, canChange }) {

@@ -8,22 +8,24 @@ import { useLocale } from '../../locales/useLocale';
 import { joinDetails, joinLabels } from '../../utils/formatters';
 import { formatDistance } from '../../utils/geography';
 import { sortByEarliestSlot } from '../../utils/slots';
+import { isLicenceTest } from '../../utils/testEligibility';
 import { BookingFooter } from './BookingFooter';
 import { BookingNotes } from './BookingNotes';
 import { OfficePrompt } from './OfficePrompt';
 import { OfficeSheet } from './OfficeSheet';
 import { SlotPicker, SlotPickerSkeleton } from './SlotPicker';
+import { TestRequirements } from './TestRequirements';
 import { useBookingOffices } from './useBookingOffices';
 import { useSlotSelection } from './useSlotSelection';
 
-/** Chooses an office, a day and a time. It starts at `initialOfficeId`, else at the nearest office with an open slot. */
-export function BookingForm({ type, initialOfficeId, vehicle, vehicleRow, replacedAppointment }) {
+/** Chooses an office, a day and a time. By default it starts at the nearest office with an open slot. */
+export function BookingForm({ type, vehicle, vehicleRow, replacedAppointment }) {
   const { t, formatWeekdayDateTime } = useLocale();
   const [openSheet, setOpenSheet] = useState(null);
   const origin = useOrigin();
   const { query: officesQuery, offices } = useBookingOffices(type, origin.position);
   const firstOpenOffice = offices.find((office) => office.earliestSlot);
-  const selection = useSlotSelection(type, initialOfficeId ?? (origin.position && firstOpenOffice?.id));
+  const selection = useSlotSelection(type, origin.position && firstOpenOffice?.id);
   const { slot, setSelection } = selection;
   const office = offices.find(({ id }) => id === selection.officeId);
   const query = office ? selection.query : officesQuery;
@@ -43,6 +45,7 @@ export function BookingForm({ type, initialOfficeId, vehicle, vehicleRow, replac
         {vehicleRow}
         <SelectedOfficeRow office={office} onPress={() => setOpenSheet('offices')} />
       </ListCard>
+      {isLicenceTest(type) && <TestRequirements type={type} date={selection.date} />}
     </>
   );
 
@@ -74,7 +77,7 @@ export function BookingForm({ type, initialOfficeId, vehicle, vehicleRow, replac
         {...sheetProps}
         isVisible={openSheet === 'offices'}
         title={t('appointments.offices.choose')}
-        offices={offices}
+        offices={offices.filter(({ earliestSlot, isFull }) => earliestSlot || isFull)}
         onSelect={({ id }) => setSelection({ officeId: id })}
       />
       <OfficeSheet

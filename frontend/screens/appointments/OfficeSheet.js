@@ -74,7 +74,7 @@ function OfficeRow({ office, onPress }) {
         formatWeekdayDateTime(earliestSlot.slotStart),
         t('appointments.slots.seatsLeft', { seatsLeft: earliestSlot.seatsLeft }),
       )
-    : t('appointments.offices.noSlots');
+    : t('appointments.offices.full');
 
   return (
     <ListRow

@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
@@ -7,10 +8,14 @@ import { useCreateAppointment } from '../../hooks/useAppointments';
 import { useRemoveFromCalendar } from '../../hooks/useCalendar';
 import { useLocale } from '../../locales/useLocale';
 import { useIsOnline } from '../../stores/connectivity';
+import { getTaipeiDate } from '../../utils/dates';
+import { isLicenceTest } from '../../utils/testEligibility';
+import { isSameVehicle } from '../../utils/vehicles';
 import { BookingDetails } from './BookingDetails';
 import { openConfirmation } from './bookingNavigation';
 import { BookingNotes } from './BookingNotes';
 import { getCalendarEventKey } from './describeAppointment';
+import { TestRequirements } from './TestRequirements';
 
 /**
  * @typedef {object} BookingDraft
@@ -20,7 +25,7 @@ import { getCalendarEventKey } from './describeAppointment';
  * @property {import('../../utils/appointments').Appointment} [replacedAppointment]
  */
 
-const SLOT_ERROR_CODES = ['slot_full', 'slot_unavailable'];
+const SLOT_ERROR_CODES = ['slot_full', 'slot_unavailable', 'time_conflict'];
 
 /** @param {{ draft: BookingDraft, onClose: () => void }} props */
 export function ReviewSheet({ draft: { slot, office, vehicle, replacedAppointment }, onClose }) {
@@ -29,7 +34,8 @@ export function ReviewSheet({ draft: { slot, office, vehicle, replacedAppointmen
   const isOnline = useIsOnline();
   const creation = useCreateAppointment({ onCreated: finishBooking });
   const calendarRemoval = useRemoveFromCalendar();
-  const isSlotClosed = SLOT_ERROR_CODES.includes(creation.error?.code);
+  const isSlotRefused = SLOT_ERROR_CODES.includes(creation.error?.code);
+  const isVehicleChanged = Boolean(vehicle && replacedAppointment) && !isSameVehicle(vehicle, replacedAppointment);
 
   function finishBooking(appointment) {
     if (replacedAppointment && replacedAppointment.id !== appointment.id) {
@@ -52,17 +58,27 @@ export function ReviewSheet({ draft: { slot, office, vehicle, replacedAppointmen
   return (
     <BottomSheet isVisible isBusy={creation.isPending} title={t('appointments.booking.review')} onClose={onClose}>
       <ScrollView contentContainerClassName="gap-3" alwaysBounceVertical={false}>
+        {isVehicleChanged && (
+          <Banner
+            tone="warning"
+            title={t('appointments.inspection.vehicleChange.title', { plate: replacedAppointment.plate })}
+            message={t('appointments.inspection.vehicleChange.message', { plate: vehicle.plate })}
+          />
+        )}
+        {isLicenceTest(slot.type) && (
+          <TestRequirements type={slot.type} date={getTaipeiDate(slot.slotStart)} isWarningOnly />
+        )}
         <BookingDetails
           {...slot}
           office={office}
           plate={vehicle?.plate}
           replacedSlotStart={replacedAppointment?.slotStart}
         />
-        {!isSlotClosed && <BookingNotes slot={slot} vehicle={vehicle} />}
+        {!isSlotRefused && <BookingNotes slot={slot} vehicle={vehicle} />}
       </ScrollView>
       <View className="mt-3 gap-3">
         <ErrorBanner error={creation.error} />
-        {isSlotClosed ? (
+        {isSlotRefused ? (
           <Button label={t('appointments.booking.chooseAnother')} onPress={onClose} />
         ) : (
           <Button

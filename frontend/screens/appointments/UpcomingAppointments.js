@@ -5,23 +5,19 @@ import { useRefreshControl } from '../../components/query/useRefreshControl';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { usePastAppointments, useUpcomingAppointments } from '../../hooks/useAppointments';
-import { useNow } from '../../hooks/useNow';
+import { useUpcomingAppointments } from '../../hooks/useAppointments';
 import { useLocale } from '../../locales/useLocale';
-import { DEADLINE_CHECK_INTERVAL_MS, filterWithdrawnAppointments } from '../../utils/appointments';
 import { AppointmentCard } from './AppointmentCard';
 import { AppointmentTypeList } from './AppointmentTypeList';
 
 /** Also lists a withdrawn booking until its time, so that it does not disappear unexplained. */
 export function UpcomingAppointments({ isMember }) {
   const { t } = useLocale();
-  const nowMs = useNow(DEADLINE_CHECK_INTERVAL_MS);
   const upcomingQuery = useUpcomingAppointments();
-  const pastQuery = usePastAppointments();
-  const refreshControl = useRefreshControl(() => Promise.all([upcomingQuery.refetch(), pastQuery.refetch()]));
+  const refreshControl = useRefreshControl(upcomingQuery.refetch);
 
-  function renderAppointments({ items }) {
-    const appointments = [...filterWithdrawnAppointments(pastQuery.data?.items ?? [], items, nowMs), ...items];
+  function renderAppointments({ items, withdrawnItems = [] }) {
+    const appointments = [...withdrawnItems, ...items];
     if (appointments.length === 0) {
       return (
         <ListCard>

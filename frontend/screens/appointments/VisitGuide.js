@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -23,7 +22,9 @@ export function VisitPreparation({ appointment }) {
       <Card className="gap-2.5">
         {listRequiredItems(appointment.type, localizer).map((item) => (
           <View key={item} className="flex-row gap-2.5">
-            <Icon name="checkmark-circle-outline" color="success" />
+            <Text aria-hidden color="muted">
+              •
+            </Text>
             <Text className="flex-1">{item}</Text>
           </View>
         ))}

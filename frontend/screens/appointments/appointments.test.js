@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { expireSession } from '../../stores/sessionStore';
 import {
+  bookSlot,
   getSlotStart,
   getSlotStartInHours,
   insertBooking,
@@ -20,7 +21,7 @@ async function openAppointment({ slotFields, adapters } = {}) {
   const path = `appointments/${booking.appointment.id}`;
   const device = await renderApp({ guest, path, device: adapters });
   await screen.findByText('What to bring');
-  return { ...booking, path, device };
+  return { ...booking, guest, path, device };
 }
 
 async function cancelBooking() {
@@ -72,6 +73,14 @@ describe('the appointment lists', () => {
     expect(await screen.findByText(/^The office closed this slot/)).toBeOnTheScreen();
   });
 
+  it.each(['guest', 'member'])('opens from Me for a %s', async (mode) => {
+    await renderApp({ [mode]: await insertPerson(), path: 'member' });
+
+    await pressButton(/^My appointments/);
+
+    expect(await screen.findByText('No upcoming appointments')).toBeOnTheScreen();
+  });
+
   it('lists only the new time after a change', async () => {
     const guest = await insertPerson();
     const { office } = await insertBooking(guest);
@@ -91,6 +100,33 @@ describe('an appointment', () => {
     await cancelBooking();
 
     expect(await screen.findByText('You cancelled this booking.')).toBeOnTheScreen();
+  });
+
+  it('shows the number to quote at the counter', async () => {
+    const { appointment } = await openAppointment();
+
+    expect(screen.getByText(appointment.referenceNo)).toBeOnTheScreen();
+  });
+
+  it('leads to the new booking when another phone has changed its time', async () => {
+    const { guest, office, appointment } = await openAppointment();
+    const newSlot = await insertSlot(office, { slotStart: getSlotStart(5, '14:30') });
+    const replacement = await bookSlot(guest, newSlot, { replacesId: appointment.id });
+
+    await cancelBooking();
+    await screen.findByText(/^Nothing was cancelled. Your new booking on .* 14:30/);
+    await fireEvent.press(screen.getAllByRole('button', { name: 'View the new booking' }).at(-1));
+
+    expect(await screen.findByText(replacement.referenceNo)).toBeOnTheScreen();
+  });
+
+  it('shows why a cancellation failed', async () => {
+    await openAppointment();
+    await setServerFault({ mode: 'fail', method: 'DELETE' });
+
+    await cancelBooking();
+
+    expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
   });
 
   it('keeps the confirmation open until the cancellation has a result', async () => {

@@ -1,5 +1,9 @@
 import { randomInt } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { api } from '../../services/api';
+import { ApiError } from '../../services/ApiError';
+import { queryClient } from '../../services/queryClient';
+import { expireSession } from '../../stores/sessionStore';
 import {
   bookSlot,
   getSlotStart,
@@ -7,12 +11,12 @@ import {
   insertBooking,
   insertSlot,
 } from '../../tests/support/appointments';
-import { insertVehicle } from '../../tests/support/driverRecords';
+import { insertLearnerPermit, insertVehicle } from '../../tests/support/driverRecords';
 import { insertOffice } from '../../tests/support/offices';
 import { getRelativeDate, insertForeignResident, insertPerson } from '../../tests/support/records';
 import { renderApp, setOnline, setServerFault } from '../../tests/support/renderApp';
 import { createTestLocation } from '../../tests/support/testLocation';
-import { pressButton, pressOption, submitGuestForm } from '../../tests/support/userActions';
+import { pressButton, pressOption, submitGuestForm, submitMemberForm } from '../../tests/support/userActions';
 import { spellOut } from '../../utils/formatters';
 
 /** Every test file sees every office, so the phone stands at an office that is far from the others. */
@@ -96,6 +100,58 @@ describe('booking a licence test', () => {
     expect(await screen.findByText("You're booked")).toBeOnTheScreen();
   });
 
+  it('says that a slow booking may have gone through, and then finds it', async () => {
+    await selectCarTestSlot();
+    await setServerFault({ mode: 'delay', method: 'POST', delayMs: 3000 });
+    // The app gives up at once, and the server goes on with the request.
+    jest.spyOn(api, 'post').mockImplementation(async (url, data) => {
+      api.request({ method: 'post', url, data });
+      throw new ApiError({ code: 'ETIMEDOUT' });
+    });
+
+    await confirmBooking();
+
+    expect(await screen.findByText(/it may have gone through. Checking now/)).toBeOnTheScreen();
+    expect(await screen.findByText("You're booked")).toBeOnTheScreen();
+  });
+
+  it('says when the person has another booking at that time', async () => {
+    const guest = await insertPerson();
+    await insertBooking(guest, { type: 'licence_moto' });
+    await selectCarTestSlot({}, { guest });
+
+    await confirmBooking();
+
+    expect(await screen.findByText(/^You have another booking at this time/)).toBeOnTheScreen();
+  });
+
+  it('stays at the nearest office when it fills up', async () => {
+    const { office, device } = await insertNearestOffice();
+    const slot = await insertSlot(office, { capacity: 1 });
+    await insertSlot(await insertOffice());
+    await openCarTestForm({ device });
+    await screen.findByRole('radio', { name: '09:30, 1 left' });
+
+    await bookSlot(await insertPerson(), slot);
+    await act(() => queryClient.invalidateQueries({ queryKey: ['slots'] }));
+
+    expect(await screen.findByText('This office is fully booked')).toBeOnTheScreen();
+  });
+
+  it('lists an office that is full, but not one that does not offer the service', async () => {
+    const { office, device } = await insertNearestOffice();
+    const fullOffice = await insertOffice({ lat: office.lat + 0.001, lng: office.lng });
+    await insertSlot(fullOffice, { capacity: 0 });
+    await openCarTestForm({ device });
+
+    await pressButton(/^Choose an office/);
+
+    expect(
+      await screen.findByRole('button', { name: new RegExp(`^${fullOffice.nameEn}, .*Fully booked$`) }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(office.nameEn)).not.toBeOnTheScreen();
+  });
+
   it('leads to a booking that another phone made meanwhile', async () => {
     const guest = await insertPerson();
     await selectCarTestSlot({}, { guest });
@@ -145,6 +201,32 @@ describe('booking a licence test', () => {
   });
 });
 
+describe("a car test's requirements", () => {
+  async function openFormWithPermit(issueDayOffset) {
+    const guest = await insertPerson();
+    await insertLearnerPermit(guest, { issuedAt: getRelativeDate(issueDayOffset), expiresAt: getRelativeDate(200) });
+    await openCarTestForm({ guest });
+  }
+
+  it('are stated before sign-in', async () => {
+    await openCarTestForm({ guest: undefined });
+
+    expect(await screen.findByRole('alert', { name: /^What this test needs, Age 18/ })).toBeOnTheScreen();
+  });
+
+  it('are met with a permit that is three months old', async () => {
+    await openFormWithPermit(-100);
+
+    expect(await screen.findByText('Your records meet the requirements')).toBeOnTheScreen();
+  });
+
+  it('name the earliest date before a slot is chosen, if the permit is too new', async () => {
+    await openFormWithPermit(-10);
+
+    expect(await screen.findByText(/^Your learner permit must be .* earliest date is \d+ \w+ \d{4}/)).toBeOnTheScreen();
+  });
+});
+
 describe('booking an inspection', () => {
   async function selectInspectionSlot(member, query = '') {
     const { office, device } = await insertNearestOffice();
@@ -163,6 +245,39 @@ describe('booking an inspection', () => {
 
     await screen.findByText("You're booked");
     expect(screen.getByLabelText(`Plate, ${spellOut(plate)}`)).toBeOnTheScreen();
+  });
+
+  it('keeps the office and the time through a session expiry', async () => {
+    const member = await insertPerson();
+    await insertVehicle(member);
+    const { office, device } = await insertNearestOffice();
+    const otherOffice = await insertOffice({ lat: office.lat + 0.001, lng: office.lng });
+    await insertSlot(office, { type: 'inspection' });
+    await insertSlot(otherOffice, { type: 'inspection', slotStart: getSlotStart(6, '14:30') });
+    await renderApp({ member, device, path: 'inspection-booking' });
+    await pressButton(/^Choose an office, /);
+    await pressButton(new RegExp(`^${otherOffice.nameEn}`));
+    await pressOption('14:30, 3 left');
+
+    await act(expireSession);
+    await submitMemberForm(member);
+
+    expect(await screen.findByRole('button', { name: /^Book .* 14:30$/ })).toBeEnabled();
+  });
+
+  it('says which vehicle loses its booking to another', async () => {
+    const member = await insertPerson();
+    const [bookedCar, otherCar] = [await insertVehicle(member), await insertVehicle(member)];
+    await insertBooking(member, { type: 'inspection', plate: bookedCar.plate });
+    await renderApp({ member, path: `inspection-booking?plate=${otherCar.plate}&kind=car` });
+    await pressButton('Change time');
+    await pressButton(new RegExp(`^Choose .*${spellOut(bookedCar.plate)}`));
+    await pressOption(new RegExp(spellOut(otherCar.plate)));
+    await pressOption('09:30, 2 left');
+
+    await pressButton(/^Change to /);
+
+    expect(screen.getByText(`${bookedCar.plate} will lose its booking`)).toBeOnTheScreen();
   });
 
   it.each([

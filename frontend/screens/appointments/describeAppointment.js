@@ -12,6 +12,7 @@ const STATE_TONES = {
   by_user: 'neutral',
   replaced: 'neutral',
   slot_withdrawn: 'danger',
+  vehicle_removed: 'neutral',
 };
 
 /**

@@ -15,8 +15,8 @@ export function AttemptRow({ attempt }) {
   const spokenScore = t('mockTest.history.score', { score: attempt.score, questionCount: attempt.answers.length });
   return (
     <ListRow
-      title={joinDetails(title, formatScore(attempt))}
-      subtitle={details}
+      title={title}
+      subtitle={joinDetails(formatScore(attempt), details)}
       label={joinLabels(spokenScore, verdict.label, title, details)}
       trailing={<Pill label={verdict.label} tone={verdict.tone} />}
       onPress={() => openScreen('MockResult', { attemptId: attempt.id })}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
+import { SkeletonCards } from '../../components/Skeleton';
 import { useLocale } from '../../locales/useLocale';
 import { useDownloadFraction } from '../../stores/bankDownloadStore';
 
@@ -9,6 +10,9 @@ import { useDownloadFraction } from '../../stores/bankDownloadStore';
 export function BankDownload({ bankKey, hasFailed = false }) {
   const { t } = useLocale();
   const fraction = useDownloadFraction(bankKey);
+  if (fraction === undefined) {
+    return <SkeletonCards count={1} />;
+  }
   return (
     <ListCard>
       <View>

@@ -8,9 +8,8 @@ import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { useMistakeCount, useMockHistoryStore } from '../../stores/mockHistoryStore';
 import { assessReadiness, getPassMark, PASS_POINTS, TIME_LIMIT_MINUTES } from '../../utils/mockTest';
+import { LICENCE_TEST_TYPES } from '../../utils/testEligibility';
 import { openPractice } from './openPractice';
-
-const APPOINTMENT_TYPES = { car: 'licence_car', motorcycle: 'licence_moto' };
 
 function describeReadiness(readiness, options, t) {
   if (!readiness) {
@@ -66,7 +65,7 @@ export function ReadinessCard({ options, bank }) {
             icon="calendar-outline"
             tone="success"
             title={t('mockTest.readiness.book')}
-            onPress={() => openScreen('Booking', { type: APPOINTMENT_TYPES[options.class] })}
+            onPress={() => openScreen('Booking', { type: LICENCE_TEST_TYPES[options.class] })}
           />
         </ListCard>
       )}

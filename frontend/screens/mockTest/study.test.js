@@ -117,7 +117,7 @@ describe('the question bank', () => {
   it('finds a sign by its meaning', async () => {
     await openQuestionBank();
 
-    await enterText('Search questions and signs', 'OVERTAKING');
+    await enterText('Search questions', 'OVERTAKING');
 
     expect(await screen.findByText('1 question')).toBeOnTheScreen();
     expect(screen.getByLabelText('What does this mean?, Right answer, No overtaking')).toBeOnTheScreen();

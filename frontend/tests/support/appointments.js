@@ -23,18 +23,18 @@ export async function insertSlot(office, fields = {}) {
 
 export const withdrawSlot = (slot) => putRecords('slots', [{ ...slot, voidedAt: getRelativeDate(0) }]);
 
-/** Books as `person` would on another phone, and returns the appointment. */
-export async function bookSlot({ username, password }, slot, plate) {
+/** Books as `person` would on another phone, and returns the appointment. `fields` go in the request. */
+export async function bookSlot({ username, password }, slot, fields) {
   const { data: session } = await authorityClient.post('/session', { mode: 'member', username, password });
   const headers = { Authorization: `Bearer ${session.token}` };
-  return (await authorityClient.post('/appointments', { slotId: slot.id, plate }, { headers })).data;
+  return (await authorityClient.post('/appointments', { slotId: slot.id, ...fields }, { headers })).data;
 }
 
 /** Books a new slot, at a new office unless `office` is given. Other options are the slot's fields. */
 export async function insertBooking(person, { office: givenOffice, plate, ...slotFields } = {}) {
   const office = givenOffice ?? (await insertOffice());
   const slot = await insertSlot(office, slotFields);
-  return { office, slot, appointment: await bookSlot(person, slot, plate) };
+  return { office, slot, appointment: await bookSlot(person, slot, { plate }) };
 }
 
 /** The appointment must start within 24 hours. */

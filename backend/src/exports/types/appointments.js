@@ -15,6 +15,7 @@ const COLUMNS = {
   cancellationReason: appointments.cancellationReason,
   createdAt: appointments.createdAt,
   updatedAt: appointments.updatedAt,
+  referenceNo: appointments.referenceNo,
 };
 
 /** @type {import('./index.js').ExportType} */

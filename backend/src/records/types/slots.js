@@ -55,5 +55,6 @@ export const slotRecordType = {
   },
   checks: [CAPACITY_CHECK, ...['type', 'officeId', 'slotStart'].map(createImmutableColumnCheck)],
   shouldLockChangedRows: true,
-  beforeWrite: (transaction) => cancelBookingsOfWithdrawnSlots(transaction, WITHDRAWN_SLOT_ID_QUERY),
+  beforeWrite: (transaction, { clock }) =>
+    cancelBookingsOfWithdrawnSlots(transaction, WITHDRAWN_SLOT_ID_QUERY, clock.now()),
 };

@@ -1,4 +1,5 @@
 import { mileageReadings, vehicles } from '../../db/schema/index.js';
+import { cancelBookingsOfRemovedVehicles } from '../../services/appointments/bookingCancellation.js';
 import { MANUFACTURE_MONTH_FORMATS, normalizeManufactureMonth } from '../../utils/manufactureMonth.js';
 import { parseDate, parsePastDate } from '../dateFields.js';
 import { FieldError } from '../errors.js';
@@ -31,6 +32,7 @@ export const vehicleRecordType = {
     inspectionDeadline: defineOptional(parseDate, ['檢驗期限', '定檢期限']),
     voidedAt: VOIDED_AT_FIELD,
   },
+  afterWrite: (transaction, { clock }) => cancelBookingsOfRemovedVehicles(transaction, clock.now()),
 };
 
 /** @type {import('./index.js').RecordType} */

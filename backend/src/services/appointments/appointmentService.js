@@ -29,12 +29,20 @@ export function selectAppointments(executor, userRef, ...conditions) {
     .where(and(eq(appointments.ownerRef, userRef), ...conditions));
 }
 
+// A person has one active booking of a type, so any later one was made after this one ended.
+const IS_REBOOKED = sql`exists (
+  select from appointments later
+  where (later.owner_ref, later.type) = (appointments.owner_ref, appointments.type)
+    and (later.kind, later.plate) is not distinct from (appointments.kind, appointments.plate)
+    and (later.created_at, later.reference_no) > (appointments.created_at, appointments.reference_no)
+)`;
+
 export function createAppointmentService({ database, clock }) {
   const userRefPlaceholder = sql.placeholder('userRef');
   const isVisible = or(sql.placeholder('isMember'), ne(appointments.type, 'inspection'));
   const isFuture = gt(slots.slotStart, sql.placeholder('now'));
   const isUpcoming = and(eq(appointments.status, 'booked'), isFuture);
-  const isWithdrawn = and(eq(appointments.cancellationReason, 'slot_withdrawn'), isFuture);
+  const isWithdrawn = and(eq(appointments.cancellationReason, 'slot_withdrawn'), isFuture, not(IS_REBOOKED));
   const isAfterCursor = sql`(${slots.slotStart}, ${appointments.id}::text)
     < (${sql.placeholder('cursorTimestamp')}, ${sql.placeholder('cursorKey')})`;
 
@@ -65,17 +73,22 @@ export function createAppointmentService({ database, clock }) {
     return selectUpcoming.execute(getParameters(session));
   }
 
+  /** Returns the future appointments that an office withdrew and the person has not booked again, earliest first. */
+  function listWithdrawnAppointments(session) {
+    return selectWithdrawn.execute(getParameters(session));
+  }
+
   return {
     listUpcomingAppointments,
-
-    /** Returns the person's future appointments whose slot the office withdrew, earliest first. */
-    listWithdrawnAppointments(session) {
-      return selectWithdrawn.execute(getParameters(session));
-    },
+    listWithdrawnAppointments,
 
     async listAppointments(session, { period, cursor }) {
       if (period !== 'past') {
-        return { items: await listUpcomingAppointments(session), nextCursor: null };
+        const [items, withdrawnItems] = await Promise.all([
+          listUpcomingAppointments(session),
+          listWithdrawnAppointments(session),
+        ]);
+        return { items, withdrawnItems, nextCursor: null };
       }
       const rows = await selectPast.execute({ ...getParameters(session), ...decodeCursor(cursor) });
       return createPage(rows, (appointment) => [appointment.slotStart, appointment.id]);

@@ -1,17 +1,27 @@
 import { sql } from 'drizzle-orm';
+import { createAppointmentRule } from '../messages/appointmentMessages.js';
+import { insertMessages } from '../messages/insertMessages.js';
 import { assertCancellable } from './bookingRules.js';
+import { lockSlots } from './seats.js';
 
-/** Cancels the booked appointments that match `condition`, and releases their seats. */
+const MESSAGE_TYPES = { slot_withdrawn: 'appointment_withdrawn', vehicle_removed: 'appointment_vehicle_removed' };
+
+const hasAnyId = (rows) => sql`appointments.id = any(${sql.param(rows.map(({ id }) => id))})`;
+
+/** Cancels the booked appointments that match `condition`, releases their seats, and returns their `{ id }` rows. */
 async function cancelMatchingBookings(transaction, condition, cancellationReason) {
-  await transaction.execute(sql`
+  const { rows } = await transaction.execute(sql`
     with cancelled as (
       update appointments set status = 'cancelled', cancellation_reason = ${cancellationReason}, updated_at = now()
       where status = 'booked' and ${condition}
-      returning slot_id
+      returning id, slot_id
+    ), updated_slots as (
+      update slots set booked_count = booked_count - released.seat_count
+      from (select slot_id, count(*) as seat_count from cancelled group by slot_id) released
+      where slots.id = released.slot_id
     )
-    update slots set booked_count = booked_count - released.seat_count
-    from (select slot_id, count(*) as seat_count from cancelled group by slot_id) released
-    where slots.id = released.slot_id`);
+    select id from cancelled`);
+  return rows;
 }
 
 export async function cancelBooking(transaction, booking, { cancellationReason, now }) {
@@ -20,11 +30,33 @@ export async function cancelBooking(transaction, booking, { cancellationReason, 
   return { ...booking, status: 'cancelled', cancellationReason };
 }
 
+/** Cancels for the authority, to which the deadline does not apply, and tells the members. */
+async function cancelAndNotify(transaction, condition, { cancellationReason, now }) {
+  const cancelledRows = await cancelMatchingBookings(transaction, condition, cancellationReason);
+  const rule = createAppointmentRule(
+    { type: MESSAGE_TYPES[cancellationReason], condition: hasAnyId(cancelledRows) },
+    now,
+  );
+  await insertMessages(transaction, rule, now);
+}
+
+/** @param {import('drizzle-orm').SQL} slotIdQuery Selects the ids of the withdrawn slots. */
+export function cancelBookingsOfWithdrawnSlots(transaction, slotIdQuery, now) {
+  return cancelAndNotify(transaction, sql`slot_id in (${slotIdQuery})`, { cancellationReason: 'slot_withdrawn', now });
+}
+
 /**
- * The cancellation deadline does not apply to the authority.
- *
- * @param {import('drizzle-orm').SQL} slotIdQuery Selects the ids of the withdrawn slots.
+ * Cancels every future inspection whose vehicle is scrapped or has a new owner. It is not limited to one import's
+ * vehicles, so it also finds a booking that was made while an earlier import was uncommitted.
  */
-export function cancelBookingsOfWithdrawnSlots(transaction, slotIdQuery) {
-  return cancelMatchingBookings(transaction, sql`slot_id in (${slotIdQuery})`, 'slot_withdrawn');
+export async function cancelBookingsOfRemovedVehicles(transaction, now) {
+  const { rows } = await transaction.execute(sql`
+    select appointments.id, slot_id
+    from appointments join slots on slots.id = slot_id join vehicles using (kind, plate)
+    where slots.type = 'inspection' and slot_start > ${now} and status = 'booked'
+      and (vehicles.owner_ref <> appointments.owner_ref or vehicles.voided_at is not null)`);
+  if (rows.length > 0) {
+    await lockSlots(transaction, [...new Set(rows.map((row) => row.slot_id))]);
+    await cancelAndNotify(transaction, hasAnyId(rows), { cancellationReason: 'vehicle_removed', now });
+  }
 }

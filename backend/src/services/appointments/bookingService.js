@@ -27,6 +27,23 @@ async function markBookingElapsed(transaction, booking) {
   await transaction.update(appointments).set({ hasElapsed: true }).where(eq(appointments.id, booking.id));
 }
 
+async function assertNoTimeConflict(transaction, userRef, slot) {
+  const [booking] = await selectAppointments(
+    transaction,
+    userRef,
+    eq(appointments.status, 'booked'),
+    eq(slots.slotStart, slot.slotStart),
+  );
+  if (booking) {
+    // It does not name the booking, which can be an inspection that a guest may not see.
+    throw createApiError(
+      409,
+      'time_conflict',
+      `slotId ${slot.id} starts at the time of another of the person's bookings`,
+    );
+  }
+}
+
 /** Returns the id of the appointment. A repeated request returns the id that the first one created. */
 async function bookSlot(transaction, { userRef, slot, kind, plate, replacesId, now }) {
   const { id: slotId, type } = slot;
@@ -44,6 +61,7 @@ async function bookSlot(transaction, { userRef, slot, kind, plate, replacesId, n
     await cancelBooking(transaction, openBooking, { cancellationReason: 'replaced', now });
   }
 
+  await assertNoTimeConflict(transaction, userRef, slot);
   await reserveSeat(transaction, slot, now);
   const [{ id }] = await transaction
     .insert(appointments)
@@ -52,9 +70,21 @@ async function bookSlot(transaction, { userRef, slot, kind, plate, replacesId, n
   return id;
 }
 
+/** Cancelling a replaced appointment must not report success while its replacement holds a seat. */
+async function assertNotReplaced(transaction, userRef, { id, type, cancellationReason }) {
+  const replacement = cancellationReason === 'replaced' && (await findOpenBooking(transaction, { userRef, type }));
+  if (replacement) {
+    throw createApiError(
+      409,
+      'appointment_replaced',
+      `appointment ${id} was replaced by appointment ${replacement.id}`,
+    );
+  }
+}
+
 export function createBookingService({ database, clock, appointmentService, vehicleService }) {
   const selectSlot = database
-    .select({ id: slots.id, type: slots.type })
+    .select({ id: slots.id, type: slots.type, slotStart: slots.slotStart })
     .from(slots)
     .where(eq(slots.id, sql.placeholder('slotId')))
     .prepare('select_slot');
@@ -113,6 +143,7 @@ export function createBookingService({ database, clock, appointmentService, vehi
         // Read again under the locks: a concurrent request or a slot import may have cancelled it.
         const [appointment] = await selectAppointments(transaction, session.userRef, eq(appointments.id, id));
         if (appointment.status === 'cancelled') {
+          await assertNotReplaced(transaction, session.userRef, appointment);
           return appointment;
         }
         return cancelBooking(transaction, appointment, { cancellationReason: 'by_user', now: clock.now() });

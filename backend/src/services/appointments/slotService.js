@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, lt, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, isNull, lt, sql } from 'drizzle-orm';
 import { offices, slots } from '../../db/schema/index.js';
 
 const { name, nameEn, address, addressEn, phone, lat, lng } = offices;
@@ -42,11 +42,25 @@ export function createSlotService({ database, clock }) {
     .orderBy(firstOpenSlot.slotStart, offices.id)
     .prepare('select_first_open_slots');
 
+  const selectOfficesWithSlots = database
+    .select({ id: offices.id })
+    .from(offices)
+    .where(exists(selectFutureSlots(eq(slots.officeId, offices.id))))
+    .prepare('select_offices_with_slots');
+
   return {
-    /** Returns the future slots of one office or, without `officeId`, each office's first slot that has a seat left. */
-    listSlots({ type, officeId }) {
-      const statement = officeId === undefined ? selectFirstOpenSlots : selectOfficeSlots;
-      return statement.execute({ type, officeId, now: clock.now() });
+    /** Lists the future slots of one office or, without `officeId`, each office's first slot that has a seat left. */
+    async listSlots({ type, officeId }) {
+      const parameters = { type, officeId, now: clock.now() };
+      if (officeId !== undefined) {
+        return { items: await selectOfficeSlots.execute(parameters) };
+      }
+      const [items, officesWithSlots] = await Promise.all([
+        selectFirstOpenSlots.execute(parameters),
+        selectOfficesWithSlots.execute(parameters),
+      ]);
+      const openOfficeIds = new Set(items.map((slot) => slot.officeId));
+      return { items, fullOfficeIds: officesWithSlots.map(({ id }) => id).filter((id) => !openOfficeIds.has(id)) };
     },
   };
 }

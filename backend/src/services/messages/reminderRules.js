@@ -1,10 +1,11 @@
 import { and, between, count, eq, gt, isNull, lt, min, sql, sum } from 'drizzle-orm';
-import { appointments, offices, slots, vehicles } from '../../db/schema/index.js';
+import { appointments, slots, vehicles } from '../../db/schema/index.js';
 import { getNextBirthday } from '../../utils/birthday.js';
 import { addCalendarDays, getTaipeiDate, TAIPEI_OFFSET } from '../../utils/time.js';
 import { deriveBillState } from '../bills/billState.js';
 import { FUEL_FEE, TICKET } from '../bills/billTypes.js';
 import { INSPECTION_NOTICE_DAY_COUNT } from '../vehicleService.js';
+import { createAppointmentRule } from './appointmentMessages.js';
 import { getEventStart } from './insertMessages.js';
 
 const BILL_REMINDER_DAY_COUNT = 7;
@@ -80,42 +81,10 @@ function createInspectionRule(today) {
   });
 }
 
-function createAppointmentRule({ condition, ...properties }, now) {
-  return {
-    source: sql`${appointments}
-      join ${slots} on ${eq(slots.id, appointments.slotId)}
-      join ${offices} on ${eq(offices.id, slots.officeId)}`,
-    condition: and(gt(slots.slotStart, now), condition),
-    ownerRef: appointments.ownerRef,
-    key: [appointments.id],
-    isNationalOnly: true,
-    params: {
-      appointmentType: appointments.type,
-      slotStart: slots.slotStart,
-      officeName: offices.name,
-      officeNameEn: offices.nameEn,
-    },
-    screen: 'Appointments',
-    appointmentId: appointments.id,
-    ...properties,
-  };
-}
-
-function createAppointmentRules(now, today) {
+function createUpcomingAppointmentRule(now, today) {
   const endOfTomorrow = new Date(`${addCalendarDays(today, 2)}T00:00${TAIPEI_OFFSET}`);
-  const variants = [
-    {
-      type: 'appointment_upcoming',
-      condition: and(eq(appointments.status, 'booked'), lt(slots.slotStart, endOfTomorrow)),
-      eventStart: slots.slotStart,
-    },
-    {
-      type: 'appointment_withdrawn',
-      recordTypes: ['slots'],
-      condition: eq(appointments.cancellationReason, 'slot_withdrawn'),
-    },
-  ];
-  return variants.map((variant) => createAppointmentRule(variant, now));
+  const condition = and(eq(appointments.status, 'booked'), lt(slots.slotStart, endOfTomorrow));
+  return createAppointmentRule({ type: 'appointment_upcoming', condition, eventStart: slots.slotStart }, now);
 }
 
 function createBirthdayRule(today) {
@@ -150,7 +119,7 @@ export function createReminderRules(now) {
       today,
     ),
     createInspectionRule(today),
-    ...createAppointmentRules(now, today),
+    createUpcomingAppointmentRule(now, today),
     createBirthdayRule(today),
   ];
 }

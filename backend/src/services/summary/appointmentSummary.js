@@ -17,9 +17,8 @@ export async function summarizeAppointments({ session, today }, { appointmentSer
     appointmentService.listUpcomingAppointments(session),
     appointmentService.listWithdrawnAppointments(session),
   ]);
-  const notRebooked = withdrawn.filter(({ type }) => !booked.some((booking) => booking.type === type));
   return {
-    notices: [...notRebooked, ...booked].map((appointment) => createAppointmentNotice(appointment, today)),
+    notices: [...withdrawn, ...booked].map((appointment) => createAppointmentNotice(appointment, today)),
     upcomingDates: booked.map(({ slotStart }) => ({ type: 'appointment', date: getTaipeiDate(slotStart) })),
   };
 }
