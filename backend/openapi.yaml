@@ -164,6 +164,98 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/TicketDetail' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  /tickets/{ticketNo}/photos/{index}:
+    get:
+      operationId: getTicketPhoto
+      summary: Streams a photo of the person's ticket from the authority's evidence server
+      description: 502 `evidence_unavailable`. A transfer that exceeds the size limit or the timeout is aborted.
+      x-access: session
+      parameters:
+        - { name: ticketNo, in: path, required: true, schema: { $ref: '#/components/schemas/RecordKey' } }
+        - { name: index, in: path, required: true, schema: { type: integer, minimum: 0 } }
+      responses:
+        '200': { $ref: '#/components/responses/Photo' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /ticket-requests:
+    get:
+      operationId: listTicketRequests
+      summary: Lists the member's requests, latest first, 20 a page
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: The requests.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TicketRequestList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createTicketRequest
+      summary: Files an objection, a driver transfer or a request for instalments
+      description: |
+        Repeating a request returns the stored one; its `id` with other values gets 409 `request_id_used`.
+        409 `request_not_allowed`, `request_already_open` or `driver_is_owner`; 404 `attachment_not_found`.
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TicketRequestInput' } } }
+      responses:
+        '201': { $ref: '#/components/responses/TicketRequest' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /ticket-requests/{id}:
+    get:
+      operationId: getTicketRequest
+      summary: Returns one request, also after its ticket is withdrawn or reassigned
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/Uuid'
+      responses:
+        '200': { $ref: '#/components/responses/TicketRequest' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: withdrawTicketRequest
+      summary: Withdraws an undecided request
+      description: Idempotent. 409 `request_decided`.
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/Uuid'
+      responses:
+        '200': { $ref: '#/components/responses/TicketRequest' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /attachments:
+    post:
+      operationId: createAttachment
+      summary: Uploads a photo for a request
+      description: 400 `invalid_image`; 413 `payload_too_large`; 429 `rate_limited`.
+      x-access: member
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              properties:
+                file: { type: string, format: binary, description: 'Required. A JPEG, PNG or WebP of at most 5 MB.' }
+      responses:
+        '201':
+          description: The attachment. It is deleted after 7 days unless a request uses it.
+          content:
+            application/json:
+              schema: { type: object, required: [id], properties: { id: { type: string, format: uuid } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /attachments/{id}:
+    get:
+      operationId: getOwnAttachment
+      summary: Returns a photo that the member uploaded
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/Uuid'
+      responses:
+        '200': { $ref: '#/components/responses/Photo' }
+        default: { $ref: '#/components/responses/Error' }
+
   /fuel-fees:
     get:
       operationId: listFuelFees
@@ -653,6 +745,19 @@ paths:
           content: { text/plain: { schema: { type: string } } }
         default: { $ref: '#/components/responses/Error' }
 
+  /authority/attachments/{id}:
+    get:
+      operationId: getFiledAttachment
+      summary: Returns a photo of a filed request
+      x-access: authority
+      security:
+        - authorityApiKey: []
+      parameters:
+        - $ref: '#/components/parameters/Uuid'
+      responses:
+        '200': { $ref: '#/components/responses/Photo' }
+        default: { $ref: '#/components/responses/Error' }
+
   /authority/{recordType}:
     get:
       operationId: exportRecords
@@ -742,6 +847,14 @@ components:
     Payment:
       description: The payment.
       content: { application/json: { schema: { $ref: '#/components/schemas/Payment' } } }
+    TicketRequest:
+      description: The request.
+      content: { application/json: { schema: { $ref: '#/components/schemas/TicketRequest' } } }
+    Photo:
+      description: The photo.
+      content:
+        image/jpeg: { schema: { type: string, format: binary } }
+        image/png: { schema: { type: string, format: binary } }
 
   schemas:
     Error:
@@ -763,6 +876,8 @@ components:
           RestrictionNotice,
           Tickets,
           TicketDetail,
+          TicketRequest,
+          TicketRequests,
           Checkout,
           Payment,
           Receipt,
@@ -1044,12 +1159,37 @@ components:
             placeEn: { type: string, nullable: true }
             offence: { type: string }
             offenceEn: { type: string, nullable: true }
+            request: { $ref: '#/components/schemas/TicketRequestSummary' }
+    Barcodes:
+      type: object
+      description: Code 39. Null if the bill is overdue, partly paid or being paid, and for a restricted session.
+      required: [barcode1, barcode2, barcode3]
+      properties:
+        barcode1: { type: string, nullable: true }
+        barcode2: { type: string, nullable: true }
+        barcode3: { type: string, nullable: true }
     TicketDetail:
       allOf:
         - $ref: '#/components/schemas/Ticket'
+        - $ref: '#/components/schemas/Barcodes'
         - type: object
-          required: [receipts]
+          required: [receipts, requests, canViewPhotos]
           properties:
+            article: { type: string, nullable: true }
+            issuer: { type: string, nullable: true }
+            officeId: { type: string, nullable: true, description: The office that handles the ticket. }
+            points: { type: integer, nullable: true }
+            speedLimitKmh: { type: integer, nullable: true }
+            measuredSpeedKmh: { type: integer, nullable: true }
+            photoCount: { type: integer, nullable: true }
+            canViewPhotos: { type: boolean, description: The ticket has photos and an evidence server is set. }
+            amountWithin30Days: { type: integer, nullable: true }
+            amountWithin60Days: { type: integer, nullable: true }
+            amountAfter60Days: { type: integer, nullable: true }
+            requests:
+              type: array
+              description: Those not withdrawn, open ones first and then the latest. `request` is the first, if any.
+              items: { $ref: '#/components/schemas/TicketRequestSummary' }
             receipts: { $ref: '#/components/schemas/BillReceipts' }
     TicketList:
       type: object
@@ -1057,9 +1197,81 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Ticket' } }
         nextCursor: { type: string, nullable: true }
+    TicketRequestType: { type: string, enum: [objection, driver_transfer, instalments] }
+    TicketRequestStatus: { type: string, enum: [submitted, in_review, accepted, rejected, withdrawn] }
+    TicketRequestSummary:
+      type: object
+      required: [id, type, status]
+      properties:
+        id: { type: string, format: uuid }
+        type: { $ref: '#/components/schemas/TicketRequestType' }
+        status: { $ref: '#/components/schemas/TicketRequestStatus' }
+    TicketRequestInput:
+      type: object
+      additionalProperties: false
+      required: [id, ticketNo, type, statement]
+      properties:
+        id: { type: string, format: uuid, description: 'Chosen by the caller, who repeats it in a retry.' }
+        ticketNo: { $ref: '#/components/schemas/RecordKey' }
+        type: { $ref: '#/components/schemas/TicketRequestType' }
+        statement: { type: string, pattern: '\S', maxLength: 2000 }
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 100
+          description: |
+            The app sends `wrong_details`, `unclear_sign`, `emergency` or `other` with an objection, and `hardship` or
+            `disaster` with instalments.
+        attachmentIds: { type: array, maxItems: 5, uniqueItems: true, items: { type: string, format: uuid } }
+        driver:
+          type: object
+          description: Required with `driver_transfer`, and only with it.
+          additionalProperties: false
+          required: [name, nationalId]
+          properties:
+            name: { type: string, pattern: '\S', maxLength: 100 }
+            nationalId: { type: string, minLength: 1, maxLength: 32 }
+        instalmentCount: { type: integer, description: 'Required with `instalments`, and only with it.' }
+    TicketRequest:
+      allOf:
+        - $ref: '#/components/schemas/TicketRequestSummary'
+        - type: object
+          description: It describes its ticket as that was at filing.
+          required: [caseNo, ticketNo, offence, amount, statement, attachmentIds, createdAt]
+          properties:
+            caseNo: { type: string }
+            ticketNo: { type: string }
+            plate: { type: string, nullable: true }
+            offence: { type: string }
+            offenceEn: { type: string, nullable: true }
+            officeId: { type: string, nullable: true }
+            amount: { type: integer, description: "The ticket's balance, or its amount if it was paid." }
+            reason: { type: string, nullable: true }
+            statement: { type: string }
+            attachmentIds: { type: array, items: { type: string, format: uuid } }
+            driver:
+              type: object
+              nullable: true
+              required: [name, maskedNationalId]
+              properties: { name: { type: string }, maskedNationalId: { type: string } }
+            instalmentCount: { type: integer, nullable: true }
+            monthlyAmount: { type: integer, nullable: true, description: The last instalment is the remainder. }
+            reply: { type: string, nullable: true }
+            replyEn: { type: string, nullable: true }
+            createdAt: { type: string, format: date-time }
+            reviewStartedAt: { type: string, format: date-time, nullable: true }
+            decidedAt: { type: string, format: date-time, nullable: true }
+            withdrawnAt: { type: string, format: date-time, nullable: true }
+    TicketRequestList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/TicketRequest' } }
+        nextCursor: { type: string, nullable: true }
     FuelFee:
       allOf:
         - $ref: '#/components/schemas/Bill'
+        - $ref: '#/components/schemas/Barcodes'
         - type: object
           required: [id, kind, plate, year, quarter, receipts]
           properties:
@@ -1292,6 +1504,7 @@ components:
         email: { type: string }
         requestedAt: { type: string, format: date-time }
         status: { type: string, enum: [sent, failed] }
+        failureReason: { type: string, enum: [recipient_rejected, mail_unavailable] }
 
     Counter:
       type: object
@@ -1517,6 +1730,7 @@ components:
         eventStart: { type: string, format: date-time, nullable: true }
         screen: { type: string, nullable: true, description: The ScreenName of the screen that it is about. }
         appointmentId: { type: string, format: uuid, nullable: true }
+        requestId: { type: string, format: uuid, description: The ticket request that it is about. }
         receivedAt: { type: string, format: date-time }
         read: { type: boolean }
         addedToCalendar: { type: boolean }

@@ -30,11 +30,16 @@ import { OfficesScreen } from '../screens/offices/OfficesScreen';
 import { CheckoutScreen } from '../screens/payment/CheckoutScreen';
 import { PaymentScreen } from '../screens/payment/PaymentScreen';
 import { ReceiptScreen } from '../screens/payment/ReceiptScreen';
+import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
 import { PointsScreen } from '../screens/points/PointsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { RestrictionNoticeScreen } from '../screens/signIn/RestrictionNoticeScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { StatementScreen } from '../screens/statement/StatementScreen';
+import { StorePaymentScreen } from '../screens/storePayment/StorePaymentScreen';
+import { RequestFormScreen } from '../screens/ticketRequests/RequestFormScreen';
+import { TicketRequestScreen } from '../screens/ticketRequests/TicketRequestScreen';
+import { TicketRequestsScreen } from '../screens/ticketRequests/TicketRequestsScreen';
 import { TicketCheckScreen } from '../screens/tickets/TicketCheckScreen';
 import { TicketDetailScreen } from '../screens/tickets/TicketDetailScreen';
 import { TicketsScreen } from '../screens/tickets/TicketsScreen';
@@ -87,6 +92,27 @@ export const STACK_ROUTES = {
     titleKey: 'ticketSearch.check.title',
     path: 'ticket-check',
   },
+  PhotoViewer: {
+    component: PhotoViewerScreen,
+    access: 'session',
+    titleKey: 'photos.title',
+    // A back gesture from anywhere on the screen would take over a swipe or a pan of the photo.
+    options: { fullScreenGestureEnabled: false },
+  },
+  RequestForm: { component: RequestFormScreen, access: 'session', titleKey: 'requests.title' },
+  TicketRequests: {
+    component: TicketRequestsScreen,
+    access: 'member',
+    titleKey: 'requests.list.title',
+    path: 'requests',
+  },
+  TicketRequest: {
+    component: TicketRequestScreen,
+    access: 'member',
+    titleKey: 'requests.title',
+    path: 'requests/:requestId',
+  },
+  StorePayment: { component: StorePaymentScreen, access: 'session', titleKey: 'storePayment.title' },
   Points: { component: PointsScreen, access: 'national', titleKey: 'points.title', path: 'points' },
   FuelFees: { component: FuelFeesScreen, access: 'national', titleKey: 'fuelFees.title', path: 'fuel-fees' },
   Eslip: { component: EslipScreen, access: 'national', titleKey: 'fuelFees.eslip.title' },

@@ -4,6 +4,7 @@ export const SCREEN_ICONS = {
   SignIn: 'log-in-outline',
   RestrictionNotice: 'globe-outline',
   Tickets: 'receipt-outline',
+  TicketRequests: 'document-text-outline',
   Checkout: 'card-outline',
   Statement: 'document-text-outline',
   Points: 'speedometer-outline',

@@ -1,6 +1,6 @@
 import { createPersistedStore } from './createPersistedStore';
 
-/** The address that the user has typed for an e-slip that is not sent yet. */
+/** The address that the user last typed for an e-slip. */
 export const useEslipDraftStore = createPersistedStore({ name: 'eslipDraft', initialState: { email: '' } });
 
 export function setEslipDraft(email) {

@@ -15,6 +15,7 @@ import { officeSeed } from './offices.js';
 import { personSeed } from './people.js';
 import { refundSeed } from './refunds.js';
 import { slotSeed } from './slots.js';
+import { ticketRequestSeed } from './ticketRequests.js';
 import { ticketSeed } from './tickets.js';
 import { mileageReadingSeed, vehicleSeed } from './vehicles.js';
 
@@ -36,6 +37,7 @@ const SEEDS = [
   coachSeed,
   personSeed,
   ticketSeed,
+  ticketRequestSeed,
   fuelFeeSeed,
   refundSeed,
   vehicleSeed,

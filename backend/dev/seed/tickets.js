@@ -98,6 +98,7 @@ const TICKETS = [
   { ticketNo: 'A01K7M302', ...YIJUN_CAR, ...PARKING, dueInDays: -3 },
   { ticketNo: 'C17P4R518', ...YIJUN_CAR, ...SPEEDING, dueInDays: 8 },
   { ticketNo: 'C20T9B774', ...YIJUN_CAR, ...RED_LIGHT, dueInDays: 21, isPayableOnline: false },
+  { ticketNo: 'C17M2Q406', ...YIJUN_CAR, ...SPEEDING, dueInDays: -35, isVoided: true },
   { ticketNo: 'A02H5D196', ...YIJUN_MOTORCYCLE, ...LEFT_TURN, dueInDays: -64, isPaid: true },
   { ticketNo: 'A01F2W845', ...YIJUN_CAR, ...PARKING, dueInDays: -171, isPaid: true },
   { ticketNo: 'C16N8E027', ...YIJUN_CAR, ...SPEEDING, dueInDays: -402, isPaid: true },
@@ -123,11 +124,12 @@ const TICKETS = [
 export const ticketSeed = {
   recordType: 'tickets',
   createItems: ({ getDate, getTimestamp }) =>
-    TICKETS.map(({ dueInDays, isPaid, ...ticket }, index) => ({
+    TICKETS.map(({ dueInDays, isPaid, isVoided, ...ticket }, index) => ({
       ...ticket,
       issuedAt: getTimestamp(dueInDays - PAYMENT_PERIOD_DAYS, ISSUE_TIMES[index % ISSUE_TIMES.length]),
       dueDate: getDate(dueInDays),
       ...(ticket.isPayableOnline !== false && createBarcodes(index, ticket.amount, getDate(dueInDays))),
+      ...(isVoided && { voidedAt: getTimestamp(dueInDays - 4) }),
       ...(isPaid && { paidAt: getTimestamp(dueInDays - 9, '12:20'), receiptNo: `S${73_050_100 + index}` }),
     })),
 };

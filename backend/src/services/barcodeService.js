@@ -1,4 +1,5 @@
-import { inArray } from 'drizzle-orm';
+import { inArrayPlaceholder } from '../db/placeholders.js';
+import { BILL_TYPES } from './bills/billTypes.js';
 
 const NO_BARCODES = { barcode1: null, barcode2: null, barcode3: null };
 
@@ -6,17 +7,16 @@ const NO_BARCODES = { barcode1: null, barcode2: null, barcode3: null };
 const isPayableAtStore = (bill) => bill.status === 'unpaid' && bill.balance === bill.amount;
 
 export function createBarcodeService({ database }) {
-  async function selectBarcodesByKey({ table, keyField }, keys) {
-    if (keys.length === 0) {
-      return new Map();
-    }
+  function prepareQuery({ name, table, keyField }) {
     const { barcode1, barcode2, barcode3 } = table;
-    const rows = await database
+    return database
       .select({ key: table[keyField], barcodes: { barcode1, barcode2, barcode3 } })
       .from(table)
-      .where(inArray(table[keyField], keys));
-    return new Map(rows.map((row) => [row.key, row.barcodes]));
+      .where(inArrayPlaceholder(table[keyField], 'keys'))
+      .prepare(`select_${name}_barcodes`);
   }
+
+  const queriesByType = new Map(BILL_TYPES.map((billType) => [billType, prepareQuery(billType)]));
 
   return {
     /**
@@ -26,8 +26,9 @@ export function createBarcodeService({ database }) {
      */
     async addBarcodes(billType, bills, { isForeignOrEntity = false } = {}) {
       const getKey = (bill) => bill[billType.keyField];
-      const payableBills = isForeignOrEntity ? [] : bills.filter(isPayableAtStore);
-      const barcodesByKey = await selectBarcodesByKey(billType, payableBills.map(getKey));
+      const keys = isForeignOrEntity ? [] : bills.filter(isPayableAtStore).map(getKey);
+      const rows = keys.length > 0 ? await queriesByType.get(billType).execute({ keys }) : [];
+      const barcodesByKey = new Map(rows.map((row) => [row.key, row.barcodes]));
       return bills.map((bill) => ({ ...bill, ...NO_BARCODES, ...barcodesByKey.get(getKey(bill)) }));
     },
   };

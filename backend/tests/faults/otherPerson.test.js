@@ -4,7 +4,7 @@ import { OPERATIONS, sendOperation, setUpOwner } from '../support/operations.js'
 import { api } from '../support/testApp.js';
 
 const SESSION_OPERATIONS = OPERATIONS.filter(({ accessLevel }) => /session|national|member/.test(accessLevel));
-const BODY_KEY_OPERATION_IDS = ['createPayment', 'createEslip', 'createAppointment'];
+const BODY_KEY_OPERATION_IDS = ['createPayment', 'createEslip', 'createAppointment', 'createTicketRequest'];
 
 const hasRecordKey = ({ path, operationId }) => path.includes('{') || BODY_KEY_OPERATION_IDS.includes(operationId);
 const isRead = ({ method }) => method === 'get';

@@ -12,10 +12,13 @@ import { insertMessage, putAddresses, RESIDENCE_ADDRESS, WORK_ADDRESS } from './
 import { openPayment } from './payments.js';
 import { PASSWORD } from './people.js';
 import { config } from './testApp.js';
+import { buildRequest, DRIVER, fileRequest, uploadAttachment } from './ticketRequests.js';
 import { insertMileageReading, insertVehicle } from './vehicles.js';
 
 export const POSITION = { lat: 25.033964, lng: 121.564468 };
 export const EMAIL = 'driver@example.com';
+
+const FIRST_PAGE_CURSOR = Buffer.from('9999-01-01T00:00:00.000Z A').toString('base64url');
 
 /** Every operation of openapi.yaml. */
 export const OPERATIONS = Object.entries(parseYaml(readFileSync(OPENAPI_PATH, 'utf8')).paths).flatMap(
@@ -37,9 +40,11 @@ async function insertRecords(owner) {
   await insertLearnerPermit(ownership);
   await insertFuelFee(ownership);
   await putAddresses(owner, { residenceAddress: RESIDENCE_ADDRESS }).expect(200);
+  const ticket = await insertTicket({ ...ownership, photoCount: 1 });
   return {
     vehicle,
-    ticket: await insertTicket(ownership),
+    ticket,
+    ticketRequest: await fileRequest(owner, ticket, { attachmentIds: [await uploadAttachment(owner)] }),
     payment: await openPayment(owner, [await insertTicket(ownership)]),
     appointment: await bookSlot(owner, await insertSlot()),
     slot: await insertSlot({ type: 'inspection', slotStart: '2026-07-21 09:30' }),
@@ -50,7 +55,10 @@ async function insertRecords(owner) {
   };
 }
 
-function buildInputs(person, { vehicle, ticket, payment, appointment, slot, message, coach, oldDevice, device }) {
+function buildInputs(
+  person,
+  { vehicle, ticket, ticketRequest, payment, appointment, slot, message, coach, oldDevice, device },
+) {
   const { plate, kind } = vehicle;
   const { ticketNo, amount } = ticket;
   return {
@@ -60,6 +68,15 @@ function buildInputs(person, { vehicle, ticket, payment, appointment, slot, mess
     getDeviceUpdates: { pollToken: device.pollToken },
     listTickets: { query: { status: 'unpaid' } },
     getTicket: { params: { ticketNo } },
+    getTicketPhoto: { params: { ticketNo, index: 0 } },
+    listTicketRequests: { query: { cursor: FIRST_PAGE_CURSOR } },
+    createTicketRequest: { body: buildRequest(ticket, { type: 'driver_transfer', driver: DRIVER }) },
+    getTicketRequest: { params: { id: ticketRequest.id } },
+    withdrawTicketRequest: { params: { id: ticketRequest.id } },
+    // Its body is not JSON. tickets/attachments.test.js has its invalid inputs.
+    createAttachment: {},
+    getOwnAttachment: { params: { id: ticketRequest.attachmentIds[0] } },
+    getFiledAttachment: { params: { id: ticketRequest.attachmentIds[0] } },
     listFuelFees: { query: { status: 'unpaid' } },
     listPayments: { query: { from: '2026-01-01', to: '2026-12-31' } },
     createPayment: { body: { ticketNos: [ticketNo], expectedAmount: amount, returnUrl: 'luban://payment' } },
@@ -80,7 +97,7 @@ function buildInputs(person, { vehicle, ticket, payment, appointment, slot, mess
     putAddresses: { body: { residenceAddress: WORK_ADDRESS } },
     updateAddresses: { body: { residenceAddress: WORK_ADDRESS, workAddress: RESIDENCE_ADDRESS } },
     updatePreferences: { body: { locale: 'en', pushOptIn: false } },
-    listMessages: { query: { cursor: Buffer.from('9999-01-01T00:00:00.000Z A').toString('base64url') } },
+    listMessages: { query: { cursor: FIRST_PAGE_CURSOR } },
     getMessage: { params: { id: message.id } },
     updateMessage: { params: { id: message.id }, body: { read: true } },
     getQuestionBank: { query: { class: 'car', locale: 'zh' } },

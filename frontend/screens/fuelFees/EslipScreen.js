@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -13,6 +14,7 @@ import { useUnpaidBills } from '../../hooks/useBills';
 import { useCreateEslip } from '../../hooks/useEslip';
 import { useLocale } from '../../locales/useLocale';
 import { useIsOnline } from '../../stores/connectivity';
+import { setEslipDraft, useEslipDraftStore } from '../../stores/eslipDraftStore';
 import { isPayable } from '../../utils/bills';
 import { ANTI_FRAUD_NUMBER } from '../../utils/contacts';
 import { eslipFormSchema } from '../../utils/eslipSchema';
@@ -20,7 +22,20 @@ import { isSameVehicle } from '../../utils/vehicles';
 import { EslipPreview } from './EslipPreview';
 import { NoFuelFees } from './UnpaidFuelFeeList';
 
-const DELIVERY_ERROR = { code: 'mail_failed' };
+const getDeliveryError = ({ failureReason }) => ({
+  code: failureReason === 'recipient_rejected' ? 'mail_failed' : 'mail_unavailable',
+});
+
+/** Saves the address as it is typed, since a session timeout unmounts the form. */
+function useEslipForm() {
+  const form = useForm({ resolver: yupResolver(eslipFormSchema), defaultValues: useEslipDraftStore.getState() });
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => setEslipDraft(values.email) }),
+    [subscribe],
+  );
+  return form;
+}
 
 /** Emails the slip for the vehicle in the route parameters `kind` and `plate`. */
 export function EslipScreen({ navigation, route }) {
@@ -28,10 +43,10 @@ export function EslipScreen({ navigation, route }) {
   const { t, locale } = useLocale();
   const isOnline = useIsOnline();
   const query = useUnpaidBills('fuel_fee');
-  const form = useForm({ resolver: yupResolver(eslipFormSchema), defaultValues: { email: '' } });
+  const form = useEslipForm();
   const createEslip = useCreateEslip();
   const fuelFees = query.data?.items.filter((fee) => isSameVehicle(fee, route.params) && isPayable(fee)) ?? [];
-  const error = createEslip.data?.status === 'failed' ? DELIVERY_ERROR : createEslip.error;
+  const error = createEslip.data?.status === 'failed' ? getDeliveryError(createEslip.data) : createEslip.error;
 
   const submitForm = form.handleSubmit(({ email }) => {
     if (!createEslip.isPending) {

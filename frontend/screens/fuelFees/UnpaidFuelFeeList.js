@@ -13,6 +13,7 @@ import { BillBanner } from '../shared/bills/BillBanner';
 import { BillSkeleton } from '../shared/bills/BillSkeleton';
 import { SelectableBillCard } from '../shared/bills/SelectableBillCard';
 import { SelectionFooter } from '../shared/bills/SelectionFooter';
+import { StorePaymentLink } from './StorePaymentLink';
 
 export function UnpaidFuelFeeList({ query, listId }) {
   const { t } = useLocale();
@@ -61,6 +62,7 @@ function VehicleFuelFees({ fuelFees, listId }) {
       {fuelFees.map((fuelFee) => (
         <Fragment key={fuelFee.id}>
           <SelectableBillCard bill={fuelFee} listId={listId} isPlateHidden />
+          <StorePaymentLink fuelFee={fuelFee} />
           <BillBanner bill={fuelFee} />
         </Fragment>
       ))}

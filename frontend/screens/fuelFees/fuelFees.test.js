@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { setPaymentOutcome } from '../../tests/support/paymentPage';
 import { getRelativeDate, insertFuelFee, insertPerson, insertTicket } from '../../tests/support/records';
-import { renderApp, setOnline } from '../../tests/support/renderApp';
-import { enterText, pressButton, pressCheckbox, pressSegment } from '../../tests/support/userActions';
+import { renderApp, setOnline, setServerFault } from '../../tests/support/renderApp';
+import { enterText, pressButton, pressCheckbox, pressSegment, submitGuestForm } from '../../tests/support/userActions';
 
 async function renderFuelFees(...feeFieldSets) {
   const guest = await insertPerson();
@@ -117,6 +117,24 @@ describe('the e-slip', () => {
 
     expect(await screen.findByText(/^We couldn't send the email/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue('driver@example.invalid');
+  });
+
+  it('does not blame the address for a mail outage', async () => {
+    await openEslipForm();
+
+    await submitEmail('driver@outage.test');
+
+    expect(await screen.findByText(/^Our email service isn't working/)).toBeOnTheScreen();
+  });
+
+  it('keeps the address across a session expiry', async () => {
+    const { guest } = await openEslipForm();
+    await setServerFault({ mode: 'refuse' });
+    await submitEmail('driver@example.com');
+
+    await submitGuestForm(guest);
+
+    expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('driver@example.com');
   });
 
   it('is sent on a retry after a mail failure', async () => {

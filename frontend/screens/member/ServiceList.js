@@ -22,6 +22,12 @@ export function ServiceList({ canBookInspection, isRestricted }) {
           />
         )}
         <ListRow
+          icon={SCREEN_ICONS.TicketRequests}
+          title={t('requests.list.title')}
+          subtitle={t('requests.list.subtitle')}
+          onPress={() => openScreen('TicketRequests')}
+        />
+        <ListRow
           icon="home-outline"
           title={t('member.addresses.title')}
           subtitle={t('member.addresses.detail')}

@@ -32,7 +32,10 @@ export function MessageDetailScreen({ route }) {
       </QueryScrollView>
       {Boolean(actionLabel) && (
         <Footer>
-          <Button label={actionLabel} onPress={() => openScreen(query.data.screen)} />
+          <Button
+            label={actionLabel}
+            onPress={() => openScreen(query.data.screen, { requestId: query.data.requestId })}
+          />
         </Footer>
       )}
     </Screen>

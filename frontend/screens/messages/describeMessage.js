@@ -4,6 +4,7 @@ import { getCalendarEventKey } from '../appointments/describeAppointment';
 // By the screen that a message is about. The authority's own messages have none.
 const CATEGORIES = {
   Tickets: { icon: SCREEN_ICONS.Tickets, tone: 'danger', textKey: 'messages.categories.tickets' },
+  TicketRequest: { icon: SCREEN_ICONS.TicketRequests, tone: 'info', textKey: 'messages.categories.requests' },
   FuelFees: { icon: SCREEN_ICONS.FuelFees, tone: 'warning', textKey: 'messages.categories.fuelFees' },
   InspectionBooking: {
     icon: SCREEN_ICONS.InspectionBooking,

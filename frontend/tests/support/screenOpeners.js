@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { openScreen } from '../../navigation/navigationRef';
+import { listTicketPhotoPaths } from '../../services/photoSources';
 import { insertBooking } from './appointments';
 import { insertVehicle } from './driverRecords';
 import { insertMessage, requestAsMember } from './members';
@@ -7,6 +8,7 @@ import { fillAnswers, startTest, submitTest } from './mockTests';
 import { insertAnnouncement, insertOffice, insertCoach } from './offices';
 import { submitPaymentPage } from './paymentPage';
 import { insertFuelFee, insertTicket } from './records';
+import { fileObjection } from './ticketRequests';
 import { pressButton } from './userActions';
 
 async function payNewTicket(member) {
@@ -39,8 +41,15 @@ const PARAM_FACTORIES = {
   // In English this screen also shows the record's own `address`, for a taxi driver to read.
   OfficeDetail: async () => ({ officeId: (await insertOffice({ address: '80 Chengde Road' })).id }),
   Payment: payNewTicket,
+  PhotoViewer: async (member) => ({
+    paths: listTicketPhotoPaths(await insertTicket(member, { photoCount: 2 })),
+    index: 0,
+  }),
   Receipt: payNewTicket,
+  RequestForm: async (member) => ({ ticketNo: (await insertTicket(member)).ticketNo, type: 'instalments' }),
+  StorePayment: async (member) => ({ ticketNo: (await insertTicket(member, { barcode1: '160202K6A' })).ticketNo }),
   TicketDetail: async (member) => ({ ticketNo: (await insertTicket(member)).ticketNo }),
+  TicketRequest: async (member) => ({ requestId: (await fileObjection(await insertTicket(member))).id }),
   Vehicle: async (member) => ({ plate: (await insertVehicle(member)).plate }),
 };
 

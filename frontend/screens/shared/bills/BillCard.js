@@ -6,6 +6,7 @@ import { useLocale } from '../../../locales/useLocale';
 import { getDisplayAmount } from '../../../utils/bills';
 import { formatMoney, joinLabels, spellOut } from '../../../utils/formatters';
 import { getBillDetails, getBillStatus, getBillTitle } from './describeBill';
+import { useBillNotes } from './useBillNotes';
 
 /**
  * A ticket or a fuel fee in a list. `leading` fills the left column, with a checkbox or an icon.
@@ -26,6 +27,7 @@ export function BillCard({
   const title = getBillTitle(bill, localizer);
   const amount = formatMoney(displayAmount ?? getDisplayAmount(bill));
   const status = displayStatus ?? getBillStatus(bill, localizer);
+  const notes = useBillNotes(bill);
   const spokenDetails = getBillDetails(bill, localizer, spellOut);
 
   return (
@@ -35,12 +37,19 @@ export function BillCard({
       {leading}
       <Pressable
         role="button"
-        aria-label={joinLabels(title, amount, status.label, bill.plate && spellOut(bill.plate), ...spokenDetails)}
+        aria-label={joinLabels(
+          title,
+          amount,
+          status.label,
+          ...notes.map((note) => note.label),
+          bill.plate && spellOut(bill.plate),
+          ...spokenDetails,
+        )}
         onPress={() => onPress(bill)}
         className={`flex-1 py-3.5 pr-3.5 active:opacity-70 ${leading ? 'pl-0' : 'pl-3.5'}`}
       >
         <View className="mb-0.5 flex-row flex-wrap justify-between gap-x-3">
-          <Text weight="bold" className="min-w-[45%] flex-1">
+          <Text weight="bold" numberOfLines={3} className="min-w-[45%] flex-1">
             {title}
           </Text>
           <Text variant="heading" isTabular>
@@ -54,7 +63,11 @@ export function BillCard({
         ))}
         <View className="mt-2 flex-row flex-wrap items-center justify-between gap-2">
           {Boolean(bill.plate) && !isPlateHidden && <Plate plate={bill.plate} />}
-          <Pill {...status} />
+          <View className="shrink flex-row flex-wrap gap-1.5">
+            {[...notes, status].map((pill) => (
+              <Pill key={pill.label} {...pill} />
+            ))}
+          </View>
         </View>
       </Pressable>
     </View>

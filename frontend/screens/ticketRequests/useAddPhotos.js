@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useDevice } from '../../device/DeviceContext';
+import { addDraftPhoto } from '../../stores/requestDraftStore';
+
+/** Adds up to `maxCount` photos to a draft. */
+export function useAddPhotos(draftKey, maxCount) {
+  const { photoPicker, photoStorage } = useDevice();
+  const [isCameraBlocked, setIsCameraBlocked] = useState(false);
+
+  async function pickFromCamera() {
+    const permission = await photoPicker.requestCameraPermission();
+    setIsCameraBlocked(permission === 'blocked');
+    return permission === 'granted' ? photoPicker.pickFromCamera() : [];
+  }
+
+  const { mutate, isPending, isError } = useMutation({
+    async mutationFn(pickPhotos) {
+      setIsCameraBlocked(false);
+      for (const base64 of await pickPhotos()) {
+        const fileName = `${randomUUID()}.jpg`;
+        await photoStorage.savePhoto(fileName, base64);
+        addDraftPhoto(draftKey, fileName);
+      }
+    },
+  });
+
+  return {
+    addFromCamera: () => mutate(pickFromCamera),
+    addFromLibrary: () => mutate(() => photoPicker.pickFromLibrary(maxCount)),
+    isPending,
+    isError,
+    isCameraBlocked,
+  };
+}
