@@ -3,11 +3,15 @@ import { test } from '../support/fixtures';
 const QUESTIONS = {
   zh: {
     scam: '收到簡訊叫我點連結繳罰單，是真的嗎？',
+    law: '拒絕酒測罰多少',
+    vague: '停車被罰',
     offTopic: '哪裡買得到演唱會門票',
     story: '上個月我把車借給弟弟開去台中，結果今天收到一張超速的罰單，上面寫的是我的名字，可以轉給他嗎？',
   },
   en: {
     scam: 'I got a text with a link to pay a fine. Is it real?',
+    law: 'Can I refuse a breath test?',
+    vague: 'towing and parking trouble',
     offTopic: 'Where can I get concert tickets?',
     story: 'I lent my car to my brother last month and today a speeding ticket arrived. Can I transfer it to him?',
   },
@@ -30,6 +34,31 @@ test('assistant chat', async ({ app }) => {
   await app.pressButton('assistant.clear.label');
   await app.waitForText('assistant.clear.question');
   await app.captureScreen('assistant-clear');
+});
+
+test('assistant citing the law', async ({ app }) => {
+  await app.openPath('assistant');
+  await sendQuestion(app, QUESTIONS[app.locale].law);
+  await app.waitForText('assistant.otherMatches');
+  await app.captureScreen('assistant-law');
+  await app.pressButton('assistant.otherMatches');
+  await app.captureScreen('assistant-other-matches');
+});
+
+test('assistant unsure', async ({ app }) => {
+  await app.openPath('assistant');
+  await sendQuestion(app, QUESTIONS[app.locale].vague);
+  await app.waitForText('assistant.callHotline');
+  await app.captureScreen('assistant-unsure');
+});
+
+test('assistant looking up records', async ({ app }) => {
+  await app.signIn('yijun');
+  await app.pressButton('home.tiles.Assistant');
+  await sendQuestion(app, 'A01K7M302');
+  await sendQuestion(app, 'bkr2368');
+  await app.waitUntilLoaded();
+  await app.captureScreen('assistant-records');
 });
 
 test('assistant with long texts', async ({ app }) => {

@@ -1,5 +1,5 @@
 import { createPersistedStore } from './createPersistedStore';
-import { getSessionToken, useSession } from './sessionStore';
+import { useSession, useSessionStore } from './sessionStore';
 
 /**
  * @typedef {import('../services/api-types').components['schemas']['AssistantAnswer']} AssistantAnswer
@@ -29,7 +29,7 @@ function addTurn(fields) {
 }
 
 export function addQuestion(text) {
-  return addTurn({ role: 'user', text, isPrivate: Boolean(getSessionToken()) });
+  return addTurn({ role: 'user', text, isPrivate: Boolean(useSessionStore.getState().session) });
 }
 
 /** Drops `answer` if sign-out or clearing the chat has removed its `question`. */

@@ -5,13 +5,23 @@ it.each([
   ['ａ１２３４５６７８９', 'ａ•••••••••'],
   ['A 123 456-789', 'A •••••••••••'],
   ['AB12345678', 'AB••••••••'],
+  ['2026-12-25 A123456789', '2026-12-25 A•••••••••'],
+  ['4111-1111-1111-1111', '•••••••••••••••••••'],
   ['統編 04595257', '統編 ••••••••'],
-])('masks the ID number in "%s"', (text, expectedText) => {
+])('masks the number in "%s"', (text, expectedText) => {
   expect(maskLongNumbers(text)).toBe(expectedText);
 });
 
-it('keeps plates, amounts and ticket numbers', () => {
-  const text = 'BKR-2368 NT$36,000 A01K7M302';
-
+it.each([
+  'NT$36,000',
+  'A01K7M302',
+  '單號A12345678',
+  'BKR-2368 1200元',
+  '2026-12-25',
+  '２０２６－１２－２５',
+  '115-12-25 14:30',
+  '2026-12-25 - 2027-01-09',
+  '0800-231-035',
+])('keeps "%s"', (text) => {
   expect(maskLongNumbers(text)).toBe(text);
 });

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { parse as parseYaml } from 'yaml';
+import { resources } from '../../src/locales/i18n.js';
 import { PERSONAL_ANSWERS } from '../../src/services/assistant/personalAnswers.js';
+import { detectLocale } from '../../src/services/assistant/questionText.js';
 import { matchTopic, topics } from '../../src/services/assistant/topicMatcher.js';
 
 const contract = parseYaml(readFileSync(new URL('../../openapi.yaml', import.meta.url), 'utf8'));
@@ -12,9 +14,27 @@ describe('the topic files', () => {
   });
 
   it('have each question and answer in both languages', () => {
-    const localizedText = { zh: expect.any(String), en: expect.any(String) };
+    const texts = topics.flatMap((topic) => [topic.question, topic.answer ?? topic.nationalSteps]);
 
-    expect(topics).toMatchObject(topics.map(() => ({ question: localizedText, answer: localizedText })));
+    expect(texts).toEqual(texts.map(() => ({ zh: expect.any(String), en: expect.any(String) })));
+  });
+
+  it('have questions that are answered in their own language', () => {
+    const questions = topics.flatMap((topic) => Object.entries(topic.question));
+
+    expect(questions.filter(([locale, text]) => detectLocale(text) !== locale)).toEqual([]);
+  });
+
+  it('cite only laws that have a name', () => {
+    const laws = topics.flatMap((topic) => Object.keys(topic.source ?? {}));
+
+    expect(new Set(laws)).toEqual(new Set(Object.keys(resources.en.assistant.source.laws)));
+  });
+
+  it('cite an article for every amount', () => {
+    const topicsWithAmounts = topics.filter((topic) => topic.answer?.zh.includes('NT$'));
+
+    expect(topicsWithAmounts.filter((topic) => !topic.source)).toEqual([]);
   });
 
   it("link only to the contract's screens", () => {

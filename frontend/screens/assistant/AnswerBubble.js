@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
@@ -7,32 +7,46 @@ import { openScreen } from '../../navigation/navigationRef';
 import { openExternalUrl } from '../../navigation/openExternalUrl';
 import { SCREEN_ICONS } from '../../navigation/screenIcons';
 import { buildPhoneUrl, HOTLINE_NUMBER } from '../../utils/contacts';
+import { AnswerAction, FooterAction, OtherMatches, SuggestedQuestions } from './AnswerActions';
 
 const BUBBLE_CLASS = 'self-start rounded-2xl rounded-bl border border-border bg-surface p-4';
 
 /** @param {{ turn: import('../../stores/chatStore').ChatTurn }} props */
 export function AnswerBubble({ turn, onSend }) {
   const { t } = useLocale();
+  const { question, text, source, links, suggestions, otherMatches = [], isFallback } = turn;
   return (
-    <View className={`w-[85%] gap-2 ${BUBBLE_CLASS}`}>
-      {turn.text.split('\n').map((paragraph, index) => (
+    <View className={`w-[90%] gap-2 ${BUBBLE_CLASS}`}>
+      {question && (
+        <Text role="heading" weight="bold" aria-label={t('assistant.answeredQuestionLabel', { question })}>
+          {question}
+        </Text>
+      )}
+      {text.split('\n').map((paragraph, index) => (
         <Text key={index} selectable>
           {paragraph}
         </Text>
       ))}
-      {turn.links.map(({ screen }) => (
+      {source && (
+        <View className="flex-row items-center gap-1.5 pb-1">
+          <Icon name="book-outline" size={14} color="muted" />
+          <Text variant="caption" color="muted" aria-label={t('assistant.sourceLabel', { source })} className="flex-1">
+            {source}
+          </Text>
+        </View>
+      )}
+      {links.map(({ screen, params }, index) => (
         <AnswerAction
-          key={screen}
+          key={index}
           icon={SCREEN_ICONS[screen]}
-          label={t(`assistant.links.${screen}`)}
-          onPress={() => openScreen(screen)}
+          label={t(`assistant.links.${screen}`, { ...params, context: params?.kind })}
+          onPress={() => openScreen(screen, params)}
         />
       ))}
-      {turn.suggestions.map((text) => (
-        <AnswerAction key={text} icon="chatbubble-outline" label={text} onPress={() => onSend({ text })} />
-      ))}
-      {turn.isFallback && (
-        <AnswerAction
+      <SuggestedQuestions questions={suggestions} onSend={onSend} />
+      {otherMatches.length > 0 && <OtherMatches questions={otherMatches} onSend={onSend} />}
+      {isFallback && (
+        <FooterAction
           icon="call-outline"
           label={t('assistant.callHotline')}
           onPress={() => openExternalUrl(buildPhoneUrl(HOTLINE_NUMBER))}
@@ -51,22 +65,5 @@ export function PendingAnswerBubble() {
         <View className="h-2 w-2 rounded-full bg-muted opacity-40" />
       </View>
     </Skeleton>
-  );
-}
-
-function AnswerAction({ icon, label, onPress }) {
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      className="min-h-11 flex-row items-center gap-2.5 rounded-xl bg-surfaceSubtle px-3 py-2 active:opacity-70"
-    >
-      <Icon name={icon} size={20} />
-      <Text variant="small" weight="bold" className="flex-1">
-        {label}
-      </Text>
-      <Icon name="chevron-forward" size={16} color="muted" />
-    </Pressable>
   );
 }

@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { openScreen } from '../../navigation/navigationRef';
+import { navigationRef, openScreen } from '../../navigation/navigationRef';
 import { api } from '../../services/api';
 import { expireSession } from '../../stores/sessionStore';
-import { insertPerson, insertTicket } from '../../tests/support/records';
+import { insertPerson, insertTicket, putRecords } from '../../tests/support/records';
 import { readAsyncStorage, renderApp, restartApp, setOnline, setServerFault } from '../../tests/support/renderApp';
 import { enterText, pressButton, submitGuestForm } from '../../tests/support/userActions';
 
@@ -47,13 +47,54 @@ describe('asking', () => {
     expect(await screen.findByText('Illegal parking')).toBeOnTheScreen();
   });
 
-  it('sends a question that a declining answer suggests', async () => {
-    await openChatAsGuest();
-    await askQuestion('will it rain');
+  it('opens the ticket whose number was typed', async () => {
+    const guest = await insertPerson();
+    const { ticketNo } = await insertTicket(guest);
+    await renderApp({ guest, path: 'assistant' });
+    await askQuestion(ticketNo);
 
-    await pressButton(TICKETS_QUESTION);
+    await pressButton(`Open ${ticketNo}`);
 
-    expect(await screen.findByText(TICKETS_ANSWER)).toBeOnTheScreen();
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name: 'TicketDetail', params: { ticketNo } });
+  });
+
+  it('opens the vehicle whose plate was typed', async () => {
+    const guest = await insertPerson();
+    const plate = 'AST-1017';
+    await putRecords('vehicles', [{ kind: 'car', plate, ownerRef: guest.userRef }]);
+    await renderApp({ guest, path: 'assistant' });
+    await askQuestion(plate);
+
+    await pressButton(`Open car ${plate}`);
+
+    expect(await screen.findByText('Nothing unpaid on record')).toBeOnTheScreen();
+  });
+
+  it('shows the question that an answer is for, and its article', async () => {
+    await renderApp({ path: 'assistant' });
+
+    await askQuestion('I ran a red light');
+
+    expect(await screen.findByText('What is the fine for running a red light?')).toBeOnTheScreen();
+    expect(screen.getByText('Road Traffic Management and Penalty Act, Article 53')).toBeOnTheScreen();
+  });
+
+  it('offers other matches for an answer on request', async () => {
+    await renderApp({ path: 'assistant' });
+    await askQuestion('How do I object to a ticket?');
+
+    await pressButton('Not what you meant?');
+
+    expect(screen.getAllByRole('button', { name: /object/ })).not.toHaveLength(0);
+  });
+
+  it('answers a suggestion that it made when unsure', async () => {
+    await renderApp({ path: 'assistant' });
+    await askQuestion('is it fair to be fined for no helmet');
+
+    await pressButton('What is the fine for not wearing a helmet?');
+
+    expect(await screen.findByText(/is NT\$500/)).toBeOnTheScreen();
   });
 
   it('calls the hotline from a declining answer', async () => {
@@ -86,7 +127,7 @@ describe('asking', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText(TICKETS_ANSWER)).toBeOnTheScreen();
-    expect(screen.getAllByText(TICKETS_QUESTION)).toHaveLength(1);
+    expect(screen.getAllByLabelText(`You asked: ${TICKETS_QUESTION}`)).toHaveLength(1);
   });
 
   it('says why it cannot send offline', async () => {
@@ -117,6 +158,18 @@ describe('the history', () => {
     await restartApp(device, { path: 'assistant' });
 
     expect(await screen.findByText(TICKETS_ANSWER)).toBeOnTheScreen();
+  });
+
+  it("survives following an answer's link to Sign in", async () => {
+    const guest = await insertPerson();
+    await renderApp({ path: 'assistant' });
+    await askQuestion('how do I log in');
+    await pressButton('Go to sign-in');
+
+    await submitGuestForm(guest);
+
+    await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('Assistant'));
+    expect(screen.getByText('how do I log in')).toBeOnTheScreen();
   });
 
   it('never holds a typed ID number', async () => {

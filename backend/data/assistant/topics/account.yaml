@@ -76,21 +76,22 @@
     zh: 會員和身分證登入有什麼不同？
     en: What is the difference between a guest and a member?
   answer:
-    zh: 用身分證字號就能查詢、繳費和預約考照。會員還能看駕照和車輛、預約驗車、設定地址，並收到訊息提醒。
-    en: With your ID number you can check records, pay and book tests. Members also see their licences, book
-      inspections, set addresses and get messages.
+    zh: 本國人用身分證字號就能查詢、繳費和預約考照。會員還能線上申訴、歸責和申請分期，以及看駕照、預約驗車、設定地址和收訊息。
+    en: With an ID number, a national can check records, pay and book tests. Members can also object to a ticket, name
+      its driver, ask for instalments, see their licences, book inspections, set addresses and get messages.
   examples: |
     會員有哪些功能, 為什麼要會員才能用, 訪客可以做什麼, 會員的好處, member benefits,
     why does it ask for a member account, 一定要是會員嗎
 
 - id: session-timeout
-  screens: [SignIn]
+  screens: [SignIn, Settings]
   question:
     zh: 為什麼每次都要重新登入？
     en: Why do I keep getting signed out?
   answer:
-    zh: 閒置 30 分鐘後會自動登出，以保護你的資料。重新登入就會回到剛才的畫面。
-    en: A session ends after 30 idle minutes, to protect your records. Sign in again and you return to the same screen.
+    zh: 閒置 30 分鐘後會自動登出，以保護你的資料，重新登入就會回到剛才的畫面。在「設定」開啟「記住這支手機」，就能用臉部或指紋登入。
+    en: A session ends after 30 idle minutes, to protect your records, and signing in returns you to the same screen.
+      With "Remember this phone" on in Settings, your face or fingerprint is enough.
   examples: 登入逾時, 閒置多久會自動登出, 老是被踢出, 為什麼被登出, session expired, the app logs me out automatically
 
 - id: other-persons-records
@@ -114,10 +115,9 @@
     en: Sign in with your resident certificate number and birth date to view tickets. Offices, coaches and mock tests
       need no sign-in. For paying, booking, and licence or vehicle records, use the vehicle-services website.
   examples: |
-    外國人, 居留證可以登入嗎, 外籍人士怎麼繳罰單, 移工不能查燃料費, 外國人可以預約考照嗎, 外籍配偶查記點,
-    外國人查里程, 外籍人士預約驗車, can I log in with my ARC number, I am a foreigner and can't pay my ticket,
-    expat fuel tax, can foreigners use the app, can a foreigner book a driving test, 外國人為什麼不能用,
-    not available for foreigners, 外國人查學習駕照, 外籍人士查駕照資料
+    外國人, 居留證可以登入嗎, 外籍人士怎麼繳罰單, 移工不能查燃料費, 外籍配偶查記點, 外國人查里程, 外籍人士預約驗車,
+    can I log in with my ARC number, I am a foreigner and can't pay my ticket, expat fuel tax,
+    can foreigners use the app, 外國人為什麼不能用, not available for foreigners, 外國人查學習駕照, 外籍人士查駕照資料
 
 - id: companies
   screens: [RestrictionNotice, SignIn]

@@ -10,7 +10,8 @@
   examples: |
     遊覽車, 孩子校外教學的車開到哪, 用車牌查遊覽車, 遊覽車動態, 媽媽坐的遊覽車在哪, 遊覽車的gps定位,
     家人跟團坐的車在哪裡, find a tour bus by its plate, live location of a coach, where is the coach now,
-    follow my kid's field trip bus on the map, 用車牌查車子的位置, where is the vehicle with this plate
+    follow my kid's field trip bus on the map, 用車牌查車子的位置, where is the vehicle with this plate, 查遊覽車,
+    查詢遊覽車位置
 
 - id: coach-speed
   screens: [Coaches]
@@ -54,4 +55,4 @@
     zh: 位置由車上的設備回報，熄火或收訊不好時會暫停，畫面會標示最後更新時間。查不到車時，請再核對車牌。
     en: The coach reports its own position, which can pause when it's parked or has no signal. The screen shows when it
       last reported. If you can't find it, check the plate.
-  examples: 查不到遊覽車, the tour bus location is outdated, can't find the coach
+  examples: 查不到遊覽車, the tour bus location is outdated, can't find the coach, 遊覽車位置沒更新

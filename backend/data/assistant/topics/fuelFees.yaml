@@ -9,25 +9,24 @@
     en: Sign in to see each vehicle's fuel fees by year, and to pay them.
   examples: |
     汽燃費, 查燃料稅, 我的機車燃料費繳了嗎, 我的燃料稅要繳多少錢, 有沒有欠汽燃費, check my fuel tax,
-    have I paid the fuel fee for my car, outstanding road fee
+    have I paid the fuel fee for my car, outstanding road fee, 我的燃料費, 我有燃料費要繳嗎, my fuel fees,
+    do I need to pay fuel tax this year
 
 - id: pay-fuel-fee
   screens: [FuelFees, Checkout]
   question:
     zh: 公路養管費怎麼繳？
     en: How do I pay the fuel fee?
-  answer:
+  nationalSteps:
     zh: 在「養管費」勾選要繳的項目，按下方的「繳納」，再到監理機關的繳費頁面完成。不需要紙本繳費單。
-    en: Select the fees in Fuel fees, tap Pay, and finish on the authority's payment page. You don't need the paper
-      slip.
+    en: Select the fees in Fuel fees, tap Pay, and finish on the authority's payment page. You don't need the paper slip.
   examples: |
-    我要繳機車燃料稅, 汽燃費可以線上刷卡嗎, 燃料費去哪裡繳, 燃料稅可以在超商繳嗎, pay my scooter's fuel tax online,
-    兩台車的燃料費一起繳
+    我要繳機車燃料稅, 汽燃費可以線上刷卡嗎, 燃料費去哪裡繳, pay my scooter's fuel tax online, 兩台車的燃料費一起繳
 
 - id: fuel-fee-season
   screens: [FuelFees]
   relatedRecords: fuelFees
-  source: Fuel Fee Regulations 6
+  source: { fuelFeeRules: [6] }
   question:
     zh: 公路養管費幾月開徵？
     en: When is the fuel fee due?
@@ -42,7 +41,7 @@
 - id: fuel-fee-amount
   screens: [FuelFees]
   relatedRecords: fuelFees
-  source: Fuel Fee Regulations 3
+  source: { fuelFeeRules: [3] }
   question:
     zh: 公路養管費怎麼算？
     en: How much is the fuel fee?
@@ -54,7 +53,7 @@
 
 - id: fuel-fee-name
   screens: [FuelFees]
-  source: Fuel Fee Regulations 2 and 9
+  source: { fuelFeeRules: [2, 9] }
   question:
     zh: 公路養管費是什麼？
     en: What does the term fuel fee mean?
@@ -62,25 +61,29 @@
     zh: 就是以前的汽燃費，也常叫燃料稅。2026 年改名為「公路使用養護安全管理費」，用於道路養護、修建和安全管理。
     en: It funds road maintenance, building and safety. People also call it fuel tax, and in 2026 it was renamed the
       highway maintenance and safety management fee.
-  examples: |
-    養管費跟汽燃費一樣嗎, 燃料稅改名了嗎, 為什麼要繳養管費, is the highway maintenance fee the same as fuel tax
+  examples: 養管費跟汽燃費一樣嗎, 燃料稅改名了嗎, 為什麼要繳養管費, is the highway maintenance fee the same as fuel tax
 
 - id: late-fuel-fee
   screens: [FuelFees]
   relatedRecords: fuelFees
-  source: Fuel Fee Regulations 7 and 13
+  source: { fuelFeeRules: [7, 13] }
   question:
     zh: 公路養管費過期沒繳會怎樣？
     en: What if my fuel fee is overdue?
   answer:
-    zh: 監理機關會寄催繳通知；過了催繳期限仍沒繳，會另外處罰鍰。欠費沒繳清也不能過戶。逾期的費用仍可在路伴繳。
-    en: The authority sends a reminder, and fines you if you miss that deadline too. You can't transfer the vehicle
-      until it's paid. You can still pay it here.
-  examples: 燃料稅忘記繳, 去年的汽燃費逾期還能補繳嗎, 燃料費不繳會被罰嗎, penalty for late fuel tax
+    zh: 監理機關會寄催繳通知；過了催繳期限仍沒繳，會依公路法另外處罰鍰。欠費沒繳清也不能過戶。
+    en: The authority sends a reminder, and fines you under the Highway Act if you miss that deadline too. You can't
+      transfer the vehicle until it's paid.
+  nationalSteps:
+    zh: 逾期的費用仍可在路伴繳。
+    en: You can still pay it here.
+  examples: |
+    燃料稅忘記繳, 去年的汽燃費逾期還能補繳嗎, 燃料費不繳會被罰嗎, penalty for late fuel tax, 汽燃費逾期罰多少,
+    忘了繳燃料費怎麼辦
 
 - id: fuel-fee-exemption
   screens: [FuelFees]
-  source: Fuel Fee Regulations 4
+  source: { fuelFeeRules: [4] }
   question:
     zh: 電動車要繳公路養管費嗎？
     en: Do electric vehicles pay the fuel fee?
@@ -95,10 +98,10 @@
   question:
     zh: 怎麼把繳款單寄到電子信箱？
     en: How do I get the payment slip by email?
-  answer:
-    zh: 有未繳的養管費時，在「養管費」按車牌旁的「申請電子繳款單」，填電子郵件就會寄出一封。信裡有單號、金額和期限，不含任何連結；沒收到請查看垃圾郵件。
+  nationalSteps:
+    zh: 有未繳的養管費時，在「養管費」按車牌旁的「申請電子繳款單」，填電子郵件就會寄出一封。信裡有單號、金額、期限，以及監理機關提供的超商條碼，不含任何連結；沒收到請查看垃圾郵件。
     en: In Fuel fees, tap "Request e-slip" beside a plate that has a fee to pay. You get one email with the bill
-      numbers, amounts and due dates, and no links. Check your spam folder if it doesn't arrive.
+      numbers, amounts, due dates and any store barcodes, and no links. Check your spam folder if it doesn't arrive.
   examples: |
     電子繳費單, 汽燃費改用電子帳單, 燃料稅單寄email, 不想收紙本繳費單, 電子繳款單沒收到, request an electronic slip,
     send the fuel fee bill to my email, go paperless
@@ -108,7 +111,7 @@
   question:
     zh: 沒收到養管費繳費單怎麼辦？
     en: What if my fuel fee slip never arrived?
-  answer:
+  nationalSteps:
     zh: 沒有單子也能繳。登入後在「養管費」直接繳費，或申請電子繳款單寄到你的信箱。
     en: You don't need the slip. Sign in and pay in Fuel fees, or request an e-slip by email there.
   examples: |
@@ -119,7 +122,7 @@
   question:
     zh: 養管費的繳費紀錄在哪裡？
     en: Where is my fuel fee history?
-  answer:
+  nationalSteps:
     zh: 在「養管費」切到「繳納紀錄」，就有各年度的紀錄，點開可以看收據號碼。在超商繳的要 1 到 3 天才會入帳。
     en: Switch to "History" in Fuel fees, and open a payment for its receipt number. A store payment takes 1 to 3 days
       to show.
@@ -129,7 +132,7 @@
 
 - id: fuel-fee-refund
   screens: [FuelFees, Offices]
-  source: Fuel Fee Regulations 7
+  source: { fuelFeeRules: [7] }
   question:
     zh: 車報廢或賣掉後，養管費怎麼算？
     en: Do I pay the fuel fee after scrapping or selling?
@@ -141,13 +144,14 @@
     燃料稅退費, 車已經報廢還收到汽燃費, 車賣了燃料費誰繳, 汽燃費重複繳, fuel tax refund,
     sold my car but still got a fuel bill
 
-- id: plate-tax
+- id: fuel-fee-who-pays
   screens: [FuelFees]
+  source: { fuelFeeRules: [2, 3, 7] }
   question:
-    zh: 可以繳牌照稅嗎？
-    en: Can I pay the vehicle licence tax here?
+    zh: 車很少開，也要繳公路養管費嗎？
+    en: Do I owe the fuel fee on a vehicle that I hardly use?
   answer:
-    zh: 牌照稅由各縣市稅捐機關徵收，和公路養管費（原汽燃費）是兩筆。路伴可以繳的是罰單和公路養管費。
-    en: Your city or county's tax office collects the licence tax, separately from the fuel fee. Luban takes tickets and
-      fuel fees.
-  examples: 牌照稅, 牌照稅和燃料稅差在哪, is plate tax the same as the fuel fee
+    zh: 公路養管費按車輛徵收，不是隨油徵收，只要牌照還在就要繳。長期不用，可以到監理站辦停駛，期間就不計費。
+    en: It is charged on the vehicle, not on fuel, for as long as it has plates. If you won't use it for a while, lay it
+      up at a vehicle office and the fee stops.
+  examples: 車沒在開要繳燃料稅嗎

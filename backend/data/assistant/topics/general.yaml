@@ -18,7 +18,7 @@
     zh: 請確認網路，下拉重新整理，或重開路伴。仍然不行，可以在「設定」按「清除本機資料」，但模擬考紀錄和對話也會刪除。急件請撥 0800-231-035。
     en: Check your connection, then pull to refresh or reopen Luban. If that fails, try "Clear local data" in Settings,
       which also erases your mock test scores and this chat. For anything urgent, call 0800-231-035.
-  examples: 路伴閃退, 畫面跑不出來, 系統連不上, the app is not working
+  examples: 路伴閃退, 畫面跑不出來, the app is not working, app 連不上
 
 - id: capabilities
   screens: [Home]
@@ -29,10 +29,9 @@
     zh: 我是路伴的自動小幫手，可以回答罰單、記點、公路養管費、驗車、考照和監理站的問題。登入後，也能幫你查自己的資料。
     en: I'm Luban's automated assistant. I answer questions on tickets, points, fuel fees, inspections, licence tests
       and offices. Once you sign in, I can look up your own records too.
-  examples: 你是誰, 這個app有什麼功能, 路伴怎麼用, are you a bot, app features
+  examples: 你是誰, 這個app有什麼功能, 路伴怎麼用, are you a bot, app features, 使用說明
 
 - id: hello
-  screens: []
   question:
     zh: 你好
     en: Hello
@@ -42,7 +41,6 @@
   examples: 哈囉, hi there
 
 - id: thanks
-  screens: []
   question:
     zh: 謝謝
     en: Thank you

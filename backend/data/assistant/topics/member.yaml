@@ -9,8 +9,9 @@
     en: Sign in as a member, and Me shows each licence's class, expiry date and status.
   examples: |
     駕照, 查駕照狀態, 我的駕照還有效嗎, 我的駕照有被吊銷嗎, 我有哪些駕照, 駕照有沒有過期, 駕照吊扣到什麼時候,
-    我的駕照資料, is my licence suspended, show my licence details, which licence class do I hold,
-    licence expiry date, 我有沒有汽車駕照, my motorcycle licence, 查詢我的駕照, 不記得駕照是否有效
+    我的駕照資料, is my licence suspended, show my licence details, which licence class do I hold, licence expiry date,
+    我有沒有汽車駕照, my motorcycle licence, 查詢我的駕照, 不記得駕照是否有效, 我的駕照被吊扣了嗎,
+    is my licence still valid, 在哪裡看駕照資料, 駕照是不是被吊扣中, 我的駕照, my licence
 
 - id: my-vehicles
   screens: [Member, Mileage]
@@ -19,10 +20,11 @@
     zh: 我名下有哪些車？
     en: Which vehicles are registered to me?
   answer:
-    zh: 會員可以在「我的」看到名下的汽機車。用身分證字號登入，也能在「里程查詢」看到自己的車牌。
-    en: Members see their cars and motorcycles in Me. With an ID sign-in, your plates are listed in Mileage.
+    zh: 登入後，「我的」會列出你名下的汽機車。點一輛就能看它的罰單、公路養管費、驗車日和里程。
+    en: Sign in, and Me lists your cars and motorcycles. Tap one for its tickets, fuel fees, inspection and mileage.
   examples: |
-    查名下車輛, 我的車籍資料, 我有幾輛機車, 我的車牌號碼, list my vehicles, how many cars do I own, 我的車輛紀錄
+    查名下車輛, 我的車籍資料, 我有幾輛機車, 我的車牌號碼, list my vehicles, how many cars do I own, 我的車輛紀錄,
+    我的車, 我有哪些車, what vehicles do I have, my cars
 
 - id: member-page
   screens: [Member]
@@ -60,7 +62,7 @@
   examples: |
     地址, 變更住址, 設定住居所, 查我的地址, 駕照地址變更, 地址填錯了, update my mailing address,
     set my residence address, change the address for my car, 我搬到台中了, 戶籍地址和住的地方不同,
-    監理站登記的地址怎麼改
+    監理站登記的地址怎麼改, 新增住居所地址, 改地址, 我要改通訊地址, change my address
 
 - id: redirect-mail
   screens: [Addresses]
@@ -72,8 +74,9 @@
     en: Members can set a residence and a workplace in Addresses. Tickets and notices then go there ahead of your
       household address.
   examples: |
-    信都寄到老家, 紅單改寄到租屋處, 通知單寄去爸媽家, 罰單會寄到哪裡, 燃料稅單寄到舊地址,
-    letters go to my old address, send my notices somewhere else, where is my post sent, 通知寄到哪裡, 信寄錯地方
+    信都寄到老家, 紅單改寄到租屋處, 通知單寄去爸媽家, 罰單會寄到哪裡, 燃料稅單寄到舊地址, letters go to my old address,
+    send my notices somewhere else, where is my post sent, 通知寄到哪裡, 信寄錯地方, 搬家後罰單還是寄到舊地址,
+    如何變更罰單的寄送地址
 
 - id: workplace-address
   screens: [Addresses]
@@ -86,20 +89,24 @@
       live, and is required. The workplace is optional.
   examples: |
     新增就業處所, 罰單寄到公司, 住居所和就業處所的差別, 刪除工作地址, send letters to my office,
-    difference between residence and workplace address, remove my workplace, 怎麼填就業處所地址
+    difference between residence and workplace address, remove my workplace, 怎麼填就業處所地址,
+    mail notices to my workplace
 
 - id: uncollected-mail
   screens: [Addresses, Tickets]
+  source: { penaltyStandards: [5, 15] }
   question:
-    zh: 沒收到通知單也要受罰嗎？
+    zh: 沒收到罰單也要受罰嗎？
     en: Does a notice count if I never received it?
   answer:
-    zh: 通知寄到你登記的地址，即使沒去領，也算送達。請把地址改成收得到信的地方，並定期在路伴查罰單。
-    en: A notice posted to your registered address counts as served even if nobody collects it. Keep that address
-      current, and check your tickets here now and then.
+    zh: 罰單以掛號寄到你登記的地址，沒人收會寄存在郵局，沒去領也算送達。送達時已過應到案日期，還有 30 天可以處理；認為沒有合法送達，可以向處罰機關申訴。請把地址改成收得到信的地方。
+    en: A ticket goes by registered post to your recorded address, and counts as served even if it waits uncollected at
+      the post office. If it was served after its due date you still have 30 days, and you can object if it wasn't
+      properly served. Keep that address current.
   examples: |
     寄存送達, 掛號沒人收, 都收不到監理站的信, 罰單寄到舊家沒收到, I missed a registered letter,
-    never got the letter in the mail
+    never got the letter in the mail, 為什麼我都沒收到罰單, 罰單寄存在郵局領到時已經過期, 沒收到通知單卻被加罰,
+    罰單寄存送達是什麼意思, 罰單寄到戶籍地沒人收
 
 - id: postcode
   screens: [Addresses]
@@ -124,7 +131,8 @@
   examples: |
     收件匣, 我有未讀訊息嗎, 之前的推播在哪裡, 查看通知, 通知紀錄, 監理站傳給我的訊息, 剛剛的通知不小心滑掉了,
     any new messages, see past notifications, find a notification that I dismissed, 訊息中心在哪裡,
-    where are the notices that you sent me, 驗車的通知要去哪裡看, where can I reread the ticket notification
+    where are the notices that you sent me, 驗車的通知要去哪裡看, where can I reread the ticket notification, 我的訊息,
+    看訊息, my messages
 
 - id: add-to-calendar
   screens: [Messages, Appointments]

@@ -10,11 +10,12 @@
   examples: |
     模擬考, 筆試, 機車駕照題庫, 汽車筆試模擬測驗, 考駕照前想刷題, 怎麼準備筆試, 複習交通標誌,
     driving theory practice questions, study for the scooter test, quiz me on road signs, start a mock exam,
-    考試前想練習, practise for my driving test, 機車筆試線上練習
+    考試前想練習, practise for my driving test, 機車筆試線上練習, 我要做模擬考, 模擬考在哪裡, 開始模擬考, 汽車模擬考,
+    機車模擬考, take a mock test, 我想練習考題
 
 - id: written-test-pass-mark
   screens: [MockTest]
-  source: Road Safety Rules 65
+  source: { safetyRules: [65] }
   question:
     zh: 筆試要考幾分才會過？
     en: What is the pass mark of the written test?
@@ -65,9 +66,9 @@
     zh: 以前的模擬考成績在哪裡？
     en: Where are my past mock test scores?
   answer:
-    zh: 「模擬考」的「成績紀錄」有最近 50 次的成績和趨勢。紀錄只存在這支手機，清除本機資料時會一起刪除。
-    en: '"Your scores" in Mock test has your latest 50 tests and their trend. They are kept only on this phone, and go
-      when you clear local data.'
+    zh: 「模擬考」會顯示最近 3 次的平均離 85 分及格還差多少，以及各主題的進度；「成績紀錄」有最近 50 次的成績。紀錄只存在這支手機，清除本機資料時會一起刪除。
+    en: Mock test shows the average of your last 3 tests against the pass mark, and your progress by topic. "Your
+      scores" has the latest 50. They are kept only on this phone, and go when you clear local data.
   examples: 模擬考紀錄, 上次練習的分數, practice test history
 
 - id: mock-test-offline
@@ -90,3 +91,15 @@
     en: Mock test says whether it has the official bank or practice questions written from the law, and the real test
       may ask others.
   examples: 題庫是官方最新的嗎, is the question bank official
+
+- id: study-by-topic
+  screens: [MockTest, MockQuestions]
+  question:
+    zh: 可以依主題練習或瀏覽題庫嗎？
+    en: Can I study by topic or browse the questions?
+  answer:
+    zh: 在「模擬考」的「分類練習」選一個主題就能練習，不計時，每題馬上看答案，沒做過和答錯的題目會先出。也可以在「全部題目」瀏覽和搜尋整個題庫，包括標誌。
+    en: Choose one under "Practise by topic" in Mock test to practise it untimed, with the answer after each question.
+      Unseen and missed questions come first. You can also browse and search the whole bank, signs included.
+  examples: |
+    分主題練習, 分類練習, 搜尋題庫, 不計時的練習, 我哪個主題最弱, search the question bank, which topics am I weak at

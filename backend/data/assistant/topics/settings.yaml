@@ -6,8 +6,7 @@
   answer:
     zh: 在「設定」選繁體中文或 English，整個 App 會立刻切換。
     en: Choose 繁體中文 or English in Settings, and the whole app switches at once.
-  examples: |
-    改成英文, 有英文介面嗎, 語言設定, 英文版, switch the app to Chinese, is there an English version, 看不懂中文
+  examples: 改成英文, 有英文介面嗎, 語言設定, 英文版, switch the app to Chinese, is there an English version, 看不懂中文
 
 - id: notification-settings
   screens: [Settings]
@@ -15,25 +14,27 @@
     zh: 怎麼開啟或關閉通知？
     en: How do I turn notifications on or off?
   answer:
-    zh: 會員可以在「設定」分別開關「到期提醒」（含生日）和「新訊息通知」。關掉之後，按鈴鐺仍然看得到訊息。
-    en: Members have two switches in Settings. "Reminders" covers due dates and your birthday, and "New message alerts"
-      covers messages. With both off, you can still read your messages under the bell.
+    zh: 在「設定」可以分別開關「到期提醒」，以及新罰單和新訊息的通知。關掉之後，會員按鈴鐺仍然看得到訊息。
+    en: Settings has a switch for "Reminders" and one for new tickets and messages. With both off, members can still
+      read their messages under the bell.
   examples: |
     關掉推播, 不想收到提醒, 通知設定, 打開通知, 不要再傳訊息給我, 關閉生日推播, disable push alerts,
     stop sending me reminders, too many notifications, enable notifications, 通知一直跳, I keep getting alerts,
-    取消通知
+    取消通知, 不想再收到通知
 
 - id: reminders
   screens: [Settings, Messages]
   question:
-    zh: 到期前會提醒我嗎？
-    en: Will I be reminded before a deadline?
+    zh: 到期前或有新罰單會提醒我嗎？
+    en: Will I be told of a deadline or a new ticket?
   answer:
-    zh: 會員開啟「到期提醒」後，繳費期限前 3 天、驗車日前 30 天和 7 天、預約前一晚都會提醒，App 關著也一樣。新罰單則要打開路伴並登入才會出現。
-    en: With "Reminders" on, members are reminded 3 days before a payment is due, 30 and 7 days before an inspection,
-      and the evening before an appointment, even with the app closed. A new ticket shows only once you open Luban and
-      sign in.
-  examples: 有新罰單會通知嗎, 驗車前可以提醒我嗎, notify me when I get a ticket
+    zh: 在「設定」開啟「記住這支手機」和通知後，App 關著也會通知新罰單，多久檢查一次由手機決定。繳費期限前 3 天、驗車日前 30 天和 7 天，以及預約前一晚也會提醒。
+    en: Turn on "Remember this phone" and notifications in Settings, and you hear of a new ticket with the app closed,
+      whenever the phone lets Luban check. Reminders come 3 days before a payment is due, 30 and 7 days before an
+      inspection, and the evening before an appointment.
+  examples: |
+    有新罰單會通知嗎, 驗車前可以提醒我嗎, notify me when I get a ticket, 到期前會提醒我嗎, 申請違規的簡訊通知,
+    will I be reminded before a deadline, 怎麼設定到期提醒
 
 - id: missing-notifications
   screens: [Settings, Messages]
@@ -41,9 +42,10 @@
     zh: 為什麼收不到通知？
     en: Why am I not getting notifications?
   answer:
-    zh: 通知只提供給會員，登出後就會停止。請確認路伴的「設定」和手機設定都允許通知。App 關著時只會提醒已知的日期，新訊息要打開路伴並登入才會出現。
-    en: Notifications are for members, and stop when you sign out. Check that both Luban's Settings and your phone allow
-      them. With the app closed you get reminders of known dates only, and new messages arrive when you next sign in.
+    zh: 請確認已開啟「記住這支手機」，而且路伴的「設定」和手機設定都允許通知；登出後通知就會停止。背景檢查的時間由手機決定，省電模式可能延後，「設定」會顯示上次檢查的時間。
+    en: Check that "Remember this phone" is on and that both Luban's Settings and your phone allow notifications. They
+      stop when you sign out. The phone decides when Luban may check, and power saving can delay it. Settings shows the
+      last check.
   examples: 推播都沒收到, push notifications are not working
 
 - id: sign-out
@@ -89,8 +91,7 @@
     zh: 定位只用來找附近的公告和監理站，送出前會先降低精確度。也可以按首頁「附近公告」旁的地區，自己選擇或更換。
     en: Your location is used only to find nearby announcements and offices, and is rounded before it leaves the phone.
       You can choose or change an area instead, beside "News nearby" on Home.
-  examples: |
-    為什麼要定位權限, 更改首頁的地區, why does the app need GPS, change my region, I denied location permission
+  examples: 為什麼要定位權限, 更改首頁的地區, why does the app need GPS, change my region, I denied location permission
 
 - id: appearance
   screens: [Settings]
@@ -111,3 +112,26 @@
     zh: 在「我的」按右上角的齒輪，可以切換語言、調整通知、登出或清除本機資料，最下方是 App 版本。
     en: Tap the gear at the top of Me for language, notifications, sign-out, clearing local data and the app's version.
   examples: 打開設定, app版本, app settings
+
+- id: remember-phone
+  screens: [Settings]
+  question:
+    zh: 可以用臉部或指紋登入嗎？
+    en: Can I sign in with my face or fingerprint?
+  answer:
+    zh: 登入後，在「設定」開啟「記住這支手機」，之後用臉部、指紋或螢幕密碼就能登入，App 關著也能通知新罰單。手機要先設定螢幕鎖定；路伴不會儲存你的身分證字號、生日或密碼。
+    en: Sign in and turn on "Remember this phone" in Settings. Your face, fingerprint or passcode then signs you in, and
+      you hear of new tickets with the app closed. It needs a screen lock, and stores no ID number, birth date or
+      password.
+  examples: 記住這支手機, face id 登入, 不想每次都輸入身分證, remember this phone, biometric login, stay signed in
+
+- id: remove-phone
+  screens: [Settings]
+  question:
+    zh: 手機掉了，怎麼移除記住的手機？
+    en: I lost my phone. How do I remove it?
+  answer:
+    zh: 用另一支手機登入，在「設定」的「已記住的手機」移除它，它就不能再登入或收到通知。以會員身分記住的手機，要用會員帳號登入才看得到。
+    en: Sign in on another phone and remove it under "Remembered phones" in Settings. It can then neither sign in nor
+      get alerts. A phone remembered by a member shows only to a member sign-in.
+  examples: 換手機了要移除舊手機, 手機被偷, revoke a device

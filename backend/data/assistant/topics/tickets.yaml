@@ -1,6 +1,5 @@
 - id: my-tickets
   screens: [Tickets]
-  isDefaultSuggestion: true
   records: tickets
   question:
     zh: 我有未繳的罰單嗎？
@@ -13,69 +12,81 @@
     罰單, 查罰單, 幫我查一下違規紀錄, 我最近有被開單嗎, 我還有幾張紅單沒繳, 罰單要去哪裡查, 我的機車有沒有違規,
     我的罰單總共多少錢, 用車牌查罰單, check my fines, how much do I owe in fines, any tickets on my car,
     show outstanding violations, 我有沒有超速罰單, 查我有沒有違停, 用身分證查罰單, do I have any parking tickets,
-    do I have a speeding ticket, 有沒繳的單子嗎, 我有超速或闖紅燈的欠款嗎
+    do I have a speeding ticket, 有沒繳的單子嗎, 我有超速或闖紅燈的欠款嗎, 怎麼查詢交通違規紀錄, 可以上網查罰單嗎,
+    我還欠多少罰單, 如何查詢車輛有無違規未繳, 哪裡可以查違規罰鍰, 我有罰單嗎, 我的罰單, 我有沒有罰單, 我有違規嗎,
+    有罰單嗎, 我有幾張罰單, 查違規, 我的車有罰單嗎, 看我的罰單, 未繳罰單, 我被罰了嗎, my tickets, do I have any tickets,
+    unpaid fines, have I been fined, how many tickets do I have, 還有哪些罰單沒繳, 我有沒有違規
 
 - id: new-ticket-delay
   screens: [Tickets]
   relatedRecords: tickets
-  source: Penalty Act 90
+  source: { penaltyAct: [90] }
   question:
     zh: 被拍之後多久查得到罰單？
     en: How soon does a new ticket show up?
   answer:
-    zh: 違規後 2 個月內都可能被舉發，所以現在查不到，不代表沒被拍到。路伴關著時不會通知新罰單，建議每隔一兩週登入看看。
-    en: A ticket can be issued up to 2 months after the offence, so an empty list doesn't mean that you weren't caught.
-      Luban can't alert you to a new ticket while it's closed, so sign in every week or two.
+    zh: 違規後 2 個月內都可能被舉發，登錄常要幾週，所以現在查不到，不代表沒被拍到。在「設定」開啟「記住這支手機」，有新罰單就會通知你。
+    en: A ticket can be issued up to 2 months after the offence and often takes weeks to appear, so an empty list
+      doesn't mean that you weren't caught. Turn on "Remember this phone" in Settings to be notified.
   examples: |
     好像被拍了, 剛剛經過測速照相閃了一下, 昨天闖紅燈不知道有沒有被照到, 超速被拍多久會收到, 被警察開單了怎麼查不到,
     罰單幾天會出現, 我是不是被檢舉了, I think a speed camera caught me, my ticket is not showing yet,
     how long until a fine appears, can't find the ticket that I got, 超速要等多久才查得到,
-    how long is the wait for a ticket to arrive
+    how long is the wait for a ticket to arrive, 罰單多久會寄到, 罰單一直沒寄來, 看到閃光是不是超速被拍,
+    違規後多久會收到通知單, 騎車被測速閃到是超速嗎
 
 - id: ticket-details
   screens: [Tickets]
   question:
-    zh: 罰單的時間和地點在哪裡看？
-    en: Where can I see a ticket's details?
+    zh: 罰單的照片和地點在哪裡看？
+    en: Where can I see a ticket's photo and details?
   answer:
-    zh: 在「罰單」點開一張，就有單號、日期、地點、違規事實、金額和期限。路伴沒有採證照片，請看寄給你的通知單，或洽舉發單位。
-    en: "Open a ticket in Tickets for its number, date, place, offence, amount and due date. Luban doesn't hold the
-      photos: see the posted notice, or ask the police unit that issued it."
+    zh: 在「罰單」點開一張，就有違規時間、地點、事實、金額和期限。監理機關有提供採證照片時，也能放大查看；沒有的話，請看通知單或洽舉發單位。
+    en: Open a ticket in Tickets for its time, place, offence, amount and due date. Its photos are there too where the
+      authority supplies them. Otherwise see the posted notice, or ask the police unit.
   examples: |
     想看違規照片, 我是在哪裡被開單的, 為什麼被罰, 罰單單號, can I see the photo evidence of the violation,
-    why was I fined, where did I get this ticket
+    why was I fined, where did I get this ticket, 線上查違規的採證照片, see the photo of my speeding ticket,
+    查看罰單照片, show the ticket photo, 被檢舉可以看影片嗎
 
 - id: ticket-deadline
   screens: [Tickets]
   relatedRecords: tickets
-  source: Penalty Act 9
+  source: { penaltyAct: [9], penaltyStandards: [15] }
   question:
     zh: 罰單要在幾天內繳？
     en: How long do I have to pay a ticket?
   answer:
-    zh: 收到通知單後 30 天內繳納。每張罰單都標有期限，請以那一天為準。
-    en: Pay within 30 days of receiving the notice. Each ticket shows its own due date, and that date decides.
-  examples: 罰單繳費期限, 紅單最晚什麼時候要繳, 我的罰單哪天到期, when is my fine due, ticket payment deadline
+    zh: 請在罰單上的應到案日期前繳：當場開的單是開單後 30 天，郵寄的是 45 天。收到時剩不到 30 天或已經過期，可以在送達後 30 天內處理。
+    en: 'Pay by the due date on the ticket: 30 days from issue for one handed to you, and 45 for a posted one. If it
+      arrives with under 30 days left, or none, you have 30 days from being served.'
+  examples: |
+    罰單繳費期限, 紅單最晚什麼時候要繳, 我的罰單哪天到期, when is my fine due, ticket payment deadline,
+    應到案日期是什麼, 罰單寄到時已超過應到案日期
 
 - id: late-ticket
   screens: [Tickets]
   relatedRecords: tickets
-  source: Penalty Standards 41 and 44
+  source: { penaltyStandards: [41, 44, 59] }
   question:
-    zh: 罰單逾期會怎樣？
+    zh: 罰單逾期會怎樣？還能怎麼繳？
     en: What if my ticket is overdue?
   answer:
-    zh: 過了期限，罰鍰可能分階段提高，越晚越貴。逾期罰單多半仍可在路伴繳，金額以監理機關的最新紀錄為準。
-    en: After the due date the fine can rise in steps, so sooner is cheaper. Most overdue tickets can still be paid
-      here, at the amount in the authority's latest record.
+    zh: 過了期限，罰鍰可能依逾期 30 天內、60 天內和超過 60 天分三階段提高，之後會被直接裁決。逾期的罰單可以到應到案處所或監理服務網繳。
+    en: 'After the due date the fine can rise in three steps: within 30 days, within 60, and later, when the office
+      rules without you. You can still pay at the office on the ticket or on the vehicle-services website.'
+  nationalSteps:
+    zh: 多半也仍可在路伴繳，金額以監理機關的最新紀錄為準。
+    en: Most overdue tickets can be paid here too, at the amount in the authority's latest record.
   examples: |
     紅單過期還能繳嗎, 罰單忘記繳會加罰多少, 超過期限的罰單可以線上繳嗎, 罰單金額為什麼變貴,
     I missed the due date of my fine, can I still pay an overdue ticket, is there a late fee on fines, 超速罰單逾期,
-    overdue parking ticket, 過了期限會多收錢嗎, will a late payment cost more
+    overdue parking ticket, 過了期限會多收錢嗎, will a late payment cost more, 過期的罰單要去哪裡繳, 罰單逾期會加重嗎,
+    逾期的罰單可以在超商繳嗎, 超過應到案日期要怎麼繳納, 逾期未繳的罰鍰怎麼計算, 罰單過期了怎麼辦, my ticket is overdue
 
 - id: ignored-ticket
   screens: [Tickets]
-  source: Penalty Act 9-1 and 65
+  source: { penaltyAct: [9-1, 65] }
   question:
     zh: 罰單一直不繳會怎樣？
     en: What if I never pay a fine?
@@ -84,92 +95,77 @@
     en: The authority rules on it without you, then sends it for compulsory collection. Until it's paid you can't
       transfer or lay up a vehicle, or renew plates or a licence.
   examples: |
-    紅單不理它可以嗎, 罰單被強制執行, 罰單沒繳會有什麼後果, can I ignore a traffic fine,
-    consequences of unpaid tickets
+    紅單不理它可以嗎, 罰單被強制執行, 罰單沒繳會有什麼後果, can I ignore a traffic fine, consequences of unpaid tickets,
+    罰單欠了好幾年沒繳會怎樣, 交通罰鍰不繳會影響哪些權益
 
 - id: object-to-ticket
   screens: [Tickets, Offices]
-  source: Penalty Act 9; Penalty Standards 59
+  source: { penaltyAct: [9], penaltyStandards: [59] }
   question:
     zh: 對罰單有異議怎麼辦？
     en: How do I object to a ticket?
   answer:
-    zh: 收到通知單後 30 天內，向罰單上的處罰機關陳述意見，並附上照片或行車影像。已經繳了，也可以在 30 天內提出。
-    en: State your case to the office named on the ticket within 30 days of receiving it, with any photos or dashcam
-      video. You can also object within 30 days if you have already paid.
+    zh: 收到通知單後 30 天內，向罰單上的應到案處所陳述意見，並附上照片等證據；已經繳了，也可以在 30 天內提出。會員可以在「罰單」點開那一張，按「申訴（陳述意見）」直接送出。
+    en: Object to the office on the ticket within 30 days of receiving it, with photos or other evidence, or within 30
+      days of paying it. Members can open it in Tickets and tap "Object to this ticket".
   examples: |
-    罰單申訴, 我要申訴, 我明明沒有違規卻被開單, 被檢舉違停我不服, 繳完罰單還能申訴嗎, 罰單上的車牌不對, 申訴期限幾天,
-    超速罰單不合理, appeal a speeding fine, this ticket is a mistake, the ticket is for a car that is not my car,
-    how long do I have to contest a fine, 闖紅燈的罰單有行車紀錄器可以申訴嗎, contest a red light fine
-
-- id: appeal-ruling
-  screens: [Tickets, Offices]
-  source: Penalty Act 87
-  question:
-    zh: 不服裁決書怎麼辦？
-    en: Can I take a ruling to court?
-  answer:
-    zh: 可以在裁決書送達後 30 天內，向高等行政法院的地方行政訴訟庭起訴。這個期限不能延長。
-    en: To take a ruling to court, file with the district division of the High Administrative Court within 30 days of
-      being served the ruling. That limit can't be extended.
-  examples: 申訴被駁回, 收到裁決書, 罰單要打行政訴訟, my ticket objection was rejected, go to traffic court
+    罰單申訴, 我要申訴, 我明明沒有違規卻被開單, 被檢舉違停我不服, 申訴期限幾天, 不服舉發要怎麼陳述意見, 可以線上申訴嗎,
+    超速罰單不合理, appeal a speeding fine, dispute a parking ticket, this ticket is a mistake,
+    how long do I have to contest a fine, 闖紅燈的罰單有行車紀錄器可以申訴嗎, contest a red light fine,
+    對罰單內容有疑義, 收到罰單覺得不合理要怎麼申訴, 怎麼申訴, 罰單怎麼申訴, how do I appeal, 被檢舉可以申訴嗎
 
 - id: name-real-driver
   screens: [Tickets, Offices]
-  source: Penalty Act 85
+  source: { penaltyAct: [85], penaltyStandards: [36] }
   question:
     zh: 違規時不是我開的車，怎麼辦？
     en: Someone else was driving. What do I do?
   answer:
-    zh: 在罰單的應到案日期前，帶證據和對方的證明文件，向處罰機關申請「歸責」實際駕駛人。過了期限，就仍由你受罰。
-    en: Name the real driver to the office on the ticket before its due date, with evidence and that person's details.
-      After that date the penalty stays with you.
+    zh: 在應到案日期前，附上證據和對方的身分證明文件，向處罰機關申請「歸責」實際駕駛人；過了期限，就仍由你受罰。會員可以在「罰單」點開那一張，按「當時不是我開車」送出。
+    en: Name the real driver to the office on the ticket before its due date, with evidence and papers that identify
+      them. After that the penalty stays with you. Members can open it in Tickets and tap "Someone else was driving".
   examples: |
-    辦理歸責, 罰單轉給實際駕駛人, 機車借同學騎被拍超速, 家人開我的車違規, 紅單可以轉移給別人嗎, 借車給人闖紅燈,
-    transfer a ticket to the actual driver, my friend borrowed my car and got a fine,
-    my wife was driving when we got the speeding ticket, transfer the fine to someone,
-    the speeding ticket is in my name but a relative drove
-
-- id: counter-only-ticket
-  screens: [Tickets, Offices]
-  source: Penalty Standards 48
-  question:
-    zh: 哪些罰單要臨櫃處理？
-    en: Why can't I pay a ticket online?
-  answer:
-    zh: 須到案說明，或另有吊扣等處分的罰單，不能線上繳。請帶罰單、身分證和駕照，到罰單上的應到案處所辦理。
-    en: A ticket that needs a hearing, or carries another penalty such as a suspension, can't be paid online. Take it
-      with your ID and licence to the office named on it.
-  examples: |
-    罰單無法線上繳納, 紅單不能勾選, 罰單寫要到案, 罰單繳不了, the ticket says pay at the counter,
-    can't select a ticket, do I have to pay this fine in person, a ticket that can't be paid online
+    辦理歸責, 罰單轉給實際駕駛人, 家人開我的車違規, 紅單可以轉移給別人嗎, transfer a ticket to the actual driver,
+    my friend borrowed my car and got a fine, my wife was driving when we got the speeding ticket,
+    transfer the fine to someone, the speeding ticket is in my name but a relative drove, 歸責要準備哪些文件,
+    把罰單移轉給駕駛人要帶什麼文件, 車借給朋友闖紅燈罰單可以轉給他嗎, 違規的不是車主要怎麼辦理歸責,
+    超過期限還可以歸責嗎, 機車借給同學被拍超速要怎麼歸責, 怎麼歸責, I wasn't driving
 
 - id: ticket-instalments
   screens: [Tickets, Offices]
-  source: Penalty Standards 60 and 61
+  source: { penaltyStandards: [60, 61] }
   question:
     zh: 罰單可以分期嗎？
     en: Can I pay a fine in instalments?
   answer:
-    zh: 經濟困難或遭遇天災時，可向處罰機關申請分期，最多 18 期，除最後一期外每期至少 NT$500。路伴只能一次繳清一張罰單。
-    en: If you can't afford it, ask the office on the ticket for up to 18 monthly instalments, each but the last of at
-      least NT$500. Luban only takes a ticket's full amount.
-  examples: 罰款太多繳不起, 沒錢繳紅單, 分期付款, I can't afford this ticket, payment plan for fines
+    zh: 經濟困難或遭遇天災時，可以帶罰單和身分證件，向處罰機關說明理由申請分期。每月一期，最多 18 期，除最後一期外每期至少 NT$500。會員也可以點開那張罰單，按「申請分期繳納」。
+    en: If hardship or a disaster stops you paying at once, ask the office on the ticket, with your ID and your reasons,
+      for up to 18 monthly parts, each but the last of at least NT$500. Members can open the ticket and tap "Ask to pay
+      in instalments".
+  examples: |
+    罰款太多繳不起, 沒錢繳紅單, 分期付款, I can't afford this ticket, payment plan for fines, 申請分期要帶什麼,
+    最多可以分幾期, 酒駕罰單可以分期嗎, 罰鍰分期的條件, 無力一次繳清罰鍰怎麼辦, 怎麼申請分期, apply for instalments
 
 - id: lost-ticket
   screens: [Tickets]
   relatedRecords: tickets
+  source: { penaltyStandards: [48] }
   question:
-    zh: 罰單弄丟了還能繳嗎？
-    en: I lost the paper ticket. Can I still pay?
+    zh: 罰單弄丟或破損了還能繳嗎？
+    en: I lost or damaged the paper ticket. Can I still pay?
   answer:
-    zh: 繳費不需要紙本。登入後在「罰單」就能找到它並直接繳費。
-    en: You don't need the paper. Sign in, find it in Tickets and pay there.
-  examples: 紅單不見了, 罰單遺失補單, misplaced my traffic ticket
+    zh: 沒有紙本也能繳，可以帶身分證件到監理站或裁決處，或上監理服務網。
+    en: "You don't need the paper: take your ID to a vehicle or adjudication office, or use the vehicle-services website."
+  nationalSteps:
+    zh: 在路伴登入後，到「罰單」就能找到它並直接繳費。
+    en: Or sign in here, find it in Tickets and pay there.
+  examples: |
+    紅單不見了, 罰單遺失補單, misplaced my traffic ticket, 罰單條碼超商刷不過, 沒收到紅單要怎麼繳,
+    違規通知單遺失如何補發, 罰單不見了要怎麼繳款
 
 - id: ticket-after-sale
   screens: [Tickets, Offices]
-  source: Penalty Act 85
+  source: { penaltyAct: [85] }
   question:
     zh: 車賣掉了，為什麼還收到罰單？
     en: Why did I get a ticket for a car that I sold?
@@ -177,23 +173,23 @@
     zh: 請先看違規日期：過戶前的違規，仍會通知當時的車主。如果不是你開的，請在應到案日期前，帶證明向處罰機關申請歸責。
     en: "Check its date: an offence from before the transfer still goes to the owner at the time. If you weren't
       driving, name the driver to the office on the ticket, with proof, before its due date."
-  examples: 過戶後還被開單, 賣車前的紅單誰要繳, sold my scooter but still getting fines
+  examples: 過戶後還被開單, 賣車前的紅單誰要繳, sold my scooter but still getting fines, 車子已經過戶還收到違規通知單
 
 - id: ticket-amount
   screens: [Tickets]
   relatedRecords: tickets
-  source: Penalty Standards 41
+  source: { penaltyStandards: [2, 41] }
   question:
     zh: 罰單金額是怎麼定的？
     en: How is the amount of a fine set?
   answer:
-    zh: 依違規項目、車種和是否逾期而定。路伴顯示監理機關的最新金額，逾期後可能比紙本高。
-    en: It depends on the offence, the vehicle and whether you pay on time. Luban shows the authority's latest amount,
-      which can be higher than the paper's once it's overdue.
-  examples: 紅單金額和紙本不同, how much is a traffic fine, 逆向違規罰多少
+    zh: 法規訂的是範圍，實際金額依統一裁罰基準表，看違規項目、車種和是否逾期而定，期限內繳最低。路伴顯示監理機關的最新金額，逾期後可能比紙本高。
+    en: The law sets a range, and a national table picks the amount by offence, vehicle and how late you pay. It is
+      lowest on time. Luban shows the authority's latest amount, which can be higher than the paper's once it's overdue.
+  examples: 紅單金額和紙本不同, 罰鍰有範圍時實際罰多少, 裁罰基準表, how much is a traffic fine
 
 - id: scam-message
-  screens: [Tickets]
+  screens: [Tickets, TicketCheck]
   question:
     zh: 催繳罰單的簡訊是詐騙嗎？
     en: Is this text about a fine a scam?
@@ -204,9 +200,9 @@
   examples: |
     詐騙, 詐騙簡訊, 簡訊說罰單未繳附了網址, 收到違規通知的email是真的假的, 監理站會傳簡訊叫人繳費嗎,
     簡訊說汽燃費逾期要點連結, 有人打電話說我有罰單, got an SMS with a link to pay an overdue fine,
-    is this email about a traffic violation legit, suspicious message about an unpaid ticket,
-    email says I have a fine, 簡訊說不繳就要吊銷駕照, message says my licence will be suspended if I don't pay,
-    111簡訊
+    is this email about a traffic violation legit, suspicious message about an unpaid ticket, email says I have a fine,
+    簡訊說不繳就要吊銷駕照, message says my licence will be suspended if I don't pay, 111簡訊,
+    收到 email 說有違規要我輸入卡號
 
 - id: scam-victim
   screens: [Tickets]
@@ -218,3 +214,36 @@
     en: Call your card issuer now to block the card, then call the anti-fraud line on 165. Keep the text and
       screenshots. Your real tickets are listed here.
   examples: 點了詐騙連結被盜刷, 被假罰單騙了錢, I clicked a phishing link and paid
+
+- id: withdraw-request
+  screens: [TicketRequests]
+  question:
+    zh: 送出的申訴或申請可以撤回嗎？
+    en: Can I withdraw a request that I filed?
+  answer:
+    zh: 還沒有結果以前都可以。在「我的申請」點開那一筆，按「撤回申請」。
+    en: You can until it is decided. Open it in "My requests" and tap "Withdraw this request".
+  examples: 取消申訴, 取消分期申請, cancel my objection
+
+- id: verify-ticket
+  screens: [TicketCheck]
+  question:
+    zh: 怎麼確認一張罰單是真的？
+    en: How can I check that a ticket is real?
+  answer:
+    zh: 登入後，在「這張罰單是真的嗎？」輸入單號，查得到就是真的。查不到可能還沒登錄，先不要點連結或付款，請向舉發單位或 165 查證。
+    en: 'Sign in and enter its number under "Is this ticket real?". If it is on record, it is real. If not, it may be
+      too new: don''t follow a link or pay, and check with the police unit or 165.'
+  examples: |
+    收到紙本罰單不知道真假, 用單號查罰單, 假罰單, look up a ticket by its number, 這張罰單是真的嗎, is this ticket real
+
+- id: search-tickets
+  screens: [Tickets]
+  question:
+    zh: 罰單很多，可以搜尋或篩選嗎？
+    en: Can I search or filter my tickets?
+  answer:
+    zh: 罰單較多時，「罰單」上方會出現搜尋和篩選。可以用單號、車牌、地點或違規事實搜尋，或只看逾期、即將到期、須臨櫃和某一輛車的罰單。
+    en: With more than a few tickets, Tickets shows a search box and filters. Search by number, plate, place or offence,
+      or show only those that are overdue, due soon, counter only or for one vehicle.
+  examples: 篩選逾期的罰單, filter tickets by vehicle

@@ -1,18 +1,20 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse as parseYaml } from 'yaml';
+import { createOffenceTopic } from './offenceTopic.js';
 
 /**
  * @typedef {{ zh: string, en: string }} LocalizedText
  *
  * @typedef {object} Topic
  * @property {string} id
+ * @property {LocalizedText} question
+ * @property {LocalizedText} [answer]
+ * @property {LocalizedText} [nationalSteps] What follows `answer`: steps in the app that a restricted session lacks.
+ * @property {Record<string, (string | number)[]>} [source] The articles behind the answer, by law.
  * @property {string[]} screens The links, best first.
  * @property {string} [records] The personal answer that replaces `answer` when there is a session.
- * @property {boolean} [isDefaultSuggestion] Whether a fallback with no nearer topic suggests this one.
  * @property {string} [relatedRecords] The personal answer that follows `answer` when the question says "my".
- * @property {LocalizedText} question
- * @property {LocalizedText} answer
  * @property {string[]} phrasings Both questions and the examples.
  */
 
@@ -23,12 +25,16 @@ const splitList = (list) => list.split(',').map((item) => item.trim());
 
 /** @returns {Topic[]} */
 export function loadTopics() {
-  return readdirSync(path.join(DATA_DIRECTORY, 'topics'))
-    .flatMap((fileName) => readDataFile('topics', fileName))
-    .map(({ examples, ...topic }) => ({
-      ...topic,
-      phrasings: [...Object.values(topic.question), ...splitList(examples)],
-    }));
+  const fileNames = readdirSync(path.join(DATA_DIRECTORY, 'topics'));
+  const entries = [
+    ...fileNames.flatMap((fileName) => readDataFile('topics', fileName)),
+    ...readDataFile('offences.yaml').map(createOffenceTopic),
+  ];
+  return entries.map(({ examples, screens = [], ...topic }) => ({
+    ...topic,
+    screens,
+    phrasings: [...Object.values(topic.question), ...splitList(examples)],
+  }));
 }
 
 /** @returns {{ concept: string, phrase: string }[]} */

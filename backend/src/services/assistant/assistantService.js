@@ -1,53 +1,57 @@
+import { getTranslator } from '../../locales/i18n.js';
 import { getTaipeiDate } from '../../utils/time.js';
-import { PERSONAL_ANSWERS } from './personalAnswers.js';
-import { en } from './replies/en.js';
-import { zh } from './replies/zh.js';
-import { matchTopic, topics } from './topicMatcher.js';
-
-const REPLIES = { zh, en };
-
-// By the code of the error that an access rule throws.
-const DENIAL_SCREENS = { restricted: ['RestrictionNotice'], member_required: ['Member'] };
-
-const defaultSuggestions = topics.filter((topic) => topic.isDefaultSuggestion);
-
-function createAnswer(text, screens) {
-  return { text, links: screens.map((screen) => ({ screen })), isFallback: false, suggestions: [] };
-}
-
-function createFallback(nearestTopics, locale) {
-  const suggestedTopics = nearestTopics.length > 0 ? nearestTopics : defaultSuggestions;
-  const suggestions = suggestedTopics.map((topic) => topic.question[locale]);
-  return { text: REPLIES[locale].fallback, links: [], isFallback: true, suggestions };
-}
+import { detectLocale, findIdentifiers, removeIdentifiers } from './questionText.js';
+import { lookUpRecord } from './recordLookup.js';
+import { answerTopic } from './topicAnswer.js';
+import { matchTopic } from './topicMatcher.js';
 
 export function createAssistantService({ clock, ...services }) {
-  async function getPersonalAnswer(recordType, session, locale) {
-    const replies = REPLIES[locale];
-    try {
-      return await PERSONAL_ANSWERS[recordType]({ session, replies, today: getTaipeiDate(clock.now()) }, services);
-    } catch (error) {
-      if (!DENIAL_SCREENS[error.apiCode]) {
-        throw error;
-      }
-      return { text: replies.denials[error.apiCode], screens: DENIAL_SCREENS[error.apiCode] };
+  /** Answers about the ticket number or plate in `text`. Returns null if there is none to look up. */
+  async function answerIdentifier(text, hasGeneralTopic, context) {
+    const { session, t } = context;
+    const identifiers = findIdentifiers(text);
+    const recordAnswer = session && (await lookUpRecord(identifiers, context, services));
+    if (recordAnswer) {
+      return recordAnswer;
     }
+    // The plate in a general question can be anyone's, such as a tour coach's.
+    const { ticketNo, plate } = identifiers;
+    if (!ticketNo && (!plate || hasGeneralTopic)) {
+      return null;
+    }
+    if (!session) {
+      return { text: t('lookup.signIn'), links: [{ screen: 'SignIn' }] };
+    }
+    const textKey = ticketNo ? 'lookup.unknownTicket' : 'lookup.unknownPlate';
+    return { text: t(textKey, { ticketNo, plate }), links: [{ screen: 'Tickets' }] };
   }
 
   return {
     /** @param {object | null} session */
-    async answerQuestion({ text, locale }, session) {
-      const { topic, isPersonal, nearestTopics } = matchTopic(text);
-      if (!topic) {
-        return createFallback(nearestTopics, locale);
+    async answerQuestion(question, session) {
+      const locale = detectLocale(question.text) ?? question.locale;
+      const t = getTranslator(locale, 'assistant');
+      const context = { session, locale, t, today: getTaipeiDate(clock.now()) };
+
+      const match = matchTopic(removeIdentifiers(question.text));
+      const nearestQuestions = match.nearestTopics.map((topic) => topic.question[locale]);
+      const hasGeneralTopic = Boolean(match.topic && !match.topic.records);
+      const identifierAnswer = await answerIdentifier(question.text, hasGeneralTopic, context);
+      if (!identifierAnswer && !match.topic) {
+        const text = t(nearestQuestions.length > 0 ? 'didYouMean' : 'declined');
+        return { text, links: [], isFallback: true, suggestions: nearestQuestions };
       }
-      const recordType = topic.records ?? (isPersonal ? topic.relatedRecords : undefined);
-      if (!session || !recordType) {
-        return createAnswer(topic.answer[locale], topic.screens);
-      }
-      const personalAnswer = await getPersonalAnswer(recordType, session, locale);
-      const paragraphs = topic.records ? [personalAnswer.text] : [topic.answer[locale], personalAnswer.text];
-      return createAnswer(paragraphs.join('\n'), personalAnswer.screens ?? topic.screens);
+
+      // One named record replaces a topic that sums up all of the person's records.
+      const topicAnswer = hasGeneralTopic || !identifierAnswer ? await answerTopic(match, context, services) : null;
+      return {
+        ...topicAnswer,
+        text: [identifierAnswer?.text, topicAnswer?.text].filter(Boolean).join('\n'),
+        links: (identifierAnswer ?? topicAnswer).links,
+        isFallback: false,
+        suggestions: [],
+        otherMatches: nearestQuestions,
+      };
     },
   };
 }

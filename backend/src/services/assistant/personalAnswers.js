@@ -1,104 +1,94 @@
-import { DAY_MS } from '../../utils/time.js';
 import { assertMember, assertNational } from '../accessRules.js';
+import { describeBills, describeInspection, getLocalizedField } from './recordDescriptions.js';
 
 const MAX_LINE_COUNT = 4;
 
 /** One line a record. The linked screen has the rest. */
-function describeRecords(records, { none, describeRecord }, replies) {
-  const lines = records.slice(0, MAX_LINE_COUNT).map(describeRecord);
-  if (records.length > MAX_LINE_COUNT) {
-    lines.push(replies.describeRemainder(records.length - MAX_LINE_COUNT));
+function joinLines(lines, textKey, t) {
+  if (lines.length === 0) {
+    return t(`${textKey}.none`);
   }
-  return lines.join('\n') || none;
+  const remainingCount = lines.length - MAX_LINE_COUNT;
+  const shownLines = lines.slice(0, MAX_LINE_COUNT);
+  return (remainingCount > 0 ? [...shownLines, t('remainder', { remainingCount })] : shownLines).join('\n');
 }
 
-/** `bills` is ordered by due date. */
-function describeBills(bills, { none, describeTotal }, replies) {
-  if (bills.length === 0) {
-    return none;
+function describePoints({ kind, totalPoints, entries }, t) {
+  if (totalPoints === 0) {
+    return t('points.zero', { kind });
   }
-  const amount = bills.reduce((sum, bill) => sum + bill.balance, 0);
-  const { overdue, processing, unpaid } = Object.groupBy(bills, (bill) => bill.status);
-  const lines = [
-    describeTotal(bills.length, amount),
-    overdue && replies.bills.describeOverdue(overdue.length),
-    processing && replies.bills.describeProcessing(processing.length),
-    unpaid && replies.bills.describeNextDueDate(unpaid[0].dueDate),
-  ];
-  return lines.filter(Boolean).join('\n');
+  const countedEntries = entries.filter((entry) => entry.isCounted && entry.points > 0);
+  const [nextExpiry] = countedEntries.map((entry) => entry.expiresAt).sort();
+  return t('points.total', { kind, nextExpiry, count: totalPoints });
 }
 
-function getNextExpiry(pointEntries) {
-  const countedEntries = pointEntries.filter((entry) => entry.isCounted && entry.points > 0);
-  return countedEntries.map((entry) => entry.expiresAt).sort()[0];
-}
-
-async function answerAmountDue({ session, replies }, { summaryService }) {
+async function answerAmountDue({ session, t }, { summaryService }) {
   const { amountDue, payableAmount } = await summaryService.getSummary(session);
-  return {
-    text: amountDue > 0 ? replies.amountDue.describeTotal(amountDue) : replies.amountDue.none,
-    screens: payableAmount > 0 ? ['Checkout', 'Tickets'] : ['Tickets'],
-  };
+  const text = amountDue > 0 ? t('amountDue.total', { amount: amountDue }) : t('amountDue.none');
+  if (session.isForeignOrEntity) {
+    return { text: `${text}\n${t('amountDue.ticketsOnly')}`, screens: ['Tickets', 'RestrictionNotice'] };
+  }
+  return { text, screens: payableAmount > 0 ? ['Checkout', 'Tickets'] : ['Tickets'] };
 }
 
-async function answerTickets({ session, replies }, { ticketService }) {
-  return { text: describeBills(await ticketService.listUnpaidBills(session.userRef), replies.tickets, replies) };
+async function answerTickets({ session, t }, { ticketService }) {
+  return { text: describeBills(await ticketService.listUnpaidBills(session.userRef), 'tickets', t) };
 }
 
-async function answerFuelFees({ session, replies }, { fuelFeeService }) {
+async function answerFuelFees({ session, t }, { fuelFeeService }) {
   assertNational(session);
-  return { text: describeBills(await fuelFeeService.listUnpaidBills(session.userRef), replies.fuelFees, replies) };
+  return { text: describeBills(await fuelFeeService.listUnpaidBills(session.userRef), 'fuelFees', t) };
 }
 
-async function answerPoints({ session, replies }, { licenceService }) {
+async function answerPoints({ session, t }, { licenceService }) {
   assertNational(session);
   const licences = await licenceService.listPoints(session.userRef);
-  const totals = licences.map((licence) => ({ ...licence, nextExpiry: getNextExpiry(licence.entries) }));
-  return { text: describeRecords(totals, replies.points, replies) };
+  const lines = licences.map((licence) => describePoints(licence, t));
+  return { text: joinLines(lines, 'points', t) };
 }
 
-async function answerInspections({ session, replies, today }, { vehicleService }) {
+async function answerInspections({ session, t, today }, { vehicleService }) {
   assertNational(session);
-  const inspections = (await vehicleService.listVehicles(session.userRef))
+  const lines = (await vehicleService.listVehicles(session.userRef))
     .filter((vehicle) => vehicle.nextInspection)
-    .map((vehicle) => ({
-      ...vehicle,
-      dayCount: (Date.parse(vehicle.nextInspection) - Date.parse(today)) / DAY_MS,
-      isOverdue: vehicle.inspectionDeadline < today,
-    }))
-    .sort((left, right) => left.dayCount - right.dayCount);
-  const canBook = session.mode === 'member' && inspections.length > 0;
-  return {
-    text: describeRecords(inspections, replies.inspections, replies),
-    screens: [canBook ? 'InspectionBooking' : 'Mileage'],
-  };
+    .sort((left, right) => left.nextInspection.localeCompare(right.nextInspection))
+    .map((vehicle) => describeInspection(vehicle, { t, today }));
+  const canBook = session.mode === 'member' && lines.length > 0;
+  return { text: joinLines(lines, 'inspections', t), screens: [canBook ? 'InspectionBooking' : 'Mileage'] };
 }
 
-async function answerVehicles({ session, replies }, { vehicleService }) {
+async function answerVehicles({ session, t }, { vehicleService }) {
   assertNational(session);
-  return {
-    text: describeRecords(await vehicleService.listVehicles(session.userRef), replies.vehicles, replies),
-    screens: [session.mode === 'member' ? 'Member' : 'Mileage'],
-  };
+  const vehicles = await vehicleService.listVehicles(session.userRef);
+  const lines = vehicles.map(({ kind, plate }) => t('vehicles.owned', { kind, plate }));
+  return { text: joinLines(lines, 'vehicles', t) };
 }
 
-async function answerLicences({ session, replies }, { licenceService }) {
+async function answerLicences({ session, t }, { licenceService }) {
   assertNational(session);
   assertMember(session);
-  return { text: describeRecords(await licenceService.listLicences(session.userRef), replies.licences, replies) };
+  const licences = await licenceService.listLicences(session.userRef);
+  const lines = licences.map(({ kind, status, expiresAt }) => t(`licences.${status}`, { kind, expiresAt }));
+  return { text: joinLines(lines, 'licences', t) };
 }
 
-async function answerLearnerPermits({ session, replies }, { licenceService }) {
+async function answerLearnerPermits({ session, t }, { licenceService }) {
   assertNational(session);
   const permits = await licenceService.listLearnerPermits(session.userRef);
-  return { text: describeRecords(permits, replies.learnerPermits, replies) };
+  const lines = permits.map(({ permitNo, status, expiresAt }) =>
+    t(`learnerPermits.${status}`, { permitNo, expiresAt }),
+  );
+  return { text: joinLines(lines, 'learnerPermits', t) };
 }
 
-async function answerAppointments({ session, replies }, { appointmentService }) {
+async function answerAppointments({ session, t, locale }, { appointmentService }) {
   assertNational(session);
   const appointments = await appointmentService.listUpcomingAppointments(session);
-  const text = describeRecords(appointments, replies.appointments, replies);
-  return { text: session.mode === 'member' ? text : `${text}\n${replies.appointments.guestNote}` };
+  const lines = appointments.map(({ type, slotStart, office }) =>
+    t('appointments.booked', { type, slotStart, officeName: getLocalizedField(office, 'name', locale) }),
+  );
+  const text = joinLines(lines, 'appointments', t);
+  return { text: session.mode === 'member' ? text : `${text}\n${t('appointments.guestNote')}` };
 }
 
 /**

@@ -1,91 +1,65 @@
 import { stemmer } from 'stemmer';
 import { createSpellingCorrector } from './spellingCorrector.js';
-import { isChinese, isWord, tokenizeText } from './tokenizer.js';
-import { createVocabulary } from './vocabulary.js';
+import { isChinese, isNumber, isWord, tokenizeText } from './tokenizer.js';
+import { englishWords, findPhrases } from './vocabulary.js';
 
-// An unlisted noun suggests another subject. Other unlisted words say little.
-const UNLISTED_WEIGHTS = { unlistedNouns: 1, unlistedWords: 0.3 };
-const NON_NOUN_PATTERN = /^.$|(ed|ly|ful|less|ous|able|ible|est)$/;
+const correctSpelling = createSpellingCorrector(englishWords);
 
-const wordSegmenter = new Intl.Segmenter('zh', { granularity: 'word' });
-
-const getLength = (match) => match.end - match.start;
-const getWeight = (match) => Math.max(...match.terms.map((term) => term.weight));
-
-function createUnlistedTerm(word, isLikelyNoun) {
-  const category = isLikelyNoun ? 'unlistedNouns' : 'unlistedWords';
-  return { name: `~${stemmer(word)}`, category, weight: UNLISTED_WEIGHTS[category] };
-}
-
-/** Length decides. Between equal lengths, an exact match and then the heavier term wins. */
-function scoreMatch(match) {
-  return getLength(match) ** 2 + (match.isExact ? 0 : -0.5) + getWeight(match) / 100;
-}
-
-/** Selects the non-overlapping matches with the highest total score, and returns the one that covers each token. */
-function assignMatches(tokens, matches) {
-  const matchesByEnd = Map.groupBy(matches, (match) => match.end);
-  // bestPaths[end] is the best selection within the first `end` tokens, by its last match.
-  const bestPaths = [{ score: 0, match: null }];
-  for (let end = 1; end <= tokens.length; end += 1) {
-    bestPaths[end] = bestPaths[end - 1];
-    for (const match of matchesByEnd.get(end) ?? []) {
-      const score = bestPaths[match.start].score + scoreMatch(match);
-      if (score > bestPaths[end].score) {
-        bestPaths[end] = { score, match };
+/**
+ * Returns the vocabulary phrases that cover `tokens` best without overlapping, preferring long ones. Taking the longest
+ * from the left would read 被吊扣 as 被吊 and an unlisted 扣.
+ */
+function selectPhrases(tokens) {
+  const phrasesByStart = Map.groupBy(findPhrases(tokens), (phrase) => phrase.start);
+  // bestSelections[start] covers the tokens from index `start` on.
+  const bestSelections = [];
+  bestSelections[tokens.length] = { score: 0, phrases: [] };
+  for (let start = tokens.length - 1; start >= 0; start -= 1) {
+    bestSelections[start] = bestSelections[start + 1];
+    for (const phrase of phrasesByStart.get(start) ?? []) {
+      const remainder = bestSelections[phrase.end];
+      const score = (phrase.end - start) ** 2 + remainder.score;
+      if (score >= bestSelections[start].score) {
+        bestSelections[start] = { score, phrases: [phrase, ...remainder.phrases] };
       }
     }
   }
-
-  const tokenMatches = tokens.map(() => null);
-  for (let { match } = bestPaths.at(-1); match; match = bestPaths[match.start].match) {
-    tokenMatches.fill(match, match.start, match.end);
-  }
-  return tokenMatches;
+  return bestSelections[0].phrases;
 }
 
-/** Reads Chinese characters that no longer phrase covers. One that is part of an unlisted word (車 in 風車) is no match. */
-function readCharacters(characters, matches) {
-  let end = 0;
-  return [...wordSegmenter.segment(characters.join(''))].flatMap(({ segment }) => {
-    const start = end;
-    end += [...segment].length;
-    const wordMatches = matches.slice(start, end);
-    if (wordMatches.every(Boolean)) {
-      return wordMatches.flatMap((match) => match.terms);
+/** Chinese has no spaces, so each pair of adjacent characters stands for a word. */
+function createUnlistedTerms(tokens) {
+  const createTerm = (text, category = 'unlisted') => ({ name: `"${text}"`, category });
+  return tokens.flatMap((token, index) => {
+    const [previousToken = '', nextToken = ''] = [tokens[index - 1], tokens[index + 1]];
+    if (isNumber(token)) {
+      return createTerm(token, 'commonWords');
     }
-    // The characters that the vocabulary lists alone are verbs and particles, which few nouns contain.
-    return createUnlistedTerm(segment, wordMatches.length > 1 && !wordMatches.some(Boolean));
+    if (!isChinese(token)) {
+      return isWord(token) ? createTerm(stemmer(token)) : [];
+    }
+    if (isChinese(nextToken)) {
+      return createTerm(token + nextToken);
+    }
+    return isChinese(previousToken) ? [] : createTerm(token);
   });
 }
 
-/** Returns a function that reduces text in either language to its terms, in order. */
-export function createTermExtractor() {
-  const vocabulary = createVocabulary();
-  const correctSpelling = createSpellingCorrector(vocabulary.englishWords);
-
-  /** @returns {import('./vocabulary.js').Term[]} */
-  return function extractTerms(text) {
-    const tokens = tokenizeText(text).map(correctSpelling);
-    const matches = assignMatches(tokens, vocabulary.findPhrases(tokens));
-    const isLoneCharacter = tokens.map(
-      (token, index) => isChinese(token) && !(matches[index] && getLength(matches[index]) > 1),
-    );
-
-    const terms = [];
-    for (let start = 0, end; start < tokens.length; start = end) {
-      end = matches[start]?.end ?? start + 1;
-      if (isLoneCharacter[start]) {
-        while (isLoneCharacter[end]) {
-          end += 1;
-        }
-        terms.push(...readCharacters(tokens.slice(start, end), matches.slice(start, end)));
-      } else if (matches[start]) {
-        terms.push(...matches[start].terms);
-      } else if (isWord(tokens[start])) {
-        terms.push(createUnlistedTerm(tokens[start], !NON_NOUN_PATTERN.test(tokens[start])));
-      }
-    }
-    return terms;
-  };
+/**
+ * Reduces text in either language to the concepts of its vocabulary phrases, and the terms of what lies between them.
+ *
+ * @returns {import('./vocabulary.js').Term[]} Each term once.
+ */
+export function extractTerms(text) {
+  const tokens = tokenizeText(text).map(correctSpelling);
+  const phrases = selectPhrases(tokens);
+  const unlistedTokens = [...tokens];
+  for (const { start, end } of phrases) {
+    unlistedTokens.fill('', start, end);
+  }
+  const concepts = phrases.flatMap((phrase) => phrase.terms);
+  const termsByName = new Map([...concepts, ...createUnlistedTerms(unlistedTokens)].map((term) => [term.name, term]));
+  const terms = [...termsByName.values()];
+  const isOnlyGreeting = terms.every((term) => ['greetings', 'commonWords'].includes(term.category));
+  return isOnlyGreeting ? terms : terms.filter((term) => term.category !== 'greetings');
 }

@@ -4,7 +4,6 @@ import { Converter } from 'opencc-js/t2cn';
 const MAX_NORMALIZED_LENGTH = 600;
 const TOKEN_PATTERN = /\p{Script=Han}|[\p{Letter}--\p{Script=Han}]+|\d+|[,.!?;。、]/gv;
 const APOSTROPHE_PATTERN = /['’](s\b)?/g;
-const PLATE_PATTERN = /\b([a-z]{3}\d{4}|[a-z]{2,3}-\d{3,4}|\d{3,4}-[a-z]{2,3})\b/g;
 // The Chinese yes-or-no question (合不合格), whose second half would be read as a negation (不合格).
 const A_NOT_A_PATTERN = /(\p{Script=Han})[不没]\1/gu;
 
@@ -13,13 +12,13 @@ const convertToSimplified = Converter({ from: 'tw', to: 'cn' });
 
 export const isChinese = (token) => /^\p{Script=Han}/u.test(token);
 export const isWord = (token) => /^\p{Letter}/u.test(token);
+export const isNumber = (token) => /^\d/.test(token);
 
 /** Splits `text` into Simplified Chinese characters, lower-case words, numbers and punctuation. */
 export function tokenizeText(text) {
   const normalizedText = convertToSimplified(text.normalize('NFKC').slice(0, MAX_NORMALIZED_LENGTH))
     .toLowerCase()
     .replace(APOSTROPHE_PATTERN, '')
-    .replace(PLATE_PATTERN, ' plate ')
     .replace(A_NOT_A_PATTERN, '是否$1');
   return normalizedText.match(TOKEN_PATTERN) ?? [];
 }

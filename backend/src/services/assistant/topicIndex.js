@@ -1,76 +1,83 @@
 import MiniSearch from 'minisearch';
-import { isDomainTerm } from './vocabulary.js';
+import { extractTerms } from './termExtractor.js';
 
 /**
- * @typedef {import('./vocabulary.js').Term} Term
- * @typedef {{ topic: import('./assistantData.js').Topic, score: number }} RankedTopic `score` is from 0 to 1.
+ * @typedef {object} RankedTopic
+ * @property {import('./assistantData.js').Topic} topic
+ * @property {number} score From 0 to 1, which a question with exactly the terms of a phrasing gets.
+ * @property {import('./vocabulary.js').Term[]} matchedTerms The question's content terms that the phrasings have.
  */
 
-const CANDIDATE_COUNT = 40;
-const MISSING_MAIN_TERM_FACTOR = 0.7;
-const SCORE_SHARES = { similarity: 0.55, coverage: 0.3, searchScore: 0.15 };
+const CANDIDATE_COUNT = 30;
+const PHRASING_BOOST = 3;
+// An unlisted pair of characters can straddle two words, and a longer word yields several pairs.
+const CATEGORY_FACTORS = { unlisted: 0.5, commonWords: 0.2 };
+// An answer also mentions things that it is not about.
+const ANSWER_TERM_FACTOR = 0.75;
 
-/** @returns {Map<string, number>} The weight of each distinct term. */
-function getTermWeights(terms) {
-  return new Map(terms.filter((term) => term.weight > 0).map((term) => [term.name, term.weight]));
-}
+const getNames = (terms) => terms.map((term) => term.name);
+const isContentTerm = (term) => term.category !== 'commonWords';
+const joinContentTerms = (terms) => getNames(terms.filter(isContentTerm)).join('\n');
 
-/** Sums the weights of the terms that `otherTerms` has too. */
-function sumWeights(termWeights, otherTerms = termWeights) {
-  let sum = 0;
-  for (const [name, weight] of termWeights) {
-    sum += otherTerms.has(name) ? weight : 0;
-  }
-  return sum;
-}
-
-/** The cosine similarity, reduced when the question lacks the phrasing's heaviest term, which is what it is about. */
-function computeSimilarity(question, phrasing) {
-  const maxWeight = Math.max(...phrasing.values());
-  const hasMainTerm = [...phrasing].some(([name, weight]) => weight === maxWeight && question.has(name));
-  const cosine = sumWeights(phrasing, question) / Math.sqrt(sumWeights(phrasing) * sumWeights(question));
-  return hasMainTerm ? cosine : cosine * MISSING_MAIN_TERM_FACTOR;
+function createDocument(topic, id) {
+  const termsByPhrasing = topic.phrasings.map(extractTerms);
+  const phrasings = termsByPhrasing.flat();
+  const answer = [topic.answer, topic.nationalSteps].filter(Boolean).flatMap(Object.values).flatMap(extractTerms);
+  const phrasingNames = new Set(getNames(phrasings));
+  const answerOnlyNames = new Set(getNames(answer)).difference(phrasingNames);
+  return { id, topic, termsByPhrasing, phrasings, answer, phrasingNames, answerOnlyNames };
 }
 
 /**
- * Finds candidates by BM25 over all phrasings of a topic, then ranks them by their closest single phrasing.
+ * MiniSearch finds the candidates. Its scores have no fixed scale, so each candidate is scored again, as the mean of how
+ * much of the question the topic covers and how similar its closest phrasing is.
  *
  * @param {import('./assistantData.js').Topic[]} topics
- * @param {(text: string) => Term[]} extractTerms
  */
-export function createTopicIndex(topics, extractTerms) {
-  const phrasingsByTopic = topics.map((topic) => topic.phrasings.map((text) => getTermWeights(extractTerms(text))));
-  const termNamesByTopic = phrasingsByTopic.map((phrasings) => phrasings.flatMap((phrasing) => [...phrasing.keys()]));
-  const indexedTermNames = new Set(termNamesByTopic.flat());
-  const index = new MiniSearch({ fields: ['terms'], tokenize: (text) => text.split(' '), processTerm: (name) => name });
-  index.addAll(termNamesByTopic.map((names, id) => ({ id, terms: names.join(' ') })));
+export function createTopicIndex(topics) {
+  const documents = topics.map(createDocument);
+  const index = new MiniSearch({
+    fields: ['phrasings', 'answer'],
+    stringifyField: joinContentTerms,
+    tokenize: (names) => names.split('\n'),
+    processTerm: (name) => name,
+  });
+  index.addAll(documents);
 
-  const hasTerm = (term) => indexedTermNames.has(term.name);
+  const allNames = documents.flatMap(({ phrasingNames, answerOnlyNames }) => [...phrasingNames, ...answerOnlyNames]);
+  const occurrencesByName = Map.groupBy(allNames, (name) => name);
+
+  /** The inverse document frequency, so a term that no topic has weighs most. */
+  function getWeight({ name, category }) {
+    const topicCount = occurrencesByName.get(name)?.length ?? 0;
+    return Math.log(1 + topics.length / (1 + topicCount)) * (CATEGORY_FACTORS[category] ?? 1);
+  }
+
+  const sumWeights = (terms) => terms.reduce((sum, term) => sum + getWeight(term), 0);
 
   return {
-    hasTerm,
-
-    /** @returns {RankedTopic[]} Best first. Terms that no topic has are ignored. */
+    /** @returns {RankedTopic[]} Best first. */
     rankTopics(terms) {
-      const question = getTermWeights(terms.filter(hasTerm));
-      const domainTerms = terms.filter(isDomainTerm);
-      const results = index.search([...question.keys()].join(' '), { boostTerm: (name) => question.get(name) });
+      const questionNames = new Set(getNames(terms));
+      const questionWeight = sumWeights(terms);
 
-      function scoreResult(result) {
-        const matchedNames = new Set(result.terms);
-        const similarities = phrasingsByTopic[result.id].map((phrasing) => computeSimilarity(question, phrasing));
-        const score =
-          SCORE_SHARES.similarity * Math.max(...similarities) +
-          SCORE_SHARES.coverage * (sumWeights(question, matchedNames) / sumWeights(question)) +
-          SCORE_SHARES.searchScore * (result.score / results[0].score);
-        // A long story has many everyday words, which must not outweigh its few domain terms.
-        const hasMainTerm = domainTerms.length === 0 || domainTerms.some((term) => matchedNames.has(term.name));
-        return hasMainTerm ? score : score * MISSING_MAIN_TERM_FACTOR;
+      function computeCosine(phrasingTerms) {
+        const sharedTerms = phrasingTerms.filter(({ name }) => questionNames.has(name));
+        return sumWeights(sharedTerms) / Math.sqrt(sumWeights(phrasingTerms) * questionWeight);
       }
 
-      return results
+      function scoreDocument({ topic, termsByPhrasing, phrasingNames, answerOnlyNames }) {
+        const phrasingTerms = terms.filter(({ name }) => phrasingNames.has(name));
+        const answerTerms = terms.filter(({ name }) => answerOnlyNames.has(name));
+        const coverage = (sumWeights(phrasingTerms) + ANSWER_TERM_FACTOR * sumWeights(answerTerms)) / questionWeight;
+        const similarity = Math.max(...termsByPhrasing.map(computeCosine));
+        return { topic, score: (coverage + similarity) / 2, matchedTerms: phrasingTerms.filter(isContentTerm) };
+      }
+
+      return index
+        .search(joinContentTerms(terms), { boost: { phrasings: PHRASING_BOOST } })
         .slice(0, CANDIDATE_COUNT)
-        .map((result) => ({ topic: topics[result.id], score: scoreResult(result) }))
+        .map(({ id }) => scoreDocument(documents[id]))
         .sort((left, right) => right.score - left.score);
     },
   };

@@ -1,65 +1,63 @@
 import { loadTopics } from './assistantData.js';
-import { createTermExtractor } from './termExtractor.js';
+import { extractTerms } from './termExtractor.js';
 import { createTopicIndex } from './topicIndex.js';
-import { isDomainTerm } from './vocabulary.js';
 
-// The less a question's words prove that it is on topic, the closer it must be to a topic.
-const MIN_SCORES = { onTopic: 0.42, ambiguous: 0.55, vague: 0.85 };
-const MAX_VAGUE_TERM_WEIGHT = 1;
-const MIN_DETAILED_WEIGHT = 10;
-const UNKNOWN_WORD_FACTOR = 3;
-const NEAREST_TOPIC_COUNT = 3;
+// The best topic answers if it meets any one of these. Its lead is the share of its score that the next topic lacks.
+const CONFIDENCE_RULES = [
+  // One of the topic's own phrasings, as a tapped suggestion is.
+  { minScore: 0.999, minLead: 0, minMatchedTermCount: 1 },
+  { minScore: 0.73, minLead: 0.03, minMatchedTermCount: 1 },
+  // A long question has details that no topic covers.
+  { minScore: 0.45, minLead: 0.13, minMatchedTermCount: 3 },
+];
+const MIN_NEAR_SCORE = 0.25;
+const MIN_NEAR_SCORE_WITHOUT_DOMAIN_TERM = 0.55;
+const SUGGESTION_COUNT = 3;
 
 export const topics = loadTopics();
 
-const extractTerms = createTermExtractor();
-const topicIndex = createTopicIndex(topics, extractTerms);
+const topicIndex = createTopicIndex(topics);
 
-const hasCategory = (terms, category) => terms.some((term) => term.category === category);
-const sumWeights = (terms) => terms.reduce((sum, term) => sum + term.weight, 0);
-const isUnknown = (term) => !topicIndex.hasTerm(term);
+const isDomainTerm = (term) => term.category === 'subjects' || term.category === 'roads';
+const selectSuggestions = (ranking) => ranking.slice(0, SUGGESTION_COUNT).map(({ topic }) => topic);
 
-function isClearlyOnTopic(terms) {
-  return terms.some(isDomainTerm) || (hasCategory(terms, 'sharedSubjects') && hasCategory(terms, 'context'));
+function hasUnmatchedTerm(terms, { matchedTerms }, category) {
+  return terms.some((term) => term.category === category && !matchedTerms.includes(term));
 }
 
-/** In both languages a modifier precedes its noun, so an unknown one names another field's subject: "ballet ticket". */
-function hasUnknownModifier(terms) {
-  return terms.some(
-    (term, index) =>
-      term.category === 'unlistedNouns' && isUnknown(term) && terms[index + 1]?.category === 'sharedSubjects',
+function isOnTopic(terms, best) {
+  // One domain term doesn't outweigh another field's word, because fields share words: "concert ticket".
+  if (best.matchedTerms.filter(isDomainTerm).length <= 1 && hasUnmatchedTerm(terms, best, 'offTopic')) {
+    return false;
+  }
+  return best.score >= (terms.some(isDomainTerm) ? MIN_NEAR_SCORE : MIN_NEAR_SCORE_WITHOUT_DOMAIN_TERM);
+}
+
+function isConfident([best, next]) {
+  const lead = 1 - (next?.score ?? 0) / best.score;
+  return CONFIDENCE_RULES.some(
+    ({ minScore, minLead, minMatchedTermCount }) =>
+      best.score >= minScore && lead >= minLead && best.matchedTerms.length >= minMatchedTermCount,
   );
 }
 
-function getMinScore(knownTerms) {
-  if (knownTerms.every((term) => term.weight <= MAX_VAGUE_TERM_WEIGHT)) {
-    return MIN_SCORES.vague;
-  }
-  return sumWeights(knownTerms) >= MIN_DETAILED_WEIGHT ? MIN_SCORES.onTopic : MIN_SCORES.ambiguous;
-}
-
-function isConfident(terms, score) {
-  if (isClearlyOnTopic(terms)) {
-    return score >= MIN_SCORES.onTopic;
-  }
-  const knownTerms = terms.filter(topicIndex.hasTerm);
-  const knownWeight = sumWeights(knownTerms);
-  const knownShare = knownWeight / (knownWeight + UNKNOWN_WORD_FACTOR * sumWeights(terms.filter(isUnknown)));
-  return !hasUnknownModifier(terms) && score * knownShare >= getMinScore(knownTerms);
-}
-
 /**
- * Returns the `topic` that answers `text`, or only `nearestTopics` when none is certain.
+ * Returns the `topic` that answers `text`, if one is certain, and the nearest other topics. With neither, nothing is near.
  * `isPersonal` says that the question is about the asker's own records.
  */
 export function matchTopic(text) {
   const terms = extractTerms(text);
-  if (hasCategory(terms, 'offTopic') && !isClearlyOnTopic(terms)) {
-    return { nearestTopics: [] };
-  }
   const ranking = topicIndex.rankTopics(terms);
-  if (ranking.length > 0 && isConfident(terms, ranking[0].score)) {
-    return { topic: ranking[0].topic, isPersonal: terms.some((term) => term.name === 'my') };
+  const [best, ...others] = ranking;
+  if (!best || !isOnTopic(terms, best)) {
+    return { topic: null, nearestTopics: [] };
   }
-  return { nearestTopics: ranking.slice(0, NEAREST_TOPIC_COUNT).map(({ topic }) => topic) };
+  if (hasUnmatchedTerm(terms, best, 'opinions') || !isConfident(ranking)) {
+    return { topic: null, nearestTopics: selectSuggestions(ranking) };
+  }
+  return {
+    topic: best.topic,
+    nearestTopics: selectSuggestions(others.filter((other) => other.score >= MIN_NEAR_SCORE)),
+    isPersonal: terms.some((term) => term.name === 'my'),
+  };
 }
