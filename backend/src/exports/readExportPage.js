@@ -34,18 +34,13 @@ export async function startExport(database, since) {
 }
 
 /** Pages are in key order, not time order, because all the rows of an import have the same `updatedAt`. */
-async function selectChangedKeys(database, changeSources, { since, afterKey }) {
-  const isAfterKey = (column) => column && afterKey && gt(column, afterKey);
-  const queries = changeSources.map(
-    ({ from, key, joinedKey, updatedAt, condition }) => sql`(
-      select distinct ${key} as key from ${from}
-      where ${and(gte(updatedAt, since), isAfterKey(key), isAfterKey(joinedKey), condition)}
-      order by key limit ${EXPORT_PAGE_SIZE}
-    )`,
-  );
-  const { rows } = await database.execute(
-    sql`select key from (${sql.join(queries, sql` union `)}) changed order by key limit ${EXPORT_PAGE_SIZE}`,
-  );
+async function selectChangedKeys(database, { table, key, updatedAt }, { since, afterKey }) {
+  const rows = await database
+    .selectDistinct({ key })
+    .from(table)
+    .where(and(gte(updatedAt, since), afterKey && gt(key, afterKey)))
+    .orderBy(key)
+    .limit(EXPORT_PAGE_SIZE);
   return rows.map((row) => row.key);
 }
 
@@ -55,7 +50,7 @@ async function selectChangedKeys(database, changeSources, { since, afterKey }) {
  * @returns {Promise<{ rows: object[], nextPosition: ExportPosition | null }>}
  */
 export async function readExportPage(database, exportType, position) {
-  const keys = await selectChangedKeys(database, exportType.changeSources, position);
+  const keys = await selectChangedKeys(database, exportType.changeSource, position);
   return {
     rows: await exportType.selectRows(database, keys),
     nextPosition: keys.length === EXPORT_PAGE_SIZE ? { ...position, afterKey: keys.at(-1) } : null,

@@ -122,11 +122,15 @@ describe('a ticket of 900 that was paid at a store and then raised to 1,400', ()
     expect(await getTicket(client, ticket)).toMatchObject({ balance, refundDue: 0 });
   });
 
-  it('is settled by paying the balance here', async () => {
+  it.each([
+    ['unchanged', () => ({})],
+    ['with our receipt', ({ paidAt, receiptNo }) => ({ paidAt, receiptNo })],
+  ])('stays settled when the balance is paid here and it is imported %s', async (_description, getChanges) => {
     const { client, ticket } = await setUpUnpaidTicket();
-    await updateTicket(ticket, { ...STORE_PAYMENT, paidAmount: 900, amount: 1400 });
+    const raisedTicket = await updateTicket(ticket, { ...STORE_PAYMENT, paidAmount: 900, amount: 1400 });
+    const payment = await payBills(client, [ticket], { expectedAmount: 500 });
 
-    await payBills(client, [ticket], { expectedAmount: 500 });
+    await updateTicket(raisedTicket, getChanges(payment));
 
     expect(await getTicket(client, ticket)).toMatchObject({ status: 'paid', balance: 0, refundDue: 0 });
   });

@@ -19,6 +19,6 @@ const COLUMNS = {
 export const addressExportType = {
   name: 'addresses',
   fieldNames: Object.keys(COLUMNS),
-  changeSources: [{ from: addresses, key: userRef, updatedAt }],
+  changeSource: { table: addresses, key: userRef, updatedAt },
   selectRows: (database, keys) => database.select(COLUMNS).from(addresses).where(inArray(userRef, keys)),
 };

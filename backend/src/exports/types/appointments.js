@@ -22,7 +22,7 @@ const COLUMNS = {
 export const appointmentExportType = {
   name: 'appointments',
   fieldNames: Object.keys(COLUMNS),
-  changeSources: [{ from: appointments, key: appointments.id, updatedAt: appointments.updatedAt }],
+  changeSource: { table: appointments, key: appointments.id, updatedAt: appointments.updatedAt },
   selectRows: (database, keys) =>
     database
       .select(COLUMNS)

@@ -8,6 +8,6 @@ const COLUMNS = { id, ownerRef, kind, plate, email, status, requestedAt, updated
 export const eslipExportType = {
   name: 'eslips',
   fieldNames: Object.keys(COLUMNS),
-  changeSources: [{ from: eslips, key: id, updatedAt }],
+  changeSource: { table: eslips, key: id, updatedAt },
   selectRows: (database, keys) => database.select(COLUMNS).from(eslips).where(inArray(id, keys)),
 };

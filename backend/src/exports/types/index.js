@@ -7,18 +7,15 @@ import { ticketRequestExportType } from './ticketRequests.js';
 /**
  * An export finds the keys that have changed, a page at a time, and then reads the current rows of those keys.
  *
- * @typedef {object} ChangeSource
- * @property {import('drizzle-orm').SQLWrapper} from The FROM clause.
- * @property {import('drizzle-orm').SQLWrapper} key
- * @property {import('drizzle-orm').Column} [joinedKey] The other side of a join on `key`. PostgreSQL does not carry the
- *   page's lower bound across a join, and would scan that side from its start for every page.
+ * @typedef {object} ChangeSource One table, because a join would be computed again for every page.
+ * @property {import('drizzle-orm/pg-core').PgTable} table
+ * @property {import('drizzle-orm').Column} key
  * @property {import('drizzle-orm').Column} updatedAt Every writer must set it with PostgreSQL's `now()`.
- * @property {import('drizzle-orm').SQL} [condition]
  *
  * @typedef {object} ExportType
  * @property {string} name As in the export command and the API's path.
  * @property {string[]} fieldNames The properties of a row, in the order of the CSV columns.
- * @property {ChangeSource[]} changeSources
+ * @property {ChangeSource} changeSource
  * @property {(database: object, keys: string[]) => Promise<object[]>} selectRows
  */
 

@@ -36,7 +36,7 @@ export const paymentExportType = {
   name: 'payments',
   fieldNames: FIELD_NAMES,
   // An item's refund depends on its bill and on the bill's other payments, so a change exports all of a bill's items.
-  changeSources: [{ from: ledgerChanges, key: ledgerChanges.key, updatedAt: ledgerChanges.updatedAt }],
+  changeSource: { table: ledgerChanges, key: ledgerChanges.key, updatedAt: ledgerChanges.updatedAt },
   async selectRows(database, keys) {
     const queries = [...BILL_TYPES.map((billType) => selectItems(database, billType)), selectCharges(database)];
     const rowGroups = await Promise.all(queries.map((query) => query.execute({ keys })));

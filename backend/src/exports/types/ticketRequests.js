@@ -26,7 +26,7 @@ const COLUMNS = {
 export const ticketRequestExportType = {
   name: 'ticket-requests',
   fieldNames: Object.keys(COLUMNS),
-  changeSources: [{ from: ticketRequests, key: ticketRequests.id, updatedAt: ticketRequests.updatedAt }],
+  changeSource: { table: ticketRequests, key: ticketRequests.id, updatedAt: ticketRequests.updatedAt },
   selectRows: (database, keys) =>
     database
       .select(COLUMNS)

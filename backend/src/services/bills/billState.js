@@ -3,11 +3,16 @@ import { getValuesWhenPaid, selectBillAccounts } from './billAccounts.js';
 
 const DUE_SOON_DAY_COUNT = 14;
 
-/** Adds up what was paid and refunded here. Money that former owners left on the bill is applied before the owner's. */
+/** Adds up what the person has paid and been refunded here, and what others' payments already cover. */
 function selectTotals(billType, userRef) {
   const { ownerRef } = billType.table;
   const isOwn = sql`account.payer_ref = ${userRef}`;
-  const isAppliedEarlier = sql`(account.payer_ref = ${ownerRef}, account.payer_ref) < (${userRef} = ${ownerRef}, ${userRef})`;
+  // Former owners' money covers the bill before the owner's does. Among former owners, any fixed order will do.
+  const isAppliedEarlier = sql`case
+    when account.payer_ref = ${ownerRef} then false
+    when ${userRef} = ${ownerRef} then true
+    else account.payer_ref < ${userRef}
+  end`;
   return sql`(
     select
       max(account.open_payment_id) filter (where ${isOwn}) as open_payment_id,

@@ -5,7 +5,7 @@ import { insertMessages } from './insertMessages.js';
 const SCREENS = { ticket: 'Tickets', fuel_fee: 'FuelFees' };
 
 /**
- * Part of the `beforeWrite` hook of a bill import. A member gets a message for each of their bills that it withdraws.
+ * Part of the `beforeWrite` hook of a bill import. Each member gets one message for all their bills that it withdraws.
  *
  * @param {import('../bills/billTypes.js').BillType} billType
  */
@@ -16,12 +16,22 @@ export async function createWithdrawnBillMessages(transaction, billType, { clock
   const { name, table, keyField } = billType;
   const rule = {
     type: `${name}_withdrawn`,
-    source: sql`${table} join incoming on ${buildIncomingCondition(billType)}`,
-    condition: sql`incoming.voided_at is not null and ${table.voidedAt} is null`,
-    ownerRef: table.ownerRef,
-    key: [table[keyField], sql`extract(epoch from incoming.voided_at)`],
+    source: sql`(
+      select ${table.ownerRef}, count(*) as item_count, sum(${table.amount}) as amount, min(${table[keyField]}) as key,
+        min(${table.plate}) as plate, extract(epoch from max(incoming.voided_at)) as voided_at
+      from ${table} join incoming on ${buildIncomingCondition(billType)}
+      where incoming.voided_at is not null and ${table.voidedAt} is null
+      group by ${table.ownerRef}
+    ) batch`,
+    ownerRef: sql`batch.owner_ref`,
+    key: [sql`batch.key`, sql`batch.voided_at`],
     isNationalOnly: name === 'fuel_fee',
-    params: { [keyField]: table[keyField], plate: table.plate, amount: table.amount },
+    params: {
+      [keyField]: sql`batch.key`,
+      plate: sql`batch.plate`,
+      amount: sql`batch.amount`,
+      itemCount: sql`batch.item_count`,
+    },
     screen: SCREENS[name],
   };
   await insertMessages(transaction, rule, clock.now());

@@ -1,24 +1,22 @@
 import { addHours } from 'date-fns/addHours';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { runTransaction } from '../../db/database.js';
 import { payments } from '../../db/schema/index.js';
 import { createNotFoundError } from '../../utils/apiError.js';
+import { getSourceStatuses } from './paymentTransitions.js';
 import { recordCharge } from './recordCharge.js';
 
 const FINAL_QUERY_DELAY_HOURS = 24;
 const ORDER_DESCRIPTION = '交通罰鍰及規費 Traffic fines and fees';
 
-/**
- * Keeps a payment consistent with its order at the gateway. No other service changes a payment's status. Only an open
- * payment can be cancelled or fail. A success is final, and overrides both because the money has moved.
- */
+/** Keeps a payment consistent with its order at the gateway. No other service changes a payment's status. */
 export function createOrderService({ database, paymentGateway, clock, config, logger }) {
-  /** Returns false if the payment is not open or does not meet `condition`, so repeated and late reports are harmless. */
+  /** Returns false if the payment cannot move to `status` or fails `condition`, so repeated and late reports are harmless. */
   async function closePayment(payment, status, condition) {
     const { rowCount } = await database
       .update(payments)
       .set({ status, reconcileAt: addHours(clock.now(), FINAL_QUERY_DELAY_HOURS), updatedAt: sql`now()` })
-      .where(and(eq(payments.id, payment.id), eq(payments.status, 'processing'), condition));
+      .where(and(eq(payments.id, payment.id), inArray(payments.status, getSourceStatuses(status)), condition));
     return rowCount > 0;
   }
 

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { payments, unmatchedCharges } from '../../db/schema/index.js';
 import { getTaipeiDate } from '../../utils/time.js';
 import { logPaymentChange } from './ledgerChanges.js';
+import { getSourceStatuses } from './paymentTransitions.js';
 
 function generateReceiptNo({ id }, paidAt) {
   return `LB${getTaipeiDate(paidAt).replaceAll('-', '')}${id.slice(0, 8).toUpperCase()}`;
@@ -74,5 +75,6 @@ export async function recordCharge(transaction, order, now) {
     return 'duplicate';
   }
 
-  return payment.status === 'succeeded' ? recordLaterCharge() : recordFirstCharge();
+  const canSucceed = getSourceStatuses('succeeded').includes(payment.status);
+  return canSucceed ? recordFirstCharge() : recordLaterCharge();
 }
