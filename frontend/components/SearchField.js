@@ -23,7 +23,7 @@ export function SearchField({ label, value, onChangeText, ...inputProps }) {
         enterKeyHint="search"
         autoCorrect={false}
         maxFontSizeMultiplier={2}
-        className={`min-h-12 rounded-2xl border bg-surface px-11 py-2 text-[16px] text-primary ${isFocused ? 'border-primary' : 'border-border'}`}
+        className={`min-h-12 rounded-2xl border bg-surface py-2 pl-11 text-[16px] text-primary ${value === '' ? 'pr-3' : 'pr-11'} ${isFocused ? 'border-primary' : 'border-border'}`}
         {...inputProps}
       />
       <View pointerEvents="none" className="absolute left-4">

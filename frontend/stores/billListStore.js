@@ -1,13 +1,20 @@
 import { create } from 'zustand';
 import { getBillKey } from '../utils/bills';
 
-const EMPTY_LIST = { selectedKeys: new Set(), isPreselectionDone: false, criteria: { searchText: '' } };
+const EMPTY_LIST = {
+  selectedKeys: new Set(),
+  deferredKeys: new Set(),
+  isPreselectionDone: false,
+  criteria: { searchText: '' },
+};
 
 /**
  * What the user has selected and searched for in each list of bills, by list ID. It is not component state, because an expired
  * session unmounts the screen. It is in memory only: a restart opens new lists.
  */
 export const useBillListStore = create(() => ({}));
+
+const createKeySet = (bills) => new Set(bills.map(getBillKey));
 
 const getBillList = (listId) => useBillListStore.getState()[listId] ?? EMPTY_LIST;
 
@@ -25,7 +32,7 @@ export function setCriteria(listId, changes) {
 
 export function setBillsSelected(listId, bills, isSelected) {
   const { selectedKeys } = getBillList(listId);
-  const billKeys = new Set(bills.map(getBillKey));
+  const billKeys = createKeySet(bills);
   updateBillList(listId, {
     selectedKeys: isSelected ? selectedKeys.union(billKeys) : selectedKeys.difference(billKeys),
     isPreselectionDone: true,
@@ -34,13 +41,20 @@ export function setBillsSelected(listId, bills, isSelected) {
 
 /**
  * The selection follows `preselectedBills` until the user changes it or the list `isLoaded` for the first time.
- * Afterwards it only loses the bills that have left `bills`, so one that arrives or returns later is not selected.
+ * Afterwards it gains nothing, and loses a bill that leaves `bills` or joins `deferredBills`.
  */
-export function syncSelection(listId, { bills, preselectedBills, isLoaded }) {
-  const { selectedKeys, isPreselectionDone } = getBillList(listId);
-  if (isPreselectionDone) {
-    updateBillList(listId, { selectedKeys: selectedKeys.intersection(new Set(bills.map(getBillKey))) });
+export function syncSelection(listId, { bills, preselectedBills, deferredBills, isLoaded }) {
+  const list = getBillList(listId);
+  const deferredKeys = createKeySet(deferredBills);
+  if (list.isPreselectionDone) {
+    const newlyDeferredKeys = deferredKeys.difference(list.deferredKeys);
+    const selectedKeys = list.selectedKeys.intersection(createKeySet(bills)).difference(newlyDeferredKeys);
+    updateBillList(listId, { selectedKeys, deferredKeys });
   } else {
-    updateBillList(listId, { selectedKeys: new Set(preselectedBills.map(getBillKey)), isPreselectionDone: isLoaded });
+    updateBillList(listId, {
+      selectedKeys: createKeySet(preselectedBills),
+      deferredKeys,
+      isPreselectionDone: isLoaded,
+    });
   }
 }

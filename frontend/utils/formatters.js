@@ -15,6 +15,9 @@ export function formatCountdown(remainingMs) {
 /** Joins the parts that are present with a middle dot. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
+/** Puts each part that is present on its own line. */
+export const joinLines = (...parts) => parts.filter(Boolean).join('\n');
+
 /** Joins the parts that are present into one screen-reader label. */
 export const joinLabels = (...parts) => parts.filter(Boolean).join(', ');
 

@@ -1,8 +1,7 @@
 import { isExists } from 'date-fns/isExists';
-import { DAY_MS, getTaipeiDate, TAIPEI_OFFSET } from '../utils/time.js';
+import { DAY_MS, getTaipeiDate, ROC_YEAR_OFFSET, TAIPEI_OFFSET } from '../utils/time.js';
 import { FieldError } from './errors.js';
 
-const ROC_YEAR_OFFSET = 1911;
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2200;
 // A larger number, such as 198 or 202, is a Western year that has lost a digit.

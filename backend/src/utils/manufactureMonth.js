@@ -1,4 +1,5 @@
-const ROC_YEAR_OFFSET = 1911;
+import { ROC_YEAR_OFFSET } from './time.js';
+
 // Anything earlier is a typing error, such as the year 2011 alone, which would read as November of ROC 20.
 const MIN_YEAR = 1940;
 // A spreadsheet adds a day to a month.

@@ -8,6 +8,9 @@ export const DAY_MS = 24 * HOUR_MS;
 export const TAIPEI_OFFSET = '+08:00';
 const TAIPEI_OFFSET_MS = 8 * HOUR_MS;
 
+// Year 1 of the ROC calendar is 1912.
+export const ROC_YEAR_OFFSET = 1911;
+
 /** @type {Clock} */
 export const systemClock = { now: () => new Date() };
 

@@ -13,6 +13,7 @@ import { NoticeList } from '../shared/notices/NoticeList';
 import { SignInCard } from '../signIn/SignInCard';
 import { FunctionGrid } from './FunctionGrid';
 import { SummaryCard, SummarySkeleton } from './SummaryCard';
+import { TicketListPreloader } from './TicketListPreloader';
 
 const URGENT_NOTICE_COUNT = 2;
 
@@ -53,6 +54,7 @@ function PersonalSummary() {
       {(summary) => (
         <>
           <SummaryCard summary={summary} />
+          <TicketListPreloader ticketCount={summary.ticketCount} />
           <NoticeList notices={selectHomeNotices(summary.notices)} />
         </>
       )}

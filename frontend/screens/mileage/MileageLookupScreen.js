@@ -65,6 +65,7 @@ function LookupForm({ initialValues: { plate = '', manufactureMonth = '' } = {},
           name="plate"
           label={t('common.plate')}
           placeholder="ABC-1234"
+          onChange={lookup.reset}
           keyboardType={ASCII_KEYBOARD}
           autoCapitalize="characters"
           autoCorrect={false}
@@ -78,6 +79,7 @@ function LookupForm({ initialValues: { plate = '', manufactureMonth = '' } = {},
           label={t('mileage.lookup.month')}
           hint={t('mileage.lookup.monthHint')}
           placeholder="201803"
+          onChange={lookup.reset}
           keyboardType="number-pad"
           returnKeyType="search"
           onSubmitEditing={submitForm}

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { openScreen } from '../../navigation/navigationRef';
 import { invalidatePersonalQueries } from '../../services/queryClient';
 import { expireSession } from '../../stores/sessionStore';
+import { setPaidAtStore } from '../../stores/storePaymentStore';
 import { getRelativeDate, insertFuelFee, insertPerson, insertTicket } from '../../tests/support/records';
 import { renderApp } from '../../tests/support/renderApp';
 import { pressButton, pressCheckbox, submitGuestForm } from '../../tests/support/userActions';
@@ -59,6 +60,22 @@ describe('the selection', () => {
     await refetchBills();
 
     expect(await screen.findByRole('checkbox', { name: /^Select Illegal parking/ })).not.toBeChecked();
+  });
+
+  it('loses a ticket that is marked as paid at a store', async () => {
+    await act(() => setPaidAtStore(parkingTicket, true));
+
+    expect(await findPayButton()).toHaveAccessibleName('Pay 1 · NT$6,000');
+  });
+
+  it('keeps a marked ticket that the user selects again', async () => {
+    await act(() => setPaidAtStore(parkingTicket, true));
+    await pressCheckbox(/^Select Illegal parking/);
+
+    await act(expireSession);
+    await submitGuestForm(guest);
+
+    expect(await findPayButton()).toHaveAccessibleName('Pay 2 · NT$6,900');
   });
 
   it('starts from the current bills at the next visit, not from the cached ones', async () => {

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '../../services/queryClient';
 import { expireSession } from '../../stores/sessionStore';
 import { getRelativeDate, insertForeignResident, insertPerson, insertTickets } from '../../tests/support/records';
-import { renderApp } from '../../tests/support/renderApp';
+import { renderApp, setServerFault } from '../../tests/support/renderApp';
 import {
   enterText,
   pressButton,
@@ -83,7 +84,7 @@ describe('six tickets', () => {
     it('say that a search hides part of the total', async () => {
       await enterText(SEARCH_LABEL, '台中');
 
-      expect(screen.getByText("The total includes 2 selected tickets that aren't shown.")).toBeOnTheScreen();
+      expect(screen.getByText("Includes 2 tickets that aren't shown.")).toBeOnTheScreen();
     });
 
     it('can leave the hidden ones out of the total', async () => {
@@ -166,4 +167,16 @@ it('selects the 500 tickets that are due first, and says how many are left', asy
 
   expect(screen.getByRole('button', { name: 'Pay 500 · NT$50,000' })).toBeEnabled();
   expect(screen.getByText('You can pay up to 500 at a time. Pay the other 2 after these.')).toBeOnTheScreen();
+});
+
+it('opens a list of 100 tickets from Home without waiting for the server', async () => {
+  await insertTickets(guest, Array(100).fill({}));
+  await renderApp({ guest });
+  await screen.findByText('Total due');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await setServerFault({ mode: 'fail' });
+
+  await pressTab('Tickets');
+
+  expect(await screen.findByText('Unpaid 100')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { Banner } from '../../components/Banner';
 import { useLocale } from '../../locales/useLocale';
 import { sumBalances } from '../../utils/bills';
-import { formatMoney, formatNumber } from '../../utils/formatters';
+import { formatMoney, formatNumber, joinLines } from '../../utils/formatters';
 
 /**
  * Says what must be paid before a transfer. The law requires all of the owner's fines to be paid, not only the
@@ -35,10 +35,6 @@ export function TransferBanner({ tickets, fuelFees, otherTicketCount, updatedAt 
     amount: formatMoney(sumBalances([...tickets, ...fuelFees])),
   });
   return (
-    <Banner
-      tone="warning"
-      title={t('vehicles.transfer.owed.title')}
-      message={[owedNote, otherTicketsNote].filter(Boolean).join('\n')}
-    />
+    <Banner tone="warning" title={t('vehicles.transfer.owed.title')} message={joinLines(owedNote, otherTicketsNote)} />
   );
 }

@@ -6,7 +6,7 @@ import { openScreen } from '../../navigation/navigationRef';
 import { SCREEN_ICONS } from '../../navigation/screenIcons';
 import { filterBills } from '../../utils/billFilters';
 import { sumBalances } from '../../utils/bills';
-import { formatMoney, formatNumber, joinDetails } from '../../utils/formatters';
+import { formatMoney, formatNumber, joinDetails, joinLines } from '../../utils/formatters';
 import { compareReadings } from '../../utils/mileage';
 import { isSameVehicle } from '../../utils/vehicles';
 import { openAppointment, openBooking } from '../appointments/bookingNavigation';
@@ -26,19 +26,17 @@ export function BillRow({ billType, bills, vehicle: { kind, plate } }) {
 
   const amount = formatMoney(sumBalances(bills));
   const overdueCount = filterBills(bills, 'overdue').length;
-  const details =
+  const total =
     bills.length === 1
-      ? [amount, getBillStatus(bills[0], localizer).label]
-      : [
-          t('vehicles.rows.unpaidCount', { billCount: bills.length, context: billType }),
-          amount,
-          overdueCount > 0 && t('vehicles.rows.overdueCount', { overdueCount, context: billType }),
-        ];
+      ? joinDetails(amount, getBillStatus(bills[0], localizer).label)
+      : joinDetails(t('vehicles.rows.unpaidCount', { billCount: bills.length, context: billType }), amount);
+  const overdueNote =
+    bills.length > 1 && overdueCount > 0 && t('vehicles.rows.overdueCount', { overdueCount, context: billType });
   return (
     <ListRow
       {...rowProps}
       tone={overdueCount > 0 ? 'danger' : 'warning'}
-      subtitle={joinDetails(...details)}
+      subtitle={joinLines(total, overdueNote)}
       onPress={() => openScreen('Checkout', { kind, plate, billType })}
     />
   );
@@ -78,7 +76,7 @@ function describeMileage(query, { t, formatDate }) {
   }
   const reading = joinDetails(`${formatNumber(latestReading.km)} ${t('mileage.km')}`, formatDate(latestReading.readAt));
   const isAbnormal = previousReading && compareReadings(previousReading, latestReading).anomaly;
-  return isAbnormal ? { tone: 'danger', subtitle: `${reading}\n${t('mileage.abnormal')}` } : { subtitle: reading };
+  return isAbnormal ? { tone: 'danger', subtitle: joinLines(reading, t('mileage.abnormal')) } : { subtitle: reading };
 }
 
 export function MileageRow({ vehicle: { kind, plate } }) {

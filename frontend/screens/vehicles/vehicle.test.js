@@ -52,7 +52,7 @@ describe('a car with unpaid bills', () => {
   });
 
   it('opens its tickets', async () => {
-    await pressButton('Tickets, 2 unpaid · NT$2,500 · 1 overdue');
+    await pressButton(/^Tickets, 2 unpaid · NT\$2,500\s1 overdue/);
 
     expect(await screen.findByRole('button', { name: 'Pay 2 · NT$2,500' })).toBeEnabled();
   });

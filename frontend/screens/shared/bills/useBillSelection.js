@@ -1,4 +1,4 @@
-import { useRoute } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { useIsBillDeferred } from '../../../hooks/useIsBillDeferred';
 import { openScreen } from '../../../navigation/navigationRef';
@@ -19,14 +19,15 @@ export function useBillSelection({ query, bills = query.data?.items, isSelectedB
   const isBillDeferred = useIsBillDeferred();
   const listId = [key, filter, openedAt].join(':');
   const hasData = query.data !== undefined;
-  const isLoaded = !query.isFetching;
+  // A query starts fetching only once its screen is focused.
+  const isLoaded = useIsFocused() && !query.isFetching;
 
   useLayoutEffect(() => {
     if (hasData) {
       const preselectedBills = (isSelectedByDefault && !filter ? bills : filterBills(bills, filter))
         .filter((bill) => isPayable(bill) && !isBillDeferred(bill))
         .slice(0, MAX_PAYMENT_BILL_COUNT);
-      syncSelection(listId, { bills, preselectedBills, isLoaded });
+      syncSelection(listId, { bills, preselectedBills, deferredBills: bills.filter(isBillDeferred), isLoaded });
     }
   }, [listId, bills, filter, hasData, isLoaded, isSelectedByDefault, isBillDeferred]);
 
