@@ -27,7 +27,9 @@ describe('GET /authority/metrics', () => {
 
   it('counts the transactions that wait for a connection', async () => {
     const completion = Promise.withResolvers();
-    const transactions = Array.from({ length: 5 }, () => runTransaction(database, () => completion.promise));
+    const transactions = Array.from({ length: 4 }, () =>
+      runTransaction(database, () => completion.promise, { workload: 'import' }),
+    );
 
     const samples = await getSamples().finally(completion.resolve);
 

@@ -36,9 +36,9 @@ export async function runWithDatabase(databaseUrl, callback) {
  * Calls `callback(transaction, client)` in a transaction. A server calls it again after a lock conflict, so it must have
  * no effect outside the database. It must not wait for another service, or query through `database`.
  *
- * @param {{ workload?: import('./pools.js').Workload }} [options]
+ * @param {{ workload?: import('./pools.js').Workload }} [options] For a transaction that may run long.
  */
-export function runTransaction(database, callback, { workload = 'request' } = {}) {
+export function runTransaction(database, callback, { workload } = {}) {
   return database.$client.runTransaction(callback, workload);
 }
 

@@ -4,20 +4,21 @@ import pg from 'pg';
 import { createBoundedQueue } from '../utils/boundedQueue.js';
 import { isDatabaseUnavailable, isLockConflict } from './errors.js';
 
-/** @typedef {'request' | 'import' | 'job'} Workload */
-
 const POOL_SIZE = 10;
 const KEEP_ALIVE_DELAY_MS = 10_000;
-// Far below PostgreSQL's deadlock_timeout of 1 second, so that the server gives way before an import command is aborted.
-const LOCK_TIMEOUT_MS = 50;
+// About as long as a write takes, so that a blocked request costs the pool no more than any other.
+const LOCK_TIMEOUT_MS = 10;
+const MIN_RETRY_DELAY_MS = 25;
 const MAX_RETRY_DELAY_MS = 800;
 
-// With the notification listener, transactions hold at most 7 connections, so 3 are always left for single statements.
+// Transactions that may run long. With the retry queue and the notification listener, they hold at most half the pool.
+// Each lockTimeoutMs is below PostgreSQL's deadlock_timeout, so the server gives way before a command is aborted.
 const WORKLOAD_LIMITS = {
-  request: { concurrency: 3, timeoutFactor: 1 },
-  import: { concurrency: 2, timeoutFactor: 2 },
-  job: { concurrency: 1, timeoutFactor: 60 },
+  import: { concurrency: 2, timeoutFactor: 2, lockTimeoutMs: 50 },
+  job: { concurrency: 1, timeoutFactor: 60, lockTimeoutMs: 500 },
 };
+
+/** @typedef {keyof typeof WORKLOAD_LIMITS} Workload */
 
 export const createQueryBuilder = (client) => drizzle({ client, casing: 'snake_case' });
 
@@ -72,7 +73,7 @@ export async function runWithTimeout(client, timeoutMs, callback) {
 
 /**
  * The pool of a server process. An operation never holds a connection while it waits for a lock: it is rolled back, and
- * repeated for up to `timeoutMs`. Each attempt has the same timeout, multiplied by its workload's `timeoutFactor`.
+ * repeated for up to `timeoutMs`. Each attempt has that timeout too, multiplied by its workload's `timeoutFactor`.
  */
 export class ServerPool extends CommandPool {
   #queues;
@@ -87,25 +88,24 @@ export class ServerPool extends CommandPool {
       ...options,
     });
     this.timeoutMs = timeoutMs;
-    this.#queues = new Map(
-      Object.entries(WORKLOAD_LIMITS).map(([name, { concurrency, timeoutFactor }]) => [
-        name,
-        createBoundedQueue({ name, concurrency, maxWaitMs: timeoutMs * timeoutFactor }),
-      ]),
-    );
+    this.#queues = { retry: createBoundedQueue({ name: 'retry', concurrency: 1, maxWaitMs: timeoutMs }) };
+    for (const [name, { concurrency, timeoutFactor }] of Object.entries(WORKLOAD_LIMITS)) {
+      this.#queues[name] = createBoundedQueue({ name, concurrency, maxWaitMs: timeoutMs * timeoutFactor });
+    }
   }
 
   async #retryLockConflicts(runAttempt) {
     const deadline = performance.now() + this.timeoutMs;
-    for (let delayMs = LOCK_TIMEOUT_MS; ; delayMs = Math.min(2 * delayMs, MAX_RETRY_DELAY_MS)) {
+    for (let retryCount = 0; ; retryCount += 1) {
       try {
-        return await runAttempt();
+        return await runAttempt(retryCount);
       } catch (error) {
+        const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
         if (!isLockConflict(error) || performance.now() + delayMs > deadline) {
           throw error;
         }
+        await delay(delayMs);
       }
-      await delay(delayMs);
     }
   }
 
@@ -113,24 +113,42 @@ export class ServerPool extends CommandPool {
     return this.runWithClient((client) => runWithTimeout(client, timeoutMs, callback));
   }
 
+  /** All retries share one connection, so that no number of blocked requests delays the others. */
+  #runRequestOperation(callback) {
+    const runAttempt = () => this.#runAttempt(this.timeoutMs, callback);
+    return this.#retryLockConflicts((retryCount) =>
+      retryCount === 0 ? runAttempt() : this.#queues.retry.runTask(runAttempt),
+    );
+  }
+
+  #runLongTransaction(callback, workload) {
+    const { timeoutFactor, lockTimeoutMs } = WORKLOAD_LIMITS[workload];
+    const timeoutMs = this.timeoutMs * timeoutFactor;
+
+    async function runCallback(transaction, client) {
+      await client.query(`set local statement_timeout = ${timeoutMs}; set local lock_timeout = ${lockTimeoutMs}`);
+      return callback(transaction, client);
+    }
+
+    const runAttempt = () => this.#runAttempt(timeoutMs, (client) => executeTransaction(client, runCallback));
+    return this.#retryLockConflicts(() => this.#queues[workload].runTask(runAttempt));
+  }
+
   query(query, values) {
-    return this.#retryLockConflicts(() => this.#runAttempt(this.timeoutMs, (client) => client.query(query, values)));
+    return this.#runRequestOperation((client) => client.query(query, values));
   }
 
   runTransaction(callback, workload) {
-    const timeoutMs = this.timeoutMs * WORKLOAD_LIMITS[workload].timeoutFactor;
-    const runCallback = async (transaction, client) => {
-      if (timeoutMs !== this.timeoutMs) {
-        await client.query(`set local statement_timeout = ${timeoutMs}`);
-      }
-      return callback(transaction, client);
-    };
-    const runAttempt = () => this.#runAttempt(timeoutMs, (client) => executeTransaction(client, runCallback));
-    return this.#retryLockConflicts(() => this.#queues.get(workload).runTask(runAttempt));
+    return workload
+      ? this.#runLongTransaction(callback, workload)
+      : this.#runRequestOperation((client) => executeTransaction(client, callback));
   }
 
   /** Counts the statements and transactions that are waiting for a connection. */
   countWaiters() {
-    return this.#queues.values().reduce((waiterCount, queue) => waiterCount + queue.getLength(), this.waitingCount);
+    return Object.values(this.#queues).reduce(
+      (waiterCount, queue) => waiterCount + queue.getLength(),
+      this.waitingCount,
+    );
   }
 }
