@@ -1,26 +1,31 @@
 import DataLoader from 'dataloader';
-import { sql } from 'drizzle-orm';
+import { inArrayPlaceholder } from './placeholders.js';
 
 const MAX_BATCH_SIZE = 2000;
 
 /** The condition of a statement for `createBatchLoader`. */
-export const isInBatch = (keyColumn) => sql`${keyColumn} = any(${sql.placeholder('batchKeys')})`;
+export const isInBatch = (keyColumn) => inArrayPlaceholder(keyColumn, 'batchKeys');
 
 /**
- * Returns a function that resolves to the row of `statement` whose `keyName` is the given key, or to undefined. The
- * calls of one event loop iteration share one query, so a key that PostgreSQL rejects fails them all. Nothing is cached.
+ * Loads the rows of `statement` whose `keyName` is a given key. The calls of one event loop iteration share one query,
+ * so a key that PostgreSQL rejects fails them all. Nothing is cached.
+ *
+ * @param {() => object} [getParameters] Returns the values of the statement's other placeholders.
  */
-export function createBatchLoader(statement, keyName) {
-  async function loadRows(batchKeys) {
-    const rows = await statement.execute({ batchKeys });
-    const rowsByKey = new Map(rows.map((row) => [row[keyName], row]));
-    return batchKeys.map((key) => rowsByKey.get(key));
+export function createBatchLoader(statement, keyName, getParameters) {
+  async function loadBatch(batchKeys) {
+    const rows = await statement.execute({ ...getParameters?.(), batchKeys });
+    const rowsByKey = Map.groupBy(rows, (row) => row[keyName]);
+    return batchKeys.map((key) => rowsByKey.get(key) ?? []);
   }
 
-  const loader = new DataLoader(loadRows, {
+  const loader = new DataLoader(loadBatch, {
     cache: false,
     maxBatchSize: MAX_BATCH_SIZE,
     batchScheduleFn: setImmediate,
   });
-  return (key) => loader.load(key);
+  return {
+    loadRows: (key) => loader.load(key),
+    loadRow: async (key) => (await loader.load(key))[0],
+  };
 }

@@ -53,7 +53,7 @@ export function createCoachService({ database }) {
     findCoach,
 
     /** Takes a plate as it is stored. */
-    loadCoach: createBatchLoader(selectCoachesByPlate, 'plate'),
+    loadCoach: createBatchLoader(selectCoachesByPlate, 'plate').loadRow,
 
     async getCoach(plate) {
       const coach = await findCoach(plate);

@@ -59,7 +59,7 @@ function createSessionLoader(database) {
 export function createSessionService({ database, clock }) {
   const insertSession = prepareSessionInsert(database);
   const hasTokenHash = eq(sessions.tokenHash, sql.placeholder('tokenHash'));
-  const loadSession = createSessionLoader(database);
+  const sessionLoader = createSessionLoader(database);
   const updateExpiry = database
     .update(sessions)
     .set({ expiresAt: sql.placeholder('expiresAt') })
@@ -79,7 +79,7 @@ export function createSessionService({ database, clock }) {
     /** @returns {Promise<Session | null>} null if `token` is unknown or expired. */
     async findSession(token, { shouldExtend = false } = {}) {
       const now = clock.now();
-      const session = await loadSession(hashToken(token));
+      const session = await sessionLoader.loadRow(hashToken(token));
       if (!session || session.expiresAt <= now) {
         return null;
       }

@@ -3,8 +3,8 @@ import bcrypt from 'bcrypt';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { people } from '../../src/db/schema/index.js';
 import { comparePassword, PASSWORD_QUEUE_LIMITS } from '../../src/utils/passwords.js';
-import { buildTicket } from '../support/bills.js';
-import { createMemberClient, signInAsGuest, signInAsMember } from '../support/clients.js';
+import { buildTicket, listTickets } from '../support/bills.js';
+import { createGuestClient, createMemberClient, signInAsGuest, signInAsMember } from '../support/clients.js';
 import { waitForListeners } from '../support/connections.js';
 import { insertMessage } from '../support/members.js';
 import { buildPerson, insertPerson } from '../support/people.js';
@@ -63,6 +63,16 @@ describe('while the password queue is full', () => {
 
     expect((await signInAsMember(person)).status).toBe(201);
   });
+});
+
+it('gives each of many concurrent readers only their own tickets', async () => {
+  const clients = await Array.fromAsync({ length: 20 }, () => createGuestClient());
+  const tickets = clients.map(({ userRef }) => buildTicket({ ownerRef: userRef }));
+  await storeRecords('tickets', tickets);
+
+  const lists = await Promise.all(clients.map((client) => listTickets(client)));
+
+  expect(lists).toMatchObject(tickets.map(({ ticketNo }) => [{ ticketNo }]));
 });
 
 describe('push', () => {

@@ -1,4 +1,5 @@
 import { and, desc, eq, inArray, isNotNull, not, or, sql } from 'drizzle-orm';
+import { createBatchLoader, isInBatch } from '../../db/batchLoader.js';
 import { paymentItems } from '../../db/schema/index.js';
 import { createNotFoundError } from '../../utils/apiError.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
@@ -7,6 +8,20 @@ import { createActivityLoader } from './billActivity.js';
 import { deriveBillState } from './billState.js';
 
 const USER_REF = sql.placeholder('userRef');
+
+/** This is the most frequent read, and most of its cost is the same for one person as for many. */
+function createUnpaidBillLoader(billType, { database, clock }) {
+  const { name, table, keyField, detailColumns } = billType;
+  const { ledger, fields, isSettled } = deriveBillState(billType, table.ownerRef);
+  const selectUnpaidBills = database
+    .select({ ...detailColumns, ...fields, ownerRef: table.ownerRef })
+    .from(table)
+    .crossJoinLateral(ledger)
+    .where(and(isInBatch(table.ownerRef), not(isSettled)))
+    .orderBy(table.dueDate, table[keyField])
+    .prepare(`select_unpaid_${name}s`);
+  return createBatchLoader(selectUnpaidBills, 'ownerRef', () => ({ today: getTaipeiDate(clock.now()) }));
+}
 
 /** @param {import('./billTypes.js').BillType} billType */
 export function createBillService(billType, { database, clock }) {
@@ -23,9 +38,7 @@ export function createBillService(billType, { database, clock }) {
       .crossJoinLateral(ledger)
       .where(and(isVisible, condition));
 
-  const selectUnpaidBills = selectBills(database, and(isOwner, not(isSettled)))
-    .orderBy(table.dueDate, keyColumn)
-    .prepare(`select_unpaid_${name}s`);
+  const unpaidBillLoader = createUnpaidBillLoader(billType, { database, clock });
   const selectBill = selectBills(database, eq(keyColumn, sql.placeholder('key'))).prepare(`select_${name}`);
   const addActivity = createActivityLoader(database, billType);
 
@@ -51,7 +64,9 @@ export function createBillService(billType, { database, clock }) {
   };
 
   async function listUnpaidBills(userRef) {
-    return addActivity(userRef, await selectUnpaidBills.execute(getParameters(userRef)));
+    const rows = await unpaidBillLoader.loadRows(userRef);
+    const bills = rows.map((row) => ({ ...row, ownerRef: undefined }));
+    return addActivity(userRef, bills);
   }
 
   return {

@@ -1,5 +1,5 @@
 import { and, desc, eq, getTableColumns, lte, sql } from 'drizzle-orm';
-import { runTransaction } from '../../db/database.js';
+import { deleteRowsInJob, runTransaction } from '../../db/database.js';
 import { acquireTransactionLock } from '../../db/locks.js';
 import { devices, people, sessions } from '../../db/schema/index.js';
 import { createApiError, createNotFoundError } from '../../utils/apiError.js';
@@ -120,7 +120,7 @@ export function createDeviceService({ database, clock }) {
     },
 
     async deleteExpiredDevices() {
-      await database.delete(devices).where(lte(devices.lastUsedAt, getIdleCutoff(clock.now())));
+      await deleteRowsInJob(database, devices, lte(devices.lastUsedAt, getIdleCutoff(clock.now())));
     },
   };
 }

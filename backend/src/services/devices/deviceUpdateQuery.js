@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { isInBatch } from '../../db/batchLoader.js';
 import { devices, people, preferences, ticketMarkers } from '../../db/schema/index.js';
 import { deriveBillState } from '../bills/billState.js';
 import { FUEL_FEE, TICKET } from '../bills/billTypes.js';
@@ -31,7 +32,7 @@ const DATES_BY_TYPE = {
       and slot_start > ${sql.placeholder('now')} and (${isMember} or appointments.type <> 'inspection'))`,
 };
 
-/** Selects each valid device among `tokenHashes` with all that its response needs. Also takes `now`, `today` and `idleCutoff`. */
+/** Selects each valid device of a batch with all that its response needs. Also takes `now`, `today` and `idleCutoff`. */
 export function prepareDeviceUpdateQuery(database) {
   return database
     .select({
@@ -54,6 +55,6 @@ export function prepareDeviceUpdateQuery(database) {
     .from(devices)
     .innerJoin(people, isValidDeviceOfPerson)
     .leftJoin(preferences, eq(preferences.userRef, devices.userRef))
-    .where(sql`${devices.pollTokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .where(isInBatch(devices.pollTokenHash))
     .prepare('select_device_updates');
 }

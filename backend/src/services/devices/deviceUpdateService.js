@@ -1,5 +1,5 @@
-import DataLoader from 'dataloader';
 import { eq, sql } from 'drizzle-orm';
+import { createBatchLoader } from '../../db/batchLoader.js';
 import { devices, messages, preferences, ticketMarkers } from '../../db/schema/index.js';
 import { getNextBirthday } from '../../utils/birthday.js';
 import { hashToken } from '../../utils/crypto.js';
@@ -57,21 +57,15 @@ export function createDeviceUpdateService({ database, clock }) {
     .limit(1)
     .prepare('select_message_marker');
 
-  async function loadDevices(tokenHashes) {
+  const deviceLoader = createBatchLoader(selectDevices, 'pollTokenHash', () => {
     const now = clock.now();
-    const parameters = { tokenHashes, now, today: getTaipeiDate(now), idleCutoff: getIdleCutoff(now) };
-    const rows = await selectDevices.execute(parameters);
-    const devicesByHash = new Map(rows.map((device) => [device.pollTokenHash, device]));
-    return tokenHashes.map((tokenHash) => devicesByHash.get(tokenHash));
-  }
-
-  // The polls of one event loop iteration share one query.
-  const deviceLoader = new DataLoader(loadDevices, { cache: false, batchScheduleFn: setImmediate });
+    return { now, today: getTaipeiDate(now), idleCutoff: getIdleCutoff(now) };
+  });
 
   return {
     /** Returns null if no valid device has `pollToken`. */
     async findUpdates(pollToken) {
-      const device = await deviceLoader.load(hashToken(pollToken));
+      const device = await deviceLoader.loadRow(hashToken(pollToken));
       if (!device) {
         return null;
       }

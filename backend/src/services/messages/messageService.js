@@ -26,8 +26,8 @@ export function createMessageService({ database }) {
     .where(and(isInBatch(ownerRef), not(messages.read)))
     .groupBy(ownerRef)
     .prepare('select_unread_message_counts');
-  const loadUnreadCount = createBatchLoader(selectUnreadCounts, 'ownerRef');
-  const loadMessageRow = createBatchLoader(
+  const unreadCountLoader = createBatchLoader(selectUnreadCounts, 'ownerRef');
+  const messageLoader = createBatchLoader(
     selectMessages(isInBatch(messages.id)).prepare('select_messages_by_id'),
     'id',
   );
@@ -45,7 +45,7 @@ export function createMessageService({ database }) {
 
     /** Does not check the owner: `id` must come from the database, never from a client. */
     async loadMessage(id) {
-      return renderMessage(await loadMessageRow(id));
+      return renderMessage(await messageLoader.loadRow(id));
     },
 
     async listMessages(userRef, { cursor }) {
@@ -54,7 +54,7 @@ export function createMessageService({ database }) {
     },
 
     async countUnreadMessages(userRef) {
-      return (await loadUnreadCount(userRef))?.unreadCount ?? 0;
+      return (await unreadCountLoader.loadRow(userRef))?.unreadCount ?? 0;
     },
 
     async updateMessage(userRef, id, changes) {
