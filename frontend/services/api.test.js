@@ -33,3 +33,12 @@ it('rejects with the code "timeout" when the server is too slow', async () => {
 
   await expect(api.get('/health', { timeout: 20 })).rejects.toMatchObject({ code: 'timeout' });
 });
+
+it.each([
+  ['/coaches', 'plate', {}],
+  ['/questions', 'version', { class: 'car', locale: 'en' }],
+])('sends %s a %s with a space and reserved characters', async (path, name, otherParams) => {
+  setApiUrl(process.env.TEST_API_URL);
+
+  await expect(api.get(path, { params: { ...otherParams, [name]: "a b+c:d,(e)'" } })).resolves.toBeTruthy();
+});

@@ -23,7 +23,7 @@ function convertToText(value) {
   return text;
 }
 
-/** Returns undefined for an absent value and null for an empty one. */
+/** Returns null for an empty value. */
 function parseValue(field, value, { values, context }) {
   const text = convertToText(value);
   if (text !== '') {
@@ -33,7 +33,7 @@ function parseValue(field, value, { values, context }) {
   if (isRequired && !getCellText(values[alternativeName])) {
     throw new FieldError(alternativeName ? `a value is required here or in ${alternativeName}` : 'a value is required');
   }
-  return value === undefined ? undefined : null;
+  return null;
 }
 
 function assertFieldError(error) {
@@ -46,6 +46,9 @@ function parseFields(fieldEntries, values, context) {
   const record = {};
   const errors = [];
   for (const [name, field] of fieldEntries) {
+    if (values[name] === undefined && !field.isRequired) {
+      continue;
+    }
     try {
       record[name] = parseValue(field, values[name], { values, context });
     } catch (error) {

@@ -1,5 +1,4 @@
 import { pipeline } from 'node:stream/promises';
-import { stringify } from 'csv-stringify/sync';
 import { is, SQL, sql } from 'drizzle-orm';
 import { from as copyFrom } from 'pg-copy-streams';
 import {
@@ -33,21 +32,39 @@ export async function createStagingTable(transaction, recordType) {
     with no data`);
 }
 
+/** COPY reads an unquoted empty cell as null. csv-stringify is several times slower for wide, sparse rows. */
+function formatCell(value) {
+  return value === undefined || value === null ? '' : `"${String(value).replaceAll('"', '""')}"`;
+}
+
+/** Returns a function from a parsed row to its line of CSV. */
 function createRowEncoder(recordType) {
-  const names = getColumnNames(recordType);
   const optionalNames = getOptionalColumnNames(recordType);
-  const defaults = names.map((name) => recordType.table[name].default).map((value) => (is(value, SQL) ? null : value));
+  const columns = getColumnNames(recordType).map((name) => {
+    const defaultValue = recordType.table[name].default;
+    return {
+      name,
+      isOptional: optionalNames.includes(name),
+      defaultValue: is(defaultValue, SQL) ? null : defaultValue,
+    };
+  });
   return ({ position, record }) => {
-    const providedNames = optionalNames.filter((name) => record[name] !== undefined);
-    const values = names.map((name, index) => record[name] ?? defaults[index]);
-    return [position, `{${providedNames.join(',')}}`, true, record.nationalId, ...values];
+    const providedNames = [];
+    let cells = '';
+    for (const { name, isOptional, defaultValue } of columns) {
+      const value = record[name];
+      if (isOptional && value !== undefined) {
+        providedNames.push(name);
+      }
+      cells += `,${formatCell(value ?? defaultValue)}`;
+    }
+    return `${position},"{${providedNames}}",true,${formatCell(record.nationalId)}${cells}\n`;
   };
 }
 
 /** Streams `rows` into the staging table and returns their count. */
 export async function copyToStagingTable({ client, recordType, rows, onProgress }) {
   const encodeRow = createRowEncoder(recordType);
-  const formatCsv = (batch) => stringify(batch, { cast: { boolean: (value) => String(value) } });
   let rowCount = 0;
 
   async function* generateCsv() {
@@ -56,12 +73,12 @@ export async function copyToStagingTable({ client, recordType, rows, onProgress 
       batch.push(encodeRow(row));
       rowCount += 1;
       if (batch.length === COPY_BATCH_SIZE) {
-        yield formatCsv(batch);
+        yield batch.join('');
         batch = [];
         onProgress?.(rowCount);
       }
     }
-    yield formatCsv(batch);
+    yield batch.join('');
   }
 
   await pipeline(generateCsv, client.query(copyFrom('copy incoming from stdin (format csv)')));
