@@ -1,12 +1,11 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
 const UNIT_PATTERN = /\((元|新[臺台]幣元?|NT\$|NTD|TWD|公里|km|民國年?|西元年?)\)/i;
-const WORD_PATTERN = /[a-z]+|\d+|\p{L}/gu;
+const WORD_PATTERN = /[a-z]+|\d+|\p{L}+/gu;
 const TIME_SUFFIX_PATTERN = /(?<!日期|date)(時間|時刻|時分|time)$/;
 const DATE_SUFFIX_PATTERN = /(日期時間|日期|年月日|日|時間|時刻|時分|datetime|date|time|at)$/;
-const GENERIC_SUFFIX_PATTERN = /(At|Date|No|Id|日期|時間|號碼|編號|代碼)$/;
+const GENERIC_SUFFIX_PATTERN = /(At|Date|No|日期|時間|號碼|編號)$/;
 
-/** Each Chinese character counts as a word. */
 function splitWords(name) {
   const spacedName = name
     .normalize('NFKC')
@@ -30,10 +29,12 @@ function isMisspelling(name, fieldName) {
   return SearchableMap.from([[normalizedFieldName, true]]).fuzzyGet(normalizeName(name), maxEditDistance).size > 0;
 }
 
-/** True if `name` has the distinctive words of `fieldName`, as `isPaid` has those of `paidAt`, or misspells it. */
+/** True if `name` has the stem of `fieldName`, as `isPaid` has that of `paidAt` and 是否繳費 of 繳費日期, or misspells it. */
 export function isSimilarName(name, fieldName) {
+  const stem = fieldName.replace(GENERIC_SUFFIX_PATTERN, '') || fieldName;
+  if (/\p{Script=Han}/u.test(stem)) {
+    return normalizeName(name).includes(stem);
+  }
   const words = splitWords(name);
-  const distinctiveWords = splitWords(fieldName.replace(GENERIC_SUFFIX_PATTERN, ''));
-  const hasWords = distinctiveWords.length > 0 && distinctiveWords.every((word) => words.includes(word));
-  return hasWords || isMisspelling(name, fieldName);
+  return splitWords(stem).every((word) => words.includes(word)) || isMisspelling(name, fieldName);
 }

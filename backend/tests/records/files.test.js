@@ -93,6 +93,7 @@ describe('a CSV file', () => {
 
   it.each([
     ['isPaid', 'paidAt'],
+    ['繳費狀態', 'paidAt'],
     ['是否撤銷', 'voidedAt'],
     ['recieptNo', 'receiptNo'],
     ['Licence plate', 'plate'],
@@ -100,6 +101,33 @@ describe('a CSV file', () => {
     await expect(importCsv(`${HEADER},${name}\n${ROW},1`)).rejects.toThrow(
       `"${name}" is not a field, but resembles ${fieldName}`,
     );
+  });
+
+  it("has a police export's other columns ignored", async () => {
+    const names = ['應到案處所', '車主姓名', '舉發日期', '舉發類別', '違規地點代碼', '車身號碼', 'officer'];
+
+    const warnings = await importCsv(`${HEADER},${names}\n${ROW},${names}`);
+
+    expect(warnings).toEqual(names.map((name) => `Ignored the column "${name}"`));
+  });
+
+  it.each([
+    ['自用小貨車', 'car'],
+    ['營業大客車', 'car'],
+    ['曳引車', 'car'],
+    ['普重機', 'motorcycle'],
+    ['微型電動二輪車', null],
+    ['行人', null],
+  ])('has its 車種 %s read as %s', async (text, kind) => {
+    await importCsv(`${HEADER},車種\n${ROW},${text}`);
+
+    expect(await database.select().from(tickets)).toMatchObject([{ kind }]);
+  });
+
+  it('keeps quotes, backslashes and line breaks in a cell', async () => {
+    await importCsv(CSV.replace('Taipei', '"a ""b"",\n\\.\nc"'));
+
+    expect(await database.select().from(tickets)).toMatchObject([{ place: 'a "b",\n\\.\nc' }]);
   });
 
   it('may have a column that resembles a field which it also has', async () => {

@@ -31,3 +31,11 @@ it('rejects a learner permit that expires before it is issued', async () => {
     'index 0, field expiresAt: expected a date on or after issuedAt; received "2025-07-01"',
   );
 });
+
+it('rejects a vehicle that is manufactured in the future', async () => {
+  const vehicle = { kind: 'car', plate: 'ABC-1234', ownerRef: 'owner', manufactureMonth: '2081-03' };
+
+  const response = await putRecords('vehicles', [vehicle]);
+
+  expect(response.body.message).toMatch(/field manufactureMonth: .* in the future/);
+});

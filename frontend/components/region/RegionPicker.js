@@ -7,7 +7,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { RegionSheet } from './RegionSheet';
 
-const MIN_FIELD_WIDTH = 110;
+const MIN_FIELD_WIDTHS = { zh: 110, en: 140 };
 
 /**
  * A city field and a district field.
@@ -54,6 +54,7 @@ export function RegionPicker({ value, onChange, hasPostcodes, errorMessage }) {
 }
 
 function RegionField({ label, value, hasError, onPress }) {
+  const { locale } = useLocale();
   const { fontScale } = useWindowDimensions();
   return (
     <Pressable
@@ -61,7 +62,7 @@ function RegionField({ label, value, hasError, onPress }) {
       aria-label={joinLabels(label, value)}
       onPress={onPress}
       className={`min-h-14 shrink grow flex-row items-center gap-1 rounded-2xl border bg-field px-3 py-2 active:opacity-70 ${hasError ? 'border-danger' : 'border-border'}`}
-      style={{ flexBasis: MIN_FIELD_WIDTH * fontScale }}
+      style={{ flexBasis: MIN_FIELD_WIDTHS[locale] * fontScale }}
     >
       <View className="flex-1">
         <Text variant={value ? 'caption' : 'body'} color="muted">

@@ -1,9 +1,9 @@
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Card } from '../../components/Card';
 import { RegionPicker } from '../../components/region/RegionPicker';
 import { TextField } from '../../components/TextField';
 import { useLocale } from '../../locales/useLocale';
-import { showToast } from '../../stores/toastStore';
 import { maskPostcode } from '../../utils/addressSchema';
 import { joinLabels } from '../../utils/formatters';
 import { applyLeadingRegion, findRegion } from '../../utils/regions';
@@ -17,6 +17,8 @@ export function AddressFields({ form: { control, setValue, trigger, formState },
   const address = useWatch({ control, name });
   const { error: districtError } = useController({ control, name: `${name}.district` }).fieldState;
   const { isSubmitted } = formState;
+  const region = findRegion(address);
+  const [pastedRegion, setPastedRegion] = useState(null);
 
   // The fields are validated together, because a street's error depends on the district.
   function updateAddress(changes) {
@@ -36,8 +38,8 @@ export function AddressFields({ form: { control, setValue, trigger, formState },
   function splitStreet(street) {
     const splitAddress = applyLeadingRegion({ ...address, street });
     updateAddress(splitAddress);
-    if (findRegion(splitAddress) !== findRegion(address)) {
-      showToast(t('addresses.regionChanged'));
+    if (findRegion(splitAddress) !== region) {
+      setPastedRegion(findRegion(splitAddress));
     }
   }
 
@@ -60,14 +62,15 @@ export function AddressFields({ form: { control, setValue, trigger, formState },
   return (
     <Card className="gap-1">
       <RegionPicker
-        value={findRegion(address)}
+        value={region}
         onChange={selectRegion}
         hasPostcodes
         errorMessage={districtError && t(districtError.message)}
       />
       <TextField
         {...getFieldProps('street')}
-        onChangeText={changeStreet}
+        hint={region === pastedRegion && t('addresses.regionChanged')}
+onChangeText={changeStreet}
         onEndEditing={() => splitStreet(address.street)}
         autoComplete="street-address"
         returnKeyType="done"

@@ -21,10 +21,17 @@ export function parseUuid(text) {
   return text;
 }
 
-export const parseVehicleKind = createEnumParser({
-  car: ['汽車', '小型車', '大型車', '小客車', '小貨車', '大客車', '大貨車', '自用小客車', '營業小客車', '自小客'],
-  motorcycle: ['機車', '重機', '輕機', '重型機車', '輕型機車', '普通重型機車', '普通輕型機車', '大型重型機車'],
-});
+// Files name the class, such as 自用小貨車, 曳引車 or 普重機.
+const CAR_CLASS_PATTERN = /([客貨]車?|(汽|[大小]型|計程|遊覽|曳引|聯結|拖|特種|兩用|公)車)$/;
+const MOTORCYCLE_CLASS_PATTERN = /(機車|[重輕]機|機器腳踏車|[普大][重輕])$/;
+const parseKindName = createEnumParser({ car: ['汽車'], motorcycle: ['機車'] });
+
+export function parseVehicleKind(text) {
+  if (MOTORCYCLE_CLASS_PATTERN.test(text)) {
+    return 'motorcycle';
+  }
+  return CAR_CLASS_PATTERN.test(text) ? 'car' : parseKindName(text);
+}
 
 const hashNationalId = (text, { config }) => computeHmac(config.nationalIdHmacKey, parseNationalId(text));
 
@@ -43,7 +50,7 @@ export const VEHICLE_KEY_FIELDS = {
 };
 
 export const VOIDED_AT_FIELD = defineOptional(parsePastTimestamp, [
-  '撤銷日期',
+  '撤銷日期', '撤消日期',
   '註銷日期',
   '作廢日期',
   '取消日期',

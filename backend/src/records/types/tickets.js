@@ -20,6 +20,9 @@ import { OFFICE_ID_ALIASES, parseVehicleKind, PLATE_ALIASES, VEHICLE_KIND_ALIASE
 // Police files have 0 for an offence that is not about speed.
 const parseSpeed = createIntegerParser(0, 400);
 
+const NO_MOTOR_VEHICLE_PATTERN = /(行人|乘客|慢車|自行車|^腳踏車|二輪車|三輪車|動力機械|道路障礙|其他|無)$/;
+const parseKind = (text) => (NO_MOTOR_VEHICLE_PATTERN.test(text) ? null : parseVehicleKind(text));
+
 /** @type {import('./index.js').RecordType} */
 export const ticketRecordType = {
   name: 'tickets',
@@ -27,7 +30,7 @@ export const ticketRecordType = {
   key: ['ticketNo'],
   fields: {
     ticketNo: defineRequired(parseKey, ['單號', '舉發單號', '罰單號碼', '罰單編號', '違規單號', '通知單號']),
-    kind: defineOptional(parseVehicleKind, VEHICLE_KIND_ALIASES),
+    kind: defineOptional(parseKind, VEHICLE_KIND_ALIASES),
     plate: defineOptional(parsePlate, PLATE_ALIASES),
     issuedAt: defineRequired(parsePastTimestamp, ['違規時間', '發生時間', '時間', 'offenceTime', 'violationTime']),
     place: defineRequired(parseText, ['違規地點', '地點']),
@@ -35,7 +38,7 @@ export const ticketRecordType = {
     offence: defineRequired(parseText, ['違規事實', '違規事由', '違規項目', 'offense']),
     offenceEn: defineOptional(parseText, ['英文違規事實']),
     isPayableOnline: defineOptional(parseBoolean, ['可線上繳費', '可線上繳納']),
-    article: defineOptional(parseText, ['舉發違反法條', '違反法條', '違規法條', '法條']),
+    article: defineOptional(parseText, ['舉發違反法條', '違反法條', '違規法條', '違規法條1', '法條']),
     issuer: defineOptional(parseText, ['舉發單位', '舉發機關']),
     officeId: defineOptional(parseKey, ['應到案處所代碼', '到案處所代碼', ...OFFICE_ID_ALIASES]),
     points: defineOptional(createIntegerParser(0, 12), ['記點', '違規點數', '點數']),

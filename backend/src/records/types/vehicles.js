@@ -11,12 +11,12 @@ const KILOMETRE_UNIT_PATTERN = /\s*(km|公里)$/i;
 const parseOdometerValue = createIntegerParser(0, 9_999_999);
 const parseKilometres = (text) => parseOdometerValue(text.normalize('NFKC').replace(KILOMETRE_UNIT_PATTERN, ''));
 
-function parseManufactureMonth(text) {
+function parseManufactureMonth(text, context) {
   const month = normalizeManufactureMonth(text);
   if (!month) {
     throw new FieldError(`expected ${MANUFACTURE_MONTH_FORMATS}`);
   }
-  return month;
+  return parsePastDate(`${month}-01`, context).slice(0, month.length);
 }
 
 /** @type {import('./index.js').RecordType} */
