@@ -1,5 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
+const MIN_LENGTH_FOR_TWO_EDITS = 6;
 const UNIT_PATTERN = /\((元|新[臺台]幣元?|NT\$|NTD|TWD|公里|km|民國年?|西元年?)\)/i;
 const WORD_PATTERN = /[a-z]+|\d+|\p{L}+/gu;
 const TIME_SUFFIX_PATTERN = /(?<!日期|date)(時間|時刻|時分|time)$/;
@@ -24,9 +25,10 @@ export const getNameKey = (name) => normalizeName(name).replace(DATE_SUFFIX_PATT
 export const isTimeName = (name) => TIME_SUFFIX_PATTERN.test(normalizeName(name));
 
 function isMisspelling(name, fieldName) {
-  const normalizedFieldName = normalizeName(fieldName);
-  const maxEditDistance = Math.min(Math.floor(normalizedFieldName.length / 3), 2);
-  return SearchableMap.from([[normalizedFieldName, true]]).fuzzyGet(normalizeName(name), maxEditDistance).size > 0;
+  const [text, expectedText] = [name, fieldName].map(normalizeName);
+  // Two swapped letters are two edits.
+  const maxEditDistance = text.length === expectedText.length && text.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+  return SearchableMap.from([[expectedText, true]]).fuzzyGet(text, maxEditDistance).size > 0;
 }
 
 /** True if `name` has the stem of `fieldName`, as `isPaid` has that of `paidAt` and 是否繳費 of 繳費日期, or misspells it. */

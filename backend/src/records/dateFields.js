@@ -6,6 +6,8 @@ const MIN_YEAR = 1900;
 const MAX_YEAR = 2200;
 // A larger number, such as 198 or 202, is a Western year that has lost a digit.
 const MAX_ROC_YEAR = 189;
+// A bank posts a payment on its next business day, and a withdrawal can have a later effective date.
+const MAX_FUTURE_DAY_COUNT = 31;
 
 // Each captures the year, month and day at the start of a text. A four-digit year is Western, and any other is ROC.
 const DATE_FORMATS = [
@@ -130,12 +132,12 @@ function createDateParser(formats) {
 
 export const parseDate = createDateParser(DATE_FORMATS);
 
-/** Wraps `parse` for an event that has happened. A day of tolerance covers clocks and time zones. */
+/** Wraps `parse` for an event that has happened, to catch a wrong year. */
 function createPastParser(parse) {
   return (text, { clock }) => {
     const value = parse(text);
-    if (Date.parse(value) - clock.now() > DAY_MS) {
-      throw new FieldError('expected a date that is not in the future');
+    if (Date.parse(value) - clock.now() > MAX_FUTURE_DAY_COUNT * DAY_MS) {
+      throw new FieldError(`expected a date at most ${MAX_FUTURE_DAY_COUNT} days in the future`);
     }
     return value;
   };

@@ -48,8 +48,12 @@ describe('parseDate', () => {
 });
 
 describe('parsePastDate', () => {
-  it('rejects a date in the future', () => {
-    expect(() => parsePastDate('2062-07-01', { clock })).toThrow('not in the future');
+  it('rejects a year in the future', () => {
+    expect(() => parsePastDate('2062-07-01', { clock })).toThrow('at most 31 days in the future');
+  });
+
+  it('accepts a date a few business days ahead', () => {
+    expect(parsePastDate('2026-07-24', { clock })).toBe('2026-07-24');
   });
 });
 

@@ -70,7 +70,7 @@ export function AddressFields({ form: { control, setValue, trigger, formState },
       <TextField
         {...getFieldProps('street')}
         hint={region === pastedRegion && t('addresses.regionChanged')}
-onChangeText={changeStreet}
+        onChangeText={changeStreet}
         onEndEditing={() => splitStreet(address.street)}
         autoComplete="street-address"
         returnKeyType="done"

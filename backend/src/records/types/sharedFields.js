@@ -50,7 +50,8 @@ export const VEHICLE_KEY_FIELDS = {
 };
 
 export const VOIDED_AT_FIELD = defineOptional(parsePastTimestamp, [
-  '撤銷日期', '撤消日期',
+  '撤銷日期',
+  '撤消日期',
   '註銷日期',
   '作廢日期',
   '取消日期',
