@@ -1,3 +1,4 @@
+import http from 'node:http';
 import { waitFor } from '@testing-library/react-native';
 import { insertMessage } from '../tests/support/members';
 import { loadWithNativeModules } from '../tests/support/nativeModules';
@@ -44,6 +45,9 @@ async function launchRememberedGateway(options) {
   modules.endSession();
   return context;
 }
+
+// Each test loads its own axios, which adds its listeners to the keep-alive sockets.
+afterEach(() => http.globalAgent.destroy());
 
 describe.each([
   { factoryName: 'createPushGateway', sendMessage: ({ member }) => insertMessage(member) },

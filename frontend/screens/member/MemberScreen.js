@@ -16,6 +16,7 @@ import { AppointmentsRow } from './AppointmentsRow';
 import { ContactList } from './ContactList';
 import { IdentityCard } from './IdentityCard';
 import { MemberOverview } from './MemberOverview';
+import { NotificationPrompt } from './NotificationPrompt';
 import { VehicleSection } from './VehicleSection';
 
 export function MemberScreen() {
@@ -44,6 +45,7 @@ function GuestOverview({ session }) {
     <ScrollContent>
       {session ? <IdentityCard session={session} /> : <SignInCard />}
       {session && !session.isForeignOrEntity && <GuestVehicles />}
+      {session && <NotificationPrompt />}
       <ListCard>
         <ListRow
           icon="person-outline"

@@ -4,6 +4,7 @@ import { insertBooking } from '../../tests/support/appointments';
 import { setPaymentOutcome } from '../../tests/support/paymentPage';
 import { getRelativeDate, insertPerson, insertTicket } from '../../tests/support/records';
 import { renderApp } from '../../tests/support/renderApp';
+import { createTestNotifications } from '../../tests/support/testNotifications';
 import { pressButton, pressSwitch, submitGuestForm } from '../../tests/support/userActions';
 
 const SCHEDULED_SCREENS = ['Tickets', 'Tickets', 'Member'];
@@ -94,4 +95,13 @@ it("schedules a guest's reminders", async () => {
   const device = await renderApp({ guest });
 
   await waitForReminderScreens(device, ['Tickets', 'Tickets']);
+});
+
+it('offers a guest the notification permission on Me', async () => {
+  const notifications = createTestNotifications({ permission: 'undecided' });
+  await renderApp({ guest: await insertPerson(), path: 'member', device: { notifications } });
+
+  await pressButton('Turn on notifications');
+
+  expect(notifications.requestPermission).toHaveBeenCalled();
 });

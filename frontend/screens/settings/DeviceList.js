@@ -59,7 +59,7 @@ function DeviceRow({ device, onPress }) {
       icon="phone-portrait-outline"
       tone={isThisPhone ? 'accent' : 'plain'}
       title={device.name}
-      subtitle={`${usage} · ${t(device.mode === 'member' ? 'signIn.memberTab' : 'signIn.guestTab')}`}
+      subtitle={`${usage} · ${t(`settings.devices.modes.${device.mode}`)}`}
       onPress={onPress}
     />
   );

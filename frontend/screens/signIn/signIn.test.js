@@ -115,3 +115,16 @@ it('opens the website from the restriction notice', async () => {
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://www.mvdis.gov.tw');
 });
+
+it('scrolls a refusal with the fields, so that large text cannot cover them', async () => {
+  await renderApp({ path: 'sign-in' });
+
+  await submitGuestForm({ ...(await insertPerson()), birthDate: '1970-01-01' });
+
+  const errorText = await screen.findByText(MISMATCH_MESSAGE);
+  let scrollView = screen.getByLabelText('ID number');
+  while (scrollView.type !== 'RCTScrollView') {
+    scrollView = scrollView.parent;
+  }
+  expect(scrollView).toContainElement(errorText);
+});

@@ -23,6 +23,8 @@ export function createNativeNotificationModules({ permission: initialPermission 
     ExpoNotificationChannelManager: {
       setNotificationChannelAsync: async (channelId) => center.channelIds.add(channelId),
     },
+    ExpoNotificationChannelGroupManager: {},
+    ExpoTopicSubscriptionModule: {},
     ExpoNotificationPresenter: { dismissAllNotificationsAsync: async () => (center.delivered = []) },
     NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
     ExpoNotificationPermissionsModule: {
