@@ -133,6 +133,13 @@ describe("the driver's ID number", () => {
     expect(JSON.stringify([request, rows, exportedItems, logEntries])).not.toContain(DRIVER.nationalId);
   });
 
+  it("cannot be the member's own", async () => {
+    const { client, ticket } = await setUpMemberTicket();
+    const driver = { ...DRIVER, nationalId: client.person.nationalId };
+
+    expect((await postRequest(client, ticket, { ...TRANSFER, driver })).body.code).toBe('driver_is_owner');
+  });
+
   it('gives the member the same response for a driver who is on record', async () => {
     const { client, ticket } = await setUpMemberTicket();
     await insertPerson({ nationalId: DRIVER.nationalId, name: '另一個名字' });

@@ -87,6 +87,14 @@ describe('bills from the first release', () => {
     ]);
   });
 
+  it('accepts an objection to one of them', async () => {
+    const request = { id: crypto.randomUUID(), ticketNo: 'T-UNPAID', type: 'objection', statement: '標誌不清' };
+
+    await server.member.post('/ticket-requests').send(request).expect(201);
+
+    expect(await getAsMember('/tickets/T-UNPAID')).toMatchObject({ request: { id: request.id }, barcode1: null });
+  });
+
   it('lists only the unpaid fuel fee as unpaid', async () => {
     const { items } = await getAsMember('/fuel-fees?status=unpaid');
 

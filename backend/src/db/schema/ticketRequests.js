@@ -54,7 +54,7 @@ export const ticketRequests = pgTable(
     uniqueIndex('ticket_requests_one_open_request')
       .on(table.ownerRef, table.ticketNo, table.type)
       .where(sql`status in ('submitted', 'in_review')`),
-    index('ticket_requests_owner_ref_index').on(table.ownerRef, table.createdAt),
+    index('ticket_requests_owner_ref_index').on(table.ownerRef, table.ticketNo),
     index('ticket_requests_updated_at_index').on(table.updatedAt),
   ],
 );

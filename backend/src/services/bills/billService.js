@@ -11,10 +11,10 @@ const USER_REF = sql.placeholder('userRef');
 
 /** This is the most frequent read, and most of its cost is the same for one person as for many. */
 function createUnpaidBillLoader(billType, { database, clock }) {
-  const { name, table, keyField, detailColumns } = billType;
+  const { name, table, keyField, detailColumns, getViewerColumns } = billType;
   const { ledger, fields, isSettled } = deriveBillState(billType, table.ownerRef);
   const selectUnpaidBills = database
-    .select({ ...detailColumns, ...fields, ownerRef: table.ownerRef })
+    .select({ ...detailColumns, ...fields, ...getViewerColumns?.(table.ownerRef), ownerRef: table.ownerRef })
     .from(table)
     .crossJoinLateral(ledger)
     .where(and(isInBatch(table.ownerRef), not(isSettled)))
@@ -25,7 +25,7 @@ function createUnpaidBillLoader(billType, { database, clock }) {
 
 /** @param {import('./billTypes.js').BillType} billType */
 export function createBillService(billType, { database, clock }) {
-  const { name, table, keyField, detailColumns } = billType;
+  const { name, table, keyField, detailColumns, getViewerColumns } = billType;
   const keyColumn = table[keyField];
   const { ledger, fields, isOwner, isVisible, isSettled } = deriveBillState(billType, USER_REF);
   const historyAt = sql`coalesce(${fields.paidAt}, ${table.voidedAt}, ${table.paidAt}, ${table.updatedAt})`;
@@ -33,7 +33,7 @@ export function createBillService(billType, { database, clock }) {
   const getParameters = (userRef) => ({ userRef, today: getTaipeiDate(clock.now()) });
   const selectBills = (executor, condition, extraColumns) =>
     executor
-      .select({ ...detailColumns, ...fields, ...extraColumns })
+      .select({ ...detailColumns, ...fields, ...getViewerColumns?.(USER_REF), ...extraColumns })
       .from(table)
       .crossJoinLateral(ledger)
       .where(and(isVisible, condition));

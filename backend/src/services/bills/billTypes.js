@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { fuelFees, tickets } from '../../db/schema/index.js';
+import { fuelFees, ticketRequests, tickets } from '../../db/schema/index.js';
 
 /**
  * @typedef {object} BillType
@@ -8,6 +8,7 @@ import { fuelFees, tickets } from '../../db/schema/index.js';
  * @property {string} keyField
  * @property {string} selectionField The field of a payment request that lists this type's keys.
  * @property {object} detailColumns What the API's bill has besides the shared fields. A payment's item freezes them.
+ * @property {(userRef: import('drizzle-orm').SQLWrapper) => object} [getViewerColumns] What depends on who reads it.
  * @property {boolean} hasReceiptsInLists True for a type that has no operation for a single bill.
  */
 
@@ -28,6 +29,13 @@ export const TICKET = {
     offenceEn: tickets.offenceEn,
     isPayableOnline: tickets.isPayableOnline,
   },
+  getViewerColumns: (userRef) => ({
+    // Not EXISTS, which PostgreSQL may plan as a hash of the whole table.
+    hasRequest: sql`(
+      select true from ${ticketRequests}
+      where ${ticketRequests.ownerRef} = ${userRef} and ${ticketRequests.ticketNo} = ${tickets.ticketNo} limit 1
+    )`,
+  }),
   hasReceiptsInLists: false,
 };
 

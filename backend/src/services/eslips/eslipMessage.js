@@ -1,6 +1,7 @@
 import bwipjs from 'bwip-js';
 import escapeHtml from 'escape-html';
 import { getTranslator } from '../../locales/i18n.js';
+import { sumBalances } from '../../utils/money.js';
 
 // The padding is the blank margin that a scanner needs, and stays white in a mail app's dark mode.
 const BARCODE_OPTIONS = {
@@ -54,14 +55,13 @@ function renderLine({ text, attachment }) {
  */
 export async function buildEslipMessage({ kind, plate }, fuelFees, locale) {
   const t = getTranslator(locale, 'eslip');
-  const amount = fuelFees.reduce((total, fuelFee) => total + fuelFee.balance, 0);
   const feeParagraphs = await Promise.all(fuelFees.map((fuelFee, index) => buildFeeLines(fuelFee, index, t)));
   const attachments = feeParagraphs.flat().flatMap((line) => line.attachment ?? []);
   const instructionKey = attachments.length > 0 ? 'storePaymentInstructions' : 'paymentInstructions';
   const paragraphs = [
     createLines(t('introduction'), t(`vehicle.${kind}`, { plate })),
     ...feeParagraphs,
-    createLines(t('total', { amount })),
+    createLines(t('total', { amount: sumBalances(fuelFees) })),
     createLines(t(instructionKey), t('scamWarning'), t('unrequestedNotice')),
   ];
   return {

@@ -1,7 +1,6 @@
-import { sumAmounts } from '../../utils/money.js';
+import { sumAmounts, sumBalances } from '../../utils/money.js';
 
 const isProcessing = (bill) => bill.status === 'processing';
-const sumBalances = (bills) => bills.reduce((total, bill) => total + bill.balance, 0);
 
 /** `bills` is ordered by due date. */
 function createNotice(type, severity, screen, bills) {

@@ -35,29 +35,19 @@ export function createTicketDetailService({
 
   return {
     async listTickets(userRef, query) {
-      const [page, summariesByTicket] = await Promise.all([
-        ticketService.listBills(userRef, query),
-        ticketRequestService.getSummariesByTicket(userRef),
-      ]);
-      const items = page.items.map((ticket) => ({ ...ticket, request: summariesByTicket.get(ticket.ticketNo)?.[0] }));
-      return { ...page, items };
+      const page = await ticketService.listBills(userRef, query);
+      const items = await ticketRequestService.addRequests(userRef, page.items);
+      return { ...page, items: items.map((ticket) => ({ ...ticket, requests: undefined })) };
     },
 
     async getTicket({ userRef, isForeignOrEntity }, ticketNo) {
-      const [bill, [details], summariesByTicket] = await Promise.all([
+      const [bill, [details]] = await Promise.all([
         ticketService.getBill(userRef, ticketNo),
         selectOwnDetails.execute({ userRef, ticketNo }),
-        ticketRequestService.getSummariesByTicket(userRef),
       ]);
-      const [ticket] = await barcodeService.addBarcodes(TICKET, [bill], { isForeignOrEntity });
-      const requests = summariesByTicket.get(ticketNo) ?? [];
-      return {
-        ...ticket,
-        ...(details ?? NO_DETAILS),
-        canViewPhotos: Boolean(evidenceGateway && details?.photoCount),
-        request: requests[0],
-        requests,
-      };
+      const bills = await barcodeService.addBarcodes(TICKET, [bill], { isForeignOrEntity });
+      const [ticket] = await ticketRequestService.addRequests(userRef, bills);
+      return { ...ticket, ...(details ?? NO_DETAILS), canViewPhotos: Boolean(evidenceGateway && details?.photoCount) };
     },
 
     async openPhoto(userRef, { ticketNo, index }, signal) {

@@ -1,4 +1,5 @@
 import { and, desc, eq, getTableColumns, inArray, ne, sql } from 'drizzle-orm';
+import { inArrayPlaceholder } from '../../db/placeholders.js';
 import { ticketRequests } from '../../db/schema/index.js';
 import { createApiError, createNotFoundError } from '../../utils/apiError.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
@@ -54,7 +55,7 @@ export function createTicketRequestService({ database, clock }) {
   const selectSummaries = database
     .select({ ticketNo, summary: { id: idColumn, type, status } })
     .from(ticketRequests)
-    .where(and(isOwned, ne(status, 'withdrawn')))
+    .where(and(isOwned, inArrayPlaceholder(ticketNo, 'ticketNos'), ne(status, 'withdrawn')))
     .orderBy(desc(inArray(status, OPEN_STATUSES)), desc(createdAt))
     .prepare('select_ticket_request_summaries');
 
@@ -74,10 +75,15 @@ export function createTicketRequestService({ database, clock }) {
       return createPage(rows.map(serializeRequest), (request) => [request.createdAt, request.caseNo]);
     },
 
-    /** Returns a Map from ticketNo to the requests that are not withdrawn: open ones first, then the latest. */
-    async getSummariesByTicket(userRef) {
-      const rowsByTicket = Map.groupBy(await selectSummaries.execute({ userRef }), (row) => row.ticketNo);
-      return new Map(rowsByTicket.entries().map(([key, rows]) => [key, rows.map((row) => row.summary)]));
+    /** Replaces each ticket's `hasRequest` with the `requests` that are not withdrawn: open ones first, then the latest. */
+    async addRequests(userRef, tickets) {
+      const ticketNos = tickets.filter((ticket) => ticket.hasRequest).map((ticket) => ticket.ticketNo);
+      const rows = ticketNos.length > 0 ? await selectSummaries.execute({ userRef, ticketNos }) : [];
+      const rowsByTicket = Map.groupBy(rows, (row) => row.ticketNo);
+      return tickets.map((ticket) => {
+        const requests = (rowsByTicket.get(ticket.ticketNo) ?? []).map((row) => row.summary);
+        return { ...ticket, hasRequest: undefined, request: requests[0], requests };
+      });
     },
 
     async withdrawRequest(userRef, id) {
