@@ -45,6 +45,11 @@ test('ticket with details', async ({ app, page, context }) => {
   await app.pressButton('photos.open', { number: 1, total: 2 });
   await waitForPhotos(app);
   await app.captureScreen('photo');
+  await page.mouse.dblclick(195, 450, { delay: 40 });
+  await expect
+    .poll(async () => (await page.getByAltText(app.t('photos.label', { number: 1, total: 2 })).boundingBox()).width)
+    .toBeGreaterThan(1000);
+  await app.captureScreen('photo-zoomed');
   await app.interceptApi(`/${SPEEDING_TICKET_PATH}/photos/`, 'fail');
   await app.pressButton('photos.next');
   await app.waitForText('photos.loadError');
@@ -60,6 +65,9 @@ test('ticket with details', async ({ app, page, context }) => {
   await app.captureScreen('store-payment-marked');
   await app.pressButton('common.done');
   await app.captureScreen('ticket-marked');
+  await app.openPath('checkout');
+  await app.waitForText('storePayment.marked.status');
+  await app.captureScreen('checkout-marked');
 });
 
 test('objection', async ({ app, page }) => {
@@ -127,6 +135,9 @@ test('decided requests', async ({ app, page }) => {
 });
 
 for (const [name, login, linkPath, textKey] of [
+  ['fuel-fees-with-barcodes', 'yijun', 'fuel-fees', 'storePayment.viewBarcodes'],
+  ['ticket-late-fines', 'yijun', 'tickets/A01K7M302', 'tickets.fines.passed'],
+  ['ticket-without-details', 'yijun', 'tickets/A02H5D196', 'tickets.detail.ticketNo'],
   ['requests-empty', 'learner', 'requests', 'requests.list.emptyTitle'],
   ['tickets-with-request', 'company', 'tickets', 'requests.types.driver_transfer.name'],
   ['ticket-with-request', 'company', 'tickets/ZAB204871', 'tickets.detail.ticketNo'],
@@ -136,6 +147,7 @@ for (const [name, login, linkPath, textKey] of [
     await app.signIn(login);
     await app.openPath(linkPath);
     await app.waitForText(textKey);
+    await waitForPhotos(app);
     await app.captureScreen(name);
   });
 }

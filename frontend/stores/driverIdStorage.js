@@ -12,5 +12,5 @@ export function saveDriverId(tokenStorage, draftKey, nationalId) {
 }
 
 export function clearDriverId(tokenStorage) {
-  return tokenStorage.setItem(STORAGE_KEY, '{}');
+  return tokenStorage.removeItem(STORAGE_KEY);
 }

@@ -1,19 +1,22 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { findDraft, getDraftKey } from '../../stores/requestDraftStore';
 import { insertOffice } from '../../tests/support/offices';
 import { authorityClient, getRelativeDate, insertPerson, insertTicket } from '../../tests/support/records';
 import { readAsyncStorage, renderApp, restartApp, setOnline, setServerFault } from '../../tests/support/renderApp';
-import { listRequests } from '../../tests/support/ticketRequests';
+import { fileObjection, listRequests } from '../../tests/support/ticketRequests';
 import { enterText, pressButton, pressOption, submitMemberForm } from '../../tests/support/userActions';
 
 const STATEMENT = 'A tree hid the sign.';
 const DRIVER_ID = 'F131104093';
 
 let member;
+let ticket;
 let path;
 
 async function openForm(actionName, ticketFields) {
   member = await insertPerson();
-  path = `tickets/${(await insertTicket(member, ticketFields)).ticketNo}`;
+  ticket = await insertTicket(member, ticketFields);
+  path = `tickets/${ticket.ticketNo}`;
   const device = await renderApp({ member, path });
   await pressButton(actionName);
   return device;
@@ -33,6 +36,8 @@ async function fillTransfer() {
   await enterText('Why they had the vehicle', 'I lent it to him.');
   return device;
 }
+
+const getObjectionDraft = () => findDraft(getDraftKey(ticket.ticketNo, 'objection'));
 
 async function addPhoto() {
   await pressButton('Camera');
@@ -86,6 +91,16 @@ describe('an objection', () => {
     await pressButton('Review and send');
 
     expect(await screen.findByRole('button', { name: 'Connect to send' })).toBeDisabled();
+  });
+
+  it('keeps an edit that was made after an earlier version reached the office', async () => {
+    await fillObjection();
+    const { id } = await fileObjection(ticket, { id: getObjectionDraft().id, statement: 'An earlier version.' });
+
+    await sendForm();
+
+    expect(await screen.findByText(/^Your earlier version reached the office/)).toBeOnTheScreen();
+    expect(getObjectionDraft().id).not.toBe(id);
   });
 
   it('is filed once when the reply is lost', async () => {
@@ -153,6 +168,19 @@ describe('a photo', () => {
     await pressButton(/^Photo 1 didn't upload/);
 
     expect(await screen.findByRole('button', { name: 'Review and send' })).toBeEnabled();
+  });
+
+  it('is uploaded again when the server no longer offers it', async () => {
+    await fillObjection();
+    await addPhoto();
+    await screen.findByRole('button', { name: 'Review and send' });
+    await fileObjection(await insertTicket(member), { attachmentIds: [getObjectionDraft().photos[0].attachmentId] });
+    await sendForm();
+    await screen.findByText(/^Your photos had expired/);
+
+    await pressButton('Send to the office');
+
+    expect(await screen.findByText('Request sent')).toBeOnTheScreen();
   });
 
   it('leads to Settings when the camera is blocked', async () => {
@@ -232,7 +260,7 @@ describe('the draft', () => {
 
     await waitFor(async () => expect(await readAsyncStorage()).not.toContain('I lent it'));
     expect(device.photoStorage.countPhotos()).toBe(0);
-    expect(device.tokenStorage.getItem('luban.driverId')).not.toContain(DRIVER_ID);
+    expect(await device.tokenStorage.getItem('luban.driverId')).toBeNull();
   });
 });
 

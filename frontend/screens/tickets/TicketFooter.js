@@ -31,7 +31,9 @@ export function TicketFooter({ ticket, query }) {
               className="grow"
             />
           )}
-          {isPayable(ticket) && <PayButton bills={[ticket]} query={query} className="min-w-40 flex-[6]" />}
+          {isPayable(ticket) && (
+            <PayButton bills={[ticket]} query={query} labelKey="tickets.detail.pay" className="min-w-40 flex-[6]" />
+          )}
         </View>
       </Footer>
     );

@@ -19,7 +19,7 @@ function getDisabledLabelKey({ isOnline, isLive, billCount }) {
 }
 
 /** Starts a payment for `bills`, or says why it cannot. `query` is where the bills came from. */
-export function PayButton({ bills, query, className }) {
+export function PayButton({ bills, query, labelKey, className }) {
   const { t, describeError } = useLocale();
   const isOnline = useIsOnline();
   const isLive = useIsLive(query);
@@ -44,7 +44,8 @@ export function PayButton({ bills, query, className }) {
     );
   }
 
-  const label = t(bills.every(isTicket) ? 'bills.payTickets' : 'bills.payBills', {
+  const defaultLabelKey = bills.every(isTicket) ? 'bills.payTickets' : 'bills.payBills';
+  const label = t(labelKey ?? defaultLabelKey, {
     billCount: bills.length,
     amount: formatMoney(sumBalances(bills)),
   });
