@@ -8,6 +8,8 @@ import {
 } from '../../frontend/tests/support/records';
 import { test } from '../support/fixtures';
 
+// The printable area of an A4 page, in CSS pixels.
+const A4_VIEWPORT = { width: 714, height: 1043 };
 const TICKET_STATES = {
   'ticket-refunded': 'A05D2K117',
   'ticket-two-receipts': 'C21H8M409',
@@ -76,7 +78,21 @@ test('the statement and its receipts', async ({ app, page }) => {
   await captureReceipt('receipt-wrong-amount', /NT\$160/);
 });
 
-test('a payment that cannot go on', async ({ app, page }) => {
+test('the shared documents', async ({ app, page }) => {
+  async function captureDocument(name, buttonKey) {
+    const [documentPage] = await Promise.all([page.waitForEvent('popup'), app.pressButton(buttonKey)]);
+    await documentPage.setViewportSize(A4_VIEWPORT);
+    await documentPage.screenshot({ path: `screenshots/${name}.${app.locale}.png`, scale: 'css' });
+  }
+
+  await app.signIn('payer');
+  await app.openPath('statement');
+  await captureDocument('statement-document', 'payment.statement.share.pdf');
+  await page.getByRole('button', { name: /NT\$2,200/ }).click();
+  await captureDocument('receipt-document', 'payment.receipt.share');
+});
+
+test('a payment without a page, and an outdated one', async ({ app, page }) => {
   const person = await insertPerson();
   const ticket = await insertTicket(person);
   const payment = await openPayment(person, [ticket, await insertFuelFee(person)]);
@@ -92,6 +108,12 @@ test('a payment that cannot go on', async ({ app, page }) => {
   await insertTicket(person, { ...ticket, voidedAt: getRelativeDate(0) });
   await app.waitForText('payment.outdated.payable');
   await app.captureScreen('payment-outdated');
+});
+
+test('Home with a ticket that needs a visit', async ({ app }) => {
+  await app.signIn('yijun', { asGuest: true });
+  await app.waitForText('home.summary.counterAmount', { amount: 'NT$2,700' });
+  await app.captureScreen('home-counter-amount');
 });
 
 test('Home for a foreign resident without tickets', async ({ app }) => {

@@ -3,13 +3,13 @@ import { createPushGateway } from '../device/pushGateway';
 import { fakeBackgroundTask } from './fakes/fakeBackgroundTask';
 import { fakeBrightness } from './fakes/fakeBrightness';
 import { fakeCalendar } from './fakes/fakeCalendar';
+import { fakeFileSharer } from './fakes/fakeFileSharer';
 import { fakeFileStorage } from './fakes/fakeFileStorage';
 import { fakeHardware } from './fakes/fakeHardware';
 import { fakeLocation } from './fakes/fakeLocation';
 import { fakeNetwork } from './fakes/fakeNetwork';
 import { fakeNotifications } from './fakes/fakeNotifications';
 import { fakePaymentBrowser } from './fakes/fakePaymentBrowser';
-import { fakePdfSharer } from './fakes/fakePdfSharer';
 import { createFakePhotoStorage } from './fakes/fakePhotoStorage';
 import { fakeScreenLock } from './fakes/fakeScreenLock';
 import { fakeTokenStorage } from './fakes/fakeTokenStorage';
@@ -34,7 +34,7 @@ export function createBrowserDevice() {
     map: fakeMap,
     network: fakeNetwork,
     paymentBrowser: fakePaymentBrowser,
-    pdfSharer: fakePdfSharer,
+    fileSharer: fakeFileSharer,
     // Its libraries work in a browser, where both pickers open the file dialog.
     photoPicker,
     photoStorage: createFakePhotoStorage(window.localStorage),

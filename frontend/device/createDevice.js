@@ -2,6 +2,7 @@ import { backgroundTask } from './backgroundTask';
 import { brightness } from './brightness';
 import { calendar } from './calendar';
 import { createCrashReporter } from './crashReporter';
+import { fileSharer } from './fileSharer';
 import { fileStorage } from './fileStorage';
 import { haptics } from './haptics';
 import { hardware } from './hardware';
@@ -10,7 +11,6 @@ import { map } from './map';
 import { network } from './network';
 import { notifications } from './notifications';
 import { paymentBrowser } from './paymentBrowser';
-import { pdfSharer } from './pdfSharer';
 import { photoPicker } from './photoPicker';
 import { photoStorage } from './photoStorage';
 import { createPushGateway } from './pushGateway';
@@ -35,7 +35,7 @@ export function createDevice({ sentryDsn }) {
     network,
     notifications,
     paymentBrowser,
-    pdfSharer,
+    fileSharer,
     photoPicker,
     photoStorage,
     pushGateway: createPushGateway({ notifications, backgroundTask, backgroundTokenStorage }),

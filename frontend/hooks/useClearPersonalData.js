@@ -8,7 +8,7 @@ import { useForgetDevice } from './useRememberedDevices';
 
 /** Returns the one function that erases everything the phone holds about a person. */
 export function useClearPersonalData() {
-  const { notifications, pdfSharer, photoStorage, tokenStorage } = useDevice();
+  const { notifications, fileSharer, photoStorage, tokenStorage } = useDevice();
   const forgetDevice = useForgetDevice();
 
   return async function clearPersonalData(keptStores = []) {
@@ -18,7 +18,7 @@ export function useClearPersonalData() {
       forgetDevice(),
       removePersonalQueries(),
       resetStores(personalStores.filter((store) => !keptStores.includes(store))),
-      pdfSharer.deletePdfs(),
+      fileSharer.deleteFiles(),
       photoStorage.deleteAllPhotos(),
       clearDriverId(tokenStorage),
       notifications.clearNotifications(),

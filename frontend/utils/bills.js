@@ -25,8 +25,8 @@ export function listReceipts({ receipts, status, paymentId, receiptNo, paidAt })
 /** @param {{ balance: number }[]} bills */
 export const sumBalances = (bills) => bills.reduce((total, bill) => total + bill.balance, 0);
 
-/** @param {Bill} bill The headline figure: what is left to pay, or the full amount once it is paid. */
-export const getDisplayAmount = (bill) => (bill.status === 'paid' ? bill.amount : bill.balance);
+/** @param {Bill} bill The headline figure: what is left to pay, or the full amount once nothing is. */
+export const getDisplayAmount = (bill) => (bill.balance > 0 ? bill.balance : bill.amount);
 
 /**
  * @param {Bill[]} bills

@@ -19,15 +19,18 @@ import { PaymentItemRow } from './PaymentItemRow';
 export function ReceiptList({ query, icon, title, ...listProps }) {
   const { t } = useLocale();
   const payment = query.data;
+  const groups = groupItemsByPlate(payment?.items ?? []);
   return (
     <QueryList
       query={query}
-      items={payment && groupItemsByPlate(payment.items)}
+      items={groups}
       errorTitle={t('payment.receipt.loadError')}
       header={payment && <ReceiptHeader payment={payment} icon={icon} title={title} />}
       initialNumToRender={2}
       keyExtractor={({ plate }) => `plate:${plate}`}
-      renderItem={({ item: group }) => <PlateCard {...group} />}
+      renderItem={({ item: group }) => (
+        <PlateCard {...group} hasSubtotal={groups.length > 1 && group.items.length > 1} />
+      )}
       {...listProps}
     />
   );
@@ -57,14 +60,14 @@ function ReceiptHeader({ payment, icon, title }) {
   );
 }
 
-function PlateCard({ plate, items }) {
+function PlateCard({ plate, items, hasSubtotal }) {
   const localizer = useLocale();
   return (
     <Card className="gap-3.5">
       {Boolean(plate) && (
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <Plate plate={plate} />
-          {items.length > 1 && (
+          {hasSubtotal && (
             <Text variant="small" color="muted" isTabular>
               {localizer.t('payment.receipt.subtotal', { amount: formatMoney(sumAmounts(items)) })}
             </Text>

@@ -11,10 +11,10 @@ export function ShareReceiptButton({ payment, variant }) {
   const localizer = useLocale();
   const { t } = localizer;
   const session = useSession();
-  const { pdfSharer } = useDevice();
+  const { fileSharer } = useDevice();
   const shareReceipt = useMutation({
     mutationFn: () =>
-      pdfSharer.sharePdf({
+      fileSharer.sharePdf({
         html: renderReceiptHtml(payment, session, localizer),
         fileName: `Luban-${getReceiptNo(payment).replace(/[^\w-]/g, '_')}.pdf`,
       }),

@@ -1,5 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { i18n } from '../../locales/i18n';
+import { api } from '../../services/api';
 import * as paymentService from '../../services/paymentService';
+import { hideToast } from '../../stores/toastStore';
 import { setPaymentOutcome, submitPaymentPage } from '../../tests/support/paymentPage';
 import { openPayment, payBills } from '../../tests/support/payments';
 import { getRelativeDate, insertFuelFee, insertPerson, insertTicket } from '../../tests/support/records';
@@ -127,7 +130,7 @@ describe('a succeeded payment', () => {
     await pressButton('Share receipt');
 
     await waitFor(() =>
-      expect(device.pdfSharer.sharePdf).toHaveBeenCalledWith({
+      expect(device.fileSharer.sharePdf).toHaveBeenCalledWith({
         fileName: expect.stringMatching(/^Luban-R\d+\.pdf$/),
         html: expect.stringContaining('Parking &lt;b&gt;here&lt;/b&gt;'),
       }),
@@ -164,6 +167,16 @@ describe('a page that was closed without an outcome', () => {
     await pressButton('Cancel payment');
 
     expect(await screen.findByText('Payment cancelled')).toBeOnTheScreen();
+  });
+
+  it('keeps no error on screen after a cancellation has failed', async () => {
+    jest.spyOn(api, 'post').mockRejectedValueOnce({ code: 'gateway_unavailable' });
+    await pressButton('Cancel payment');
+    await screen.findByText(i18n.t('errors.gateway_unavailable'));
+
+    await act(hideToast);
+
+    await waitFor(() => expect(screen.queryByText(i18n.t('errors.gateway_unavailable'))).not.toBeOnTheScreen());
   });
 
   it('shows a late success with no user action', async () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { invalidatePersonalQueries } from '../../services/queryClient';
 import { payBills } from '../../tests/support/payments';
 import { getRelativeDate, insertFuelFee, insertPerson, insertTicket } from '../../tests/support/records';
 import { renderApp } from '../../tests/support/renderApp';
@@ -28,6 +29,16 @@ it('leads a receipt with its number, payer and total, and then has its items by 
     'BKR-2368',
     `2 Jul 2026 · ${ticket.ticketNo}`,
   ]);
+});
+
+it('adds a payment from another phone to the history as soon as the unpaid list has refetched', async () => {
+  await renderApp({ guest, path: 'tickets?tab=paid' });
+  await screen.findByText('No payments yet');
+  await payBills(guest, [ticket]);
+
+  await act(() => invalidatePersonalQueries('bills', 'ticket', 'unpaid'));
+
+  expect(await screen.findByRole('button', { name: /NT\$900, Paid/ })).toBeOnTheScreen();
 });
 
 describe('a ticket that is raised to 1,400 after its payment', () => {

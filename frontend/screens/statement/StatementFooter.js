@@ -16,14 +16,14 @@ export function StatementFooter({ range }) {
   const { t } = localizer;
   const session = useSession();
   const isOnline = useIsOnline();
-  const { pdfSharer } = useDevice();
+  const { fileSharer } = useDevice();
 
   async function shareFile(format) {
     const statement = { payments: await fetchAllPayments(range), range, session };
     const fileName = getStatementFileName(range, format);
     return format === 'pdf'
-      ? pdfSharer.sharePdf({ html: renderStatementHtml(statement, localizer), fileName })
-      : pdfSharer.shareCsv({ text: renderStatementCsv(statement, localizer), fileName });
+      ? fileSharer.sharePdf({ html: renderStatementHtml(statement, localizer), fileName })
+      : fileSharer.shareCsv({ text: renderStatementCsv(statement, localizer), fileName });
   }
 
   const shareStatement = useMutation({

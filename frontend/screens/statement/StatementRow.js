@@ -6,6 +6,7 @@ import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { formatMoney, joinDetails, joinLabels } from '../../utils/formatters';
 import { listCharges, sumAmounts, sumRefunds } from '../../utils/payments';
+import { AmountHeading } from '../shared/bills/AmountHeading';
 import { getRefundStatus } from '../shared/bills/describeRefund';
 import { getChargeTitle } from './describeStatement';
 
@@ -28,15 +29,8 @@ export function StatementRow({ payment }) {
       onPress={() => openScreen('Receipt', { paymentId: payment.id })}
       className="active:opacity-70"
     >
-      <Card className="gap-0.5">
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text weight="bold" className="min-w-[45%] flex-1">
-            {title}
-          </Text>
-          <Text variant="heading" isTabular>
-            {amount}
-          </Text>
-        </View>
+      <Card>
+        <AmountHeading title={title} amount={amount} />
         <Text variant="small" color="muted">
           {joinDetails(date, payment.receiptNo)}
         </Text>

@@ -21,16 +21,15 @@ async function shareStatement(buttonName, shareFile) {
 }
 
 async function shareCsvRows() {
-  const { pdfSharer } = await renderApp({ guest, path: 'statement' });
-  pdfSharer.shareCsv = jest.fn();
-  const { text } = await shareStatement('Share CSV', pdfSharer.shareCsv);
+  const { fileSharer } = await renderApp({ guest, path: 'statement' });
+  const { text } = await shareStatement('Share CSV', fileSharer.shareCsv);
   return parseCsv(text, { header: true, skipEmptyLines: true }).data;
 }
 
 it('opens a receipt from the history', async () => {
   await renderApp({ guest, path: 'tickets?tab=paid' });
 
-  await pressButton(/^Receipts and statement/);
+  await pressButton(/^Statement/);
   await pressButton(/^=1\+1 <b>, NT\$900, \d/);
 
   expect(await screen.findByText('0012345678')).toBeOnTheScreen();
@@ -64,12 +63,12 @@ it('shares the payments beyond the first page', async () => {
 });
 
 it('shares a PDF of the chosen dates, in which text stays text', async () => {
-  const { pdfSharer } = await renderApp({ guest, path: 'statement' });
+  const { fileSharer } = await renderApp({ guest, path: 'statement' });
   await pressButton('Choose dates');
   await enterText('From', '115/07/01');
   await pressButton('Show payments');
 
-  expect(await shareStatement('Share PDF', pdfSharer.sharePdf)).toEqual({
+  expect(await shareStatement('Share PDF', fileSharer.sharePdf)).toEqual({
     fileName: `Luban-statement-2026-07-01_${getRelativeDate(0)}.pdf`,
     html: expect.stringContaining('=1+1 &lt;b&gt;'),
   });
@@ -85,7 +84,7 @@ it('has nothing to share for a period without payments', async () => {
 });
 
 it.each([
-  ['2026/02/30', 'Enter a date such as 2026 / 07 / 01'],
+  ['2026/02/30', 'Enter a date such as 2026/07/01'],
   ['2999/01/01', 'The end date is before the start date'],
 ])('rejects the start date %s', async (fromText, expectedMessage) => {
   await renderApp({ guest, path: 'statement' });
@@ -98,12 +97,12 @@ it.each([
 });
 
 it('shares nothing if the payments cannot be fetched', async () => {
-  const { pdfSharer } = await renderApp({ guest, path: 'statement' });
+  const { fileSharer } = await renderApp({ guest, path: 'statement' });
   await screen.findByRole('button', { name: 'Share PDF' });
   await setServerFault({ mode: 'fail' });
 
   await pressButton('Share PDF');
 
   expect(await screen.findByText(/couldn't share the statement/)).toBeOnTheScreen();
-  expect(pdfSharer.sharePdf).not.toHaveBeenCalled();
+  expect(fileSharer.sharePdf).not.toHaveBeenCalled();
 });

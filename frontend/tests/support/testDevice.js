@@ -41,7 +41,7 @@ export function createTestDevice() {
     network: { subscribe: jest.fn(() => () => {}) },
     notifications: createTestNotifications(),
     paymentBrowser: { returnUrl: 'luban://payment', openPage: jest.fn() },
-    pdfSharer: { sharePdf: jest.fn(), deletePdfs: jest.fn() },
+    fileSharer: { sharePdf: jest.fn(), shareCsv: jest.fn(), deleteFiles: jest.fn() },
     photoPicker: createTestPhotoPicker(),
     photoStorage: createTestPhotoStorage(),
     pushGateway: createTestPushGateway(),

@@ -5,6 +5,7 @@ import { Text } from '../../../components/Text';
 import { useLocale } from '../../../locales/useLocale';
 import { getDisplayAmount } from '../../../utils/bills';
 import { formatMoney, joinLabels, spellOut } from '../../../utils/formatters';
+import { AmountHeading } from './AmountHeading';
 import { getBillDetails, getBillStatus, getBillTitle } from './describeBill';
 import { useBillNotes } from './useBillNotes';
 
@@ -48,14 +49,7 @@ export function BillCard({
         onPress={() => onPress(bill)}
         className={`flex-1 py-3.5 pr-3.5 active:opacity-70 ${leading ? 'pl-0' : 'pl-3.5'}`}
       >
-        <View className="mb-0.5 flex-row flex-wrap justify-between gap-x-3">
-          <Text weight="bold" numberOfLines={3} className="min-w-[45%] flex-1">
-            {title}
-          </Text>
-          <Text variant="heading" isTabular>
-            {amount}
-          </Text>
-        </View>
+        <AmountHeading title={title} amount={amount} />
         {getBillDetails(bill, localizer).map((line) => (
           <Text key={line} variant="small" color="muted">
             {line}

@@ -37,7 +37,6 @@ function ReceiptRow({ paymentId, receiptNo, paidAt, amount }) {
   );
   return (
     <ListRow
-      icon={paymentId ? 'receipt-outline' : 'storefront-outline'}
       title={title}
       subtitle={joinDetails(formatDate(paidAt), receiptNo)}
       label={joinLabels(

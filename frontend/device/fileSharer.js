@@ -7,7 +7,7 @@ const A4_SIZE = { width: 595, height: 842 };
 // expo-print writes its own copy here too, so deleting the directory removes both.
 const getOutputDirectory = () => new Directory(Paths.cache, 'Print');
 
-function deletePdfs() {
+function deleteFiles() {
   const outputDirectory = getOutputDirectory();
   if (outputDirectory.exists) {
     outputDirectory.delete();
@@ -16,7 +16,7 @@ function deletePdfs() {
 
 /** The file outlives the call, because on Android the receiving app reads it after the share sheet has closed. */
 async function shareFile({ fileName, content, encoding }, shareOptions) {
-  deletePdfs();
+  deleteFiles();
   const outputFile = new File(getOutputDirectory(), fileName);
   outputFile.create({ intermediates: true });
   await outputFile.write(content, { encoding });
@@ -39,4 +39,4 @@ function shareCsv({ text, fileName }) {
   );
 }
 
-export const pdfSharer = { sharePdf, shareCsv, deletePdfs };
+export const fileSharer = { sharePdf, shareCsv, deleteFiles };

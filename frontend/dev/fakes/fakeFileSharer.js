@@ -1,5 +1,5 @@
 /** Opens the browser's print dialog, which can save a PDF, or downloads a CSV. */
-export const fakePdfSharer = {
+export const fakeFileSharer = {
   async sharePdf({ html }) {
     const printWindow = window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
     printWindow.addEventListener('load', () => printWindow.print());
@@ -8,5 +8,5 @@ export const fakePdfSharer = {
     const href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
   },
-  deletePdfs: () => {},
+  deleteFiles: () => {},
 };
