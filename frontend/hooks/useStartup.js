@@ -8,7 +8,10 @@ import { persistQueries } from '../services/queryClient';
 import { hydrateStores } from '../stores';
 import { persistSessionChanges, restoreSession } from '../stores/sessionStore';
 
-/** iOS launches the app for its background task while the phone is locked, when the session cannot be read. */
+/**
+ * iOS launches the app for its background task while the phone is locked, when the session cannot be read. Loading the
+ * stores then would also cancel the task's own loading of them.
+ */
 function waitUntilForeground() {
   return new Promise((resolve) => {
     if (AppState.currentState !== 'background') {
@@ -37,11 +40,12 @@ export function useStartup({ apiUrl, device }) {
       focusManager.setFocused(appState !== 'background'),
     );
 
+    const foregroundReached = waitUntilForeground();
     // An unreadable store starts the app signed out or with an empty cache, instead of leaving it on the splash screen.
     Promise.allSettled([
       queriesRestored,
-      hydrateStores(),
-      waitUntilForeground().then(() => restoreSession(device.tokenStorage)),
+      foregroundReached.then(hydrateStores),
+      foregroundReached.then(() => restoreSession(device.tokenStorage)),
       loadAsync(Ionicons.font),
     ]).then(() => setIsReady(true));
 

@@ -9,8 +9,9 @@ import { clock } from '../support/clock.js';
 import { createDevice, createSessionClient, pollUpdates } from '../support/devices.js';
 import { insertMessage } from '../support/members.js';
 import { RESIDENT_ID } from '../support/people.js';
+import { runScript, writeTemporaryFile } from '../support/processes.js';
 import { storeRecords } from '../support/records.js';
-import { database, services } from '../support/testApp.js';
+import { config, database, services } from '../support/testApp.js';
 import { insertVehicle } from '../support/vehicles.js';
 
 const PAID_AT = '2026-07-14T02:00:00.000Z';
@@ -48,6 +49,18 @@ describe('the ticket marker', () => {
     await updateTicket(ticket, { ownerRef });
 
     expect((await getUpdates(device)).ticketMarker).not.toBeNull();
+  });
+
+  it('stays through an import with --no-notify', async () => {
+    const { device, ownerRef } = await createRememberedClient(createGuestClient);
+    const filePath = writeTemporaryFile('tickets.json', JSON.stringify([buildTicket({ ownerRef })]));
+
+    await runScript('src/commands/import.js', {
+      args: ['tickets', filePath, '--no-notify'],
+      environment: { DATABASE_URL: config.databaseUrl, NATIONAL_ID_HMAC_KEY: config.nationalIdHmacKey },
+    });
+
+    expect(await getUpdates(device)).toMatchObject({ ticketMarker: null, upcomingDates: [{ type: 'ticket_due' }] });
   });
 
   it('stays when a ticket is corrected', async () => {

@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { isInBatch } from '../../db/batchLoader.js';
 import { devices, people, preferences, ticketMarkers } from '../../db/schema/index.js';
+import { buildTaipeiDate } from '../bills/billAccounts.js';
 import { deriveBillState } from '../bills/billState.js';
 import { FUEL_FEE, TICKET } from '../bills/billTypes.js';
 import { isValidDeviceOfPerson } from './deviceValidity.js';
@@ -26,7 +27,7 @@ const DATES_BY_TYPE = {
     select next_inspection::text from vehicles
     where ${isNational} and owner_ref = ${devices.userRef} and voided_at is null)`,
   appointment: sql`array(
-    select (slot_start at time zone 'Asia/Taipei')::date::text
+    select ${buildTaipeiDate(sql`slot_start`)}::text
     from appointments join slots on slots.id = appointments.slot_id
     where ${isNational} and owner_ref = ${devices.userRef} and status = 'booked'
       and slot_start > ${sql.placeholder('now')} and (${isMember} or appointments.type <> 'inspection'))`,
