@@ -1,7 +1,8 @@
 # Each row becomes a topic. A pair of numbers is a range.
-#   fine        In NT$, or by kind of vehicle.
-#   points      For an on-the-spot ticket. Absent where it depends on the case, or where a suspension replaces it.
-#   suspension  Months without the licence or the plates, or "revoked".
+#   fine          In NT$, or by kind of vehicle.
+#   points        For an on-the-spot ticket. Absent where it depends on the case, or where a suspension replaces it.
+#   suspension    Months without the licence or the plates, or "revoked".
+#   isReportable  Whether Article 7-1 of the Penalty Act lets the public report every case of it.
 
 # Speed
 
@@ -19,7 +20,7 @@
   examples: |
     一般道路超速罰單多少錢, 超速 20 公里罰多少, 超速 30 公里, how many points for speeding,
     fine for speeding by 20 km/h, 超速記幾點, penalty for going over the speed limit, will I get points for speeding,
-    how much is a speeding ticket, 超速的罰則, 被測速照相拍到要罰多少
+    how much is a speeding ticket, 超速的罰則, 被測速照相拍到要罰多少, 騎車超速被抓會怎樣, I got caught speeding
 
 - id: freeway-speeding
   name:
@@ -28,7 +29,7 @@
   fine: [3000, 6000]
   points: 2
   source: { penaltyAct: [33] }
-  examples: 高速公路超速罰單多少錢
+  examples: 高速公路超速罰單多少錢, speeding on the highway
 
 - id: extreme-speeding
   name:
@@ -73,7 +74,8 @@
     en: street racing
   fine: [30000, 90000]
   suspension: { licence: revoked, plates: 6 }
-  source: { penaltyAct: [43] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 43] }
   examples: 飆車, 尬車
 
 # Signals and signs
@@ -84,10 +86,11 @@
     en: running a red light
   fine: [1800, 5400]
   points: 3
-  source: { penaltyAct: [53] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 53] }
   examples: |
     機車闖紅燈罰單多少錢, 闖紅燈記幾點, I ran a red light, how many points for a red light, 闖紅燈會怎樣,
-    闖紅燈被檢舉罰多少
+    闖紅燈被檢舉罰多少, 闖紅燈可以檢舉嗎, 不小心闖紅燈被拍要罰多少, penalty for running a red light on a scooter
 
 - id: right-on-red
   name:
@@ -95,11 +98,12 @@
     en: turning right on red
   fine: [600, 1800]
   points: 1
-  source: { penaltyAct: [53] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 53] }
   note:
     zh: 紅燈時，只有右轉箭頭綠燈亮起才能右轉。
     en: At a red light you may turn right only on a green arrow.
-  examples: 紅燈可以右轉嗎, can I turn right at a red light
+  examples: 紅燈可以右轉嗎, can I turn right at a red light, 紅燈右轉會被開單嗎, is right on red legal
 
 - id: left-on-red
   name:
@@ -107,7 +111,8 @@
     en: turning left or making a U-turn on red
   fine: [1800, 5400]
   points: 3
-  source: { penaltyAct: [53], markingRules: [206] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 53], markingRules: [206] }
   note:
     zh: 這算闖紅燈。
     en: It counts as running the light.
@@ -119,12 +124,15 @@
     en: stopping past the stop line at a red light
   fine: [900, 1800]
   points: 0
-  source: { penaltyAct: [60], penaltyStandards: [12], markingRules: [170] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 60], penaltyStandards: [12], markingRules: [170] }
   note:
     zh: 變燈時煞不住，只有車頭超線而前輪沒過，可以只勸導。繼續進入路口則可能算闖紅燈。
     en: If the light was changing and your front wheels are still behind the line, it can be a warning. Going on into
       the junction can count as running the light.
-  examples: 紅燈越線, 等紅燈壓到停止線算闖紅燈嗎, 等紅燈停在斑馬線上
+  examples: |
+    紅燈越線, 等紅燈壓到停止線算闖紅燈嗎, 等紅燈停在斑馬線上, 機車等紅燈超過停止線,
+    stopped over the line at a red light
 
 - id: scooter-box
   name:
@@ -132,7 +140,8 @@
     en: stopping a car in the scooter waiting box
   fine: [900, 1800]
   points: 0
-  source: { penaltyAct: [60], markingRules: [174-2] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 60], markingRules: [174-2] }
   note:
     zh: 大型重機也不能停在停等區。
     en: Large motorcycles may not wait there either.
@@ -144,7 +153,8 @@
     en: disobeying a sign, marking or signal
   fine: [900, 1800]
   points: 0
-  source: { penaltyAct: [60] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 60] }
   note:
     zh: 闖紅燈、違規轉彎等另有規定的行為，依各自的條文處罰。
     en: Offences with an article of their own, such as running a red light, are fined under that one.
@@ -155,7 +165,8 @@
     zh: 跨越槽化線
     en: driving over chevron markings
   fine: [900, 1800]
-  source: { penaltyAct: [33, 60], markingRules: [171] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 33, 60], markingRules: [171] }
   note:
     zh: 在高速或快速公路是 NT$3,000 到 6,000。
     en: On a freeway or expressway it is NT$3,000 to 6,000.
@@ -200,7 +211,8 @@
     en: running a railway crossing
   fine: [15000, 90000]
   suspension: { licence: 12 }
-  source: { penaltyAct: [54] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 54] }
   note:
     zh: 在平交道上停車、迴轉或超車也一樣。因此肇事會吊銷駕照。
     en: The same goes for stopping, turning or overtaking on one. If it causes a crash, the licence is revoked.
@@ -229,14 +241,16 @@
     en: skipping the two-stage left turn on a scooter
   fine: [600, 1800]
   points: 1
-  source: { penaltyAct: [48], safetyRules: [99], markingRules: [65] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 48], safetyRules: [99], markingRules: [65] }
   note:
     zh: 有兩段式左轉標誌，或內側車道禁行機車時要待轉：綠燈先直行到待轉區，等那個方向變綠燈再走。大型重機不用。
     en: It is required where a sign says so or the inner lane bans scooters. Ride straight to the waiting box on green,
       then go when that direction turns green. Large motorcycles turn like cars.
   examples: |
     沒待轉, 機車什麼時候要待轉, 機車可以直接左轉嗎, 兩段式左轉怎麼騎, 路口沒有待轉區要待轉嗎,
-    when must a scooter make a hook turn
+    when must a scooter make a hook turn, 兩段式左轉的規定, 哪些路口不用待轉, 重機要待轉嗎,
+    can a scooter turn left directly
 
 - id: not-yielding-when-turning
   name:
@@ -253,7 +267,8 @@
     en: going straight from a turn-only lane
   fine: [600, 1800]
   points: 1
-  source: { penaltyAct: [48] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 48] }
   examples: 左轉專用道直行, 占用右轉車道
 
 - id: illegal-u-turn
@@ -262,11 +277,12 @@
     en: an illegal U-turn
   fine: [600, 1800]
   points: 1
-  source: { penaltyAct: [49] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 49] }
   note:
     zh: 有禁止迴轉或禁止左轉標誌，以及雙黃線、雙白線的路段都不能迴轉。
     en: U-turns are banned where a sign bans them or left turns, and across double yellow or white lines.
-  examples: 雙黃線迴轉, 哪裡不能迴轉, 禁止左轉可以迴轉嗎
+  examples: 雙黃線迴轉, 哪裡不能迴轉, 禁止左轉可以迴轉嗎, can I make a U-turn over a double yellow line
 
 - id: turn-signal
   name:
@@ -274,13 +290,15 @@
     en: not using a turn signal
   fine: [1200, 3600]
   points: 1
-  source: { penaltyAct: [42], safetyRules: [102, 109] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 42], safetyRules: [102, 109] }
   note:
     zh: 起步、轉彎和變換車道都要打燈。轉彎要在路口前 30 公尺打，並打到動作完成。
     en: Signal when you pull out, turn or change lanes, from 30 m before a junction until you have finished.
   examples: |
     轉彎沒打方向燈, 變換車道未打方向燈, 方向燈要提前多少公尺打, 什麼時候要打方向燈, changing lanes without indicating,
-    方向燈的使用時機, 切換車道沒打燈, 方向燈怎麼打才對, 方向燈太早關, 迴轉沒打方向燈, 被檢舉沒打方向燈罰多少
+    方向燈的使用時機, 切換車道沒打燈, 方向燈怎麼打才對, 方向燈太早關, 迴轉沒打方向燈, 被檢舉沒打方向燈罰多少,
+    不打方向燈會被罰嗎, 沒打方向燈可以檢舉嗎, 起步要打方向燈嗎, forgot to signal a turn
 
 - id: double-white-line
   name:
@@ -288,11 +306,12 @@
     en: changing lanes across a double white line
   fine: [600, 1800]
   points: 1
-  source: { penaltyAct: [48], markingRules: [167] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 48], markingRules: [167] }
   note:
     zh: 在高速或快速公路是 NT$3,000 到 6,000。
     en: On a freeway or expressway it is NT$3,000 to 6,000.
-  examples: 壓雙白線, 違規變換車道, 隧道內變換車道
+  examples: 壓雙白線, 違規變換車道, 隧道內變換車道, 雙白線可以變換車道嗎
 
 - id: double-yellow-line
   name:
@@ -300,7 +319,8 @@
     en: crossing a double yellow line
   fine: [600, 1800]
   points: 1
-  source: { penaltyAct: [45], markingRules: [165] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 45], markingRules: [165] }
   examples: 壓到雙黃線, 雙黃線可以左轉嗎, 開到對向車道
 
 - id: wrong-way
@@ -313,7 +333,7 @@
   note:
     zh: 在高速或快速公路是 NT$6,000 到 36,000，並吊扣牌照 6 個月。
     en: On a freeway or expressway it is NT$6,000 to 36,000 and the plates for 6 months.
-  examples: 機車逆向, 單行道逆向, wrong way on a one-way street
+  examples: 機車逆向, 單行道逆向, wrong way on a one-way street, 騎車逆向被開單
 
 - id: sidewalk-driving
   name:
@@ -321,11 +341,12 @@
     en: riding or driving on the sidewalk
   fine: [600, 1800]
   points: 1
-  source: { penaltyAct: [45] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 45] }
   note:
     zh: 騎樓也是人行道。
     en: Covered arcades count as sidewalks.
-  examples: 機車騎上人行道, 騎車經過騎樓
+  examples: 機車騎上人行道, 騎車經過騎樓, can I ride a scooter on the sidewalk
 
 - id: scooter-banned-lane
   name:
@@ -333,11 +354,12 @@
     en: riding a scooter in a no-scooter lane
   fine: [600, 1800]
   points: 1
-  source: { penaltyAct: [45], safetyRules: [99] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 45], safetyRules: [99] }
   note:
     zh: 沒有標誌或標線時，機車要走最外側兩個車道。大型重機比照汽車。
     en: Without signs or markings, scooters keep to the two outer lanes. Large motorcycles follow the rules for cars.
-  examples: 機車可以騎內側車道嗎, 機車騎快車道
+  examples: 機車可以騎內側車道嗎, 機車騎快車道, 騎到禁行機車道, can scooters use the inner lane
 
 - id: lane-straddling
   name:
@@ -354,7 +376,8 @@
     en: driving in a cycle lane
   fine: [600, 1800]
   points: 1
-  source: { penaltyAct: [45] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 45] }
   examples: 機車騎自行車道
 
 - id: slow-lane
@@ -375,7 +398,8 @@
     en: using the wrong lane on a multi-lane road
   fine: [600, 1800]
   points: 1
-  source: { penaltyAct: [45] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 45] }
   examples: 大型車走內側車道, 未依規定車道行駛
 
 - id: right-of-way
@@ -396,7 +420,8 @@
     zh: 違規超車
     en: illegal overtaking
   fine: [1200, 2400]
-  source: { penaltyAct: [47], safetyRules: [101] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 47], safetyRules: [101] }
   note:
     zh: 超車要等前車允讓，打左方向燈，從左側保持半公尺以上通過。彎道、隧道、路口和禁止超車的路段不能超車。
     en: Wait for the vehicle ahead to let you by, signal, and pass on its left with half a metre to spare. Never
@@ -441,11 +466,14 @@
     en: not yielding to pedestrians
   fine: [1200, 6000]
   points: 3
-  source: { penaltyAct: [44] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 44] }
   note:
     zh: 行人正在過斑馬線或路口時，不論號誌都要停下來讓。
     en: Stop for anyone who is on a crossing or crossing at a junction, whatever the signal.
-  examples: 斑馬線沒停讓行人, 轉彎不讓行人, 行人闖紅燈也要禮讓嗎, didn't stop at a crosswalk, 禮讓行人的規定
+  examples: |
+    斑馬線沒停讓行人, 轉彎不讓行人, 行人闖紅燈也要禮讓嗎, didn't stop at a crosswalk, 禮讓行人的規定, 沒讓行人會記點嗎,
+    do I have to stop for pedestrians
 
 - id: injuring-pedestrian
   name:
@@ -465,11 +493,12 @@
     en: not giving way to an ambulance or fire engine
   fine: [6000, 30000]
   suspension: { licence: revoked, plates: 6 }
-  source: { penaltyAct: [45], safetyRules: [101] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 45], safetyRules: [101] }
   note:
     zh: 聽到警笛就要立刻靠邊或換道避讓，也不能跟在後面急駛。
     en: Move aside as soon as you hear the siren, and don't follow it at speed.
-  examples: 擋到救護車, 遇到救護車要怎麼讓, blocking an ambulance
+  examples: 擋到救護車, 遇到救護車要怎麼讓, blocking an ambulance, 聽到救護車不讓會怎樣
 
 - id: dangerous-driving
   name:
@@ -478,11 +507,12 @@
   fine: [6000, 36000]
   points: 3
   suspension: { plates: 6 }
-  source: { penaltyAct: [43] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 43] }
   note:
     zh: 因此肇事會吊銷駕照。
     en: If it causes a crash, the licence is revoked.
-  examples: 危險駕駛, 蛇行, 翹孤輪, reckless driving
+  examples: 危險駕駛, 蛇行, 翹孤輪, reckless driving, 危險駕駛會扣牌嗎
 
 - id: forcing-way
   name:
@@ -491,11 +521,12 @@
   fine: [6000, 36000]
   points: 3
   suspension: { plates: 6 }
-  source: { penaltyAct: [43] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 43] }
   note:
     zh: 因此肇事會吊銷駕照。
     en: If it causes a crash, the licence is revoked.
-  examples: 惡意逼車, 在車道中突然煞車擋車, road rage
+  examples: 惡意逼車, 在車道中突然煞車擋車, road rage, 被逼車怎麼辦, 逼車可以檢舉嗎
 
 - id: dooring
   name:
@@ -560,7 +591,8 @@
       costs more, and it can be a crime too.
   examples: |
     酒駕會怎麼罰, 酒駕初犯的罰則, 酒測超標會吊照嗎, 機車酒駕罰多少, 酒駕會扣牌嗎, how much is a DUI fine,
-    what happens if I am caught drunk driving, 酒駕的處罰規定, 酒後駕車違規怎麼罰, 喝酒開車被抓會怎樣, 酒駕吊扣駕照多久
+    what happens if I am caught drunk driving, 酒駕的處罰規定, 酒後駕車違規怎麼罰, 喝酒開車被抓會怎樣, 酒駕吊扣駕照多久,
+    酒駕第一次被抓, 酒駕罰鍰多少, 騎機車酒駕, drunk driving on a scooter
 
 - id: repeat-drink-driving
   name:
@@ -572,7 +604,7 @@
   note:
     zh: 第三次起，每次比上一次再加 NT$90,000。姓名和照片可能被公布。
     en: Each further one adds NT$90,000 to the last fine. Your name and photo can be published.
-  examples: 酒駕累犯, 酒駕再犯會公布姓名嗎, repeat DUI
+  examples: 酒駕累犯, 酒駕再犯會公布姓名嗎, repeat DUI, 第二次酒駕會吊銷駕照嗎
 
 - id: refusing-breath-test
   name:
@@ -596,7 +628,7 @@
     zh: 駕駛吐氣酒精達每公升 0.25 毫克時，滿 18 歲的乘客要受罰。滿 70 歲、心智障礙，以及計程車和客運的乘客除外。
     en: It applies to passengers from 18 when the driver has 0.25 mg per litre of breath or more. People from 70, those
       with a mental disability, and taxi and bus passengers are exempt.
-  examples: 酒駕同車乘客會被罰嗎, 酒駕連坐
+  examples: 酒駕同車乘客會被罰嗎, 酒駕連坐, is a drunk driver's passenger fined
 
 - id: drug-driving
   name:
@@ -637,7 +669,7 @@
       maximum, and each further one adds NT$12,000.
   examples: |
     沒駕照騎車會怎樣, 無照被抓, 只有機車駕照開汽車, 無照駕駛累犯, caught riding unlicensed, 無照駕駛的罰則,
-    沒有駕照可以騎車嗎, 無照駕駛多久不能考照
+    沒有駕照可以騎車嗎, 無照駕駛多久不能考照, 無照騎車被開單, 沒有駕照開車會被罰嗎, riding a scooter without a licence
 
 - id: underage-driving
   name:
@@ -650,7 +682,8 @@
     zh: 警察會通知家長，本人和家長可能都要上道安講習；未滿 14 歲則處罰家長。請到罰單上的應到案處所辦理。
     en: The police tell the parents, and both can be ordered to a road safety course. Under 14, the parents are fined.
       Settle it at the office named on the ticket.
-  examples: 未成年騎機車被抓怎麼處理, 小孩未滿 18 歲偷開車, my teenager was caught riding a scooter
+  examples: |
+    未成年騎機車被抓怎麼處理, 小孩未滿 18 歲偷開車, my teenager was caught riding a scooter, 未成年無照家長要上課嗎
 
 - id: driving-while-suspended
   name:
@@ -674,7 +707,7 @@
   note:
     zh: 車主已經盡力查證對方的駕照，可以免罰。
     en: An owner who took proper care to check the licence isn't fined.
-  examples: 無照駕駛車主會被罰嗎, 朋友沒駕照騎我的車
+  examples: 無照駕駛車主會被罰嗎, 朋友沒駕照騎我的車, my friend without a licence drove my car
 
 - id: lending-licence
   name:
@@ -695,7 +728,7 @@
     zh: 本國人的普通駕照自 2013 年 7 月起原則上不必定期換發，過了上面的日期仍有效。職業駕照、70 歲以上、外籍人士和曾被吊扣或吊銷的人，仍要按期換照。
     en: Since July 2013 a national's ordinary licence normally stays valid past its printed date. Professional drivers,
       those over 70, foreign residents and anyone once suspended or revoked must still renew.
-  examples: 駕照逾期騎車會被罰嗎, 駕照過期算無照嗎
+  examples: 駕照逾期騎車會被罰嗎, 駕照過期算無照嗎, my licence expired and I kept driving
 
 - id: wrong-licence-class
   name:
@@ -756,11 +789,12 @@
     en: driving on the shoulder
   fine: [3000, 6000]
   points: 2
-  source: { penaltyAct: [33] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 33] }
   note:
     zh: 只有標誌標示開放的路段和時段，才能走高速或快速公路的路肩。
     en: A freeway or expressway shoulder is open only where and when signs say so.
-  examples: 國道走路肩, 塞車可以開路肩嗎, using the freeway hard shoulder
+  examples: 國道走路肩, 塞車可以開路肩嗎, using the freeway hard shoulder, can I drive on the shoulder in a traffic jam
 
 - id: blocking-passing-lane
   name:
@@ -780,7 +814,8 @@
     en: an improper lane change on a freeway
   fine: [3000, 6000]
   points: 2
-  source: { penaltyAct: [33] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 33] }
   examples: 高速公路變換車道沒打方向燈, 國道任意切換車道, 交流道插隊
 
 - id: freeway-wrong-lane
@@ -789,7 +824,8 @@
     en: using the wrong lane on a freeway
   fine: [3000, 6000]
   points: 1
-  source: { penaltyAct: [33] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 33] }
   examples: 大貨車走國道內側車道
 
 - id: freeway-stopping
@@ -816,7 +852,8 @@
     zh: 機車騎上國道
     en: riding a motorcycle on a freeway
   fine: [3000, 6000]
-  source: { penaltyAct: [33, 92] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 33, 92] }
   note:
     zh: 550 cc 以上的大型重機，也只能走交通部公告開放的路段和時段。
     en: Even motorcycles of 550 cc or more may use only the sections and hours that the ministry has opened.
@@ -828,7 +865,8 @@
     en: throwing things from a vehicle on a freeway
   fine: [3000, 6000]
   points: 1
-  source: { penaltyAct: [33] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 33] }
   examples: 高速公路丟菸蒂
 
 - id: worn-tyres
@@ -848,13 +886,14 @@
     en: not wearing a helmet
   fine: 500
   points: 0
-  source: { penaltyAct: [31], safetyRules: [88] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 31], safetyRules: [88] }
   note:
     zh: 乘客沒戴也是罰騎士。安全帽要有商品檢驗標識並扣緊帽帶，沒扣好也算。
     en: The rider is fined for a passenger too. The helmet must carry the inspection mark and be fastened.
   examples: |
     騎機車一定要戴安全帽嗎, 後座乘客沒戴安全帽罰誰, 安全帽沒扣, 戴工地帽騎車, 安全帽有什麼規定, 半罩安全帽合法嗎,
-    不戴安全帽會怎樣
+    不戴安全帽會怎樣, 沒戴安全帽可以檢舉嗎, 載小孩沒戴安全帽, does my passenger need a helmet
 
 - id: seat-belt
   name:
@@ -869,7 +908,7 @@
       passengers need one on those roads. In a taxi or bus, a passenger who was told is fined instead.
   examples: |
     後座要繫安全帶嗎, 乘客沒繫安全帶罰誰, 搭計程車或客運要繫安全帶嗎, 國道沒繫安全帶,
-    do back seat passengers need a seat belt, 安全帶的規定, 搭遊覽車或公車要繫安全帶嗎
+    do back seat passengers need a seat belt, 安全帶的規定, 搭遊覽車或公車要繫安全帶嗎, 副駕沒繫安全帶
 
 - id: child-seat
   name:
@@ -901,7 +940,9 @@
   note:
     zh: 罰的是行駛中手持使用。汽車駕駛被當場舉發另記 1 點。
     en: The offence is holding it while on the road. A car driver who is stopped also gets 1 point.
-  examples: 騎車看手機被開單, 等紅燈可以滑手機嗎, 開車講電話, texting while driving, 駕駛使用手機的處罰
+  examples: |
+    騎車看手機被開單, 等紅燈可以滑手機嗎, 開車講電話, texting while driving, 駕駛使用手機的處罰,
+    can I use my phone at a red light
 
 - id: smoking
   name:
@@ -910,7 +951,7 @@
   fine: 1200
   points: 0
   source: { penaltyAct: [31-1] }
-  examples: 騎車抽菸, 開車可以抽菸嗎, smoking on a scooter
+  examples: 騎車抽菸, 開車可以抽菸嗎, smoking on a scooter, can I smoke while riding
 
 - id: scooter-load
   name:
@@ -923,7 +964,9 @@
     zh: 機車只能在後座載 1 人，不能側坐。載物不能高過肩膀，或超出把手 10 公分。
     en: A scooter takes one passenger, astride the rear seat. A load may not rise above your shoulders or pass the
       handlebars by over 10 cm.
-  examples: 機車三貼, 小孩站機車踏板, 機車可以載幾個人, 機車載貨的規定, three people on a scooter, 機車可以載小孩嗎
+  examples: |
+    機車三貼, 小孩站機車踏板, 機車可以載幾個人, 機車載貨的規定, three people on a scooter, 機車可以載小孩嗎,
+    can I carry two passengers on a scooter
 
 - id: too-many-passengers
   name:
@@ -943,7 +986,8 @@
     en: a falling or insecure load
   fine: [3000, 18000]
   points: 2
-  source: { penaltyAct: [30] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 30] }
   examples: 車上東西掉到路上, 貨物滲漏飛散
 
 - id: oversized-load
@@ -978,12 +1022,15 @@
     en: driving without headlights or misusing high beams
   fine: [1200, 3600]
   points: 1
-  source: { penaltyAct: [42], safetyRules: [109] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 42], safetyRules: [109] }
   note:
     zh: 夜間、隧道、雨霧中和有標誌的路段要開大燈，其餘的白天不必。會車或前方 100 公尺內有車要用近光燈，沒有雨霧不能開霧燈。
     en: Use headlights at night, in tunnels, in rain or fog and where signed. Otherwise they are optional by day. Dip
       them for oncoming traffic or a vehicle within 100 m ahead, and use fog lights only in rain or fog.
-  examples: 晚上忘記開大燈, 白天要開大燈嗎, 隧道沒開頭燈, 開遠光燈, 亂開霧燈
+  examples: |
+    晚上忘記開大燈, 白天要開大燈嗎, 隧道沒開頭燈, 開遠光燈, 亂開霧燈, 亂開遠光燈可以檢舉嗎,
+    driving at night without lights
 
 - id: horn
   name:
@@ -995,7 +1042,7 @@
   note:
     zh: 只有視線不良的急彎或坡頂、郊外超車和緊急時才能按，不能連按 3 次。
     en: Use it only at blind bends and crests, to overtake outside town, or in danger, and never three times in a row.
-  examples: 長按喇叭, 什麼時候可以按喇叭, honking
+  examples: 長按喇叭, 什麼時候可以按喇叭, honking, 按喇叭違法嗎
 
 - id: broken-equipment
   name:
@@ -1021,7 +1068,7 @@
     zh: 非原廠型式的排氣管要到監理站登記。被舉發後要在 15 天內檢驗，拖延會被吊扣牌照。噪音超標另由環保局處罰。
     en: Register a non-original exhaust at a vehicle office. Once ticketed you have 15 days to have it inspected, or the
       plates can be suspended. The environmental bureau fines excess noise separately.
-  examples: 機車改排氣管合法嗎, 改管, 改裝排氣管驗車會過嗎
+  examples: 機車改排氣管合法嗎, 改管, 改裝排氣管驗車會過嗎, 排氣管改裝要登記嗎, is an aftermarket exhaust legal
 
 - id: noisy-vehicle
   name:
@@ -1034,7 +1081,9 @@
   note:
     zh: 太吵的車可以向環保局或警察反映，環保局也用聲音照相取締。
     en: Report a loud vehicle to the environmental bureau or the police. The bureau also runs noise cameras.
-  examples: 排氣管太吵, 檢舉噪音車, 聲音照相, loud exhaust, 鄰居的機車很吵, 汽機車噪音擾人, 改裝排氣管怎麼檢舉
+  examples: |
+    排氣管太吵, 檢舉噪音車, 聲音照相, loud exhaust, 鄰居的機車很吵, 汽機車噪音擾人, 改裝排氣管怎麼檢舉,
+    改管噪音怎麼檢舉, 半夜改裝車很吵, how do I report a noisy scooter
 
 - id: major-modification
   name:
@@ -1132,7 +1181,9 @@
   note:
     zh: 車可能被拖吊。違規臨時停車是 NT$300 到 600，併排停車是 NT$1,800 到 3,000。
     en: The vehicle can be towed. An illegal brief stop costs NT$300 to 600, and double parking NT$1,800 to 3,000.
-  examples: 違停一張多少, 機車違停罰單多少錢, how much is a parking ticket, 違規停車的罰則
+  examples: |
+    違停一張多少, 機車違停罰單多少錢, how much is a parking ticket, 違規停車的罰則, 違停被開單要繳多少,
+    penalty for parking illegally
 
 - id: red-line
   name:
@@ -1147,7 +1198,8 @@
       stop costs NT$300 to 600.
   examples: |
     紅線可以停車嗎, 紅線臨停, 機車停紅線被開單, 車子壓到一點紅線, 紅線停車會被拖吊嗎, 紅線是什麼意思, 紅線內側可以停嗎,
-    what does a red line mean, 紅線停車罰多少, 紅線禁止停車的時間, 停紅線會被開單嗎
+    what does a red line mean, 紅線停車罰多少, 紅線禁止停車的時間, 停紅線會被開單嗎, 停紅線被拖吊,
+    can I stop on a red line
 
 - id: yellow-line
   name:
@@ -1188,7 +1240,7 @@
   note:
     zh: 把車停在已靠路邊停放的車輛外側就算。併排臨時停車是 NT$300 到 600。
     en: It means parking alongside a vehicle that is at the kerb. A brief stop there costs NT$300 to 600.
-  examples: 併排臨停, 怎樣算併排停車
+  examples: 併排臨停, 怎樣算併排停車, is double parking illegal
 
 - id: sidewalk-parking
   name:
@@ -1200,7 +1252,9 @@
     zh: 機車只能停在當地政府劃設或標示可停的地方。汽車停人行道或斑馬線，當場舉發另記 1 點。
     en: Scooters may park there only where the local government marks or signs it. A car on a sidewalk or crosswalk also
       gets 1 point if ticketed on the spot.
-  examples: 機車可以停騎樓嗎, 人行道停車, 自家騎樓停車, can I park my scooter on the sidewalk, 騎樓是私有地也不能停車嗎
+  examples: |
+    機車可以停騎樓嗎, 人行道停車, 自家騎樓停車, can I park my scooter on the sidewalk, 騎樓是私有地也不能停車嗎,
+    機車停人行道被開單, 汽車停騎樓
 
 - id: junction-parking
   name:
@@ -1213,7 +1267,7 @@
     zh: 就算沒畫紅線也不能停，巷口和轉角都算，車可能被拖吊。臨停罰 NT$300 到 600。
     en: It is banned even without a red line, at lane entrances too, and the vehicle can be towed. A brief stop costs
       NT$300 to 600.
-  examples: 轉角沒畫紅線可以停車嗎, 停巷口被開單, parking near a corner
+  examples: 轉角沒畫紅線可以停車嗎, 停巷口被開單, parking near a corner, 離路口多遠才能停車
 
 - id: bus-stop-parking
   name:
@@ -1254,14 +1308,15 @@
     en: misusing a disabled parking bay
   fine: 1200
   points: 0
-  source: { penaltyAct: [56], safetyRules: [112] }
+  isReportable: true
+  source: { penaltyAct: [7-1, 56], safetyRules: [112] }
   note:
     zh: 要掛身障專用車牌，或把專用停車位識別證放在明顯處，並由身障者本人駕駛或乘坐。識別證向縣市社會局申請。
     en: The vehicle needs disabled plates or a displayed permit, with the holder driving or on board. The city's social
       welfare bureau issues permits.
   examples: |
     停身障車格被開單, 有身障證明可以停身障車位嗎, 忘記放身障停車證, parking in a handicapped space, 身障車位誰可以停,
-    身障車位被占用
+    身障車位被占用, 沒載身障者可以停身障車位嗎
 
 - id: wrong-bay
   name:
@@ -1325,7 +1380,7 @@
     en: Anything that hinders traffic counts, and you can report it to the police.
   examples: |
     用花盆或三角錐占車位, 什麼算道路障礙, 路邊擺攤, reserving a parking space with cones, 停車格被東西占用, 檢舉路霸,
-    騎樓堆放雜物
+    騎樓堆放雜物, 騎樓被堵住可以檢舉嗎, 用東西佔停車位違法嗎, 在停車格擺攤
 
 # Bicycles, electric two-wheelers and pedestrians
 
@@ -1338,7 +1393,9 @@
   note:
     zh: 拒絕酒測罰 NT$24,000。
     en: Refusing the test costs NT$24,000.
-  examples: 喝酒騎腳踏車算酒駕嗎, 電動自行車酒駕, drunk cycling, 自行車酒駕有處罰嗎, 酒後騎 youbike
+  examples: |
+    喝酒騎腳踏車算酒駕嗎, 電動自行車酒駕, drunk cycling, 自行車酒駕有處罰嗎, 酒後騎 youbike,
+    can I ride a bicycle after drinking
 
 - id: cycling-offences
   name:
@@ -1409,4 +1466,5 @@
   note:
     zh: 100 公尺內有斑馬線、天橋或地下道，就要走那裡。
     en: Use a crossing, footbridge or underpass if there is one within 100 m.
-  examples: 行人闖紅燈, 過馬路不走斑馬線, pedestrian crossing on a red light, 行人不走行人穿越道會被罰嗎
+  examples: |
+    行人闖紅燈, 過馬路不走斑馬線, pedestrian crossing on a red light, 行人不走行人穿越道會被罰嗎, is jaywalking illegal

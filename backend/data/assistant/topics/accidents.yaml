@@ -9,7 +9,8 @@
       and photograph their positions, move them to the roadside and call the police.
   examples: |
     跟別人擦撞, 車禍有人受傷怎麼處理, 交通事故處理流程, 小擦撞要報警嗎, I had a car crash, 目擊車禍怎麼辦,
-    出車禍第一時間要做什麼, 發生交通事故要怎麼處理, 國道上發生車禍, 交通事故後要如何處理
+    出車禍第一時間要做什麼, 發生交通事故要怎麼處理, 國道上發生車禍, 交通事故後要如何處理, 車禍要先報警嗎,
+    騎車被撞怎麼辦, 撞到別人的車怎麼辦, I was hit by a car on my scooter
 
 - id: moving-after-accident
   source: { penaltyAct: [62] }
@@ -34,7 +35,8 @@
       life if serious or fatal, and is a crime.
   examples: |
     肇逃的罰則, 擦撞後不知情離開算肇逃嗎, 撞到停著的車就離開現場, penalty for leaving the scene of an accident,
-    what is the penalty for a hit and run, 被撞的人先離開算肇逃嗎, 肇事逃逸的定義
+    what is the penalty for a hit and run, 被撞的人先離開算肇逃嗎, 肇事逃逸的定義, 對方跑掉算肇逃嗎,
+    擦撞路邊的車沒留資料就走
 
 - id: accident-fault
   question:
@@ -47,7 +49,7 @@
       word. Compensation goes through insurers or mediation."
   examples: |
     肇事責任比例, 撞到違停的車是誰的責任, 車禍算誰的錯, 對方無照出車禍責任怎麼算, 對初判表有異議,
-    撞到闖紅燈的行人有責任嗎, 違停被撞要負責嗎, who is at fault in an accident
+    撞到闖紅燈的行人有責任嗎, 違停被撞要負責嗎, who is at fault in an accident, 車禍肇責怎麼判, 追撞是誰的責任
 
 - id: accident-appraisal
   question:
@@ -95,7 +97,7 @@
       lawyer or the Legal Aid Foundation soon.
   examples: |
     車禍和解, 申請車禍調解, 肇事者不肯理賠, 對方要求的賠償不合理, 車禍後怎麼保障自己的權益, 車禍要賠多少,
-    車禍提告的期限, 車禍的民事和刑事責任
+    車禍提告的期限, 車禍的民事和刑事責任, 車禍可以求償哪些, 對方不賠錢
 
 - id: appraisal-effect
   question:

@@ -22,7 +22,7 @@
       late fine you can pay first and still object within 30 days. You are refunded if you win.
   examples: |
     申訴中罰單過期會加罰嗎, 繳完罰單還能申訴嗎, can I appeal after paying, will the fine go up during my appeal,
-    申訴期間罰單會加重嗎
+    申訴期間罰單會加重嗎, 申訴時罰單要先繳嗎
 
 - id: objection-rejected
   screens: [Tickets, Offices]
@@ -46,7 +46,7 @@
     zh: 寫錯不一定會撤銷。地點、車號等能更正的錯誤，會退回舉發單位更正後照常處理；查明確實開錯又無法補正，才會結案。請在 30 天內附證據申訴。
     en: A mistake doesn't always void it. One that can be corrected goes back to the police and the ticket stands. Only
       a real error that can't be mended closes it. Object within 30 days, with evidence.
-  examples: 罰單上的車牌不對, 紅單的時間地點寫錯, the ticket has the wrong plate
+  examples: 罰單上的車牌不對, 紅單的時間地點寫錯, the ticket has the wrong plate, 罰單上的車種或姓名有誤
 
 - id: cloned-plate
   screens: [Tickets, Offices]
@@ -96,7 +96,7 @@
     zh: 裁決書是處罰機關的正式處分，有它才能向法院起訴。不服舉發時，帶罰單和身分證件向應到案處所申請。逾期 60 天都沒處理，機關也會直接裁決並寄給你。
     en: A ruling is the office's formal decision, and you need one to go to court. Ask the office on the ticket, with
       the ticket and your ID. If you do nothing for 60 days past the due date, it rules without you and posts it.
-  examples: 申請開立裁決書, 裁決書和罰單有什麼不同, 逕行裁決, 臨櫃領裁決書要帶什麼, 可以請人代領裁決書嗎
+  examples: 申請開立裁決書, 裁決書和罰單有什麼不同, 逕行裁決, 臨櫃領裁決書要帶什麼, 可以請人代領裁決書嗎, 如何申請裁決書
 
 - id: pay-ruling
   screens: [Tickets, Offices]
@@ -108,7 +108,7 @@
     zh: 照裁決書主文的金額和期限，向開立的機關或它列出的管道繳納；另有吊扣等處分時要臨櫃辦理。30 天內沒起訴又不繳，會移送強制執行。
     en: Pay the amount by the date in the ruling, to its office or by the ways that it lists. One with a suspension must
       be settled at the counter. If you neither sue within 30 days nor pay, it goes to compulsory collection.
-  examples: 裁決書的罰鍰去哪裡繳, 收到裁決書怎麼辦
+  examples: 裁決書的罰鍰去哪裡繳, 收到裁決書怎麼辦, 裁決書過期了還能繳嗎
 
 - id: appeal-ruling
   screens: [Offices]
@@ -134,7 +134,9 @@
     zh: 準備起訴狀和繕本、裁決書影本和證據，在裁決書送達後 30 天內遞給高等行政法院的地方行政訴訟庭，並繳裁判費。書狀範例和費用請洽該法院。
     en: File a complaint and a copy of it, a copy of the ruling and your evidence with the district division of the High
       Administrative Court, within 30 days of service, and pay the court fee. The court has forms and the amount.
-  examples: 行政訴訟起訴狀怎麼寫, 行政訴訟裁判費多少, 向法院起訴要帶哪些文件, court fee for a traffic case
+  examples: |
+    行政訴訟起訴狀怎麼寫, 行政訴訟裁判費多少, 向法院起訴要帶哪些文件, court fee for a traffic case,
+    行政訴訟要準備哪些資料
 
 - id: during-lawsuit
   source: { penaltyStandards: [66, 71] }
@@ -160,7 +162,8 @@
       a transfer.
   examples: |
     收到行政執行署的通知, 欠罰單帳戶被扣款凍結, 罰單沒繳被扣薪, my bank account was seized for fines,
-    罰單移送執行後怎麼繳, 強制執行可以分期嗎, my fine was sent to the enforcement agency, 收到執行命令
+    罰單移送執行後怎麼繳, 強制執行可以分期嗎, my fine was sent to the enforcement agency, 收到執行命令,
+    罰鍰被移送行政執行要去哪裡繳
 
 - id: old-fines
   screens: [Tickets, Offices]

@@ -9,7 +9,7 @@
       nobody, night-time parking, or a hidden sign. It is their choice, not your right.'
   examples: |
     輕微違規可以勸導嗎, 初犯可以不要罰嗎, 勸導單要繳錢嗎, 警察為什麼不先勸導就開單,
-    can I get a warning for a first offence, 哪些情形可以勸導免予舉發, 標誌被樹擋住看不到也要罰嗎
+    can I get a warning for a first offence, 哪些情形可以勸導免予舉發, 標誌被樹擋住看不到也要罰嗎, 勸導的條件
 
 - id: speed-tolerance
   source: { penaltyStandards: [12] }
@@ -36,7 +36,7 @@
       expressways, for mobile cameras too. If it didn't, you can object.
   examples: |
     測速告示牌要距離多遠, 警察躲起來測速合法嗎, 移動式測速沒有警示牌, hidden speed camera with no sign,
-    為什麼測速前面要有提醒
+    為什麼測速前面要有提醒, 測速照相沒有標示可以申訴嗎
 
 - id: default-speed-limit
   source: { safetyRules: [93] }
@@ -60,7 +60,7 @@
       than that, you can object.
   examples: |
     違停一天被開兩張, 違規停車多久可以再開一張, 停同一個地方收到好幾張罰單, two parking tickets on the same day,
-    違規停車被連續舉發
+    違規停車被連續舉發, 違停幾小時可以再開單
 
 - id: repeated-speeding-tickets
   screens: [Tickets]
@@ -88,7 +88,7 @@
       pedestrian or flee can also post one. Most others need recorded evidence. You can object and ask for it.
   examples: |
     警察目睹就能開單嗎, 警察沒有證據可以開單嗎, 闖紅燈罰單沒附照片, 被攔下可以要求看證據嗎,
-    can the police fine me without evidence
+    can the police fine me without evidence, 罰單沒有採證照片可以申訴嗎
 
 - id: posted-ticket
   screens: [Tickets]
@@ -114,7 +114,7 @@
     zh: 你可以不簽，但罰單仍然有效：警察記明拒簽或拒收後，就視為已經收到。簽名只表示收到，不影響你申訴。
     en: 'You may refuse, but the ticket stands: once the officer notes it, the ticket counts as received. Signing only
       confirms receipt, and you can still object.'
-  examples: 拒簽紅單, 拒收罰單, 簽了罰單就是認罪嗎
+  examples: 拒簽紅單, 拒收罰單, 簽了罰單就是認罪嗎, 罰單一定要簽名嗎, do I have to sign the ticket
 
 - id: windscreen-slip
   screens: [Tickets]
@@ -128,7 +128,7 @@
       once recorded, with its due date.
   examples: |
     違停被貼單多久會收到罰單, 白單可以直接繳嗎, 逕行舉發標示單, 白單和紅單的差別, 違規停車被開單後幾天會寄罰單,
-    違停被告發後多久收到罰單
+    違停被告發後多久收到罰單, 機車被貼白單
 
 - id: issue-time-limit
   screens: [Tickets]
@@ -154,7 +154,7 @@
   examples: |
     檢舉交通違規的方法, 用行車紀錄器檢舉, 檢舉期限幾天, 檢舉違規要準備什麼, report a driver with dashcam footage,
     deadline to report a violation, 檢舉違規的管道, 檢舉交通違規的時效, 去哪裡檢舉違規, 發現別人違規要向哪個單位檢舉,
-    檢舉違規有沒有 app 或網站, 民眾檢舉交通違規要提供哪些資料
+    檢舉違規有沒有 app 或網站, 民眾檢舉交通違規要提供哪些資料, 我想檢舉違規, 檢舉交通違規有時間限制嗎
 
 - id: reportable-offences
   source: { penaltyAct: [7-1] }
@@ -166,9 +166,7 @@
     en: The list has red lights, not yielding to pedestrians, no signal, illegal turns, wrong-way and aggressive
       driving, no helmet, a car driver's phone and most freeway offences. Speeding, smoking, a rider's phone and
       ordinary red-line parking aren't on it.
-  examples: |
-    檢舉項目有哪些, 沒打方向燈可以檢舉嗎, 超速可以檢舉嗎, 騎車抽菸可以檢舉嗎, 騎士滑手機能檢舉嗎, 沒戴安全帽可以檢舉嗎,
-    闖紅燈可以檢舉嗎
+  examples: 檢舉項目有哪些, 超速可以檢舉嗎, 騎車抽菸可以檢舉嗎, 騎士滑手機能檢舉嗎
 
 - id: report-parking
   source: { penaltyAct: [7-1, 56] }
@@ -179,7 +177,9 @@
     zh: 可以在 7 天內附影像向警察檢舉的有：併排停車、占用身障車位、逆向臨停，以及汽車停在人行道或斑馬線。紅線等其他違停，請撥 110 由警察到場處理。
     en: Within 7 days you can send the police footage of double parking, a misused disabled bay, a stop against the
       traffic, or a car on a sidewalk or crosswalk. For red lines and the rest, call 110 for an officer.
-  examples: 我要檢舉違停, 紅線違停怎麼檢舉, 檢舉併排停車, 有人違停可以報警嗎, 有人違停怎麼辦, 違停要打哪支電話
+  examples: |
+    我要檢舉違停, 紅線違停怎麼檢舉, 檢舉併排停車, 有人違停可以報警嗎, 有人違停怎麼辦, 違停要打哪支電話,
+    違停怎麼檢舉才會成功, how do I report a car parked illegally
 
 - id: report-reward
   source: { penaltyAct: [91] }
@@ -190,7 +190,7 @@
     zh: 檢舉一般交通違規沒有獎金。法規只對檢舉肇事，以及蛇行、逼車等危險駕駛並查證屬實的人給予獎勵。
     en: Ordinary traffic reports earn nothing. The law rewards only those who report a crash's culprit, or dangerous
       driving that is then confirmed.
-  examples: 檢舉違停可以領錢嗎, 檢舉獎金多少
+  examples: 檢舉違停可以領錢嗎, 檢舉獎金多少, do I get paid for reporting
 
 - id: report-anonymity
   source: { penaltyStandards: [23, 24] }
@@ -215,7 +215,7 @@
       counts too.
   examples: |
     酒測標準, 酒精濃度多少會被罰, 吃燒酒雞或薑母鴨會酒駕嗎, 喝一罐啤酒酒測會超標嗎, 宿醉開車算酒駕嗎,
-    legal blood alcohol level
+    legal blood alcohol level, 酒駕的標準是多少, 酒測超過多少會被開單, how much can I drink and drive
 
 - id: breath-test-procedure
   source: { penaltyStandards: [19-2] }
@@ -226,7 +226,7 @@
     zh: 酒測要全程錄影。喝完酒不到 15 分鐘，可以要求漱口或等滿 15 分鐘再測。測成功後不能重測，除非結果明顯異常。
     en: It is filmed throughout. If your last drink was under 15 minutes ago, you may rinse your mouth or wait that
       long. A successful test isn't repeated unless the result is clearly abnormal.
-  examples: 酒測可以要求重測嗎, 酒測前可以喝水嗎, 酒測臨檢流程, 酒測器不準
+  examples: 酒測可以要求重測嗎, 酒測前可以喝水嗎, 酒測臨檢流程, 酒測器不準, 警察酒測要錄影嗎
 
 - id: drink-driving-court
   screens: [Tickets]
@@ -250,7 +250,7 @@
     zh: 除了酒駕的罰鍰，致人受傷吊扣駕照 2 到 4 年；致人重傷或死亡則吊銷駕照，終身不能再考，車輛可能被沒入。刑期由法院依刑法判決，請洽律師。
     en: Besides the fine, an injury suspends the licence for 2 to 4 years. Serious injury or death revokes it for life,
       and the vehicle can be confiscated. A court sets any sentence under the Criminal Code, so ask a lawyer.
-  examples: 酒駕撞傷人的處罰, 酒駕致死的刑責, 酒駕會被關嗎, will I go to jail for drunk driving
+  examples: 酒駕撞傷人的處罰, 酒駕致死的刑責, 酒駕會被關嗎, will I go to jail for drunk driving, 酒駕撞到人會怎麼罰
 
 - id: safety-course
   screens: [Offices]
@@ -366,7 +366,9 @@
     en: Stop, and let the officer check your identity and licence. They must tell you the offence and its article. You
       can explain there and object later. Fleeing after an offence costs NT$10,000 to 30,000, and driving through an
       alcohol checkpoint NT$180,000.
-  examples: 被臨檢怎麼辦, 臨檢可以拒絕嗎, 警察可以隨便攔車嗎, 被攔下一定要給證件嗎
+  examples: |
+    被臨檢怎麼辦, 臨檢可以拒絕嗎, 警察可以隨便攔車嗎, 被攔下一定要給證件嗎, 警察臨檢的規定,
+    what if the police pull me over
 
 - id: use-of-fines
   source: { penaltyAct: [9] }

@@ -79,7 +79,7 @@
     en: You can still pay it here.
   examples: |
     燃料稅忘記繳, 去年的汽燃費逾期還能補繳嗎, 燃料費不繳會被罰嗎, penalty for late fuel tax, 汽燃費逾期罰多少,
-    忘了繳燃料費怎麼辦
+    忘了繳燃料費怎麼辦, 燃料稅沒繳會怎樣
 
 - id: fuel-fee-exemption
   screens: [FuelFees]
@@ -142,7 +142,7 @@
       Before a sale, the current period and any arrears must be paid.
   examples: |
     燃料稅退費, 車已經報廢還收到汽燃費, 車賣了燃料費誰繳, 汽燃費重複繳, fuel tax refund,
-    sold my car but still got a fuel bill
+    sold my car but still got a fuel bill, 燃料費多繳可以退嗎
 
 - id: fuel-fee-who-pays
   screens: [FuelFees]

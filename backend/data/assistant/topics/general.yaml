@@ -32,6 +32,7 @@
   examples: 你是誰, 這個app有什麼功能, 路伴怎麼用, are you a bot, app features, 使用說明
 
 - id: hello
+  isGreeting: true
   question:
     zh: 你好
     en: Hello
@@ -41,6 +42,7 @@
   examples: 哈囉, hi there
 
 - id: thanks
+  isGreeting: true
   question:
     zh: 謝謝
     en: Thank you

@@ -202,7 +202,7 @@
       year.
   examples: |
     路考不及格, 筆試沒過要再報名嗎, failed my driving test and want to book again, 機車路考沒過怎麼辦, 駕照沒考過,
-    筆試成績可以保留多久
+    筆試成績可以保留多久, 路考沒過要重考筆試嗎, 重考駕照要等幾天
 
 - id: road-test
   screens: [Appointments]
@@ -240,7 +240,7 @@
       pass the written test with 85 and the road test with 70. A car's road test has a course part and an on-road part.
   examples: |
     駕照怎麼考, 考駕照要考什麼, 第一次考機車駕照的步驟, 汽車考照的注意事項, how do I get a driving licence in Taiwan,
-    how do I get a scooter licence, 明天要考駕照要注意什麼, 考機車駕照要注意什麼
+    how do I get a scooter licence, 明天要考駕照要注意什麼, 考機車駕照要注意什麼, 考機車駕照的流程, 考汽車駕照的流程
 
 - id: written-test-content
   screens: [MockTest]
@@ -252,7 +252,7 @@
     zh: 普通駕照考交通規則，包括法規、標誌標線和安全駕駛，85 分及格；職業駕照加考機械常識。筆試過了才能路考，需要時可以申請改用口試。
     en: An ordinary licence tests the traffic rules, signs and safe driving, and needs 85. A professional one adds
       mechanics. You must pass it before the road test, and can ask to take it orally.
-  examples: 駕照筆試的範圍, 考筆試要注意什麼, 不識字可以口試嗎
+  examples: 駕照筆試的範圍, 考筆試要注意什麼, 不識字可以口試嗎, 機車筆試考什麼, what is on the written test
 
 - id: car-road-test
   screens: [Appointments]
@@ -266,7 +266,7 @@
       you drive on real roads. The pass mark is 70, and the office has the scoring sheet.
   examples: |
     汽車路考要注意什麼, 路考要考倒車入庫和 S 型嗎, 道路駕駛考試, 路考內容, what does the driving test include,
-    汽車考照要考路邊停車嗎
+    汽車考照要考路邊停車嗎, 汽車路考有哪些關卡
 
 - id: motorcycle-road-test
   screens: [Appointments]
@@ -278,7 +278,8 @@
     zh: 在場內考直線平衡、兩段式左轉、變換車道、直角轉彎、停車再開和平交道等，70 分及格。各項扣分以監理站的評分表為準。
     en: It is a closed course, with a slow straight line, a two-stage turn, a lane change, right-angle turns, a stop and
       a level crossing. The pass mark is 70, and the office has the scoring sheet.
-  examples: 機車路考要注意什麼, 直線七秒, 機車駕照要路考嗎
+  examples: |
+    機車路考要注意什麼, 直線七秒, 機車駕照要路考嗎, 機車路考有哪些關卡, 機車路考的技巧, what is on the scooter test
 
 - id: test-fees
   screens: [Offices]
@@ -316,7 +317,7 @@
       which a school's graduates skip. Large motorcycles always need a school. Ask the school about its lessons.
   examples: |
     自學考汽車駕照, 機車要上駕訓班嗎, 駕訓班要上多久, 駕訓班可以請假嗎, 駕訓班的學科一定要上嗎,
-    可以自己去監理站考汽車駕照嗎
+    可以自己去監理站考汽車駕照嗎, 不上駕訓班可以考駕照嗎, can I take the test without driving school
 
 - id: foreigner-test
   screens: [RestrictionNotice, MockTest]

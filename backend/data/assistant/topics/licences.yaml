@@ -9,7 +9,7 @@
     en: Take your ID to a vehicle office and fill in the form for a replacement. The same goes for a damaged licence.
   examples: |
     駕照不見了, 補駕照要帶什麼, 錢包掉了駕照要去哪補辦, my driving licence was stolen, damaged licence,
-    駕照和行照都掉了, 駕照遺失如何申請補發
+    駕照和行照都掉了, 駕照遺失如何申請補發, 駕照掉了怎麼辦
 
 - id: renew-licence
   screens: [Offices, Member]
@@ -22,7 +22,8 @@
     en: A national's ordinary licence normally needs no renewal before 70. Professional drivers, anyone once suspended
       or revoked, and foreign residents without permanent residence do renew. Take your ID and licence to a vehicle
       office within a month either side of its expiry.
-  examples: 換駕照要帶什麼, 駕照過期怎麼換新, where do I renew an expired driving licence
+  examples: |
+    換駕照要帶什麼, 駕照過期怎麼換新, where do I renew an expired driving licence, 駕照幾年要換一次, 駕照到期要換嗎
 
 - id: senior-licence
   screens: [Offices, Member]
@@ -60,7 +61,7 @@
     zh: 帶身分證件和有效的駕照到監理站申請，照片和規費請先向該站確認。持互惠國的國際駕照來台，停留超過 30 天要到監理站簽證。
     en: Apply at a vehicle office with your ID and a valid licence, and ask it about photos and the fee. A permit from a
       reciprocal country works in Taiwan for 30 days, then needs an office's endorsement.
-  examples: 國際駕照, 辦國際駕照要帶什麼
+  examples: 國際駕照, 辦國際駕照要帶什麼, 國際駕照去哪裡辦
 
 - id: convert-foreign-licence
   screens: [Offices]
@@ -73,7 +74,8 @@
     en: With a valid licence and permission to stay 6 months or more, you can exchange it without a test where your
       country does the same. You need a medical check, and the licence must be authenticated. Ask a vehicle office about
       yours.
-  examples: 國外駕照換照, convert my overseas licence to a Taiwanese licence
+  examples: |
+    國外駕照換照, convert my overseas licence to a Taiwanese licence, how do I swap my US licence for a Taiwanese one
 
 - id: licence-not-carried
   source: { penaltyAct: [14, 25] }
@@ -86,7 +88,8 @@
       it isn't unlicensed driving. The police can check with your ID number.
   examples: |
     沒帶駕照算無照嗎, 開車未攜帶行照, 駕照一定要隨身帶嗎, forgot to carry my licence,
-    do I have to carry the registration card, I left my licence at home and got stopped
+    do I have to carry the registration card, I left my licence at home and got stopped, 忘記帶駕照被警察攔下,
+    騎車沒帶行照
 
 - id: licence-classes
   source: { safetyRules: [53, 61] }
@@ -98,7 +101,8 @@
     en: Car licences are for small vehicles, trucks, buses or trailers, each ordinary or professional. Motorcycle
       licences are light, ordinary or large. A higher class generally covers lower ones. A small-vehicle licence covers
       up to 9 seats and light trucks, but no scooter over 50 cc.
-  examples: 小客車駕照可以開貨車嗎, 普通駕照可以開幾人座, 駕照分級, can I drive a van on a car licence
+  examples: |
+    小客車駕照可以開貨車嗎, 普通駕照可以開幾人座, 駕照分級, can I drive a van on a car licence, 汽車駕照可以開什麼車
 
 - id: motorcycle-classes
   source: { safetyRules: [3] }
@@ -109,7 +113,9 @@
     zh: 50 cc 以下是輕型（綠牌），超過 50 到 250 cc 是普通重型（白牌），超過 250 cc 是大型重型（黃牌和紅牌）。電動機車依馬力分級，一樣要駕照和車牌。
     en: Up to 50 cc is light (green plate), up to 250 cc is ordinary (white), and over 250 cc is large (yellow or red).
       Electric motorcycles are classed by power, and need a licence and plate too.
-  examples: 白牌黃牌紅牌的差別, 125 機車要什麼駕照, 普通重型駕照可以騎幾 cc, which licence do I need for a 125cc scooter
+  examples: |
+    白牌黃牌紅牌的差別, 125 機車要什麼駕照, 普通重型駕照可以騎幾 cc, which licence do I need for a 125cc scooter,
+    電動機車為什麼掛白牌, 輕型和普通重型機車的差別
 
 - id: large-motorcycle-licence
   screens: [Offices]
@@ -121,7 +127,7 @@
     zh: 要滿 20 歲、持有普通重型機車駕照 1 年以上，並在立案的駕訓班結業，才能報考。
     en: You must be 20, have held an ordinary motorcycle licence for a year, and finish a course at a registered driving
       school.
-  examples: 考重機的資格, 考紅牌要上駕訓班嗎
+  examples: 考重機的資格, 考紅牌要上駕訓班嗎, 重機駕照怎麼考, 幾歲可以考重機
 
 - id: professional-licence
   screens: [Offices]
@@ -133,7 +139,7 @@
     zh: 以開車為業要有職業駕照，報考年齡是 20 到 65 歲。持普通駕照滿 3 個月就能報考同級的職業駕照，筆試加考機械常識，60 分及格。開計程車還要向警察機關辦執業登記。
     en: Driving for a living needs one, and you can take the test from 20 to 65. After 3 months on an ordinary licence
       you may take it for that class, with a mechanics paper that needs 60. Taxi drivers also register with the police.
-  examples: 考職業駕照的條件, 開計程車要什麼駕照, 職業駕照和普通駕照的差別
+  examples: 考職業駕照的條件, 開計程車要什麼駕照, 職業駕照和普通駕照的差別, 普通駕照怎麼換職業駕照
 
 - id: heavy-vehicle-licence
   screens: [Offices]
@@ -183,7 +189,7 @@
       needs neither.
   examples: |
     電動機車要駕照嗎, 微型電動二輪車要駕照嗎, 電動自行車幾歲可以騎, 微電車要戴安全帽嗎, 電動輔助自行車要掛牌嗎,
-    do I need a licence for an e-bike, do electric scooters need a licence
+    do I need a licence for an e-bike, do electric scooters need a licence, 電動自行車要掛牌和保險嗎
 
 - id: bicycle-helmet
   source: { penaltyAct: [73] }

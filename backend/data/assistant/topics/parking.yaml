@@ -81,7 +81,7 @@
   examples: |
     機車被拖走去哪領, 車被拖吊了怎麼辦, 拖吊場領車要帶什麼證件, 被拖吊可以請別人代領嗎, 查車被拖到哪個保管場,
     get my scooter back from the impound, 違停被拖吊怎麼領回, 保管場的領車時間, where is my towed car,
-    如何知道車子是不是被拖吊, 不是車主可以領車嗎
+    如何知道車子是不是被拖吊, 不是車主可以領車嗎, 機車被拖吊怎麼辦, 車不見了是不是被拖吊, what do I bring to the pound
 
 - id: towing-fees
   source: { penaltyAct: [85-3] }
@@ -92,7 +92,9 @@
     zh: 車主要付一次移置費，再加上依保管時間計算的保管費，和罰鍰分開。金額由各縣市依車種訂定，請洽保管場。
     en: The owner pays a towing fee, plus storage for the time held, apart from the fine. Each city or county sets the
       amounts by vehicle type, so ask the pound.
-  examples: 被拖吊要多少錢, 機車拖吊費用, 移置費, 違規拖吊的移置保管費收費標準, 違停被拖吊要花多少錢
+  examples: |
+    被拖吊要多少錢, 機車拖吊費用, 移置費, 違規拖吊的移置保管費收費標準, 違停被拖吊要花多少錢,
+    how much to get a towed car back
 
 - id: towing-rules
   source: { penaltyAct: [56, 85-3] }
@@ -141,7 +143,7 @@
     zh: 還能用的無牌車由警察移到當地的保管場，廢棄車則由環保局移置，請先向兩者查詢。領車要帶身分證件和行照、來歷證明等車主證明，並付移置費和保管費。
     en: The police take a usable one to the local pound, and the environmental bureau takes a wreck, so ask both. Bring
       your ID and proof of ownership, and pay for towing and storage.
-  examples: 無牌車被拖到哪裡, 無牌車領車要帶什麼
+  examples: 無牌車被拖到哪裡, 無牌車領車要帶什麼, 無牌車被移置到保管場怎麼領
 
 - id: abandoned-vehicle
   source: { penaltyAct: [12, 82-1] }
@@ -154,7 +156,7 @@
       after a month's notice. A usable vehicle without plates is ticketed and towed by the police.
   examples: |
     報廢車占用道路, 沒有車牌的車長期停在路邊找誰處理, 檢舉沒掛牌的車, 檢舉廢棄車, 路邊有車停很久都沒動, 怎樣算廢棄車,
-    廢棄車輛的認定標準和查報流程, 廢棄機車占用騎樓或車格
+    廢棄車輛的認定標準和查報流程, 廢棄機車占用騎樓或車格, 路邊沒牌的機車可以檢舉嗎, 廢棄車占用道路怎麼處理
 
 - id: marked-as-abandoned
   source: { penaltyAct: [82-1] }
@@ -166,7 +168,7 @@
     en: Move it before the notice's deadline, and contact the police unit or environmental bureau on it with your ID and
       registration card. If it has been removed, claim it within the month's announcement and pay for towing and
       storage.
-  examples: 車被查報成廢棄車要怎麼撤銷
+  examples: 車被查報成廢棄車要怎麼撤銷, 車被環保局當成廢棄車要怎麼撤案
 
 - id: parking-fees
   screens: [Tickets]
@@ -182,7 +184,8 @@
   examples: |
     可以繳停車費嗎, 路邊停車費忘記繳, 停車單不見了, 停車費催繳的工本費, 停車費沒繳會收到罰單嗎, unpaid parking fee,
     一直不繳停車費會怎樣, 停車費逾期, 停車費去哪裡繳, 停收費車格沒繳費, 停車費的繳費期限,
-    停車費可以用行動支付或自動扣繳嗎, 超商繳停車費, 查有沒有停車費沒繳, 停車繳費單過期了怎麼補繳
+    停車費可以用行動支付或自動扣繳嗎, 超商繳停車費, 查有沒有停車費沒繳, 停車繳費單過期了怎麼補繳,
+    how do I pay for street parking
 
 - id: parking-concessions
   question:

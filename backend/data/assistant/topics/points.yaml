@@ -51,7 +51,7 @@
     zh: 一年內達 6 點，可以申請自費參加道路交通安全講習，完成後扣抵 2 點，一年最多 2 次。請向監理站報名。
     en: From 6 points in a year you may take a road safety course at your own cost. It removes 2 points, at most twice a
       year. Apply at a vehicle office.
-  examples: 上課抵記點, 怎麼銷點, 報名道安講習, road safety class to clear points
+  examples: 上課抵記點, 怎麼銷點, 報名道安講習, road safety class to clear points, 道安講習可以消點嗎
 
 - id: points-after-payment
   screens: [Points]

@@ -39,7 +39,7 @@
       plate, go straight to the office.
   examples: |
     大牌不見, 車牌損壞換新, replace a damaged licence plate, 車牌撞凹了, 車牌褪色掉漆, 車牌被撞掉了, 車牌被人拔走,
-    車禍車牌損壞
+    車禍車牌損壞, 車牌不見要報警嗎, 車牌遺失補發
 
 - id: stolen-vehicle
   screens: [Offices]
@@ -65,7 +65,8 @@
       Overpaid fuel fee is refunded by the day.
   examples: |
     機車報廢要帶什麼, 舊車不要了想回收, get rid of my old scooter, deregister a car, 車壞了不能開要辦什麼手續,
-    汽車報廢流程, 機車報廢可以請車行代辦嗎, 機車想報廢, 廢棄不用的車要怎麼回收報廢
+    汽車報廢流程, 機車報廢可以請車行代辦嗎, 機車想報廢, 廢棄不用的車要怎麼回收報廢, 報廢要繳回車牌嗎,
+    how do I scrap my scooter
 
 - id: lay-up-vehicle
   screens: [Offices]
@@ -115,7 +116,7 @@
     en: Take your ID, the factory or import certificate, the commodity tax certificate and the invoice to a vehicle
       office, with compulsory insurance. Plates are issued once it passes inspection and taxes are paid. Dealers usually
       do it for you.
-  examples: 買車領牌要帶什麼, 新機車掛牌流程, 請領牌照, plates for a new car
+  examples: 買車領牌要帶什麼, 新機車掛牌流程, 請領牌照, plates for a new car, 領牌要準備哪些文件
 
 - id: choose-plate
   screens: [Offices]
@@ -154,7 +155,7 @@
       and tax number.
   examples: |
     機車過戶要帶什麼, 過戶一定要本人到場嗎, 公司車過戶的文件, 過戶需要強制險嗎, 過戶費用,
-    documents for an ownership transfer, 汽車過戶應備哪些證件, 機車過戶要本人去嗎
+    documents for an ownership transfer, 汽車過戶應備哪些證件, 機車過戶要本人去嗎, 過戶可以請別人代辦嗎
 
 - id: transfer-inspection
   screens: [Offices]
@@ -203,7 +204,9 @@
     zh: 常見原因是罰單、公路養管費或牌照稅沒繳清，還有車貸設定，或被法院、執行署、環保局禁止異動。請向監理站查是哪個機關限制的，向該機關結清並解除後再辦。
     en: Usually a fine, fuel fee or licence tax is unpaid, a loan is registered on it, or a court, enforcement agency or
       environmental bureau has frozen it. Ask a vehicle office who did, and clear it with them first.
-  examples: 車輛被禁動怎麼解除, 有罰單沒繳可以過戶嗎, 有貸款的車可以過戶嗎, can I sell a car with unpaid fines
+  examples: |
+    車輛被禁動怎麼解除, 有罰單沒繳可以過戶嗎, 有貸款的車可以過戶嗎, can I sell a car with unpaid fines,
+    欠燃料費可以過戶嗎
 
 - id: scrapping-reward
   screens: [Offices]

@@ -10,7 +10,7 @@
       for you, and ask the office before posting it. Keep the execution slip for when you collect.
   examples: |
     吊扣駕照要去哪裡辦, 吊扣駕照要本人親自送去嗎, 吊扣的駕照可以郵寄嗎, 扣牌要把車牌交到哪裡, 如何辦理吊扣駕照或牌照,
-    辦理吊扣要帶哪些證件
+    辦理吊扣要帶哪些證件, 吊扣駕照可以請人代辦嗎, where do I hand in my licence
 
 - id: collect-licence
   screens: [Offices]
@@ -23,7 +23,9 @@
     en: Take the execution slip and your ID to the office that holds them, or send someone. A lost slip can be declared.
       A licence suspended since 31 October 2024 is instead reissued at a vehicle office, after the course and with all
       fines paid.
-  examples: 領回被吊扣的駕照要帶什麼, 吊扣執行單不見了, 扣牌期滿領牌, collect my suspended licence
+  examples: |
+    領回被吊扣的駕照要帶什麼, 吊扣執行單不見了, 扣牌期滿領牌, collect my suspended licence, 吊扣期滿駕照怎麼領,
+    可以請人代領吊扣的駕照嗎
 
 - id: not-surrendering
   screens: [Offices]
@@ -58,7 +60,9 @@
     en: Usually after 1 year, or 3 for such offences as repeat drink-driving, refusing a test or fleeing an injury, and
       at worst never. The ruling says which. You need the course and all fines paid, a driving school after a ban of 3
       years or more, and alcohol education or treatment after drink-driving.
-  examples: 酒駕吊銷後怎麼重新考照, 終身吊銷還能考駕照嗎, 駕照被註銷怎麼恢復, 駕照吊銷後何時可以重新考領
+  examples: |
+    酒駕吊銷後怎麼重新考照, 終身吊銷還能考駕照嗎, 駕照被註銷怎麼恢復, 駕照吊銷後何時可以重新考領, 吊銷駕照後怎麼重考,
+    my licence was revoked
 
 - id: plates-after-cancellation
   screens: [Offices]

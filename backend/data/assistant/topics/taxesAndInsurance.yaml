@@ -31,7 +31,7 @@
     zh: 逾期會加徵滯納金，再不繳會移送強制執行；欠稅的車上路或停在路邊被查到，還會另外處罰。請拿原稅單到代收的銀行繳，或向車籍地的稅捐機關補單並確認金額。
     en: A late surcharge is added, and it then goes to compulsory collection. Using or parking the vehicle on the road
       with tax owing is fined too. Pay the bill at a collecting bank, or ask the local tax office for a new one.
-  examples: 牌照稅過期怎麼補繳, 牌照稅滯納金, 欠牌照稅會被罰嗎, I forgot to pay the licence tax
+  examples: 牌照稅過期怎麼補繳, 牌照稅滯納金, 欠牌照稅會被罰嗎, I forgot to pay the licence tax, 牌照稅沒繳會怎樣
 
 - id: plate-tax-bill
   question:
@@ -42,7 +42,8 @@
     en: For a new bill, another address, or starting or ending a direct debit, go to the local tax office or the local
       tax website. While it is being collected, store kiosks can print the bill too.
   examples: |
-    牌照稅單遺失補單, 超商可以補印牌照稅單嗎, 牌照稅自動轉帳扣款, 牌照稅單改寄別的地址, 車過戶後怎麼取消牌照稅轉帳
+    牌照稅單遺失補單, 超商可以補印牌照稅單嗎, 牌照稅自動轉帳扣款, 牌照稅單改寄別的地址, 車過戶後怎麼取消牌照稅轉帳,
+    沒收到牌照稅繳款書
 
 - id: plate-tax-refund
   screens: [Offices]
@@ -80,7 +81,9 @@
     zh: 汽車、機車和微型電動二輪車都要保強制險，向任何一家產險公司、它的網站或代辦的車行投保都可以。領牌、驗車和過戶時都會查。路伴沒有你的保險資料。
     en: Every car, motorcycle and mini electric two-wheeler needs it. Buy it from any property insurer, online or
       through a dealer. It is checked at registration, inspection and transfer. Luban doesn't hold your policy.
-  examples: 機車強制險怎麼買, 強制險可以線上投保嗎, 強制險多少錢, do I need insurance for my scooter, 強制險的保費怎麼算
+  examples: |
+    機車強制險怎麼買, 強制險可以線上投保嗎, 強制險多少錢, do I need insurance for my scooter, 強制險的保費怎麼算,
+    強制險去哪裡保
 
 - id: insurance-expiry
   question:
@@ -101,7 +104,7 @@
     zh: 被攔檢或舉發時查到沒保，車主會依強制汽車責任保險法受罰，肇事罰得更重，長期沒保還可能被註銷牌照。金額以通知單為準，請盡快向產險公司投保。
     en: If it is found at a stop or with another offence, the owner is fined under the compulsory insurance act, and
       more after a crash. A long lapse can cancel the plates. The notice has the amount. Insure it at once.
-  examples: 強制險過期罰多少, fine for driving uninsured
+  examples: 強制險過期罰多少, fine for driving uninsured, 機車沒有強制險會被罰嗎
 
 - id: insurance-claim
   question:
@@ -125,7 +128,7 @@
       scooters need none.
   examples: |
     機車幾年要驗排氣, 排氣定檢多久一次, 什麼時候要驗排氣, when is my emissions test due, 機車排氣檢驗的規定,
-    新機車要驗排氣嗎, 電動機車要排氣檢驗嗎
+    新機車要驗排氣嗎, 電動機車要排氣檢驗嗎, 機車排氣檢驗是什麼, 幾年的機車要排氣檢驗
 
 - id: emissions-test-place
   question:
@@ -137,7 +140,7 @@
       The Ministry of Environment's website lists stations and results. Luban can't book it.
   examples: |
     排氣檢驗站在哪, 驗排氣要帶行照嗎, 排氣檢驗要錢嗎, what do I bring to an emissions test, 可以在外縣市驗排氣嗎,
-    查排氣檢驗紀錄, 怎麼查機車驗過排氣沒
+    查排氣檢驗紀錄, 怎麼查機車驗過排氣沒, 哪裡可以驗排氣
 
 - id: late-emissions-test
   question:
@@ -149,7 +152,8 @@
       tested soon, and after a failure repair it and retest in time. Ask the bureau on the notice about it.
   examples: |
     忘記驗排氣罰多少, 收到排氣檢驗通知單, 機車沒定檢收到環保局的通知, 排氣檢驗不合格, 機車沒做排氣檢驗會被罰嗎,
-    機車沒在騎也要驗排氣嗎, 機車未定檢的通知, 機車定檢的催檢通知, 未依規定做排氣檢驗的處罰
+    機車沒在騎也要驗排氣嗎, 機車未定檢的通知, 機車定檢的催檢通知, 未依規定做排氣檢驗的處罰, 排氣檢驗過期了,
+    I missed my emissions test
 
 - id: idling-and-smoke
   question:
@@ -159,7 +163,8 @@
     zh: 停車怠速過久和排放黑煙，由環保局依空氣污染防制法處理；行駛中等紅燈不算停車怠速。檢舉方式和有沒有獎勵，請洽當地環保局或環境部的烏賊車檢舉網站。
     en: The environmental bureau handles long idling while parked, and smoke, under the air pollution act. Waiting at a
       red light isn't idling. Ask the local bureau how to report one and about any reward.
-  examples: 檢舉烏賊車, 停車不熄火怠速, 檢舉怠速, 機車排白煙, 檢舉排黑煙的車, 柴油車排煙檢驗
+  examples: |
+    檢舉烏賊車, 停車不熄火怠速, 檢舉怠速, 機車排白煙, 檢舉排黑煙的車, 柴油車排煙檢驗, how do I report a smoky vehicle
 
 - id: plate-tax-receipt
   question:

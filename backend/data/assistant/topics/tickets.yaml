@@ -96,7 +96,7 @@
       transfer or lay up a vehicle, or renew plates or a licence.
   examples: |
     紅單不理它可以嗎, 罰單被強制執行, 罰單沒繳會有什麼後果, can I ignore a traffic fine, consequences of unpaid tickets,
-    罰單欠了好幾年沒繳會怎樣, 交通罰鍰不繳會影響哪些權益
+    罰單欠了好幾年沒繳會怎樣, 交通罰鍰不繳會影響哪些權益, 罰單欠好幾年會怎樣
 
 - id: object-to-ticket
   screens: [Tickets, Offices]

@@ -71,7 +71,8 @@
     en: A private car needs none under 5 years old, one a year from 5, and two a year from 10. The same goes for large
       motorcycles. Ordinary scooters have no such inspection, but need a yearly emissions test from 5 years old.
   examples: |
-    新車幾年要驗車, 機車要定檢嗎, 十年老車一年驗幾次, do scooters need an inspection, does a new car need inspecting
+    新車幾年要驗車, 機車要定檢嗎, 十年老車一年驗幾次, do scooters need an inspection, does a new car need inspecting,
+    幾年的車要驗車, 重機要驗車嗎
 
 - id: inspection-window
   screens: [Mileage, InspectionBooking]
@@ -99,7 +100,7 @@
       as soon as you can.
   examples: |
     忘記驗車罰多少, 定檢過期會被罰嗎, fine for an overdue vehicle inspection, 逾期檢驗的罰單怎麼處理,
-    車輛逾檢被註銷牌照, 沒去驗車被開單怎麼辦
+    車輛逾檢被註銷牌照, 沒去驗車被開單怎麼辦, 驗車逾期多久會被罰, 沒驗車會怎樣, I forgot my car inspection
 
 - id: book-inspection
   screens: [InspectionBooking]
@@ -163,7 +164,7 @@
     zh: 法規要求先繳清罰鍰的是過戶、停駛、復駛、繳銷和換發牌照或駕照，定期檢驗不在其中。請按時驗車，以免另外被罰；有疑問可以先問檢驗站。
     en: The law requires fines to be paid before a transfer, a lay-up, or cancelling or renewing plates or a licence. A
       periodic inspection isn't on that list. Go on time to avoid another fine, and ask the station if in doubt.
-  examples: 驗車前要先繳清罰單嗎, do I have to pay my tickets before the inspection
+  examples: 驗車前要先繳清罰單嗎, do I have to pay my tickets before the inspection, 欠罰單可以驗車嗎
 
 - id: inspection-items
   screens: [InspectionBooking]

@@ -116,8 +116,6 @@ apply: |
   obtain, procedure, steps
 transfer: transfer, reassign, hand over
 inherit: 過世, 往生, 去世, 死亡, 繼承, 身故, 已死亡, inherit, inheritance, died, passed away, deceased, death
-modification: |
-  改裝, 改色, 顏色, 烤漆, 包膜, 改車, 加裝, modification, repaint, colour, color, modified, modify, aftermarket
 name: 姓名, 名字, 改名字, name, surname
 owned: |
   名下, 幾台, 幾輛, 幾部, 擁有, 持有, 哪些車, 名字下, 登記在, own, owned, in my name, under my name, registered to,

@@ -129,7 +129,9 @@ lamp: 車燈, 尾燈, 煞車燈, 燈光, 燈具, tail light, brake light
 mobilityScooter: 代步車, 電動代步車, 電動輪椅, mobility scooter, powered wheelchair
 roundabout: 圓環, roundabout
 alarm: 警報器, 防盜器, car alarm
-fleeing: 逃逸, 逃跑, 落跑, 跑掉, 拒檢, flee
+fleeing: 逃逸, 逃跑, 落跑, 跑掉, 拒檢, 跑走, 開走, 騎走, flee
 alcoholicFood: 薑母鴨, 麻油雞, 燒酒雞, 羊肉爐, 花雕雞, 保力達, 啤酒
 obstacle: 障礙物, 道路障礙, 道路障礙物, 路霸, 雜物, 花盆, 盆栽, 三角錐, 堆放, 堆置
 travelPermit: 通行證, 臨時通行證
+modification: |
+  改裝, 改色, 顏色, 烤漆, 包膜, 改車, 加裝, modification, repaint, colour, color, modified, modify, aftermarket

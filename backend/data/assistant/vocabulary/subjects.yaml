@@ -183,8 +183,8 @@ violation: |
   parking fine
 penalty: |
   罰, 被罰, 處罰, 受罰, 罰則, 罰責, 裁罰, 處分, 懲罰, 罰錢, 罰多少, 罰多少錢, 罰多重, 被抓, 抓到, 會怎樣, 會怎麼樣,
-  會如何, 後果, 下場, 查獲, 查處, 裁處, 論罰, 犯罪, 罰鍰金額, 法律效果, 法律責任, penalty, punishment, punished, fined,
-  caught, what happens, consequence
+  會如何, 後果, 下場, 查獲, 查處, 裁處, 論罰, 犯罪, 罰鍰金額, 法律效果, 法律責任, 制裁, penalty, punishment, punished,
+  fined, caught, what happens, consequence
 speedCheck: 測速, 測速照相, 測速相機, 測速照相機, 測速器, 區間測速, 雷達, speed camera, speed trap, speed check, radar
 postedTicket: 逕行舉發, 逕舉
 windscreenSlip: |

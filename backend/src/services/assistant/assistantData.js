@@ -15,6 +15,7 @@ import { createOffenceTopic } from './offenceTopic.js';
  * @property {string[]} screens The links, best first.
  * @property {string} [records] The personal answer that replaces `answer` when there is a session.
  * @property {string} [relatedRecords] The personal answer that follows `answer` when the question says "my".
+ * @property {boolean} [isGreeting] Its reply is shown without `question`.
  * @property {string[]} phrasings Both questions and the examples.
  */
 

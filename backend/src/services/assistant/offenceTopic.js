@@ -36,17 +36,20 @@ function describeLicencePenalty(licence, t) {
     : t('offence.licenceSuspended', { duration: formatDuration(licence, t) });
 }
 
-function describeOffence({ name, fine, points, suspension = {}, note }, locale) {
+function describeOffence({ name, fine, points, suspension = {}, isReportable, note }, locale) {
   const t = getTranslator(locale, 'assistant');
-  const sentences = [
+  const penalties = [
     fine && describeFine(name[locale], fine, t),
     points === 0 && t('offence.noPoints'),
     points > 0 && t('offence.points', { count: points }),
     suspension.licence && describeLicencePenalty(suspension.licence, t),
     suspension.plates && t('offence.platesSuspended', { duration: formatDuration(suspension.plates, t) }),
   ];
-  const penalties = sentences.filter(Boolean).join(locale === 'en' ? ' ' : '');
-  return note ? `${penalties}\n${note[locale]}` : penalties;
+  const remarks = [note?.[locale], isReportable && t('offence.reportable')];
+  const paragraphs = [penalties, remarks].map((sentences) =>
+    sentences.filter(Boolean).join(locale === 'en' ? ' ' : ''),
+  );
+  return paragraphs.filter(Boolean).join('\n');
 }
 
 /** Returns the topic for a row of offences.yaml. */

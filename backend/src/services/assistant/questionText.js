@@ -3,7 +3,7 @@ const MAX_IDENTIFIER_COUNT = 3;
 // Nine characters, with letters anywhere.
 const TICKET_NO_PATTERN = /\b(?=(?:[A-Z]*\d){4})[A-Z\d]{9}\b/gi;
 // ABC-1234, 2233-FA and FA2-233, or ABC1234.
-const PLATE_PATTERN = /\b(?=[\d-]*[A-Z])(?=(?:[A-Z-]*\d){3})[A-Z\d]{2,4}-[A-Z\d]{2,4}\b|\b[A-Z]{3}\d{4}\b/gi;
+const PLATE_PATTERN = /\b([A-Z][A-Z\d]{1,2}-\d{3,4}|\d{3,4}-[A-Z][A-Z\d]{1,2}|[A-Z]{3}\d{4})\b/gi;
 // As typed, or as the app masks it.
 const ID_NUMBER_PATTERN = /\b[A-Z][A-Z\d]\d{8}\b|\b[A-Z]{1,2}•+/gi;
 const ENGLISH_GRAMMAR_PATTERN = /\b(what|how|where|when|why|who|is|are|can|do|does|my|the|to|for)\b/i;

@@ -55,7 +55,7 @@ export async function answerTopic({ topic, isPersonal }, context, services) {
   const generalAnswer = getGeneralAnswer(topic, context);
   const generalParagraphs = personalAnswer && topic.records ? [] : generalAnswer.paragraphs;
   return {
-    question: topic.question[context.locale],
+    question: topic.isGreeting ? undefined : topic.question[context.locale],
     text: [...generalParagraphs, personalAnswer?.text].filter(Boolean).join('\n'),
     source: topic.source && formatSource(topic.source, context.t),
     links: (personalAnswer?.screens ?? generalAnswer.screens).map((screen) => ({ screen })),

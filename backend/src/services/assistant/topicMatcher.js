@@ -9,6 +9,7 @@ const CONFIDENCE_RULES = [
   { minScore: 0.73, minLead: 0.03, minMatchedTermCount: 1 },
   // A long question has details that no topic covers.
   { minScore: 0.45, minLead: 0.13, minMatchedTermCount: 3 },
+  { minScore: 0.45, minLead: 0.3, minMatchedTermCount: 2 },
 ];
 const MIN_NEAR_SCORE = 0.25;
 const MIN_NEAR_SCORE_WITHOUT_DOMAIN_TERM = 0.55;
