@@ -1,10 +1,11 @@
+import { expect } from '@playwright/test';
 import { test } from '../support/fixtures';
 
 const QUESTIONS = {
   zh: {
     scam: '收到簡訊叫我點連結繳罰單，是真的嗎？',
     law: '拒絕酒測罰多少',
-    vague: '停車被罰',
+    vague: '停車和拖吊的問題',
     offTopic: '哪裡買得到演唱會門票',
     story: '上個月我把車借給弟弟開去台中，結果今天收到一張超速的罰單，上面寫的是我的名字，可以轉給他嗎？',
   },
@@ -43,6 +44,13 @@ test('assistant citing the law', async ({ app }) => {
   await app.captureScreen('assistant-law');
   await app.pressButton('assistant.otherMatches');
   await app.captureScreen('assistant-other-matches');
+});
+
+test('assistant shows the start of an answer that is taller than the chat', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await app.openPath('assistant');
+  await sendQuestion(app, QUESTIONS[app.locale].law);
+  await expect(page.getByRole('heading', { name: /酒測|breath test/ })).toBeInViewport({ ratio: 1 });
 });
 
 test('assistant unsure', async ({ app }) => {

@@ -21,7 +21,7 @@ describe('answers about bills', () => {
 
     const { text } = await askAssistant('我有沒有紅單', { client, locale: 'zh' });
 
-    expect(text).toBe('你有 2 張未繳罰單，共 NT$2,500。\n有 1 筆已逾期。\n下一個期限是 2026 年 8 月 31 日。');
+    expect(text).toBe('你有 2 張未繳罰單，共 NT$2,500。有 1 筆已逾期。下一個期限是 2026 年 8 月 31 日。');
   });
 
   it('mentions a payment that is being confirmed', async () => {

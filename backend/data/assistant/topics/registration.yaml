@@ -128,7 +128,7 @@
     zh: 選號和競標在監理服務網或監理站辦理，費用依號碼而定。已經有車牌的車要換號，得繳回舊牌再重新領牌。
     en: Numbers are chosen or auctioned on the vehicle-services website or at a vehicle office, at a price that depends
       on the number. To change one, you hand in the old plates and register again.
-  examples: 車牌選號, 想換車牌, 車牌標售, personalised plate, 車牌號碼可以自己選嗎, 選車牌號碼要多少錢
+  examples: 想換車牌, 車牌標售, personalised plate, 車牌號碼可以自己選嗎, 選車牌號碼要多少錢, 車牌怎麼選號
 
 - id: temporary-plates
   screens: [Offices]

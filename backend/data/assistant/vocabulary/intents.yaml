@@ -308,3 +308,4 @@ privateLand: 私人土地, 私有地, 私有土地, 私地, 私人車位, 社區
 metres: 公尺, metres, meters
 engine: 引擎, engine
 rental: 租車, 租賃, 租賃車, 承租人, 租來, 共享, irent, wemo, goshare, rental, rented
+numberChoice: 選號, 選牌, 標牌

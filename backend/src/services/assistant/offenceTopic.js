@@ -1,5 +1,6 @@
 import { getTranslator } from '../../locales/i18n.js';
 import { formatMoney } from '../../utils/money.js';
+import { joinSentences } from './joinSentences.js';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -46,9 +47,7 @@ function describeOffence({ name, fine, points, suspension = {}, isReportable, no
     suspension.plates && t('offence.platesSuspended', { duration: formatDuration(suspension.plates, t) }),
   ];
   const remarks = [note?.[locale], isReportable && t('offence.reportable')];
-  const paragraphs = [penalties, remarks].map((sentences) =>
-    sentences.filter(Boolean).join(locale === 'en' ? ' ' : ''),
-  );
+  const paragraphs = [penalties, remarks].map((sentences) => joinSentences(sentences, locale));
   return paragraphs.filter(Boolean).join('\n');
 }
 

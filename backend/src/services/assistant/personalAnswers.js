@@ -31,13 +31,15 @@ async function answerAmountDue({ session, t }, { summaryService }) {
   return { text, screens: payableAmount > 0 ? ['Checkout', 'Tickets'] : ['Tickets'] };
 }
 
-async function answerTickets({ session, t }, { ticketService }) {
-  return { text: describeBills(await ticketService.listUnpaidBills(session.userRef), 'tickets', t) };
+async function answerTickets(context, { ticketService }) {
+  const tickets = await ticketService.listUnpaidBills(context.session.userRef);
+  return { text: describeBills(tickets, 'tickets', context) };
 }
 
-async function answerFuelFees({ session, t }, { fuelFeeService }) {
-  assertNational(session);
-  return { text: describeBills(await fuelFeeService.listUnpaidBills(session.userRef), 'fuelFees', t) };
+async function answerFuelFees(context, { fuelFeeService }) {
+  assertNational(context.session);
+  const fuelFees = await fuelFeeService.listUnpaidBills(context.session.userRef);
+  return { text: describeBills(fuelFees, 'fuelFees', context) };
 }
 
 async function answerPoints({ session, t }, { licenceService }) {

@@ -1,22 +1,23 @@
 import { DAY_MS } from '../../utils/time.js';
+import { joinSentences } from './joinSentences.js';
 
 /**
  * @param {object[]} bills Ordered by due date.
  * @param {'tickets' | 'fuelFees'} textKey
  */
-export function describeBills(bills, textKey, t) {
+export function describeBills(bills, textKey, { t, locale }) {
   if (bills.length === 0) {
     return t(`${textKey}.none`);
   }
   const amount = bills.reduce((sum, bill) => sum + bill.balance, 0);
   const { overdue, processing, unpaid } = Object.groupBy(bills, (bill) => bill.status);
-  const lines = [
+  const sentences = [
     t(`${textKey}.total`, { count: bills.length, amount }),
     overdue && t('bills.overdue', { count: overdue.length }),
     processing && t('bills.processing', { billCount: processing.length }),
     unpaid && t('bills.nextDueDate', { dueDate: unpaid[0].dueDate }),
   ];
-  return lines.filter(Boolean).join('\n');
+  return joinSentences(sentences, locale);
 }
 
 export function describeInspection({ plate, nextInspection, inspectionDeadline }, { t, today }) {

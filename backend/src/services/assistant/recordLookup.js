@@ -31,11 +31,11 @@ async function lookUpTicket(ticketNos, { session, t, locale }, { ticketService }
 }
 
 /** A plate is the person's if it is on one of their vehicles or unpaid tickets. A restricted session sees only tickets. */
-async function lookUpPlate(typedPlates, { session, t, today }, { ticketService, fuelFeeService, vehicleService }) {
+async function lookUpPlate(typedPlates, context, { ticketService, fuelFeeService, vehicleService }) {
   if (typedPlates.length === 0) {
     return null;
   }
-  const { userRef, isForeignOrEntity } = session;
+  const { userRef, isForeignOrEntity } = context.session;
   const tickets = (await ticketService.listUnpaidBills(userRef)).filter((ticket) => ticket.plate);
   const ownVehicles = isForeignOrEntity ? [] : await vehicleService.listVehicles(userRef);
   const ownPlates = [...new Set([...ownVehicles, ...tickets].map(({ plate }) => plate))].map((plate) => ({ plate }));
@@ -46,15 +46,18 @@ async function lookUpPlate(typedPlates, { session, t, today }, { ticketService, 
 
   const hasPlate = (record) => record.plate === plate;
   const vehicles = ownVehicles.filter(hasPlate);
-  const ticketLines = [t('lookup.plate', { plate }), describeBills(tickets.filter(hasPlate), 'tickets', t)];
+  const ticketLines = [
+    context.t('lookup.plate', { plate }),
+    describeBills(tickets.filter(hasPlate), 'tickets', context),
+  ];
   if (vehicles.length === 0) {
     return { text: ticketLines.join('\n'), links: [{ screen: 'Tickets' }] };
   }
   const fuelFees = await fuelFeeService.listUnpaidBills(userRef);
   const lines = [
     ...ticketLines,
-    describeBills(fuelFees.filter(hasPlate), 'fuelFees', t),
-    ...vehicles.filter((vehicle) => vehicle.nextInspection).map((vehicle) => describeInspection(vehicle, { t, today })),
+    describeBills(fuelFees.filter(hasPlate), 'fuelFees', context),
+    ...vehicles.filter((vehicle) => vehicle.nextInspection).map((vehicle) => describeInspection(vehicle, context)),
   ];
   return {
     text: lines.join('\n'),
