@@ -45,6 +45,12 @@ export const TEST_LOGINS = {
     username: 'learner',
     description: 'A learner: no points, and a permit and a licence that expire soon',
   },
+  beginner: {
+    name: '李欣妤',
+    nationalId: 'D225819378',
+    birthDate: '2007-10-05',
+    description: 'A guest whose car permit is one month old: too new for the test',
+  },
   birthday: {
     name: '黃雅婷',
     nationalId: 'E224680132',

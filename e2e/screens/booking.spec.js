@@ -85,6 +85,7 @@ test('booking while signed out', async ({ app }) => {
 
 for (const [login, dayIndex, textKey, name] of [
   ['zhiming', 0, 'unmet', 'booking-no-permit'],
+  ['beginner', 0, 'unmet', 'booking-permit-too-new'],
   ['learner', 0, 'met', 'booking-eligible'],
   ['learner', -1, 'unmet', 'booking-permit-expired'],
 ]) {

@@ -11,7 +11,7 @@ import { useMockOptionsStore } from '../stores/mockOptionsStore';
 import { drawQuestions, getBankId, gradeAttempt } from '../utils/mockTest';
 import { useScreenQuery } from './useScreenQuery';
 
-// The persisted query cache is one AsyncStorage value, which a bank would overflow on Android.
+// Questions have their own files, so the persisted query cache must not hold a second copy.
 const MEMORY_ONLY_OPTIONS = { meta: { isMemoryOnly: true }, structuralSharing: false };
 
 const useQuestionFiles = () => createQuestionFiles(useDevice().fileStorage);

@@ -59,6 +59,7 @@ const LEARNER_PERMITS = [
   { permitNo: 'L40286513', ownerRef: 'yijun', ...LARGE_MOTORCYCLE, expiresInDays: 243 },
   { permitNo: 'L31907748', ownerRef: 'fleet', ...LARGE_MOTORCYCLE, expiresInDays: -96 },
   { permitNo: 'L40115902', ownerRef: 'learner', ...CAR, expiresInDays: 12 },
+  { permitNo: 'L41730265', ownerRef: 'beginner', ...CAR, expiresInDays: 335 },
   { permitNo: 'L29954031', ownerRef: 'learner', ...CAR, expiresInDays: -480 },
 ];
 

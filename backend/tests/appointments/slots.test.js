@@ -52,6 +52,16 @@ describe('GET /slots without an officeId', () => {
     ]);
   });
 
+  it('names a full office, but not an open one or one without slots of the type', async () => {
+    const fullSlot = await insertSlot({ type: 'bus_training', capacity: 0 });
+    await insertSlot({ type: 'bus_training', capacity: 1 });
+    await insertSlot({ type: 'licence_car', capacity: 0 });
+
+    const { body } = await api.get('/slots').query({ type: 'bus_training' });
+
+    expect(body.fullOfficeIds).toEqual([fullSlot.officeId]);
+  });
+
   it('leaves out an office whose slots are all full', async () => {
     await insertSlot({ capacity: 0 });
 

@@ -18,10 +18,10 @@ import { database } from '../support/testApp.js';
 describe('GET /authority/{recordType}', () => {
   it('exports a booking with its office and time', async () => {
     const { client, appointment } = await setUpBooking();
-    const { id, officeId, slotStart } = appointment;
+    const { id, referenceNo, officeId, slotStart } = appointment;
 
     expect(await listExportedItems('appointments')).toMatchObject([
-      { id, ownerRef: client.userRef, officeId, slotStart, status: 'booked' },
+      { id, referenceNo, ownerRef: client.userRef, officeId, slotStart, status: 'booked' },
     ]);
   });
 

@@ -23,7 +23,7 @@ export function AppointmentFooter({ appointment, nowMs }) {
         nowMs={nowMs}
         onCancel={() => setIsCancelling(true)}
       />
-      {isCancelling && (
+      {isCancelling && appointment.cancellationReason !== 'by_user' && (
         <CancellationSheet appointment={appointment} replacement={replacement} onClose={() => setIsCancelling(false)} />
       )}
     </>

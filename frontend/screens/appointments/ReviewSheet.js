@@ -62,7 +62,7 @@ export function ReviewSheet({ draft: { slot, office, vehicle, replacedAppointmen
           <Banner
             tone="warning"
             title={t('appointments.inspection.vehicleChange.title', { plate: replacedAppointment.plate })}
-            message={t('appointments.inspection.vehicleChange.message', { plate: vehicle.plate })}
+            message={t('appointments.inspection.vehicleChange.message')}
           />
         )}
         {isLicenceTest(slot.type) && (
@@ -86,6 +86,15 @@ export function ReviewSheet({ draft: { slot, office, vehicle, replacedAppointmen
             isDisabled={!isOnline}
             isLoading={creation.isPending}
             onPress={submitBooking}
+          />
+        )}
+        {/* It has the position of the button that opens the sheet, so a double tap there books nothing. */}
+        {!creation.error && (
+          <Button
+            label={t('appointments.booking.goBack')}
+            variant="secondary"
+            isDisabled={creation.isPending}
+            onPress={onClose}
           />
         )}
       </View>

@@ -220,14 +220,14 @@ describe('Change time', () => {
     expect(screen.queryByText('Earliest slots', { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
 
-  it("does not show an expired session's review to the next person", async () => {
+  it("shows the next person Home instead of an expired session's review", async () => {
     const { office } = await openAppointment();
     await reviewNewTime(office, '14:30');
 
     await act(expireSession);
     await submitGuestForm(await insertPerson());
 
-    await screen.findByRole('button', { name: /^Book .* 14:30$/ });
+    await screen.findByRole('button', { name: 'Mock test' });
     expect(screen.queryByText('Check your booking')).not.toBeOnTheScreen();
   });
 });

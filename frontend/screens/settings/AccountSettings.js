@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListCard } from '../../components/ListCard';
@@ -31,10 +32,10 @@ export function AccountSettings() {
 function ConfirmedActionRow({ icon, textKey, action, isDestructive = false }) {
   const { t } = useLocale();
   const [isConfirming, setIsConfirming] = useState(false);
+  const mutation = useMutation({ mutationFn: () => action(), onSuccess: finishAction });
 
-  async function runAction() {
+  function finishAction() {
     setIsConfirming(false);
-    await action();
     showToast(t(`${textKey}.done`));
     resetToHome();
   }
@@ -53,7 +54,9 @@ function ConfirmedActionRow({ icon, textKey, action, isDestructive = false }) {
         message={t(`${textKey}.message`)}
         confirmLabel={t(`${textKey}.confirm`)}
         isDestructive={isDestructive}
-        onConfirm={runAction}
+        isLoading={mutation.isPending}
+        error={mutation.error}
+        onConfirm={() => mutation.mutate()}
         onClose={() => setIsConfirming(false)}
       />
     </>
