@@ -1,7 +1,7 @@
 # What is asked about a subject, or what happened to it.
 pay: |
   繳, 繳費, 繳款, 繳納, 繳清, 繳交, 繳錢, 繳掉, 補繳, 付, 付款, 付錢, 付費, 支付, 交錢, 交費, 結帳, 交, 一次繳, 一次付,
-  繳稅, 納稅, 重複繳納, 重覆繳納, pay, payment, settle, checkout, pay everything, pay all
+  繳稅, 納稅, 重複繳納, 重覆繳納, 繳不繳, pay, payment, settle, checkout, pay everything, pay all
 paid: 繳了, 繳完, 繳過, 已繳, 付了, 付完, 付過, 已付, 繳好, paid
 unpaid: |
   未繳, 沒繳, 欠, 欠費, 欠繳, 欠款, 待繳, 應繳, 沒付, 繳了沒, 繳了嗎, 繳過了嗎, 欠稅, 沒繳清, 未繳清, 積欠, unpaid,
@@ -91,7 +91,9 @@ bring: |
 fail: |
   沒過, 不過關, 不及格, 不合格, 沒通過, 未通過, 考不過, 驗不過, 沒考過, 失敗, 重考, 補考, 再考, 覆驗, 複驗, 過不了,
   沒有過, fail, failure, didnt pass, retake, resit, declined, flunk, unsuccessful
-pass: 及格, 合格, 通過, 幾分, 過關, 才會過, 才算過, 才過, 錯幾, pass, pass mark, passing score, passing grade
+pass: |
+  及格, 合格, 通過, 幾分, 過關, 才會過, 才算過, 才過, 錯幾, 合不合格, 及不及格, pass, pass mark, passing score,
+  passing grade
 score: 成績, 分數, 進步, 趨勢, score, result, progress, trend, attempts
 practise: 練習, 練, 複習, 溫習, 讀, 準備考試, 準備筆試, 怎麼準備, practise, practice, study, revise, prepare
 review: |
@@ -107,7 +109,8 @@ elderly: 高齡, 老人, 長者, 年長, 長輩, 銀髮, 70歲, 75歲, 七十歲
 lost: |
   遺失, 不見, 掉了, 弄丟, 丟了, 搞丟, 補發, 補辦, 補領, 補照, 補單, 破損, 損壞, 壞了, 毀損, 丟, 遺落, 洗壞, 爛了, 破了,
   斷了, 模糊, 褪色, 重辦, 重新辦, 重領, 撞凹, 凹, 彎掉, 掉色, 掉漆, 污損, 撞掉, 怎麼補, 不堪使用, 弄壞, 損傷, 受損,
-  lost, lose, missing, misplaced, replace, replacement, reissue, damaged, cant find my, gone missing, torn, worn, faded
+  被撞掉, lost, lose, missing, misplaced, replace, replacement, reissue, damaged, cant find my, gone missing, torn,
+  worn, faded
 stolen: 被偷, 失竊, 遭竊, 偷走, 被竊, 被扒, 拔走, 被拔, 被幹走, stolen, stole, theft, pickpocket
 renew: 換發, 換照, 換新, 續期, 延長, 展延, renew, renewal, extend
 convert: 換領, 轉換, 免考, convert, exchange
@@ -148,7 +151,7 @@ trip: |
   畢旅, 畢業旅行, 校外教學, 戶外教學, 員工旅遊, 公司旅遊, 旅行團, 進香, 跟團, 出遊, 旅行社, 旅遊, 旅行, 郊遊, 遠足,
   社區旅遊, school trip, field trip, tour, tour group, excursion, trip, travel agency, tour company, company trip,
   outing, hired, chartered
-safety: 安全, 可靠, 放心, safe, safety, secure, security, reliable
+safety: 安全, 可靠, 放心, 安不安全, safe, safety, secure, security, reliable
 operator: |
   業者, 哪家, 哪一家, 哪家公司, 哪間公司, 哪一家公司, 誰經營, 經營, 遊覽車公司, 哪個公司, 什麼公司, 哪家車行, operator,
   operate, which company, what company, who runs, who owns
@@ -238,7 +241,7 @@ relative: |
 booked: |
   約好, 約了, 已預約, 已報名, 報名成功, 預約成功, 約到, 我的預約, 我約的, 報名結果, booked, my booking, my bookings,
   my appointment, my appointments, my reservation, did i book, upcoming
-my: 我的, 我有, 我被, 我還, 我現在, 我目前, 自己的, my, mine, do i have, have i, am i, did i, i have
+my: 我的, 我有, 我被, 我還, 我現在, 我目前, 自己的, 我有沒有, my, mine, do i have, have i, am i, did i, i have
 lookUp: |
   查, 查詢, 查看, 查到, 看, 看到, 看看, 找, 搜尋, 確認, 顯示, 列出, 打開我的, 帶我去, 瀏覽, 檢視, 核對, 查閱, 調閱,
   查明, check, look up, lookup, look, see, view, show, find, search, list, display, read, appear, verify, confirm,

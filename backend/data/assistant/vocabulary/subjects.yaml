@@ -7,7 +7,8 @@ ticket: |
 camera: |
   被拍, 被照, 拍到, 照到, 照相, 被閃, 閃了一下, 閃光, 相機, 照相機, 攝影機, 科技執法, 測速照相, 測速相機, 測速照相機,
   被照相, camera, flash, speed camera, traffic camera, caught on camera
-towing: 拖吊, 被拖, 拖走, 拖到, 吊走, 拖吊車, 移置, 拖吊場, 保管場, 拖吊費, 移置費, towed, tow, impound, pound
+towing: |
+  拖吊, 被拖, 拖走, 拖到, 吊走, 拖吊車, 移置, 拖吊場, 保管場, 拖吊費, 移置費, 被拖吊, 托吊, towed, tow, impound, pound
 ruling: 裁決書, 裁決, 交通裁決, 處分書, ruling, adjudication
 realDriver: |
   歸責, 轉歸責, 實際駕駛, 不是我開, 不是我騎, 別人開的, 別人騎的, 實際駕駛人, 不是我駕駛, 不是本人駕駛, 非本人駕駛,
@@ -20,18 +21,20 @@ points: |
   6點, 12點, 六點, 十二點, demerit, demerit points, violation points, penalty points, licence points, license points,
   driving points, driver points, points, point
 suspension: |
-  吊扣, 吊照, 扣照, 扣牌, 吊牌, 被吊, 停權, suspend, suspension, disqualified, ban, driving ban, banned from driving,
-  lose my licence, lose my license, losing my licence, losing my license, lose your licence
+  吊扣, 吊照, 扣照, 扣牌, 吊牌, 被吊, 停權, 被吊扣, 掉扣, suspend, suspension, disqualified, ban, driving ban,
+  banned from driving, lose my licence, lose my license, losing my licence, losing my license, lose your licence
 fuelFee: |
   汽燃費, 汽燃稅, 燃料費, 燃料稅, 燃油稅, 燃油費, 燃費, 燃料使用費, 養管費, 養護費, 養路費, 公路養管費, 公路使用費,
-  公路使用養護安全管理費, 養護安全管理費, 燃料, 燃料稅單, 汽車燃料使用費, 汽車燃料費, fuel fee, fuel tax, fuel bill,
-  fuel charge, fuel levy, fuel usage fee, fuel use fee, road fee, road tax, road maintenance fee,
-  highway maintenance fee, highway fee, road usage fee, gas tax, gasoline tax, petrol tax, gas fee, fuel
+  公路使用養護安全管理費, 養護安全管理費, 燃料, 燃料稅單, 汽車燃料使用費, 汽車燃料費, 汽然費, 氣燃費, 然料稅, 然料費,
+  fuel fee, fuel tax, fuel bill, fuel charge, fuel levy, fuel usage fee, fuel use fee, road fee, road tax,
+  road maintenance fee, highway maintenance fee, highway fee, road usage fee, gas tax, gasoline tax, petrol tax,
+  gas fee, fuel
 eslip: |
   電子繳款單, 電子繳費單, 電子繳納單, 電子繳納通知, 電子帳單, 電子單, 電子檔, 無紙化, eslip, e slip, electronic slip,
   electronic payment slip, e bill, ebill, electronic bill, paperless, digital bill, electronic copy
 plateTax: |
-  牌照稅, 使用牌照稅, 牌照稅單, plate tax, licence tax, license tax, licence plate tax, license plate tax, vehicle tax
+  牌照稅, 使用牌照稅, 牌照稅單, 排照稅, plate tax, licence tax, license tax, licence plate tax, license plate tax,
+  vehicle tax
 toll: etc費用, 遠通, 通行費, 過路費, etag, e tag, toll
 mileage: |
   里程數, 里程表, 公里數, 調表, 調錶, 碼表, 碼錶, 里程異常, 里程紀錄, 里程, 哩程, odometer, odo, been clocked,
@@ -61,8 +64,8 @@ training: |
   refresher training, training, refresher, retraining, refresher course
 drivingSchool: 駕訓班, 駕校, 駕駛訓練班, driving school, driving lesson
 licence: |
-  駕照, 駕駛執照, 駕駛證, 換照, 補照, 執照, 考照, 考駕照, 駕照考試, 考機車駕照, 考汽車駕照, 拿駕照, driving licence,
-  driving license, drivers licence, drivers license, driver licence, driver license, licence, license
+  駕照, 駕駛執照, 駕駛證, 換照, 補照, 執照, 考照, 考駕照, 駕照考試, 考機車駕照, 考汽車駕照, 拿駕照, 架照,
+  driving licence, driving license, drivers licence, drivers license, driver licence, driver license, licence, license
 internationalLicence: |
   國際駕照, 國際駕駛執照, international licence, international license, international driving permit,
   international driving licence, international driving license, international drivers license,
@@ -84,10 +87,10 @@ usedCar: |
 scrapping: 報廢, 繳銷, 回收, scrap, junk, dispose, deregister, write off, recycle
 layUp: 停駛, 復駛, 報停, 停止使用, 停用, off the road, lay up
 office: |
-  監理站, 監理所, 監理處, 監理機關, 監理單位, 車管所, 公路局, 公路總局, 監理中心, 車監所, 服務站, 據點, 分站, 監理, dmv,
-  mvo, vehicle office, motor vehicle office, motor vehicles office, motor vehicle station, supervision station,
-  licensing office, highway bureau, dmv office, vehicle registration office, vehicle station, mvd, office, offices,
-  branch, service centre, service center
+  監理站, 監理所, 監理處, 監理機關, 監理單位, 車管所, 公路局, 公路總局, 監理中心, 車監所, 服務站, 據點, 分站, 監理,
+  監裡站, 監裡所, 兼理站, dmv, mvo, vehicle office, motor vehicle office, motor vehicles office, motor vehicle station,
+  supervision station, licensing office, highway bureau, dmv office, vehicle registration office, vehicle station, mvd,
+  office, offices, branch, service centre, service center
 website: 監理服務網, 網站, 官網, mvdis, website, site
 coach: |
   遊覽車, 旅遊巴士, 觀光巴士, 旅遊大巴, 大巴, 包車, 包的車, 旅行團的車, 畢旅的車, 校外教學的車, 遊覽巴士, 旅遊車,
@@ -178,13 +181,13 @@ company: |
   機關團體, 事業單位, 營利事業, 有限公司, 股份有限公司, 協會, 基金會, company, business, corporate, corporation,
   legal entity, firm, fleet, tax id, organisation, organization, llc, ltd, enterprise, unified business number
 violation: |
-  違規, 交通違規, 違法, 違反, 犯法, 犯規, 不依規定, 未依規定, 違停, 違停單, 亂停, violation, offence, offense,
-  infraction, traffic violation, traffic offence, traffic offense, illegal, illegally, improper, parking ticket,
-  parking fine
+  違規, 交通違規, 違法, 違反, 犯法, 犯規, 不依規定, 未依規定, 違停, 違停單, 亂停, 違不違法, 違不違規, violation,
+  offence, offense, infraction, traffic violation, traffic offence, traffic offense, illegal, illegally, improper,
+  parking ticket, parking fine
 penalty: |
   罰, 被罰, 處罰, 受罰, 罰則, 罰責, 裁罰, 處分, 懲罰, 罰錢, 罰多少, 罰多少錢, 罰多重, 被抓, 抓到, 會怎樣, 會怎麼樣,
-  會如何, 後果, 下場, 查獲, 查處, 裁處, 論罰, 犯罪, 罰鍰金額, 法律效果, 法律責任, 制裁, penalty, punishment, punished,
-  fined, caught, what happens, consequence
+  會如何, 後果, 下場, 查獲, 查處, 裁處, 論罰, 犯罪, 罰鍰金額, 法律效果, 法律責任, 制裁, 罰不罰, penalty, punishment,
+  punished, fined, caught, what happens, consequence
 speedCheck: 測速, 測速照相, 測速相機, 測速照相機, 測速器, 區間測速, 雷達, speed camera, speed trap, speed check, radar
 postedTicket: 逕行舉發, 逕舉
 windscreenSlip: |
@@ -197,7 +200,7 @@ adjudicationOffice: 裁決所, 裁決處, 裁罰中心, 交通事件裁決所, �
 lawsuit: 行政訴訟, 訴訟, 起訴, 起訴狀, 提告, 打官司, 交通法庭, 行政法院, lawsuit, sue, litigation, traffic court
 court: 法院, 法官, 判決, 判刑, 緩起訴, 地檢署, 易科罰金, 刑事, court, judge, prosecutor, criminal
 prison: 坐牢, 被關, 關多久, 刑期, 刑責, 徒刑, jail, prison
-revocation: 吊銷, 註銷, 撤照, revoke, revocation
+revocation: 吊銷, 註銷, 撤照, 被吊銷, 掉銷, revoke, revocation
 plateIssue: 領牌, 請領, 新領, 申領牌照, 上牌, get plates, get a plate
 unplated: |
   無牌, 沒掛牌, 未掛牌, 沒牌, 沒掛, 不掛, 未掛, 未懸掛, 沒有車牌, 沒車牌, unplated, without plates, no plates,

@@ -5,28 +5,6 @@ import { englishWords, findPhrases } from './vocabulary.js';
 
 const correctSpelling = createSpellingCorrector(englishWords);
 
-/**
- * Returns the vocabulary phrases that cover `tokens` best without overlapping, preferring long ones. Taking the longest
- * from the left would read 被吊扣 as 被吊 and an unlisted 扣.
- */
-function selectPhrases(tokens) {
-  const phrasesByStart = Map.groupBy(findPhrases(tokens), (phrase) => phrase.start);
-  // bestSelections[start] covers the tokens from index `start` on.
-  const bestSelections = [];
-  bestSelections[tokens.length] = { score: 0, phrases: [] };
-  for (let start = tokens.length - 1; start >= 0; start -= 1) {
-    bestSelections[start] = bestSelections[start + 1];
-    for (const phrase of phrasesByStart.get(start) ?? []) {
-      const remainder = bestSelections[phrase.end];
-      const score = (phrase.end - start) ** 2 + remainder.score;
-      if (score >= bestSelections[start].score) {
-        bestSelections[start] = { score, phrases: [phrase, ...remainder.phrases] };
-      }
-    }
-  }
-  return bestSelections[0].phrases;
-}
-
 /** Chinese has no spaces, so each pair of adjacent characters stands for a word. */
 function createUnlistedTerms(tokens) {
   const createTerm = (text, category = 'unlisted') => ({ name: `"${text}"`, category });
@@ -52,7 +30,7 @@ function createUnlistedTerms(tokens) {
  */
 export function extractTerms(text) {
   const tokens = tokenizeText(text).map(correctSpelling);
-  const phrases = selectPhrases(tokens);
+  const phrases = findPhrases(tokens);
   const unlistedTokens = [...tokens];
   for (const { start, end } of phrases) {
     unlistedTokens.fill('', start, end);

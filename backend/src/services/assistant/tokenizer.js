@@ -4,8 +4,6 @@ import { Converter } from 'opencc-js/t2cn';
 const MAX_NORMALIZED_LENGTH = 600;
 const TOKEN_PATTERN = /\p{Script=Han}|[\p{Letter}--\p{Script=Han}]+|\d+|[,.!?;。、]/gv;
 const APOSTROPHE_PATTERN = /['’](s\b)?/g;
-// The Chinese yes-or-no question (合不合格), whose second half would be read as a negation (不合格).
-const A_NOT_A_PATTERN = /(\p{Script=Han})[不没]\1/gu;
 
 // Several Traditional characters share one Simplified form (臺 and 台), so this direction needs no guessing.
 const convertToSimplified = Converter({ from: 'tw', to: 'cn' });
@@ -18,7 +16,6 @@ export const isNumber = (token) => /^\d/.test(token);
 export function tokenizeText(text) {
   const normalizedText = convertToSimplified(text.normalize('NFKC').slice(0, MAX_NORMALIZED_LENGTH))
     .toLowerCase()
-    .replace(APOSTROPHE_PATTERN, '')
-    .replace(A_NOT_A_PATTERN, '是否$1');
+    .replace(APOSTROPHE_PATTERN, '');
   return normalizedText.match(TOKEN_PATTERN) ?? [];
 }
