@@ -2,13 +2,12 @@ import { useDevice } from '../device/DeviceContext';
 import { abortPendingWrites } from '../services/api';
 import { removePersonalQueries } from '../services/queryClient';
 import { personalStores, resetStores } from '../stores';
-import { clearDriverId } from '../stores/driverIdStorage';
 import { eraseBirthdayGreetings } from '../stores/promptStore';
 import { useForgetDevice } from './useRememberedDevices';
 
 /** Returns the one function that erases everything the phone holds about a person. */
 export function useClearPersonalData() {
-  const { notifications, fileSharer, photoStorage, tokenStorage } = useDevice();
+  const { notifications, fileSharer, photoStorage } = useDevice();
   const forgetDevice = useForgetDevice();
 
   return async function clearPersonalData(keptStores = []) {
@@ -20,7 +19,6 @@ export function useClearPersonalData() {
       resetStores(personalStores.filter((store) => !keptStores.includes(store))),
       fileSharer.deleteFiles(),
       photoStorage.deleteAllPhotos(),
-      clearDriverId(tokenStorage),
       notifications.clearNotifications(),
     ]);
   };

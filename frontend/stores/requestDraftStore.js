@@ -8,11 +8,19 @@ import { createPersistedStore } from './createPersistedStore';
  *
  * @typedef {object} RequestDraft
  * @property {string} id The ID of the request, which every retry repeats.
- * @property {object} values The form's values, without the driver's ID number.
+ * @property {object} values The form's values.
  * @property {DraftPhoto[]} photos
  */
 
 const NO_PHOTOS = [];
+
+/** No full ID number is stored on the phone, so a restart loses the driver's and a session timeout does not. */
+function removeDriverId(draft) {
+  if (!draft?.values.driver) {
+    return draft;
+  }
+  return { ...draft, values: { ...draft.values, driver: { ...draft.values.driver, nationalId: '' } } };
+}
 
 /** The ticket requests that the user has started and not sent. */
 export const useRequestDraftStore = createPersistedStore({
@@ -21,6 +29,9 @@ export const useRequestDraftStore = createPersistedStore({
     /** @type {Record<string, RequestDraft | undefined>} By `getDraftKey`. */
     drafts: {},
   },
+  partialize: ({ drafts }) => ({
+    drafts: Object.fromEntries(Object.entries(drafts).map(([draftKey, draft]) => [draftKey, removeDriverId(draft)])),
+  }),
 });
 
 export const getDraftKey = (ticketNo, type) => `${type}:${ticketNo}`;

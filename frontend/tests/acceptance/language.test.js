@@ -29,7 +29,9 @@ function listTexts(element) {
     return [element];
   }
   const { accessibilityLabel, 'aria-label': ariaLabel, placeholder, title } = element.props;
-  return [accessibilityLabel, ariaLabel, placeholder, title, ...element.children.flatMap(listTexts)].filter(Boolean);
+  // An image's placeholder is not text.
+  const ownTexts = [accessibilityLabel, ariaLabel, placeholder, title].filter((text) => typeof text === 'string');
+  return [...ownTexts, ...element.children.flatMap(listTexts)];
 }
 
 async function insertMemberWithRecords() {

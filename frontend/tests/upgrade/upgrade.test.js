@@ -30,7 +30,7 @@ describe('the query cache of the first release', () => {
     { routeName: 'TicketDetail', params: { ticketNo: 'AB0000001' }, text: 'Fuxing South Road' },
     { routeName: 'TicketDetail', params: { ticketNo: 'AB0000002' }, text: 'Running a red light' },
     { routeName: 'TicketDetail', params: { ticketNo: 'AB0000003' }, text: 'R20270109262972' },
-    { routeName: 'RequestForm', params: { ticketNo: 'AB0000001', type: 'objection' }, text: 'What happened' },
+    { routeName: 'RequestForm', params: { ticketNo: 'AB0000001', type: 'objection' }, text: 'Unclear sign' },
     { routeName: 'StorePayment', params: { ticketNo: 'AB0000001' }, text: 'no longer valid' },
     { routeName: 'FuelFees', text: '6,180' },
     { routeName: 'Eslip', params: { kind: 'car', plate: 'BKR-2368' }, text: '6,180' },

@@ -8,7 +8,7 @@ const MAX_INPUT_PIXELS = 50_000_000;
 const MAX_OUTPUT_SIDE = 2048;
 
 // sharp shares Node's four pool threads with password hashing, so a burst of uploads must not take them all.
-const imageQueue = createBoundedQueue({ name: 'image', concurrency: 1, maxLength: 50, maxWaitMs: 30_000 });
+const imageQueue = createBoundedQueue({ name: 'image', concurrency: 1, maxLength: 100, maxWaitMs: 30_000 });
 
 const createImageError = (reason, cause) => createApiError(400, 'invalid_image', `The file ${reason}`, { cause });
 
