@@ -28,7 +28,10 @@
     en: speeding on a freeway or expressway
   fine: [3000, 6000]
   points: 2
-  source: { penaltyAct: [33] }
+  source: { penaltyAct: [33, 43] }
+  note:
+    zh: 超過速限逾 40 公里是 NT$6,000 到 36,000，並吊扣牌照 6 個月。
+    en: More than 40 km/h over costs NT$6,000 to 36,000 and the plates for 6 months.
   examples: 高速公路超速罰單多少錢, speeding on the highway
 
 - id: extreme-speeding
@@ -199,10 +202,10 @@
     en: parking on a yellow box marking
   fine: [600, 1200]
   points: 0
-  source: { penaltyAct: [55, 56], markingRules: [173] }
+  source: { penaltyAct: [55, 56, 60], markingRules: [173] }
   note:
-    zh: 網狀線要保持淨空，等紅燈或塞車時也不能停在上面。臨停罰 NT$300 到 600。
-    en: The box must stay clear, even in a queue. A brief stop costs NT$300 to 600.
+    zh: 臨停罰 NT$300 到 600。等紅燈或塞車時也不能停在上面，否則可能以不遵守標線罰 NT$900 到 1,800。
+    en: A brief stop costs NT$300 to 600. Even queuing on the box can cost NT$900 to 1,800, for disobeying a marking.
   examples: 網狀線可以停車嗎
 
 - id: level-crossing
@@ -212,10 +215,11 @@
   fine: [15000, 90000]
   suspension: { licence: 12 }
   isReportable: true
-  source: { penaltyAct: [7-1, 54] }
+  source: { penaltyAct: [7-1, 54, 67] }
   note:
-    zh: 在平交道上停車、迴轉或超車也一樣。因此肇事會吊銷駕照。
-    en: The same goes for stopping, turning or overtaking on one. If it causes a crash, the licence is revoked.
+    zh: 在平交道上停車、迴轉或超車也一樣。因此肇事會吊銷駕照，原則上終身不能再考。
+    en: The same goes for stopping, turning or overtaking on one. If it causes a crash, the licence is revoked, normally
+      for life.
   examples: 平交道警鈴響了還通過, level crossing violation
 
 # Turns and lanes
@@ -291,10 +295,11 @@
   fine: [1200, 3600]
   points: 1
   isReportable: true
-  source: { penaltyAct: [7-1, 42], safetyRules: [102, 109] }
+  source: { penaltyAct: [7-1, 33, 42], safetyRules: [102, 109] }
   note:
-    zh: 起步、轉彎和變換車道都要打燈。轉彎要在路口前 30 公尺打，並打到動作完成。
-    en: Signal when you pull out, turn or change lanes, from 30 m before a junction until you have finished.
+    zh: 起步、轉彎和變換車道都要打燈。轉彎要在路口前 30 公尺打，並打到動作完成。在高速或快速公路是 NT$3,000 到 6,000。
+    en: Signal when you pull out, turn or change lanes, from 30 m before a junction until you have finished. On a
+      freeway or expressway it is NT$3,000 to 6,000.
   examples: |
     轉彎沒打方向燈, 變換車道未打方向燈, 方向燈要提前多少公尺打, 什麼時候要打方向燈, changing lanes without indicating,
     方向燈的使用時機, 切換車道沒打燈, 方向燈怎麼打才對, 方向燈太早關, 迴轉沒打方向燈, 被檢舉沒打方向燈罰多少,
@@ -421,11 +426,12 @@
     en: illegal overtaking
   fine: [1200, 2400]
   isReportable: true
-  source: { penaltyAct: [7-1, 47], safetyRules: [101] }
+  source: { penaltyAct: [7-1, 33, 47], safetyRules: [101] }
   note:
-    zh: 超車要等前車允讓，打左方向燈，從左側保持半公尺以上通過。彎道、隧道、路口和禁止超車的路段不能超車。
+    zh: 超車要等前車允讓，打左方向燈，從左側保持半公尺以上通過。彎道、隧道、路口和禁止超車的路段不能超車。在高速或快速公路是 NT$3,000 到 6,000。
     en: Wait for the vehicle ahead to let you by, signal, and pass on its left with half a metre to spare. Never
-      overtake at signed bends, tunnels or junctions, or where it is banned.
+      overtake at signed bends, tunnels or junctions, or where it is banned. On a freeway or expressway it is NT$3,000
+      to 6,000.
   examples: 右側超車, 超車的規定, 超車要注意什麼, overtaking on the right, 超車和讓車的規定
 
 - id: tailgating
@@ -536,8 +542,9 @@
   points: 1
   source: { penaltyAct: [56-1] }
   note:
-    zh: 乘客開的門也是罰駕駛；計程車司機已經提醒過，則罰乘客。
-    en: The driver is fined even if a passenger opened it, unless a taxi driver had warned them.
+    zh: 乘客開的門也是罰駕駛；計程車司機已經提醒過，則罰乘客。有人受傷改記 3 點。
+    en: The driver is fined even if a passenger opened it, unless a taxi driver had warned them. An injury makes it 3
+      points.
   examples: 開車門撞到機車
 
 - id: fleeing-police
@@ -662,7 +669,7 @@
     en: driving without a licence
   fine: { motorcycle: [18000, 36000], car: [36000, 60000] }
   suspension: { plates: 3 }
-  source: { penaltyAct: [21] }
+  source: { penaltyAct: [21, 67] }
   note:
     zh: 車輛當場移置，也會有一段期間不能考照。10 年內再犯罰最高額，第三次起每次再加 NT$12,000。
     en: The vehicle is impounded, and you are barred from the test for a time. A second offence in 10 years gets the
@@ -723,11 +730,12 @@
     en: driving on an expired licence
   fine: [1800, 3600]
   points: 0
-  source: { penaltyAct: [22], safetyRules: [52] }
+  source: { penaltyAct: [22], safetyRules: [52, 52-2, 52-4] }
   note:
-    zh: 本國人的普通駕照自 2013 年 7 月起原則上不必定期換發，過了上面的日期仍有效。職業駕照、70 歲以上、外籍人士和曾被吊扣或吊銷的人，仍要按期換照。
+    zh: 本國人的普通駕照自 2013 年 7 月起原則上不必定期換發，過了上面的日期仍有效。職業駕照、70 歲以上、沒有永久居留證的外籍人士，和 2024 年 10 月 31 日起被吊扣或吊銷過的人，仍要按期換照。
     en: Since July 2013 a national's ordinary licence normally stays valid past its printed date. Professional drivers,
-      those over 70, foreign residents and anyone once suspended or revoked must still renew.
+      those aged 70 or more, foreigners without permanent residence and anyone suspended or revoked since 31 October
+      2024 must still renew.
   examples: 駕照逾期騎車會被罰嗎, 駕照過期算無照嗎, my licence expired and I kept driving
 
 - id: wrong-licence-class
@@ -738,7 +746,7 @@
   points: 0
   source: { penaltyAct: [22], safetyRules: [61] }
   note:
-    zh: 2023 年 6 月 30 日以前考到的汽車駕照，可以騎 50 cc 以下的輕型機車；之後考的不行。
+    zh: 2023 年 6 月 30 日起考到的汽車駕照，連 50 cc 以下的輕型機車也不能騎；更早考到的可以。
     en: A car licence gained before 30 June 2023 covers light scooters up to 50 cc. A later one doesn't.
   examples: |
     汽車駕照可以騎機車嗎, 汽車駕照可以騎 125 嗎, 汽車駕照可以騎 50cc 輕型機車嗎, 越級駕駛,
@@ -1025,9 +1033,10 @@
   isReportable: true
   source: { penaltyAct: [7-1, 42], safetyRules: [109] }
   note:
-    zh: 夜間、隧道、雨霧中和有標誌的路段要開大燈，其餘的白天不必。會車或前方 100 公尺內有車要用近光燈，沒有雨霧不能開霧燈。
-    en: Use headlights at night, in tunnels, in rain or fog and where signed. Otherwise they are optional by day. Dip
-      them for oncoming traffic or a vehicle within 100 m ahead, and use fog lights only in rain or fog.
+    zh: 夜間、雨霧中、天色昏暗或視線不清時，以及隧道、調撥車道和有標誌的路段要開大燈，其餘的白天不必。會車或前方 100 公尺內有車要用近光燈，沒有雨霧不能開霧燈。
+    en: Use headlights at night, in rain, fog or other poor visibility, in tunnels and reversible lanes, and where
+      signed. Otherwise they are optional by day. Dip them for oncoming traffic or a vehicle within 100 m ahead, and use
+      fog lights only in rain or fog.
   examples: |
     晚上忘記開大燈, 白天要開大燈嗎, 隧道沒開頭燈, 開遠光燈, 亂開霧燈, 亂開遠光燈可以檢舉嗎,
     driving at night without lights
@@ -1050,10 +1059,11 @@
     en: broken or altered lights, mirrors or other equipment
   fine: [900, 1800]
   points: 0
-  source: { penaltyAct: [16] }
+  source: { penaltyAct: [16], safetyRules: [23] }
   note:
-    zh: 還會被要求改正。
-    en: You must also put it right.
+    zh: 還會被要求改正。頭燈不適用這一條：變更頭燈要先通過檢驗並登記。
+    en: You must also put it right. Headlights aren't covered by this fine, and a change to them must be inspected and
+      registered.
   examples: |
     沒裝後照鏡, 煞車燈壞掉, 改方向燈顏色, 尾燈不亮, 改裝喇叭, broken tail light, 機車沒有後照鏡會被罰嗎, 車燈不亮被開單
 
@@ -1221,11 +1231,12 @@
     zh: 違規臨時停車
     en: an illegal brief stop
   fine: [300, 600]
-  source: { penaltyAct: [3, 55], penaltyStandards: [12] }
+  source: { penaltyAct: [3, 55] }
   note:
-    zh: 臨時停車是為了上下人或裝卸貨，停不到 3 分鐘且隨時能開走；否則就算停車。紅線、人行道、路口和公車站 10 公尺內不能臨停，也不能併排。
-    en: A brief stop is under 3 minutes, for people or goods, ready to move off. Anything more is parking. It is banned
-      on red lines and sidewalks, within 10 m of a junction or bus stop, and alongside another vehicle.
+    zh: 臨時停車是為了上下人或裝卸貨，停不到 3 分鐘且隨時能開走；否則就算停車。接送未滿 7 歲或行動不便的人可以久一點。紅線、人行道、路口和公車站 10 公尺內不能臨停，也不能併排。
+    en: A brief stop is under 3 minutes, for people or goods, ready to move off. Anything more is parking, but a child
+      under 7 or a person with limited mobility may take longer. It is banned on red lines and sidewalks, within 10 m of
+      a junction or bus stop, and alongside another vehicle.
   examples: |
     臨停可以停多久, 臨時停車和停車的差別, 人在車上沒熄火算違停嗎, 路邊臨停卸貨, 打雙黃燈暫停一下, 臨停接送小孩,
     how long can I stop to drop someone off
@@ -1374,7 +1385,7 @@
     zh: 在道路堆放物品或占位
     en: obstructing a road with objects
   fine: [1200, 2400]
-  source: { penaltyAct: [82], safetyRules: [142] }
+  source: { penaltyAct: [82], safetyRules: [140] }
   note:
     zh: 足以妨礙交通的東西都算道路障礙，可以向警察反映。
     en: Anything that hinders traffic counts, and you can report it to the police.

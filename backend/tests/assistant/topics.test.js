@@ -37,6 +37,12 @@ describe('the topic files', () => {
     expect(topicsWithAmounts.filter((topic) => !topic.source)).toEqual([]);
   });
 
+  it("cite the Penalty Standards for an offence's points", () => {
+    const redLightTopic = topics.find((topic) => topic.id === 'red-light');
+
+    expect(redLightTopic.source).toEqual({ penaltyAct: ['7-1', 53], penaltyStandards: [2] });
+  });
+
   it("link only to the contract's screens", () => {
     const screens = topics.flatMap((topic) => topic.screens);
 

@@ -81,9 +81,10 @@
     zh: 車禍當下沒報警，可以事後補報或私下和解嗎？
     en: Can I report an accident later, or settle it privately?
   answer:
-    zh: 有人受傷就必須報警。沒人受傷可以自行和解，請寫下雙方資料和條件並簽名。事後仍可向發生地的警察機關報案，但現場已變動，責任會較難認定。
-    en: An injury must be reported. Otherwise you may settle, best in a signed note with both parties' details. You can
-      still report it later to the police where it happened, but fault is then harder to establish.
+    zh: 有人受傷就必須報警。沒人受傷可以當場和解，請寫下雙方資料和條件並簽名；沒談妥就離開，可能算肇事逃逸。事後仍可向發生地的警察機關報案，但現場已變動，責任會較難認定。
+    en: An injury must be reported. Otherwise you may settle on the spot, best in a signed note with both parties'
+      details. Leaving without that can be a hit and run. You can still report it later to the police where it happened,
+      but fault is then harder to establish.
   examples: 車禍事後報案, 小車禍不報警自己和解
 
 - id: accident-compensation

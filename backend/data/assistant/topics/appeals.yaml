@@ -285,10 +285,10 @@
     zh: 可以用郵局、轉帳或語音繳罰單嗎？
     en: Can I pay a ticket at a post office or by transfer?
   answer:
-    zh: 沒有代保管物件或吊扣處分的罰單，可以到郵局或代收銀行繳，或用金融卡、信用卡和電話語音轉帳。也可以買郵政匯票，連同罰單掛號寄到應到案處所。代收可能另收手續費。
+    zh: 沒有代保管物件或吊扣處分的罰單，可以到郵局或代收銀行繳，或用金融卡、信用卡和電話語音轉帳。也可以買郵政匯票，連同罰單掛號寄到應到案處所。代收可能另收手續費，過了期限也不一定收。
     en: A ticket with no held item or suspension can be paid at a post office or collecting bank, or by card or phone
       transfer. You can also send a postal money order with the ticket, by registered mail, to its office. A handling
-      fee may apply.
+      fee may apply, and some of these won't take an overdue ticket.
   examples: 郵寄匯票繳罰鍰, 郵局繳罰單, atm 轉帳繳罰單, 人在外縣市或國外怎麼繳罰單
 
 - id: deceased-fines

@@ -17,9 +17,9 @@
     zh: 超速幾公里以內不會被開單？
     en: Is there a tolerance on speed limits?
   answer:
-    zh: 超過速限 10 公里以內且情節輕微，可以只勸導不舉發。速度以檢定合格的測速儀器為準，不是你的時速表。
-    en: Up to 10 km/h over the limit can be a warning in place of a ticket. The certified instrument's reading decides,
-      not your speedometer.
+    zh: 超過速限 10 公里以內且情節輕微，警察可以只勸導，但它仍是超速，不保證不開單。速度以檢定合格的測速儀器為準，不是你的時速表。
+    en: Up to 10 km/h over the limit can be a warning in place of a ticket, but it is still speeding and the police
+      decide. The certified instrument's reading decides, not your speedometer.
   examples: |
     測速照相的寬限值, 超速 10 公里會被拍嗎, 測速有誤差嗎, 超速是看時速表嗎,
     how far over the speed limit before a camera tickets me, 超速多少才會被取締
@@ -318,8 +318,8 @@
     en: Why did my report not lead to a ticket?
   answer:
     zh: 受理的警察機關查證後會回覆你，進度請向它查詢。超過 7 天、匿名、重複檢舉、證據不清楚，或不是可檢舉的項目，都不會舉發。
-    en: The police reply once they have checked, so ask them for progress. No ticket follows a report that is over 7
-      days late, anonymous, repeated or unclear, or about an offence that isn't listed.
+    en: The police reply once they have checked, so ask them for progress. No ticket follows a report that is made over
+      7 days after the offence, anonymous, repeated or unclear, or about an offence that isn't listed.
   examples: 查檢舉進度, 檢舉不成立的原因
 
 - id: who-may-ticket
@@ -436,7 +436,7 @@
   examples: 騎車看導航, 用藍牙或免持講電話
 
 - id: pets-on-board
-  source: { penaltyAct: [30, 31, 84], safetyRules: [77, 88] }
+  source: { penaltyAct: [30, 31], safetyRules: [77, 88] }
   question:
     zh: 騎車或開車可以載寵物嗎？
     en: Can I carry a pet on a scooter or in a car?
@@ -447,7 +447,7 @@
   examples: 機車踏板載狗, 騎車遛狗, dog on a scooter
 
 - id: mobility-scooter
-  source: { safetyRules: [133, 134] }
+  source: { penaltyAct: [78], safetyRules: [133, 134] }
   question:
     zh: 電動代步車或電動輪椅要走哪裡？
     en: Where do mobility scooters and powered wheelchairs go?
@@ -487,9 +487,10 @@
     zh: 什麼是「記汽車違規紀錄」？
     en: What is an offence recorded against a vehicle?
   answer:
-    zh: 記點記在駕駛人，違規紀錄則記在車輛，多半是超載等違規。3 個月內記滿 3 次，吊扣牌照 1 個月。逕行舉發沒有歸責駕駛而記的，1 年滿 3 次吊扣牌照 2 個月。
+    zh: 記點記在駕駛人，違規紀錄則記在車輛，多半是超載等違規。3 個月內記滿 3 次，吊扣牌照 1 個月。要上講習的逕行舉發沒有歸責駕駛，而車主是公司或沒有駕照時，也記在車輛；這種紀錄 1 年滿 3 次，吊扣牌照 2 個月。
     en: Points go on a driver, and these records on a vehicle, mostly for loading offences. Three in 3 months suspend
-      its plates for a month. Three in a year from posted tickets with no named driver suspend them for 2 months.
+      its plates for a month. A posted ticket that calls for a course is recorded too, if a company or unlicensed owner
+      names no driver. Three of those in a year suspend the plates for 2 months.
   examples: 車輛被記次, 記次和記點的差別
 
 - id: road-use-permit

@@ -137,9 +137,9 @@
     zh: 車報廢或賣掉後，養管費怎麼算？
     en: Do I pay the fuel fee after scrapping or selling?
   answer:
-    zh: 報廢、停駛或失竊，只算到前一天，多繳的按日退還。過戶前則要先繳清當期費用和欠費。
-    en: After scrapping, laying up or theft you pay only up to the day before, and the rest is refunded by the day.
-      Before a sale, the current period and any arrears must be paid.
+    zh: 算到在監理站辦報廢、停駛的前一天，或失竊的前一天，多繳的按日退還。過戶前則要先繳清當期費用和欠費。
+    en: You pay up to the day before a theft, or before you register a scrapping or lay-up at a vehicle office, and the
+      rest is refunded by the day. Before a sale, the current period and any arrears must be paid.
   examples: |
     燃料稅退費, 車已經報廢還收到汽燃費, 車賣了燃料費誰繳, 汽燃費重複繳, fuel tax refund,
     sold my car but still got a fuel bill, 燃料費多繳可以退嗎

@@ -30,9 +30,9 @@
     zh: 怎麼申請學習駕照？
     en: How do I apply for a learner permit?
   answer:
-    zh: 年滿 18 歲，通過體格檢查和體能測驗，就能向監理站申請。學習滿 3 個月才能考小型車普通駕照。
+    zh: 年滿 18 歲，通過體格檢查和體能測驗，就能向監理站申請。學習滿 3 個月才能考小型車普通駕照，駕訓班結業則不必等滿。
     en: Apply at a vehicle office once you are 18 and have passed the medical and fitness checks. You need 3 months as a
-      learner before the car test.
+      learner before the car test, unless you finish a driving school.
   examples: |
     辦學照要帶什麼, 學照拿多久才能考駕照, 幾歲可以辦學習駕照, 想學開車,
     how long must I hold a learner permit before the driving test
@@ -170,9 +170,9 @@
     zh: 幾歲可以考駕照？
     en: How old must I be to take the driving test?
   answer:
-    zh: 汽車和一般機車要滿 18 歲，考汽車還要先學習 3 個月。大型重機和職業駕照要滿 20 歲，並另有經歷要求。
-    en: 18 for a car or an ordinary motorcycle, and for a car you need 3 months as a learner. Large motorcycles and
-      professional licences need age 20 and further experience.
+    zh: 汽車和一般機車要滿 18 歲，考汽車還要先學習 3 個月或在駕訓班結業。大型重機和職業駕照要滿 20 歲，並另有經歷要求。
+    en: 18 for a car or an ordinary motorcycle, and for a car you need 3 months as a learner or a driving school course.
+      Large motorcycles and professional licences need age 20 and further experience.
   examples: minimum age for a scooter licence, 考機車駕照的年齡, 考駕照的資格, 滿 18 歲就可以考駕照嗎
 
 - id: medical-check

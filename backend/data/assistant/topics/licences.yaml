@@ -13,15 +13,15 @@
 
 - id: renew-licence
   screens: [Offices, Member]
-  source: { safetyRules: [52, 52-4] }
+  source: { safetyRules: [52, 52-2, 52-4] }
   question:
     zh: 駕照需要換發嗎？
     en: Do I need to renew my licence?
   answer:
-    zh: 本國人的普通駕照，70 歲前原則上不必換發。職業駕照、曾被吊扣或吊銷的人，以及沒有永久居留證的外籍人士要按期換照，請在到期前後 1 個月內，帶身分證件和駕照到監理站辦理。
-    en: A national's ordinary licence normally needs no renewal before 70. Professional drivers, anyone once suspended
-      or revoked, and foreign residents without permanent residence do renew. Take your ID and licence to a vehicle
-      office within a month either side of its expiry.
+    zh: 本國人的普通駕照，70 歲前原則上不必換發。職業駕照、2024 年 10 月 31 日起被吊扣或吊銷過的人，以及沒有永久居留證的外籍人士要按期換照，請在到期前後 1 個月內，帶身分證件和駕照到監理站辦理。
+    en: A national's ordinary licence normally needs no renewal before 70. Professional drivers, anyone suspended or
+      revoked since 31 October 2024, and foreign residents without permanent residence do renew. Take your ID and
+      licence to a vehicle office within a month either side of its expiry.
   examples: |
     換駕照要帶什麼, 駕照過期怎麼換新, where do I renew an expired driving licence, 駕照幾年要換一次, 駕照到期要換嗎
 
@@ -32,9 +32,10 @@
     zh: 高齡駕駛怎麼換照？
     en: How do older drivers renew a licence?
   answer:
-    zh: 滿 70 歲要體檢合格並完成道安講習，換發到 75 歲的駕照。滿 75 歲後每 3 年換一次，除了體檢和講習，還要通過認知功能測驗。
+    zh: 滿 70 歲要體檢合格並完成道安講習，換發到 75 歲的駕照。滿 75 歲後每 3 年換一次，除了體檢和講習，還要通過認知功能測驗；75 歲後曾違規肇事的，另要完成駕訓。
     en: At 70 you need a medical check and a road safety course for a licence that lasts to 75. From 75 you renew every
-      3 years, with the check, the course and a cognitive test.
+      3 years, with the check, the course and a cognitive test. An offence that causes a crash after 75 adds driving
+      school training.
   examples: |
     阿公75歲駕照要換嗎, 老人換照體檢, senior licence renewal, 高齡換照的認知功能測驗, 滿 75 歲換駕照要做什麼檢查,
     高齡駕駛換照體檢去哪裡做

@@ -114,9 +114,9 @@
     zh: 郵遞區號要填幾碼？
     en: Which postcode do I enter?
   answer:
-    zh: 選好縣市和鄉鎮市區，路伴會自動填前 3 碼。3 到 6 碼都可以，但前 3 碼要和所選地區相符。
-    en: Choose the city and district, and Luban fills in the first 3 digits. You can enter up to 6, as long as the first
-      3 match the district.
+    zh: 選好縣市和鄉鎮市區，路伴會自動填前 3 碼。3 到 6 碼都可以，前 3 碼和所選地區不同時，會請你確認後再儲存。
+    en: Choose the city and district, and Luban fills in the first 3 digits. You can enter up to 6. If the first 3
+      aren't the district's, you are asked to confirm them.
   examples: 地址的郵遞區號錯誤, my address postcode is rejected
 
 - id: messages

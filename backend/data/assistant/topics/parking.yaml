@@ -13,7 +13,7 @@
     where can I park on the street, 禁止停車的地點有哪些, 停車的規定
 
 - id: white-line-parking
-  source: { safetyRules: [112], markingRules: [183] }
+  source: { safetyRules: [111, 112], markingRules: [183, 183-1] }
   question:
     zh: 路邊白線可以停車嗎？
     en: Can I park on a white line?

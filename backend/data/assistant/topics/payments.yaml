@@ -34,7 +34,7 @@
     en: Can I pay all my fines at once?
   nationalSteps:
     zh: 勾選多張罰單，下方會算出總額。從首頁的「前往繳費」，還能連公路養管費一起繳。
-    en: Select as many tickets as you like and the total appears below. "Pay now" on Home includes your fuel fees too.
+    en: Select several tickets and the total appears below. "Pay now" on Home includes your fuel fees too.
   examples: 紅單合併繳費, 罰單和燃料費一起繳, pay multiple fines together, 把罰單全部繳清
 
 - id: payment-methods
@@ -154,6 +154,6 @@
     en: Can I export a statement of my payments?
   nationalSteps:
     zh: 在「罰單」的「繳納紀錄」按「收據與繳費明細」，選好日期範圍，就能把在路伴繳的款項分享成 PDF 或 CSV。
-    en: Under "History" in Tickets, tap "Receipts and statement" and choose the dates. You can share your payments in
-      Luban as a PDF or CSV.
+    en: Under "History" in Tickets, tap "Statement" and choose the dates. You can share your payments in Luban as a PDF
+      or CSV.
   examples: 下載整年的繳費紀錄, 對帳單, 匯出 csv, download my payments as CSV

@@ -70,14 +70,15 @@
 
 - id: lay-up-vehicle
   screens: [Offices]
-  source: { safetyRules: [25, 26], fuelFeeRules: [7] }
+  source: { safetyRules: [25, 26, 28], penaltyAct: [9-1], fuelFeeRules: [7] }
   question:
     zh: 車子很久不開，可以辦停駛嗎？
     en: Can I take my car off the road for a while?
   answer:
-    zh: 到監理站辦停駛並繳存車牌和行照，期間不收公路養管費。最長 1 年，逾期牌照會被註銷。
-    en: To take a vehicle off the road, register that at a vehicle office and deposit the plates and registration card.
-      No fuel fee is charged meanwhile. After a year the plates are cancelled.
+    zh: 先繳清罰單，再到監理站辦停駛並繳存車牌和行照，期間不收公路養管費。停滿 3 個月，復駛前要驗車。最長 1 年，逾期牌照會被註銷。
+    en: To take a vehicle off the road, pay any fines, register that at a vehicle office and deposit the plates and
+      registration card. No fuel fee is charged meanwhile. After 3 months it needs an inspection to return, and after a
+      year the plates are cancelled.
   examples: 停駛, 申請復駛, lay up a vehicle, 停駛要帶什麼
 
 - id: inherit-vehicle
@@ -120,7 +121,7 @@
 
 - id: choose-plate
   screens: [Offices]
-  source: { safetyRules: [9] }
+  source: { safetyRules: [32] }
   question:
     zh: 車牌可以選號或換號碼嗎？
     en: Can I choose or change my plate number?
@@ -250,9 +251,9 @@
     zh: 隔熱紙有透光率規定嗎？
     en: Are there rules on window tint?
   answer:
-    zh: 2026 年 2 月 28 日起新領牌的車，要貼有合格標識的隔熱紙：前擋透光率 70% 以上，前側窗 40% 以上。所有車都不能貼不透明的反光紙。
-    en: Vehicles first registered from 28 February 2026 need approved film that passes 70% of light on the windscreen
-      and 40% on the front side windows. No vehicle may have opaque reflective film.
+    zh: 2026 年 2 月 28 日起新領牌的車，如果貼隔熱紙，就要用有合格標識的：前擋透光率 70% 以上，前側窗 40% 以上。所有車都不能貼不透明的反光紙。
+    en: On a vehicle first registered from 28 February 2026, any film must be approved and pass at least 70% of light on
+      the windscreen and 40% on the front side windows. No vehicle may have opaque reflective film.
   examples: 隔熱紙太黑驗車會過嗎
 
 - id: plate-mounting

@@ -56,10 +56,10 @@
     zh: 駕照被吊銷，多久可以重考？
     en: When can I retake the test after a revocation?
   answer:
-    zh: 一般是 1 年，酒駕再犯、拒測或肇事致傷逃逸等是 3 年，最重終身不能考，以裁決書為準。重考前要上講習並繳清罰鍰；禁考 3 年以上要先上駕訓班，酒駕還要完成防制教育或治療。
-    en: Usually after 1 year, or 3 for such offences as repeat drink-driving, refusing a test or fleeing an injury, and
-      at worst never. The ruling says which. You need the course and all fines paid, a driving school after a ban of 3
-      years or more, and alcohol education or treatment after drink-driving.
+    zh: 最短 1 年，情節較重的 2 到 5 年，例如酒駕再犯、拒測或肇事致傷逃逸是 3 年，最重終身不能考，以裁決書為準。重考前要上講習並繳清罰鍰；禁考 3 年以上要先上駕訓班，酒駕還要完成防制教育或治療。
+    en: After 1 year at the soonest, 2 to 5 for graver offences, and at worst never. It is 3 for repeat drink-driving,
+      refusing a test or fleeing an injury. The ruling says which. You need the course and all fines paid, a driving
+      school after a ban of 3 years or more, and alcohol education or treatment after drink-driving.
   examples: |
     酒駕吊銷後怎麼重新考照, 終身吊銷還能考駕照嗎, 駕照被註銷怎麼恢復, 駕照吊銷後何時可以重新考領, 吊銷駕照後怎麼重考,
     my licence was revoked

@@ -4,10 +4,10 @@
     zh: 牌照稅是什麼？怎麼繳？
     en: What is the vehicle licence tax, and how do I pay it?
   answer:
-    zh: 使用公共道路的汽機車都在使用牌照稅的課徵範圍，由車籍地的稅捐機關向車主或使用人徵收，和公路養管費是兩筆。自用車每年 4 月開徵，營業車分 4 月和 10 月兩期。請憑稅單到超商、銀行或地方稅網站繳，路伴不能代收；其他問題請洽稅捐機關。
-    en: "It is a tax on vehicles that use public roads. The local tax office collects it from the owner or user, apart
-      from the fuel fee: each April, and for commercial vehicles in April and October. Pay its bill at a store, a bank
-      or the local tax website. Luban can't take it."
+    zh: 使用公共道路的汽機車都在使用牌照稅的課徵範圍，由車籍地的稅捐機關向車主或使用人徵收，和公路養管費是兩筆。每年開徵，期限以稅單為準。請憑稅單到超商、銀行或地方稅網站繳，路伴不能代收；其他問題請洽稅捐機關。
+    en: It is a tax on vehicles that use public roads. The local tax office collects it each year from the owner or
+      user, apart from the fuel fee. Pay its bill by the date on it, at a store, a bank or the local tax website. Luban
+      can't take it.
   examples: |
     牌照稅, 牌照稅什麼時候繳, 牌照稅和燃料稅差在哪, 牌照稅是誰要繳, is plate tax the same as the fuel fee,
     when is the licence tax due, 牌照稅的繳納方式, 牌照稅可以刷卡嗎, 牌照稅幾月開徵, 可以在路伴繳牌照稅嗎,
@@ -64,10 +64,10 @@
     zh: 身心障礙者可以免牌照稅嗎？
     en: Are disabled people exempt from the licence tax?
   answer:
-    zh: 供身心障礙者使用的車可以免稅，每人一輛。有駕照的，車要登記在本人名下；沒有駕照的，可以用配偶或同戶籍近親的車。請帶身障證明、行照和戶口資料，向車籍地的稅捐機關申請；免稅上限，以及換車、遷戶籍或過世後的處理也請洽該機關。
-    en: One vehicle for each disabled person can be exempt. With a licence it must be their own, and without one it can
-      be a spouse's or that of a close relative in the household. Apply to the tax office where the vehicle is
-      registered, which also has the cap and the rules for later changes.
+    zh: 供身心障礙者使用的車可以免稅，但有輛數限制。有駕照的，車要登記在本人名下；沒有駕照的，可以用配偶或同戶籍近親的車。請帶身障證明、行照和戶口資料，向車籍地的稅捐機關申請；免稅上限，以及換車、遷戶籍或過世後的處理也請洽該機關。
+    en: A vehicle for a disabled person can be exempt. With a licence it must be their own, and without one it can be a
+      spouse's or that of a close relative in the household. Apply to the tax office where the vehicle is registered,
+      which also has the cap and the rules for later changes.
   examples: |
     身障免徵牌照稅的條件, 家人的車可以申請身障免牌照稅嗎, 身障免牌照稅要帶什麼文件,
     身障免稅的車換車或遷戶籍要重新申請嗎, 身障免牌照稅有排氣量限制嗎, 免牌照稅要向哪個縣市申請,
@@ -122,10 +122,9 @@
     zh: 機車要做排氣檢驗嗎？
     en: Does a scooter need an emissions test?
   answer:
-    zh: 出廠滿 5 年的燃油機車，每年要做一次排氣定檢，時間是行照發照月份的前後 1 個月。這由環境部和各縣市環保局主管，和監理站的驗車不同；電動機車不用。
-    en: A petrol scooter needs one every year from 5 years old, within a month either side of the month it was
-      registered. The Ministry of Environment and local bureaus run it, apart from vehicle inspections. Electric
-      scooters need none.
+    zh: 出廠滿 5 年的燃油機車，每年要做一次排氣定檢，期間請看檢驗通知或問環保局。這由環境部和各縣市環保局主管，和監理站的驗車不同；電動機車不用。
+    en: A petrol scooter needs one every year from 5 years old. The Ministry of Environment and local bureaus run it,
+      apart from vehicle inspections, and can tell you when yours is due. Electric scooters need none.
   examples: |
     機車幾年要驗排氣, 排氣定檢多久一次, 什麼時候要驗排氣, when is my emissions test due, 機車排氣檢驗的規定,
     新機車要驗排氣嗎, 電動機車要排氣檢驗嗎, 機車排氣檢驗是什麼, 幾年的機車要排氣檢驗

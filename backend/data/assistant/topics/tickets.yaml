@@ -231,9 +231,10 @@
     zh: 怎麼確認一張罰單是真的？
     en: How can I check that a ticket is real?
   answer:
-    zh: 登入後，在「這張罰單是真的嗎？」輸入單號，查得到就是真的。查不到可能還沒登錄，先不要點連結或付款，請向舉發單位或 165 查證。
-    en: 'Sign in and enter its number under "Is this ticket real?". If it is on record, it is real. If not, it may be
-      too new: don''t follow a link or pay, and check with the police unit or 165.'
+    zh: 登入後，在「這張罰單是真的嗎？」輸入單號，查得到就有這張罰單；但詐騙也可能引用真的單號，請勿從訊息的連結繳費。查不到可能還沒登錄，先不要點連結或付款，請向舉發單位或 165 查證。
+    en: 'Sign in and enter its number under "Is this ticket real?". If it is on record the ticket is real, but a scam
+      can quote it too, so never pay through a message. If it isn''t, it may be too new: don''t follow a link or pay, and
+      check with the police unit or 165.'
   examples: |
     收到紙本罰單不知道真假, 用單號查罰單, 假罰單, look up a ticket by its number, 這張罰單是真的嗎, is this ticket real
 

@@ -3,6 +3,8 @@ import { formatMoney } from '../../utils/money.js';
 import { joinSentences } from './joinSentences.js';
 
 const MONTHS_PER_YEAR = 12;
+// The article of the Penalty Standards that lists the points of every offence.
+const POINTS_ARTICLE = 2;
 
 /** @param {number | [number, number]} range */
 function parseRange(range) {
@@ -51,13 +53,17 @@ function describeOffence({ name, fine, points, suspension = {}, isReportable, no
   return paragraphs.filter(Boolean).join('\n');
 }
 
+function addPointsArticle(source) {
+  return { ...source, penaltyStandards: [POINTS_ARTICLE, ...(source.penaltyStandards ?? [])] };
+}
+
 /** Returns the topic for a row of offences.yaml. */
 export function createOffenceTopic(offence) {
-  const { id, name, source, examples } = offence;
+  const { id, name, points, source, examples } = offence;
   const formatQuestion = (locale) => getTranslator(locale, 'assistant')('offence.question', { name: name[locale] });
   return {
     id,
-    source,
+    source: points === undefined ? source : addPointsArticle(source),
     examples,
     screens: ['Tickets'],
     question: { zh: formatQuestion('zh'), en: formatQuestion('en') },
