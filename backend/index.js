@@ -16,4 +16,5 @@ const server = startServer({
   config,
   logger,
 });
-stopOnSignals(server.stop);
+// A silent database never confirms the end of a connection, whose socket would keep the process alive.
+stopOnSignals(() => server.stop().then(() => process.exit()));

@@ -8,9 +8,9 @@ import { systemClock } from './utils/time.js';
 
 // Longer than a proxy's usual 60 seconds, so that the server never closes a connection that the proxy is about to reuse.
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
-const REQUEST_DRAIN_TIMEOUT_MS = 9000;
+const REQUEST_DRAIN_TIMEOUT_MS = 8000;
 // Supervisors commonly send SIGKILL 10 seconds after SIGTERM.
-const EXIT_TIMEOUT_MS = 9500;
+const EXIT_TIMEOUT_MS = 9000;
 const IDLE_CONNECTION_POLL_MS = 50;
 
 /** Binds the port before the app exists, so that a caller that passes port 0 can put the real port in its config. */
@@ -54,7 +54,7 @@ export function startServer({ httpServer, wrapApp = (app) => app, ...dependencie
   return { services, stop: () => (shutdownPromise ??= shutDown()) };
 }
 
-/** Ends the process with code 1 if it outlasts the timeout, as it does while a silent database keeps sockets open. */
+/** Ends the process with code 1 if it outlasts the timeout, as it does while a job waits for a silent database. */
 export function stopOnSignals(stop) {
   function handleSignal() {
     setTimeout(() => process.exit(1), EXIT_TIMEOUT_MS).unref();
