@@ -1724,7 +1724,8 @@ components:
         reminderOptIn: { type: boolean }
     Message:
       type: object
-      required: [id, title, titleEn, body, bodyEn, eventStart, screen, appointmentId, receivedAt, read, addedToCalendar]
+      required:
+        [id, title, titleEn, body, bodyEn, eventStart, event, screen, appointmentId, receivedAt, read, addedToCalendar]
       properties:
         id: { type: string }
         title: { type: string }
@@ -1732,6 +1733,15 @@ components:
         body: { type: string }
         bodyEn: { type: string, nullable: true }
         eventStart: { type: string, format: date-time, nullable: true }
+        event:
+          type: object
+          nullable: true
+          description: What a calendar should show now. Null once the bill is settled, or the inspection or booking is gone.
+          required: [key, startAt, isAllDay]
+          properties:
+            key: { type: string, description: Shared by the messages about one thing. A correction changes it. }
+            startAt: { type: string, format: date-time, description: Midnight in Taipei if `isAllDay`. }
+            isAllDay: { type: boolean }
         screen: { type: string, nullable: true, description: The ScreenName of the screen that it is about. }
         appointmentId: { type: string, format: uuid, nullable: true }
         requestId: { type: string, format: uuid, description: The ticket request that it is about. }

@@ -65,13 +65,26 @@ it("does not flag another member's message", async () => {
   expect(await getUnreadCount(client)).toBe(1);
 });
 
-it('keeps a message read when the authority corrects it', async () => {
+it.each([
+  [false, { body: '更正' }],
+  [false, { eventStart: '2026-07-27 14:00' }],
+  [true, {}],
+])('has read: %s after a read message is imported again with %j', async (expectedRead, changes) => {
   const { client, message } = await setUpMessage();
   await client.patch(`/messages/${message.id}`).send({ read: true });
 
+  await insertMessage({ ...message, ...changes });
+
+  expect(await listMessages(client)).toMatchObject([{ read: expectedRead }]);
+});
+
+it('lists a corrected message first', async () => {
+  const { client, message } = await setUpMessage();
+  const laterMessage = await insertMessage({ ownerRef: client.userRef });
+
   await insertMessage({ ...message, body: '更正' });
 
-  expect(await listMessages(client)).toMatchObject([{ body: '更正', read: true }]);
+  expect(await listMessages(client)).toMatchObject([{ body: '更正' }, { id: laterMessage.id }]);
 });
 
 it("rejects an import that changes a message's recipient", async () => {

@@ -32,6 +32,15 @@ it('sends the message about an imported ticket', async () => {
   await expect.poll(() => payloads, POLL_OPTIONS).toMatchObject([{ titleEn: 'You have a new ticket' }]);
 });
 
+it('sends a corrected message again', async () => {
+  const { client, payloads } = await connectMember(await startTestSocketServer());
+  const message = await insertMessage({ ownerRef: client.userRef });
+
+  await insertMessage({ ...message, body: '更正' });
+
+  await expect.poll(() => payloads, POLL_OPTIONS).toMatchObject([{ id: message.id }, { body: '更正' }]);
+});
+
 it("does not send another member's message", async () => {
   const server = await startTestSocketServer();
   const { client, payloads } = await connectMember(server);

@@ -260,6 +260,12 @@ describe('messages from the first release', () => {
     });
   });
 
+  it('gives a stored reminder an all-day event on its due date', async () => {
+    const { event } = await getAsMember(`/messages/${REMINDER_ID}`);
+
+    expect(event).toMatchObject({ startAt: '2026-07-19T16:00:00.000Z', isAllDay: true });
+  });
+
   it('keeps the state of each message in the inbox', async () => {
     const { items } = await getAsMember('/messages');
 

@@ -3,11 +3,18 @@ import { createBatchLoader, isInBatch } from '../../db/batchLoader.js';
 import { messages } from '../../db/schema/index.js';
 import { createNotFoundError } from '../../utils/apiError.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
+import { buildMessageEvent, CURRENT_EVENT_START } from './messageEvent.js';
 import { renderMessage } from './renderMessage.js';
 
-const { ownerRef, ...MESSAGE_COLUMNS } = getTableColumns(messages);
+const MESSAGE_COLUMNS = { ...getTableColumns(messages), currentEventStart: CURRENT_EVENT_START };
+
+function toApiMessage({ ownerRef, currentEventStart, ...message }) {
+  const event = currentEventStart && buildMessageEvent({ ownerRef, ...message }, currentEventStart);
+  return { ...renderMessage(message), event };
+}
 
 export function createMessageService({ database }) {
+  const { ownerRef } = messages;
   const isOwned = eq(ownerRef, sql.placeholder('userRef'));
   const isOwnedWithId = and(isOwned, eq(messages.id, sql.placeholder('id')));
   const isOwnedAndUnread = and(isOwned, not(messages.read));
@@ -37,7 +44,7 @@ export function createMessageService({ database }) {
     if (!message) {
       throw createNotFoundError('message', id);
     }
-    return renderMessage(message);
+    return toApiMessage(message);
   }
 
   return {
@@ -45,12 +52,12 @@ export function createMessageService({ database }) {
 
     /** Does not check the owner: `id` must come from the database, never from a client. */
     async loadMessage(id) {
-      return renderMessage(await messageLoader.loadRow(id));
+      return toApiMessage(await messageLoader.loadRow(id));
     },
 
     async listMessages(userRef, { cursor }) {
       const rows = await selectPage.execute({ userRef, ...decodeCursor(cursor) });
-      return createPage(rows.map(renderMessage), (message) => [message.receivedAt, message.id]);
+      return createPage(rows.map(toApiMessage), (message) => [message.receivedAt, message.id]);
     },
 
     async countUnreadMessages(userRef) {
