@@ -115,14 +115,14 @@ describe('the dev server', () => {
     expect((await client[method](path).set('Origin', 'https://example.com')).status).toBe(403);
   });
 
-  it('exposes the session and retry headers to the browser preview', async () => {
+  it('exposes the headers that the app reads to the browser preview', async () => {
     const client = await startServerAndCreateClient();
 
     const response = await client.get('/health').set('Origin', 'http://localhost:8081');
 
     expect(response.headers).toMatchObject({
       'access-control-allow-origin': '*',
-      'access-control-expose-headers': 'Session-Expires-In,Retry-After',
+      'access-control-expose-headers': 'Session-Expires-In,Retry-After,Json-Length',
     });
   });
 });
