@@ -1012,7 +1012,7 @@ components:
         fuelFeeCount: { type: integer }
         notices:
           type: array
-          description: Most urgent first, 20 at most.
+          description: All of them, most serious consequence first.
           items: { $ref: '#/components/schemas/Notice' }
         unreadCount: { type: integer, description: Members only. }
         preferences:
@@ -1052,14 +1052,18 @@ components:
       description: |
         | `type` | Fields | `screen` |
         | --- | --- | --- |
-        | `payment_processing` | amount, paymentId | Payment |
+        | `payment_processing` | count, amount, paymentId | Payment |
         | `refund_due` | amount (not yet refunded), paymentId if only one payment has a refund | Receipt or Statement |
-        | `ticket_overdue`, `ticket_due` | count, amount, date (the earliest) | Tickets |
-        | `fuel_fee_overdue`, `fuel_fee_due` | count, amount, date (the earliest) | FuelFees |
-        | `inspection_due`, `inspection_overdue` | plate, kind, date, deadline | Mileage |
-        | `points_warning` | kind, points | Points |
+        | `ticket_overdue`, `ticket_due` | count, amount (the total), date (the earliest), countOnDate | Tickets |
+        | `fuel_fee_overdue`, `fuel_fee_due` | count, amount (the total), date (the earliest), countOnDate | FuelFees |
+        | `inspection_due`, `inspection_overdue` | count, vehicles, plate, kind, date, deadline | Mileage |
+        | `points_warning` | kind, points, suspensionPoints | Points |
+        | `licence_suspended`, `licence_revoked` | kind | Points |
         | `licence_expiring`, `licence_expired` | kind, date | Offices |
-        | `appointment_upcoming`, `appointment_withdrawn` | appointmentType, date | Appointments |
+        | `permit_expiring` | count, date | LearnerPermit |
+        | `appointment_upcoming`, `appointment_withdrawn` | count (if withdrawn), appointmentType, date, an inspection's plate and kind | Appointments |
+
+        A notice with a `count` stands for that many records. Its other fields describe the earliest, unless noted.
       required: [id, type, severity, screen]
       properties:
         id: { type: string }
@@ -1078,6 +1082,9 @@ components:
               points_warning,
               licence_expiring,
               licence_expired,
+              licence_suspended,
+              licence_revoked,
+              permit_expiring,
               appointment_upcoming,
               appointment_withdrawn,
             ]
@@ -1090,7 +1097,10 @@ components:
         plate: { type: string }
         kind: { $ref: '#/components/schemas/VehicleKind' }
         deadline: { type: string, format: date }
+        countOnDate: { type: integer, description: How many of the bills are due on `date`. }
+        vehicles: { type: array, items: { $ref: '#/components/schemas/Vehicle' } }
         points: { type: integer }
+        suspensionPoints: { type: integer }
         appointmentType: { $ref: '#/components/schemas/AppointmentType' }
 
     Bill:
@@ -1395,7 +1405,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Licence' } }
     PointEntry:
       type: object
-      required: [id, licenceNo, date, points, reason, reasonEn, expiresAt, isCounted]
+      required: [id, licenceNo, date, points, reason, reasonEn, expiresAt, lastCountedDate, isCounted]
       properties:
         id: { type: string }
         licenceNo: { type: string }
@@ -1404,16 +1414,22 @@ components:
         reason: { type: string }
         reasonEn: { type: string, nullable: true }
         expiresAt: { type: string, format: date }
+        lastCountedDate: { type: string, format: date, description: The earlier of `expiresAt` and 12 months on. }
         isCounted: { type: boolean, description: The entry is part of `totalPoints`. }
+        deductedPoints: { type: integer, description: Courses only. What it still takes off `totalPoints`. }
     LicencePoints:
       type: object
-      required: [kind, licenceNo, class, classEn, totalPoints, entries]
+      required: [kind, licenceNo, class, classEn, sanction, totalPoints, level, suspensionPoints, nextExpiry, entries]
       properties:
         kind: { $ref: '#/components/schemas/VehicleKind' }
         licenceNo: { type: string }
         class: { type: string }
         classEn: { type: string, nullable: true }
-        totalPoints: { type: integer, description: The unexpired points of the last 12 months. }
+        sanction: { type: string, nullable: true, enum: [suspended, revoked, null] }
+        totalPoints: { type: integer, description: The unexpired points of the last 12 months that no course removed. }
+        level: { type: string, enum: [normal, warning, suspension] }
+        suspensionPoints: { type: integer, description: The total at which `level` is `suspension`. }
+        nextExpiry: { type: string, format: date, nullable: true, description: The last day before the total falls. }
         entries: { type: array, items: { $ref: '#/components/schemas/PointEntry' } }
     LicencePointsList:
       type: object
@@ -1422,13 +1438,14 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/LicencePoints' } }
     LearnerPermit:
       type: object
-      required: [permitNo, class, classEn, issuedAt, expiresAt, status]
+      required: [permitNo, class, classEn, issuedAt, expiresAt, expiryNoticeDate, status]
       properties:
         permitNo: { type: string }
         class: { type: string }
         classEn: { type: string, nullable: true }
         issuedAt: { type: string, format: date }
         expiresAt: { type: string, format: date }
+        expiryNoticeDate: { type: string, format: date, description: The first day on which it counts as expiring. }
         status: { type: string, enum: [valid, expired] }
     LearnerPermitList:
       type: object

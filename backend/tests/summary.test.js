@@ -25,7 +25,7 @@ describe('GET /summary', () => {
     expect(body).toMatchObject({ amountDue: 6921, payableAmount: 6900, ticketCount: 3, fuelFeeCount: 1 });
   });
 
-  it('orders notices: open payments, then by severity, then by date', async () => {
+  it('orders notices: open payments, then by consequence', async () => {
     const { client, payment } = await setUpOpenPayment();
     await insertTicket({ ownerRef: client.userRef, dueDate: '2026-07-25' });
     await insertFuelFee({ ownerRef: client.userRef, dueDate: '2026-07-20' });
@@ -37,8 +37,8 @@ describe('GET /summary', () => {
     expect(body.notices).toMatchObject([
       { type: 'payment_processing', screen: 'Payment', paymentId: payment.id, amount: payment.amount },
       { type: 'ticket_overdue', severity: 'danger', screen: 'Tickets', count: 2, amount: 1800, date: '2026-07-01' },
-      { type: 'fuel_fee_due', severity: 'warning', screen: 'FuelFees', date: '2026-07-20' },
       { type: 'ticket_due', severity: 'warning', screen: 'Tickets', date: '2026-07-25' },
+      { type: 'fuel_fee_due', severity: 'warning', screen: 'FuelFees', date: '2026-07-20' },
     ]);
   });
 

@@ -41,7 +41,7 @@ const LICENCES = [
       { dayOffset: -90, ...SAFETY_COURSE },
       { dayOffset: -170, ...RED_LIGHT },
       { dayOffset: -290, ...CROSSWALK },
-      { dayOffset: -420, ...RED_LIGHT },
+      { dayOffset: -480, ...RED_LIGHT },
     ],
   },
   {

@@ -1,6 +1,9 @@
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { learnerPermits, licences, pointEntries } from '../db/schema/index.js';
 import { getTaipeiDate } from '../utils/time.js';
+import { computePoints } from './pointRules.js';
+
+export const EXPIRY_NOTICE_DAY_COUNT = 30;
 
 const LICENCE_COLUMNS = {
   kind: licences.kind,
@@ -9,19 +12,16 @@ const LICENCE_COLUMNS = {
   classEn: licences.classEn,
 };
 
-function sumPoints(entries) {
-  const pointSum = entries.filter((entry) => entry.isCounted).reduce((sum, entry) => sum + entry.points, 0);
-  // A course's deduction can outlast the points that it removed.
-  return Math.max(pointSum, 0);
-}
+// A guest sees penalties, so these two statuses are the only ones that the points reveal.
+const SANCTION = sql`case when ${licences.status} in ('suspended', 'revoked') then ${licences.status} end`;
 
 /** `rows` holds one licence, joined with each of its entries. */
-function buildLicencePoints(rows) {
+function buildLicencePoints(rows, today) {
   const [{ licence }] = rows;
   const entries = rows
     .filter((row) => row.entry)
-    .map(({ entry, isCounted }) => ({ ...entry, licenceNo: licence.licenceNo, isCounted }));
-  return { ...licence, totalPoints: sumPoints(entries), entries };
+    .map(({ entry, lastCountedDate }) => ({ ...entry, licenceNo: licence.licenceNo, lastCountedDate }));
+  return { ...licence, ...computePoints(entries, today) };
 }
 
 export function createLicenceService({ database, clock }) {
@@ -41,7 +41,6 @@ export function createLicenceService({ database, clock }) {
     .orderBy(licences.kind)
     .prepare('select_licences');
 
-  const isCounted = sql`${pointEntries.expiresAt} >= ${today} and ${pointEntries.date} >= ${today} - interval '12 months'`;
   const isEntryOfLicence = and(
     eq(pointEntries.ownerRef, licences.ownerRef),
     eq(pointEntries.kind, licences.kind),
@@ -49,7 +48,7 @@ export function createLicenceService({ database, clock }) {
   );
   const selectPointEntries = database
     .select({
-      licence: LICENCE_COLUMNS,
+      licence: { ...LICENCE_COLUMNS, sanction: SANCTION },
       entry: {
         id: pointEntries.id,
         date: pointEntries.date,
@@ -58,7 +57,7 @@ export function createLicenceService({ database, clock }) {
         reasonEn: pointEntries.reasonEn,
         expiresAt: pointEntries.expiresAt,
       },
-      isCounted,
+      lastCountedDate: sql`least(${pointEntries.expiresAt}, (${pointEntries.date} + interval '12 months')::date)`,
     })
     .from(licences)
     .leftJoin(pointEntries, isEntryOfLicence)
@@ -73,6 +72,7 @@ export function createLicenceService({ database, clock }) {
       classEn: learnerPermits.classEn,
       issuedAt: learnerPermits.issuedAt,
       expiresAt: learnerPermits.expiresAt,
+      expiryNoticeDate: sql`${learnerPermits.expiresAt} - ${EXPIRY_NOTICE_DAY_COUNT}::integer`,
       status: sql`case when ${learnerPermits.expiresAt} < ${today} then 'expired' else 'valid' end`,
     })
     .from(learnerPermits)
@@ -85,8 +85,9 @@ export function createLicenceService({ database, clock }) {
     listLearnerPermits: (userRef) => selectLearnerPermits.execute(getParameters(userRef)),
 
     async listPoints(userRef) {
-      const rows = await selectPointEntries.execute(getParameters(userRef));
-      return Object.values(Object.groupBy(rows, (row) => row.licence.kind)).map(buildLicencePoints);
+      const parameters = getParameters(userRef);
+      const rowsByKind = Object.groupBy(await selectPointEntries.execute(parameters), (row) => row.licence.kind);
+      return Object.values(rowsByKind).map((rows) => buildLicencePoints(rows, parameters.today));
     },
   };
 }

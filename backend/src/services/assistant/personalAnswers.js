@@ -13,13 +13,9 @@ function joinLines(lines, textKey, t) {
   return (remainingCount > 0 ? [...shownLines, t('remainder', { remainingCount })] : shownLines).join('\n');
 }
 
-function describePoints({ kind, totalPoints, entries }, t) {
-  if (totalPoints === 0) {
-    return t('points.zero', { kind });
-  }
-  const countedEntries = entries.filter((entry) => entry.isCounted && entry.points > 0);
-  const [nextExpiry] = countedEntries.map((entry) => entry.expiresAt).sort();
-  return t('points.total', { kind, nextExpiry, count: totalPoints });
+function describePoints({ kind, totalPoints, nextExpiry, sanction }, t) {
+  const total = t(totalPoints === 0 ? 'points.zero' : 'points.total', { kind, nextExpiry, count: totalPoints });
+  return sanction ? `${t(`licences.${sanction}`, { kind })}\n${total}` : total;
 }
 
 async function answerAmountDue({ session, t }, { summaryService }) {

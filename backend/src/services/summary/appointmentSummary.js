@@ -1,8 +1,9 @@
 import { addCalendarDays, getTaipeiDate } from '../../utils/time.js';
 
-function createAppointmentNotice({ id, type, status, slotStart }, today) {
+function createAppointmentNotice({ id, type, status, slotStart, kind, plate }, today) {
   const date = getTaipeiDate(slotStart);
-  const fields = { id: `appointment:${id}`, screen: 'Appointments', appointmentType: type, date };
+  const vehicleKey = type === 'inspection' ? { kind, plate } : {};
+  const fields = { id: `appointment:${id}`, screen: 'Appointments', appointmentType: type, date, ...vehicleKey };
   if (status === 'cancelled') {
     return { ...fields, type: 'appointment_withdrawn', severity: 'danger' };
   }

@@ -4,7 +4,9 @@ const isProcessing = (bill) => bill.status === 'processing';
 
 /** `bills` is ordered by due date. */
 function createNotice(type, severity, screen, bills) {
-  return { id: type, type, severity, screen, count: bills.length, amount: sumBalances(bills), date: bills[0]?.dueDate };
+  const date = bills[0]?.dueDate;
+  const countOnDate = bills.filter((bill) => bill.dueDate === date).length;
+  return { id: type, type, severity, screen, count: bills.length, amount: sumBalances(bills), date, countOnDate };
 }
 
 function createDeadlineNotices(billTypeName, screen, bills, today) {

@@ -1,4 +1,7 @@
-function createInspectionNotice({ kind, plate, nextInspection, inspectionDeadline }, today) {
+import { getTaipeiDate } from '../../utils/time.js';
+
+function createInspectionNotice(vehicle, today) {
+  const { kind, plate, nextInspection, inspectionDeadline } = vehicle;
   const isOverdue = inspectionDeadline < today;
   const type = isOverdue ? 'inspection_overdue' : 'inspection_due';
   return {
@@ -10,18 +13,30 @@ function createInspectionNotice({ kind, plate, nextInspection, inspectionDeadlin
     plate,
     date: nextInspection,
     deadline: inspectionDeadline,
+    vehicles: [vehicle],
   };
 }
 
-export async function summarizeVehicles({ session, today }, { vehicleService }) {
+function isBookedByDeadline(vehicle, appointments) {
+  return appointments.some(
+    ({ kind, plate, slotStart }) =>
+      kind === vehicle.kind && plate === vehicle.plate && getTaipeiDate(slotStart) <= vehicle.inspectionDeadline,
+  );
+}
+
+export async function summarizeVehicles({ session, today }, { vehicleService, appointmentService }) {
   if (session.isForeignOrEntity) {
     return {};
   }
-  const vehicles = await vehicleService.listVehicles(session.userRef);
+  const [vehicles, appointments] = await Promise.all([
+    vehicleService.listVehicles(session.userRef),
+    session.mode === 'member' ? appointmentService.listUpcomingAppointments(session) : [],
+  ]);
+  const unbookedVehicles = vehicles.filter((vehicle) => !isBookedByDeadline(vehicle, appointments));
   return {
-    notices: vehicles
+    notices: unbookedVehicles
       .filter(({ inspectionNoticeDate }) => inspectionNoticeDate && inspectionNoticeDate <= today)
       .map((vehicle) => createInspectionNotice(vehicle, today)),
-    upcomingDates: vehicles.map(({ nextInspection }) => ({ type: 'inspection_due', date: nextInspection })),
+    upcomingDates: unbookedVehicles.map(({ nextInspection }) => ({ type: 'inspection_due', date: nextInspection })),
   };
 }
