@@ -2,10 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { RouteContext } from '../hooks/useGetScreenDenial';
 import { useLocale } from '../locales/useLocale';
 import { usePaymentRecovery } from '../screens/payment/usePaymentRecovery';
 import { renderRoutes } from './renderRoutes';
-import { TAB_ROUTES } from './routes';
+import { STACK_ROUTES, TAB_ROUTES } from './routes';
 
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 56;
@@ -37,5 +38,9 @@ export function TabNavigator() {
     };
   };
 
-  return <Tab.Navigator screenOptions={getScreenOptions}>{renderRoutes(Tab.Screen, TAB_ROUTES, t)}</Tab.Navigator>;
+  return (
+    <RouteContext value={STACK_ROUTES}>
+      <Tab.Navigator screenOptions={getScreenOptions}>{renderRoutes(Tab.Screen, TAB_ROUTES, t)}</Tab.Navigator>
+    </RouteContext>
+  );
 }

@@ -11,6 +11,7 @@ import { CoachesScreen } from '../screens/coaches/CoachesScreen';
 import { EslipScreen } from '../screens/fuelFees/EslipScreen';
 import { FuelFeesScreen } from '../screens/fuelFees/FuelFeesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { NoticesScreen } from '../screens/home/NoticesScreen';
 import { LearnerPermitScreen } from '../screens/learnerPermit/LearnerPermitScreen';
 import { BirthdayScreen } from '../screens/member/BirthdayScreen';
 import { MemberScreen } from '../screens/member/MemberScreen';
@@ -80,6 +81,7 @@ export const STACK_ROUTES = {
     titleKey: 'signIn.restriction.title',
     path: 'restriction-notice',
   },
+  Notices: { component: NoticesScreen, access: 'session', titleKey: 'member.notices.title', path: 'notices' },
   TicketDetail: {
     component: TicketDetailScreen,
     access: 'session',

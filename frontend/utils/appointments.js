@@ -10,7 +10,7 @@ export const DEADLINE_CHECK_INTERVAL_MS = 15_000;
 
 export const APPOINTMENT_ICONS = {
   licence_car: 'car-outline',
-  licence_moto: 'bicycle-outline',
+  licence_moto: 'motorcycle-outline',
   bus_training: 'bus-outline',
   inspection: 'construct-outline',
 };

@@ -2,20 +2,17 @@ import { countDaysUntil } from './dates';
 
 /** @typedef {import('../services/api-types').components['schemas']['LearnerPermit']} LearnerPermit */
 
-const EXPIRY_WARNING_DAY_COUNT = 30;
-
 /**
  * The date decides as well as the server's status, because a cached permit can be days old.
  *
- * @param {LearnerPermit} permit
+ * @param {LearnerPermit} permit One that release 1.0 cached has no `expiryNoticeDate`.
  * @returns {'valid' | 'expiring' | 'expired'}
  */
-export function getPermitStatus({ status, expiresAt }) {
-  const dayCount = countDaysUntil(expiresAt);
-  if (status === 'expired' || dayCount < 0) {
+export function getPermitStatus({ status, expiresAt, expiryNoticeDate = expiresAt }) {
+  if (status === 'expired' || countDaysUntil(expiresAt) < 0) {
     return 'expired';
   }
-  return dayCount <= EXPIRY_WARNING_DAY_COUNT ? 'expiring' : 'valid';
+  return countDaysUntil(expiryNoticeDate) <= 0 ? 'expiring' : 'valid';
 }
 
 /**

@@ -1,3 +1,4 @@
+import { INSPECTION_NOTICE_DAY_COUNT } from '../../backend/shared/inspections';
 import { toTaipeiTime } from './dates';
 
 // iOS keeps 64 scheduled notifications.
@@ -8,7 +9,7 @@ const HOUR_MS = 60 * 60 * 1000;
 const SCHEDULES = {
   ticket_due: { dayCounts: [3, 0], hour: 9, topic: 'payment', screen: 'Tickets' },
   fuel_fee_due: { dayCounts: [3, 0], hour: 9, topic: 'payment', screen: 'FuelFees' },
-  inspection_due: { dayCounts: [30, 7, 0], hour: 9, topic: 'inspection', screen: 'Home' },
+  inspection_due: { dayCounts: [INSPECTION_NOTICE_DAY_COUNT, 7, 0], hour: 9, topic: 'inspection', screen: 'Home' },
   appointment: { dayCounts: [1], hour: 19, topic: 'appointment', screen: 'Appointments' },
   birthday: { dayCounts: [0], hour: 9, topic: 'birthday', screen: 'Member' },
 };

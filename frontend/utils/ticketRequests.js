@@ -1,13 +1,13 @@
+import {
+  computeMonthlyAmount,
+  getMaxInstalmentCount,
+  MIN_INSTALMENT_COUNT,
+  OBJECTION_DAYS_AFTER_PAYMENT,
+} from '../../backend/shared/ticketRequests';
 import { isOutstanding } from './bills';
 import { addCalendarDays, countDaysUntil } from './dates';
 
 /** @typedef {import('../services/api-types').components['schemas']} Schemas */
-
-// The server enforces the same rules. The app applies them too, so that it offers only what can be filed.
-const OBJECTION_DAYS_AFTER_PAYMENT = 30;
-const MIN_INSTALMENT_COUNT = 2;
-const MAX_INSTALMENT_COUNT = 18;
-const MIN_MONTHLY_AMOUNT = 500;
 
 export const MAX_PHOTO_COUNT = 5;
 export const REQUEST_TYPES = ['objection', 'driver_transfer', 'instalments'];
@@ -21,12 +21,12 @@ export const isOpenRequest = (request) => request?.status === 'submitted' || req
 
 /** The numbers of monthly parts that `balance` can be split into. */
 export function listInstalmentCounts(balance) {
-  const maxCount = Math.min(Math.ceil(balance / MIN_MONTHLY_AMOUNT), MAX_INSTALMENT_COUNT);
+  const maxCount = getMaxInstalmentCount(balance);
   return Array.from({ length: maxCount - MIN_INSTALMENT_COUNT + 1 }, (_, index) => MIN_INSTALMENT_COUNT + index);
 }
 
 export function computeInstalments(amount, instalmentCount) {
-  const monthlyAmount = Math.max(Math.ceil(amount / instalmentCount), MIN_MONTHLY_AMOUNT);
+  const monthlyAmount = computeMonthlyAmount(amount, instalmentCount);
   return { monthlyAmount, lastAmount: amount - monthlyAmount * (instalmentCount - 1) };
 }
 

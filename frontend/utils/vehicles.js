@@ -3,7 +3,7 @@ import { normalizeSearchText } from './searchText';
 
 /** @typedef {import('../services/api-types').components['schemas']['Vehicle']} Vehicle */
 
-export const VEHICLE_ICONS = { car: 'car-outline', motorcycle: 'bicycle-outline' };
+export const VEHICLE_ICONS = { car: 'car-outline', motorcycle: 'motorcycle-outline' };
 
 /** A car and a motorcycle can share a plate. */
 export const getVehicleKey = ({ kind, plate }) => `${kind}:${plate}`;

@@ -7,6 +7,7 @@ import { addCalendarDays, getTaipeiDate, systemClock, TAIPEI_OFFSET } from '../.
 import { devEnvironment } from '../devConfig.js';
 import { appliedSeeds } from '../devDatabase.js';
 import { announcementSeed } from './announcements.js';
+import { appointmentSeed } from './appointments.js';
 import { fuelFeeSeed } from './fuelFees.js';
 import { learnerPermitSeed, licenceSeed, pointEntrySeed } from './licences.js';
 import { birthdaySeed, messageSeed } from './members.js';
@@ -46,6 +47,7 @@ const SEEDS = [
   pointEntrySeed,
   learnerPermitSeed,
   slotSeed,
+  appointmentSeed,
   messageSeed,
   birthdaySeed,
 ];

@@ -1,10 +1,10 @@
 import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { INSPECTION_NOTICE_DAY_COUNT } from '../../shared/inspections.js';
 import { mileageReadings, vehicles } from '../db/schema/index.js';
 import { createApiError, createInvalidRequestError, createNotFoundError } from '../utils/apiError.js';
 import { MANUFACTURE_MONTH_FORMATS, normalizeManufactureMonth } from '../utils/manufactureMonth.js';
 import { filterByPlate, getPlateSearchKey } from '../utils/plates.js';
 
-export const INSPECTION_NOTICE_DAY_COUNT = 30;
 const READING_COUNT = 2;
 
 const VEHICLE_COLUMNS = {

@@ -9,7 +9,7 @@ const MAX_FONT_SCALE = 2;
 
 /** @param {{ days: import('../../utils/slots').SlotDay[], selectedDate: string, onSelect: (date: string) => void }} props */
 export function DayStrip({ days, selectedDate, onSelect }) {
-  const { locale, formatWeekday, formatShortDate, formatWeekdayDate } = useLocale();
+  const { locale, formatWeekday, formatDayLabel, formatWeekdayDate } = useLocale();
   const { fontScale } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
@@ -36,7 +36,7 @@ export function DayStrip({ days, selectedDate, onSelect }) {
         <View key={date} className="px-1" style={{ width: dayWidth }}>
           <SlotOption
             overline={formatWeekday(date)}
-            title={formatShortDate(date)}
+            title={formatDayLabel(date)}
             label={formatWeekdayDate(date)}
             seatsLeft={seatsLeft}
             isSelected={date === selectedDate}

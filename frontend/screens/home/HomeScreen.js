@@ -15,7 +15,7 @@ import { FunctionGrid } from './FunctionGrid';
 import { SummaryCard, SummarySkeleton } from './SummaryCard';
 import { TicketListPreloader } from './TicketListPreloader';
 
-const URGENT_NOTICE_COUNT = 2;
+const TOP_NOTICE_COUNT = 3;
 
 export function HomeScreen() {
   const session = useSession();
@@ -24,7 +24,7 @@ export function HomeScreen() {
 
   return (
     <Screen>
-      <GreetingHeader name={session?.name} />
+      <GreetingHeader session={session} />
       <ScrollContent refreshControl={refreshControl}>
         {session ? <PersonalSummary /> : <SignInCard />}
         <FunctionGrid />
@@ -34,17 +34,13 @@ export function HomeScreen() {
   );
 }
 
-function GreetingHeader({ name }) {
-  return <TabHeader title={useGreeting(name)} />;
+function GreetingHeader({ session }) {
+  // A guest's name is masked.
+  return <TabHeader title={useGreeting(session?.mode === 'member' ? session.name : undefined)} />;
 }
 
-/** The most urgent notices, and a refund and the first inspection warning even if they rank below them. */
-function selectHomeNotices(notices) {
-  const inspectionNotice = notices.find((notice) => notice.type.startsWith('inspection_'));
-  return notices.filter(
-    (notice, index) => index < URGENT_NOTICE_COUNT || notice === inspectionNotice || notice.type === 'refund_due',
-  );
-}
+/** A refund ranks last, since it needs no action, but Home is the only screen that would announce it to a guest. */
+const isHomeNotice = (notice, index) => index < TOP_NOTICE_COUNT || notice.type === 'refund_due';
 
 function PersonalSummary() {
   const { t } = useLocale();
@@ -55,7 +51,7 @@ function PersonalSummary() {
         <>
           <SummaryCard summary={summary} />
           <TicketListPreloader ticketCount={summary.ticketCount} />
-          <NoticeList notices={selectHomeNotices(summary.notices)} />
+          <NoticeList notices={summary.notices} isShown={isHomeNotice} />
         </>
       )}
     </QueryState>

@@ -24,7 +24,7 @@ export function SummaryCard({ summary }) {
       {summary.amountDue > 0 ? (
         <AmountDueCard summary={summary} textContext={textContext} />
       ) : (
-        <NothingDueCard textContext={textContext} />
+        <NothingDueCard notices={summary.notices} textContext={textContext} />
       )}
       {isForeignOrEntity && <FuelFeeWebsiteLink />}
     </>
@@ -81,8 +81,10 @@ function FuelFeeWebsiteLink() {
   );
 }
 
-function NothingDueCard({ textContext }) {
+function NothingDueCard({ notices, textContext }) {
   const { t } = useLocale();
+  // The default text wishes a safe trip, which is wrong for a person who may not drive.
+  const detailContext = notices.some((notice) => notice.severity === 'danger') ? 'danger' : textContext;
   return (
     <RoadCard accessible className="min-h-36 justify-between gap-3">
       <Icon name="shield-checkmark-outline" size={32} color="accent" />
@@ -91,7 +93,7 @@ function NothingDueCard({ textContext }) {
           {t('home.summary.nothingDue', { context: textContext })}
         </Text>
         <Text variant="small" color="onInverseMuted">
-          {t('home.summary.nothingDueDetail', { context: textContext })}
+          {t('home.summary.nothingDueDetail', { context: detailContext })}
         </Text>
       </View>
     </RoadCard>

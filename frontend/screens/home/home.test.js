@@ -39,6 +39,26 @@ it('tells a foreign resident that fuel fees are not included, and where to check
   expect(screen.getByRole('button', { name: /^Fuel fees not included.*mvdis/ })).toBeOnTheScreen();
 });
 
+it('greets a guest without the masked name', async () => {
+  await renderApp({ guest: member });
+  await screen.findByText('NT$7,080');
+
+  expect(screen.getByText(/^Good (morning|afternoon|evening)$/)).toBeOnTheScreen();
+});
+
+it("marks only the members' tiles for a guest", async () => {
+  await renderApp({ guest: member });
+
+  expect(await screen.findAllByHintText('For members')).toHaveLength(2);
+  expect(screen.queryByHintText('On the vehicle-services website')).not.toBeOnTheScreen();
+});
+
+it('marks the tiles that a foreign resident cannot use', async () => {
+  await renderApp({ member: await insertForeignResident() });
+
+  expect(await screen.findAllByHintText('On the vehicle-services website')).toHaveLength(6);
+});
+
 it('has a new ticket as soon as Tickets does', async () => {
   await renderApp({ guest: member });
   await screen.findByText('NT$7,080');

@@ -40,7 +40,7 @@ export function MemberOverview({ session, licenceQuery, vehicleQuery }) {
       {query.data && <NotificationPrompt />}
       {vehicles && <VehicleSection vehicles={vehicles} />}
       {!query.data && !query.isError && <SkeletonCards count={2} />}
-      <ServiceList canBookInspection={vehicles?.length > 0} isRestricted={session.isForeignOrEntity} />
+      <ServiceList hasVehicles={vehicles?.length > 0} />
       <ContactList />
     </ScrollContent>
   );

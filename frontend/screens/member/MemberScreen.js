@@ -12,11 +12,11 @@ import { openScreen } from '../../navigation/navigationRef';
 import { useSession } from '../../stores/sessionStore';
 import { TabHeader } from '../shared/header/TabHeader';
 import { SignInCard } from '../signIn/SignInCard';
-import { AppointmentsRow } from './AppointmentsRow';
 import { ContactList } from './ContactList';
 import { IdentityCard } from './IdentityCard';
 import { MemberOverview } from './MemberOverview';
 import { NotificationPrompt } from './NotificationPrompt';
+import { ServiceList } from './ServiceList';
 import { VehicleSection } from './VehicleSection';
 
 export function MemberScreen() {
@@ -54,8 +54,8 @@ function GuestOverview({ session }) {
           subtitle={t('member.benefits')}
           onPress={() => openScreen('SignIn', { mode: 'member' })}
         />
-        {!session?.isForeignOrEntity && <AppointmentsRow />}
       </ListCard>
+      <ServiceList />
       <ContactList />
     </ScrollContent>
   );

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { INSPECTION_NOTICE_DAY_COUNT } from '../../../backend/shared/inspections';
 import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
@@ -17,6 +18,7 @@ export function InspectionCard({ vehicle }) {
   const date = nextInspection ? formatLongDate(nextInspection) : t('vehicles.inspection.noDate');
   const advice = t(`vehicles.inspection.advice.${getInspectionStatus(vehicle)}`, {
     deadline: inspectionDeadline && formatLongDate(inspectionDeadline),
+    dayCount: INSPECTION_NOTICE_DAY_COUNT,
   });
 
   return (

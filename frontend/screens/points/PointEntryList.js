@@ -20,14 +20,24 @@ export function PointEntryList({ licence }) {
   );
 }
 
+/** An entry that release 1.0 cached has no `lastCountedDate`. */
+function describeEffect({ isCounted, deductedPoints, expiresAt, lastCountedDate = expiresAt }, { t, formatDate }) {
+  if (!isCounted) {
+    return t('points.notCounted');
+  }
+  return deductedPoints
+    ? t('points.deducted', { deductedPoints })
+    : t('points.expiresOn', { date: formatDate(lastCountedDate) });
+}
+
 function PointEntryRow({ entry }) {
-  const { t, formatDate, localizeField } = useLocale();
-  const { date, expiresAt, points, isCounted } = entry;
+  const localizer = useLocale();
+  const { t, formatDate, localizeField } = localizer;
+  const { date, points, isCounted } = entry;
   const isDeduction = points < 0;
   const count = Math.abs(points);
   const title = localizeField(entry, 'reason');
-  const expiry = isCounted ? t('points.expiresOn', { date: formatDate(expiresAt) }) : t('points.notCounted');
-  const subtitle = joinDetails(formatDate(date), expiry);
+  const subtitle = joinDetails(formatDate(date), describeEffect(entry, localizer));
 
   return (
     <ListRow

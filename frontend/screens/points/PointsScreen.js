@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { usePoints } from '../../hooks/useLicences';
 import { useLocale } from '../../locales/useLocale';
-import { getPointLevel } from '../../utils/points';
+import { SCREEN_ICONS } from '../../navigation/screenIcons';
 import { PointEntryList } from './PointEntryList';
 import { PointsCard, PointsSkeleton } from './PointsCard';
 
@@ -27,7 +27,7 @@ function PointsContent({ licences }) {
   if (licences.length === 0) {
     return (
       <StatusMessage
-        icon="speedometer-outline"
+        icon={SCREEN_ICONS.Points}
         title={t('points.noLicence.title')}
         message={t('points.noLicence.message')}
       />
@@ -35,6 +35,7 @@ function PointsContent({ licences }) {
   }
 
   const licencesWithEntries = licences.filter((licence) => licence.entries.length > 0);
+  const hasCleanRecord = licencesWithEntries.length === 0 && !licences.some((licence) => licence.sanction);
   return (
     <>
       <PointsReminder licences={licences} />
@@ -44,7 +45,7 @@ function PointsContent({ licences }) {
       {licencesWithEntries.map((licence) => (
         <PointEntryList key={licence.kind} licence={licence} />
       ))}
-      {licencesWithEntries.length === 0 && (
+      {hasCleanRecord && (
         <StatusMessage
           icon="shield-checkmark-outline"
           tone="success"
@@ -59,20 +60,36 @@ function PointsContent({ licences }) {
 /** A warning for each licence that needs one, or else the general reminder. */
 function PointsReminder({ licences }) {
   const { t } = useLocale();
-  const warnedLicences = licences.filter((licence) => getPointLevel(licence.totalPoints) !== 'normal');
-  if (warnedLicences.length === 0) {
-    return <Banner title={t('points.banners.normal.title')} message={t('points.banners.normal.message')} />;
+  const warnedLicences = licences.filter(({ sanction, level }) => sanction || level in BANNER_TONES);
+  if (warnedLicences.length > 0) {
+    return warnedLicences.map((licence) => <LicenceWarning key={licence.kind} licence={licence} />);
   }
 
-  return warnedLicences.map(({ kind, totalPoints }) => {
-    const level = getPointLevel(totalPoints);
-    return (
+  // Points that release 1.0 cached have no `suspensionPoints`.
+  const [{ suspensionPoints }] = licences;
+  return (
+    suspensionPoints && (
       <Banner
-        key={kind}
-        tone={BANNER_TONES[level]}
-        title={t('points.banners.total', { kind: t(`common.vehicleKinds.${kind}`), totalPoints })}
-        message={t(`points.banners.${level}`)}
+        title={t('points.banners.normal.title', { suspensionPoints })}
+        message={t('points.banners.normal.message')}
       />
-    );
-  });
+    )
+  );
+}
+
+function LicenceWarning({ licence }) {
+  const { t } = useLocale();
+  const { sanction, level, totalPoints, suspensionPoints } = licence;
+  const kind = t(`common.vehicleKinds.${licence.kind}`);
+  if (sanction) {
+    const title = t(`notices.licence_${sanction}.title`, { kind });
+    return <Banner tone="danger" title={title} message={t(`points.banners.${sanction}`)} />;
+  }
+  return (
+    <Banner
+      tone={BANNER_TONES[level]}
+      title={t('points.banners.total', { kind, totalPoints })}
+      message={t(`points.banners.${level}`, { suspensionPoints })}
+    />
+  );
 }

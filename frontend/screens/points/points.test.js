@@ -52,6 +52,25 @@ it('says that a licence has no points', async () => {
   expect(await screen.findByText('No violation points')).toBeOnTheScreen();
 });
 
+it.each(['suspended', 'revoked'])('says that a licence is %s, instead of praising its record', async (status) => {
+  const guest = await insertPerson();
+  await insertLicence(guest, { status });
+
+  await renderApp({ guest, path: 'points' });
+
+  expect(await screen.findByText(`Car licence is ${status}`)).toBeOnTheScreen();
+  expect(screen.queryByText('No violation points')).not.toBeOnTheScreen();
+});
+
+it('says how many points a course still takes off', async () => {
+  const guest = await insertDriver({ points: 1 });
+  await insertPointEntry({ ownerRef: guest.userRef, kind: 'car' }, { points: -2 });
+
+  await renderApp({ guest, path: 'points' });
+
+  expect(await screen.findByText(/Takes 1 off earlier points$/)).toBeOnTheScreen();
+});
+
 it('says that there is no licence', async () => {
   await renderApp({ guest: await insertPerson(), path: 'points' });
 

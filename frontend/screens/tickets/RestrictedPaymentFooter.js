@@ -11,8 +11,8 @@ export function RestrictedPaymentFooter() {
       <Button
         label={t('tickets.howToPay')}
         variant="secondary"
-        icon="globe-outline"
-        onPress={() => openScreen('RestrictionNotice')}
+        icon="card-outline"
+        onPress={() => openScreen('RestrictionNotice', { topic: 'payment' })}
       />
     </Footer>
   );

@@ -1,10 +1,10 @@
 import { and, between, count, eq, gt, isNull, lt, min, sql, sum } from 'drizzle-orm';
+import { INSPECTION_NOTICE_DAY_COUNT } from '../../../shared/inspections.js';
 import { appointments, slots, vehicles } from '../../db/schema/index.js';
 import { getNextBirthday } from '../../utils/birthday.js';
 import { addCalendarDays, getTaipeiDate, TAIPEI_OFFSET } from '../../utils/time.js';
 import { deriveBillState } from '../bills/billState.js';
 import { FUEL_FEE, TICKET } from '../bills/billTypes.js';
-import { INSPECTION_NOTICE_DAY_COUNT } from '../vehicleService.js';
 import { createAppointmentRule } from './appointmentMessages.js';
 import { getEventStart } from './insertMessages.js';
 

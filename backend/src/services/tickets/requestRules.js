@@ -1,17 +1,12 @@
+import {
+  getMaxInstalmentCount,
+  MIN_INSTALMENT_COUNT,
+  OBJECTION_DAYS_AFTER_PAYMENT,
+} from '../../../shared/ticketRequests.js';
 import { createApiError } from '../../utils/apiError.js';
 import { addCalendarDays, getTaipeiDate } from '../../utils/time.js';
 
 export const OPEN_STATUSES = ['submitted', 'in_review'];
-
-const OBJECTION_DAYS_AFTER_PAYMENT = 30;
-const MIN_INSTALMENT_COUNT = 2;
-const MAX_INSTALMENT_COUNT = 18;
-const MIN_MONTHLY_AMOUNT = 500;
-
-/** The amount of each instalment but the last, which is the remainder. */
-export function computeMonthlyAmount(amount, instalmentCount) {
-  return Math.max(Math.ceil(amount / instalmentCount), MIN_MONTHLY_AMOUNT);
-}
 
 const createRuleError = (message) => createApiError(409, 'request_not_allowed', message);
 
@@ -36,7 +31,7 @@ function assertCanPayInInstalments({ ticketNo, status, balance }, { instalmentCo
   if (status !== 'unpaid' && status !== 'overdue') {
     throw createRuleError(`ticketNo ${ticketNo} has status "${status}"; expected "unpaid" or "overdue"`);
   }
-  const maxCount = Math.min(Math.ceil(balance / MIN_MONTHLY_AMOUNT), MAX_INSTALMENT_COUNT);
+  const maxCount = getMaxInstalmentCount(balance);
   if (instalmentCount < MIN_INSTALMENT_COUNT || instalmentCount > maxCount) {
     throw createRuleError(
       `instalmentCount is ${instalmentCount}; expected at least ${MIN_INSTALMENT_COUNT}, ` +

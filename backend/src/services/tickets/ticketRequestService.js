@@ -1,9 +1,10 @@
 import { and, desc, eq, getTableColumns, inArray, ne, sql } from 'drizzle-orm';
+import { computeMonthlyAmount } from '../../../shared/ticketRequests.js';
 import { inArrayPlaceholder } from '../../db/placeholders.js';
 import { ticketRequests } from '../../db/schema/index.js';
 import { createApiError, createNotFoundError } from '../../utils/apiError.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
-import { computeMonthlyAmount, OPEN_STATUSES } from './requestRules.js';
+import { OPEN_STATUSES } from './requestRules.js';
 
 /** The columns of `ticket_requests`, and the IDs of the request's attachments. */
 export const REQUEST_COLUMNS = {

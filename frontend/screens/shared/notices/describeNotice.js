@@ -1,5 +1,5 @@
 import { countDaysUntil } from '../../../utils/dates';
-import { formatMoney } from '../../../utils/formatters';
+import { formatMoney, joinDetails } from '../../../utils/formatters';
 
 /** @typedef {import('../../../services/api-types').components['schemas']['Notice']} Notice */
 
@@ -12,16 +12,30 @@ const ICONS = {
   fuel_fee_due: 'water-outline',
   inspection_overdue: 'construct-outline',
   inspection_due: 'construct-outline',
-  points_warning: 'speedometer-outline',
+  points_warning: 'flag-outline',
+  licence_suspended: 'ban-outline',
+  licence_revoked: 'ban-outline',
   licence_expired: 'id-card-outline',
   licence_expiring: 'id-card-outline',
+  permit_expiring: 'id-card-outline',
   appointment_upcoming: 'calendar-outline',
   appointment_withdrawn: 'calendar-outline',
 };
 
+function getTextVariant({ type, severity, date, count, countOnDate, suspensionPoints }) {
+  if (type === 'points_warning') {
+    // A notice that release 1.0 cached has no `suspensionPoints`, which the variants need.
+    return suspensionPoints && severity;
+  }
+  if (count > 1) {
+    return countOnDate < count ? 'severalDates' : 'group';
+  }
+  return date && countDaysUntil(date) < 0 ? 'past' : undefined;
+}
+
 /**
  * The texts are `notices.<type>.title` and `.detail`. They can use the notice's fields, and `when` ("in 3 days").
- * A variant with the suffix `_past` takes over once `date` has passed.
+ * A key with the suffix of `getTextVariant` takes over where it exists.
  *
  * @param {Notice} notice
  * @param {import('../../../locales/useLocale').Localizer} localizer
@@ -34,13 +48,14 @@ export function describeNotice(notice, { t, formatMonthDay, formatRelativeDay })
     date: notice.date && formatMonthDay(notice.date),
     deadline: notice.deadline && formatMonthDay(notice.deadline),
     kind: notice.kind && t(`common.vehicleKinds.${notice.kind}`),
-    context: notice.date && countDaysUntil(notice.date) < 0 ? 'past' : undefined,
+    context: getTextVariant(notice),
     when: notice.date && formatRelativeDay(notice.date),
   };
+  const bookedPlate = notice.appointmentType && notice.plate;
   return {
     icon: ICONS[notice.type],
     title: t(`notices.${notice.type}.title`, values),
-    subtitle: t(`notices.${notice.type}.detail`, values),
+    subtitle: joinDetails(bookedPlate, t(`notices.${notice.type}.detail`, values)),
   };
 }
 
