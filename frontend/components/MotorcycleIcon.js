@@ -16,7 +16,7 @@ export function MotorcycleIcon({ size, color }) {
     >
       <Circle cx={424} cy={364} r={60} />
       <Path d="M68 348a60 60 0 1 0 116 0" />
-      <Path d="M388 240l-92 104H28v-12a96 96 0 0 1 96-96h88v52a56 56 0 0 0 56 56" />
+      <Path d="M388 240l-92 104H28v-12a96 96 0 0 1 96-96h88v108" />
       <Path d="M92 176h120M284 88h60l80 276M356 124h56" />
     </Svg>
   );

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { INSPECTION_NOTICE_DAY_COUNT } from '../../shared/inspections.js';
 import { mileageReadings, vehicles } from '../db/schema/index.js';
 import { createApiError, createInvalidRequestError, createNotFoundError } from '../utils/apiError.js';

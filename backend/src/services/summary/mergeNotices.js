@@ -1,23 +1,24 @@
 // Most serious consequence first. An open payment leads, because it expires within minutes and locks its bills.
-const RANKED_TYPES = [
-  'payment_processing',
-  'licence_revoked',
-  'licence_suspended',
-  'ticket_overdue',
-  'appointment_withdrawn',
-  'licence_expired',
-  'inspection_overdue',
-  'fuel_fee_overdue',
-  'appointment_upcoming',
-  'ticket_due',
-  'licence_expiring',
-  'inspection_due',
-  'points_warning',
-  'fuel_fee_due',
-  'permit_expiring',
-  'refund_due',
+const RANKING = [
+  'info:payment_processing',
+  'danger:licence_revoked',
+  'danger:licence_suspended',
+  'danger:ticket_overdue',
+  'danger:appointment_withdrawn',
+  'danger:licence_expired',
+  'danger:points_warning',
+  'danger:inspection_overdue',
+  'danger:fuel_fee_overdue',
+  'warning:appointment_upcoming',
+  'warning:ticket_due',
+  'warning:licence_expiring',
+  'warning:inspection_due',
+  'warning:points_warning',
+  'warning:fuel_fee_due',
+  'warning:permit_expiring',
+  'info:appointment_upcoming',
+  'info:refund_due',
 ];
-const SEVERITY_RANKS = { danger: 1, warning: 2, info: 3 };
 // A person can have any number of these. Bills are already totalled, and every other type has at most four.
 const GROUPED_TYPES = [
   'payment_processing',
@@ -27,14 +28,10 @@ const GROUPED_TYPES = [
   'permit_expiring',
 ];
 
-const getSeverityRank = ({ type, severity }) => (type === 'payment_processing' ? 0 : SEVERITY_RANKS[severity]);
+const getRank = ({ severity, type }) => RANKING.indexOf(`${severity}:${type}`);
 
 function compareNotices(left, right) {
-  return (
-    getSeverityRank(left) - getSeverityRank(right) ||
-    RANKED_TYPES.indexOf(left.type) - RANKED_TYPES.indexOf(right.type) ||
-    (left.date ?? '').localeCompare(right.date ?? '')
-  );
+  return getRank(left) - getRank(right) || (left.date ?? '').localeCompare(right.date ?? '');
 }
 
 /** A group keeps the fields of its earliest notice, which is all that release 1.0 of the app reads. */
