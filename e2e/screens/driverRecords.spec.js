@@ -10,7 +10,7 @@ const STATES_BY_LOGIN = {
     ['fuel-fees-empty', 'fuel-fees', 'fuelFees.empty.title'],
   ],
   fleet: [
-    ['points-suspension', 'points', 'points.banners.suspension'],
+    ['points-suspension', 'points', 'points.banners.suspended'],
     ['mileage-excessive-overdue', `mileage?plate=${FLEET_PLATES[0]}`, 'mileage.abnormal'],
     ['mileage-normal', `mileage?plate=${FLEET_PLATES[1]}`, 'mileage.normal'],
     ['mileage-single-reading', `mileage?plate=${FLEET_PLATES[2]}`, 'mileage.singleReading'],
@@ -35,8 +35,8 @@ for (const [login, states] of Object.entries(STATES_BY_LOGIN)) {
   });
 }
 
-for (const [linkPath, apiPath, contentKey, errorKey] of [
-  ['points', '/points', 'points.limit', 'points.loadError'],
+for (const [linkPath, apiPath, contentKey, errorKey, contentValues] of [
+  ['points', '/points', 'points.limit', 'points.loadError', { suspensionPoints: 12 }],
   ['mileage', '/vehicles', 'mileage.abnormal', 'vehicles.loadError'],
   ['learner-permit', '/learner-permits', 'learnerPermit.issuedAt', 'learnerPermit.loadError'],
   ['fuel-fees', '/fuel-fees', 'fuelFees.eslip.request', 'fuelFees.loadError'],
@@ -53,7 +53,7 @@ for (const [linkPath, apiPath, contentKey, errorKey] of [
     await app.captureScreen(`${linkPath}-error`);
     await app.page.unrouteAll();
     await app.pressButton('common.retry');
-    await app.waitForText(contentKey);
+    await app.waitForText(contentKey, contentValues);
     await app.captureScreen(linkPath);
     await context.setOffline(true);
     await app.waitForText('common.offline');
