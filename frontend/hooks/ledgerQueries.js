@@ -1,5 +1,5 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { PERSONAL_SCOPE, queryClient } from '../services/queryClient';
+import { invalidateQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
 
 // The queries that show what a person owes or has paid. They must agree with each other.
 const LEDGER_QUERY_NAMES = ['bills', 'summary', 'payments'];
@@ -7,7 +7,7 @@ const LEDGER_QUERY_NAMES = ['bills', 'summary', 'payments'];
 /** @param {import('@tanstack/react-query').QueryFilters} [filters] */
 export function invalidateLedgerQueries(filters) {
   for (const name of LEDGER_QUERY_NAMES) {
-    queryClient.invalidateQueries({ ...filters, queryKey: [PERSONAL_SCOPE, name] });
+    invalidateQueries({ ...filters, queryKey: [PERSONAL_SCOPE, name] });
   }
 }
 

@@ -6,7 +6,7 @@ import {
   listAppointments,
   listSlots,
 } from '../services/appointmentService';
-import { invalidatePersonalQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
+import { invalidatePersonalQueries, invalidateQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
 import { DEADLINE_CHECK_INTERVAL_MS, hasStarted, isBeforeCancellationDeadline } from '../utils/appointments';
 import { useListedItemQuery } from './useListedItemQuery';
 import { useNow } from './useNow';
@@ -91,7 +91,7 @@ function cacheAppointment(appointment) {
 
 /** Runs after a failure too: the slot may be full, or the request may have succeeded after its timeout. */
 function invalidateBookings() {
-  queryClient.invalidateQueries({ queryKey: ['slots'] });
+  invalidateQueries({ queryKey: ['slots'] });
   invalidatePersonalQueries('appointments');
   invalidatePersonalQueries('summary');
 }

@@ -1,5 +1,5 @@
 import { getMessage, listMessages, markAllMessagesRead, updateMessage } from '../services/messageService';
-import { invalidatePersonalQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
+import { invalidatePersonalQueries, invalidateQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
 import { useSession } from '../stores/sessionStore';
 import { useListedItemQuery } from './useListedItemQuery';
 import { usePagedScreenQuery, useScreenQuery } from './useScreenQuery';
@@ -17,7 +17,7 @@ function updateInbox(mapMessage) {
     (inbox) =>
       inbox && { ...inbox, pages: inbox.pages.map((page) => ({ ...page, items: page.items.map(mapMessage) })) },
   );
-  queryClient.invalidateQueries({ queryKey: INBOX_KEY });
+  invalidateQueries({ queryKey: INBOX_KEY });
   invalidatePersonalQueries('summary');
 }
 

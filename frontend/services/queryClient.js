@@ -46,9 +46,16 @@ export function persistQueries() {
   });
 }
 
+/** Unlike TanStack's method, this also restarts a query's first load, whose response can predate the write. */
+export function invalidateQueries(filters) {
+  const matchingQueries = queryClient.getQueryCache().findAll(filters);
+  matchingQueries.filter(({ state }) => state.data === undefined).forEach((query) => query.cancel({ revert: true }));
+  return queryClient.invalidateQueries(filters);
+}
+
 /** Refetches the personal data on screen and marks the rest as stale. */
 export function invalidatePersonalQueries(...queryKey) {
-  return queryClient.invalidateQueries({ queryKey: [PERSONAL_SCOPE, ...queryKey] });
+  return invalidateQueries({ queryKey: [PERSONAL_SCOPE, ...queryKey] });
 }
 
 export async function removePersonalQueries() {
