@@ -226,6 +226,7 @@ describe('with an unsaved street', () => {
 
     await act(expireSession);
     await submitMemberForm(await insertPerson());
+    await pressButton('Addresses');
 
     expect(await screen.findByLabelText(STREET_LABEL)).toHaveDisplayValue('');
   });

@@ -76,7 +76,11 @@ describe('asking', () => {
     await askQuestion('I ran a red light');
 
     expect(await screen.findByText('What is the fine for running a red light?')).toBeOnTheScreen();
-    expect(screen.getByText('Road Traffic Management and Penalty Act, Articles 7-1, 53')).toBeOnTheScreen();
+    expect(
+      screen.getByText(
+        'Road Traffic Management and Penalty Act, Articles 7-1, 53; Uniform Penalty Standards, Article 2',
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('offers other matches for an answer on request', async () => {

@@ -43,7 +43,7 @@ it('acceptance 3: a paid ticket moves to the history with a receipt number', asy
   await pressSegment('History');
   await pressButton(/^Illegal parking, NT\$900, Paid/);
 
-  expect(await screen.findByLabelText(/^Receipt number, R( \d)+$/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Paid in Luban · NT\$900, .+, Receipt number, R( \d)+$/)).toBeOnTheScreen();
 });
 
 it('acceptance 4: a cancelled payment returns the ticket to unpaid with a toast', async () => {
