@@ -13,6 +13,7 @@ import { useRecentCoachStore } from './recentCoachStore';
 import { useRegionStore } from './regionStore';
 import { useRememberedDeviceStore } from './rememberedDeviceStore';
 import { useRequestDraftStore } from './requestDraftStore';
+import { useScreenStateStore } from './screenStateStore';
 import { useSettingsStore } from './settingsStore';
 import { useStorePaymentStore } from './storePaymentStore';
 
@@ -26,6 +27,7 @@ export const personalStores = [
   usePendingPaymentStore,
   useRememberedDeviceStore,
   useRequestDraftStore,
+  useScreenStateStore,
   useStorePaymentStore,
 ];
 

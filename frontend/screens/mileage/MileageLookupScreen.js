@@ -1,5 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -12,6 +11,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useScreenReaderMessage } from '../../components/useScreenReaderMessage';
+import { useScreenForm } from '../../hooks/useScreenState';
 import { useMileageLookup } from '../../hooks/useVehicles';
 import { useLocale } from '../../locales/useLocale';
 import { SCREEN_ICONS } from '../../navigation/screenIcons';
@@ -22,20 +22,19 @@ import { Readings } from './Readings';
 
 const EMPTY_VALUES = { plate: '', manufactureMonth: '' };
 
-/** The submitted values are the route's parameters, so that they survive an expired session. */
-export function MileageLookupScreen({ navigation, route }) {
+export function MileageLookupScreen() {
+  const form = useScreenForm('car', { resolver: yupResolver(mileageLookupSchema), defaultValues: EMPTY_VALUES });
   const lookup = useMileageLookup();
 
   function lookUpCar(car) {
     if (!lookup.isPending) {
       Keyboard.dismiss();
-      navigation.setParams(car);
       lookup.mutate(car);
     }
   }
 
   function resetLookup() {
-    navigation.setParams(EMPTY_VALUES);
+    form.reset(EMPTY_VALUES);
     lookup.reset();
   }
 
@@ -44,16 +43,15 @@ export function MileageLookupScreen({ navigation, route }) {
       {lookup.isSuccess ? (
         <LookupResult car={lookup.variables} result={lookup.data} onReset={resetLookup} />
       ) : (
-        <LookupForm initialValues={route.params} lookup={lookup} onSubmit={lookUpCar} />
+        <LookupForm form={form} lookup={lookup} onSubmit={lookUpCar} />
       )}
     </Screen>
   );
 }
 
-function LookupForm({ initialValues: { plate = '', manufactureMonth = '' } = {}, lookup, onSubmit }) {
+function LookupForm({ form, lookup, onSubmit }) {
   const { t } = useLocale();
   const isOnline = useIsOnline();
-  const form = useForm({ resolver: yupResolver(mileageLookupSchema), defaultValues: { plate, manufactureMonth } });
   const submitForm = form.handleSubmit(onSubmit);
 
   return (

@@ -1,16 +1,16 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
+import { useScreenForm } from '../../hooks/useScreenState';
 import { useLocale } from '../../locales/useLocale';
 import { getTaipeiDate } from '../../utils/dates';
 import { dateRangeSchema, maskTypedDate, parseTypedDate } from '../../utils/statementPeriods';
 
 export function DateRangeSheet({ isVisible, onSelect, onClose }) {
   const { t } = useLocale();
-  const form = useForm({
+  const form = useScreenForm('dateRange', {
     resolver: yupResolver(dateRangeSchema),
     defaultValues: { fromText: '', toText: maskTypedDate(getTaipeiDate()) },
   });

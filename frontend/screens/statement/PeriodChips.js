@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
+import { useScreenState } from '../../hooks/useScreenState';
 import { useLocale } from '../../locales/useLocale';
 import { getPresetRanges } from '../../utils/statementPeriods';
 import { DateRangeSheet } from './DateRangeSheet';
@@ -10,7 +10,7 @@ import { describeRange } from './describeStatement';
 export function PeriodChips({ period, onChange }) {
   const localizer = useLocale();
   const { t } = localizer;
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useScreenState('isDateRangeSheetVisible', false);
   const isCustom = period.name === 'custom';
 
   return (

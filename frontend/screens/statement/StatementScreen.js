@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { QueryList } from '../../components/query/QueryList';
 import { Screen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { usePayments } from '../../hooks/usePayments';
+import { useScreenState } from '../../hooks/useScreenState';
 import { useLocale } from '../../locales/useLocale';
 import { PeriodChips } from './PeriodChips';
 import { StatementFooter } from './StatementFooter';
@@ -11,7 +11,7 @@ import { StatementRow } from './StatementRow';
 /** The payments made in the app in a period, tickets and fuel fees together. */
 export function StatementScreen() {
   const { t } = useLocale();
-  const [period, setPeriod] = useState({ name: 'all', range: {} });
+  const [period, setPeriod] = useScreenState('period', { name: 'all', range: {} });
   const query = usePayments(period.range);
 
   return (

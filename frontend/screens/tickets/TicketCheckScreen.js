@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { useScreenForm } from '../../hooks/useScreenState';
 import { useLocale } from '../../locales/useLocale';
 import { listTicketNoCandidates, ticketCheckSchema } from '../../utils/ticketNumbers';
 import { ScamSigns, TicketCheckResult } from './TicketCheckResult';
@@ -16,7 +17,10 @@ import { ScamSigns, TicketCheckResult } from './TicketCheckResult';
 export function TicketCheckScreen({ navigation, route }) {
   const { t } = useLocale();
   const submittedText = route.params?.text;
-  const form = useForm({ resolver: yupResolver(ticketCheckSchema), defaultValues: { text: submittedText ?? '' } });
+  const form = useScreenForm('ticketNo', {
+    resolver: yupResolver(ticketCheckSchema),
+    defaultValues: { text: submittedText ?? '' },
+  });
   const isSubmitted = useWatch({ control: form.control, name: 'text' }).trim() === submittedText;
 
   const submitForm = form.handleSubmit(({ text }) => {
