@@ -1,5 +1,6 @@
 import { insertLicence } from '../../frontend/tests/support/driverRecords';
-import { insertPerson, insertTicket } from '../../frontend/tests/support/records';
+import { insertMessage } from '../../frontend/tests/support/members';
+import { getRelativeDate, insertPerson, insertTicket } from '../../frontend/tests/support/records';
 import { test } from '../support/fixtures';
 
 const setFakeState = (app, key, value) =>
@@ -104,6 +105,24 @@ test('a pushed message and its calendar event', async ({ app }) => {
   await app.pressButton('calendar.add');
   await app.waitForText('calendar.inCalendar');
   await app.captureScreen('message-calendar-added');
+});
+
+test('a corrected message and a past event', async ({ app }) => {
+  const person = await insertPerson();
+  const pastMessage = await insertMessage(person, { eventStart: `${getRelativeDate(-3)} 14:00` });
+  const message = await insertMessage(person, { eventStart: getRelativeDate(7) });
+  await app.signIn(person);
+  await captureLoadedPath(app, `messages/${pastMessage.id}`, 'messages.detail.title', 'message-past');
+  await captureLoadedPath(app, `messages/${message.id}`, 'calendar.add', 'message-all-day');
+  await app.page.context().setOffline(true);
+  await app.pressButton('calendar.add');
+  await app.waitForText('calendar.inCalendar');
+  await app.captureScreen('message-calendar-offline');
+  await insertMessage(person, { ...message, eventStart: `${getRelativeDate(14)} 14:00` });
+  await app.page.context().setOffline(false);
+  await app.page.waitForFunction(() => !JSON.parse(localStorage.fakeCalendarEvents)[0].isAllDay);
+  await app.waitForText('calendar.inCalendar');
+  await app.captureScreen('message-corrected');
 });
 
 test('addresses', async ({ app }) => {

@@ -9,8 +9,11 @@ const writeEvents = (events) => localStorage.setItem(EVENTS_KEY, JSON.stringify(
 export const fakeCalendar = {
   getPermission,
   requestPermission: getPermission,
-  listEvents: async () => readEvents(),
-  createEvent: async (details) => writeEvents([...readEvents(), { ...details, id: String(Date.now()) }]),
+  listEvents: async (startDate, endDate) =>
+    readEvents().filter((event) => new Date(event.startDate) >= startDate && new Date(event.endDate) <= endDate),
+  createEvent: async (details) => writeEvents([...readEvents(), { ...details, id: String(Math.random()) }]),
+  updateEvent: async (eventId, details) =>
+    writeEvents(readEvents().map((event) => (event.id === eventId ? { ...details, id: eventId } : event))),
   deleteEvent: async (eventId) => writeEvents(readEvents().filter(({ id }) => id !== eventId)),
   openAppSettings: async () => localStorage.removeItem(PERMISSION_KEY),
 };

@@ -7,9 +7,10 @@ import { useSeenMarkers } from '../../hooks/useSeenMarkers';
 import { SUMMARY_QUERY } from '../../hooks/useSummary';
 import { useAlertStore } from '../../stores/alertStore';
 import { useSession } from '../../stores/sessionStore';
+import { useCalendarSync } from './useCalendarSync';
 import { useNotificationTaps } from './useNotificationTaps';
 
-/** Runs what must work on every screen: notification taps, push and reminders. Mount it once navigation is ready. */
+/** Runs what must work on every screen: notifications, push and the calendar. Mount it once navigation is ready. */
 export function AppEffects() {
   const session = useSession();
   useNotificationTaps();
@@ -24,6 +25,7 @@ function SessionEffects({ session: { mode, token } }) {
   const preferences = mode === 'member' ? summaryQuery.data?.preferences : guestPreferences;
   useSeenMarkers(summaryQuery.data);
   useReminderSchedule(summaryQuery, preferences?.reminderOptIn);
+  useCalendarSync();
   return mode === 'member' && token !== null && <MemberEffects token={token} preferences={preferences} />;
 }
 

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -9,7 +8,6 @@ import { RoadCard } from '../../components/RoadCard';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAppointment } from '../../hooks/useAppointments';
-import { useRemoveFromCalendar } from '../../hooks/useCalendar';
 import { useNow } from '../../hooks/useNow';
 import { useLocale } from '../../locales/useLocale';
 import { DEADLINE_CHECK_INTERVAL_MS } from '../../utils/appointments';
@@ -17,24 +15,13 @@ import { SignInPrompt } from '../signIn/SignInPrompt';
 import { AppointmentFooter } from './AppointmentFooter';
 import { ReferenceRow } from './BookingDetails';
 import { BookingNotes } from './BookingNotes';
-import { describeState, getCalendarEventKey } from './describeAppointment';
+import { describeState } from './describeAppointment';
 import { OfficeContacts, VisitPreparation } from './VisitGuide';
-
-/** Deletes the calendar event of a cancelled appointment, whether this phone, another one or the office cancelled it. */
-function useCalendarCleanup(appointment) {
-  const { mutate: removeFromCalendar } = useRemoveFromCalendar();
-  useEffect(() => {
-    if (appointment?.status === 'cancelled') {
-      removeFromCalendar(getCalendarEventKey(appointment));
-    }
-  }, [appointment, removeFromCalendar]);
-}
 
 export function AppointmentDetailScreen({ route }) {
   const { t } = useLocale();
   const nowMs = useNow(DEADLINE_CHECK_INTERVAL_MS);
   const query = useAppointment(route.params.appointmentId);
-  useCalendarCleanup(query.data);
 
   if (query.error?.code === 'member_required') {
     return <SignInPrompt mode="member" />;

@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { useDevice } from '../../device/DeviceContext';
 import { useCreateAppointment } from '../../hooks/useAppointments';
-import { useRemoveFromCalendar } from '../../hooks/useCalendar';
 import { useLocale } from '../../locales/useLocale';
 import { useIsOnline } from '../../stores/connectivity';
 import { getTaipeiDate } from '../../utils/dates';
@@ -14,7 +13,6 @@ import { isSameVehicle } from '../../utils/vehicles';
 import { BookingDetails } from './BookingDetails';
 import { openConfirmation } from './bookingNavigation';
 import { BookingNotes } from './BookingNotes';
-import { getCalendarEventKey } from './describeAppointment';
 import { TestRequirements } from './TestRequirements';
 
 /**
@@ -33,14 +31,10 @@ export function ReviewSheet({ draft: { slot, office, vehicle, replacedAppointmen
   const { haptics } = useDevice();
   const isOnline = useIsOnline();
   const creation = useCreateAppointment({ onCreated: finishBooking });
-  const calendarRemoval = useRemoveFromCalendar();
   const isSlotRefused = SLOT_ERROR_CODES.includes(creation.error?.code);
   const isVehicleChanged = Boolean(vehicle && replacedAppointment) && !isSameVehicle(vehicle, replacedAppointment);
 
   function finishBooking(appointment) {
-    if (replacedAppointment && replacedAppointment.id !== appointment.id) {
-      calendarRemoval.mutate(getCalendarEventKey(replacedAppointment));
-    }
     haptics.notifySuccess();
     onClose();
     openConfirmation(appointment);

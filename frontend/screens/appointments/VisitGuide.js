@@ -9,7 +9,7 @@ import { openExternalUrl } from '../../navigation/openExternalUrl';
 import { buildPhoneUrl } from '../../utils/contacts';
 import { buildDirectionsUrl } from '../../utils/directions';
 import { AddToCalendarButton } from '../shared/calendar/AddToCalendarButton';
-import { buildCalendarEvent, listRequiredItems } from './describeAppointment';
+import { buildAppointmentEvent, listRequiredItems } from './describeAppointment';
 
 /** How to prepare for an upcoming `appointment`: the calendar event and what to bring. */
 export function VisitPreparation({ appointment }) {
@@ -17,7 +17,7 @@ export function VisitPreparation({ appointment }) {
   const { t } = localizer;
   return (
     <>
-      <AddToCalendarButton event={buildCalendarEvent(appointment, localizer)} />
+      <AddToCalendarButton event={buildAppointmentEvent(appointment, localizer)} />
       <SectionHeader title={t('appointments.requiredItems')} />
       <Card className="gap-2.5">
         {listRequiredItems(appointment.type, localizer).map((item) => (

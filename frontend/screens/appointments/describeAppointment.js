@@ -30,21 +30,24 @@ export const listRequiredItems = (type, { t }) =>
   t(`appointments.types.${type}.requiredItems`, { returnObjects: true });
 
 /** Identifies the appointment's event in the phone's calendar. */
-export const getCalendarEventKey = ({ id, slotStart }) => ({ link: `luban://appointments/${id}`, startAt: slotStart });
+export const getAppointmentLink = (appointmentId) => `luban://appointments/${appointmentId}`;
 
 /**
  * @param {Appointment} appointment
  * @param {Localizer} localizer
- * @returns {import('../../hooks/useCalendar').CalendarEvent}
+ * @returns {import('../../device/linkedEvents').CalendarEvent}
  */
-export function buildCalendarEvent(appointment, localizer) {
+export function buildAppointmentEvent(appointment, localizer) {
   const { t, localizeField } = localizer;
-  const { type, plate, office } = appointment;
+  const { id, referenceNo, type, slotStart, plate, office } = appointment;
+  const reference = referenceNo && `${t('appointments.fields.referenceNo')} ${referenceNo}`;
+  const requiredItems = [t('appointments.requiredItems'), ...listRequiredItems(type, localizer)].join('\n- ');
   return {
-    ...getCalendarEventKey(appointment),
+    link: getAppointmentLink(id),
+    startAt: slotStart,
     title: joinDetails(t(`appointments.types.${type}.title`), plate, localizeField(office, 'name')),
     // Maps apps resolve the Chinese address most reliably.
     location: office.address,
-    notes: [t('appointments.requiredItems'), ...listRequiredItems(type, localizer)].join('\n- '),
+    notes: [reference, requiredItems].filter(Boolean).join('\n\n'),
   };
 }

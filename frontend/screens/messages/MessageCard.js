@@ -12,10 +12,10 @@ export const MessageCard = memo(function MessageCard({ message }) {
   const localizer = useLocale();
   const { t, formatDate, formatTime } = localizer;
   const { icon, tone, title, body } = describeMessage(message, localizer);
-  const { id, receivedAt, read, addedToCalendar } = message;
+  const { id, receivedAt, read, addedToCalendar, event } = message;
   const details = joinDetails(
     countDaysUntil(receivedAt) === 0 ? t('messages.today', { time: formatTime(receivedAt) }) : formatDate(receivedAt),
-    addedToCalendar && t('calendar.added'),
+    addedToCalendar && event !== null && t('calendar.added'),
   );
 
   return (

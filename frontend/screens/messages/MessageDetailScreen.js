@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { ErrorBanner } from '../../components/ErrorBanner';
 import { Footer } from '../../components/Footer';
 import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
@@ -11,13 +10,17 @@ import { QueryScrollView } from '../../components/query/QueryScrollView';
 import { Screen } from '../../components/Screen';
 import { SkeletonCards } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { useCalendarStatus } from '../../hooks/useCalendar';
 import { useMessage, useUpdateMessage } from '../../hooks/useMessages';
+import { useNow } from '../../hooks/useNow';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { useIsOnline } from '../../stores/connectivity';
+import { DEADLINE_CHECK_INTERVAL_MS } from '../../utils/appointments';
+import { countDaysUntil } from '../../utils/dates';
 import { joinDetails } from '../../utils/formatters';
 import { AddToCalendarButton } from '../shared/calendar/AddToCalendarButton';
-import { describeMessage, getMessageEventKey } from './describeMessage';
+import { buildMessageEvent, describeMessage } from './describeMessage';
 
 export function MessageDetailScreen({ route }) {
   const localizer = useLocale();
@@ -42,21 +45,22 @@ export function MessageDetailScreen({ route }) {
   );
 }
 
-/** After a failure the message stays unread, and is marked on reconnection or at the next visit. */
-function useMarkAsRead({ id, read }) {
-  const { mutate: updateMessage } = useUpdateMessage(id);
+/** Sets a message's flag while it `isPending`. A failure is silent, and is retried on reconnection or at the next visit. */
+function useSetFlag(messageId, flagName, isPending) {
+  const { mutate: updateMessage } = useUpdateMessage(messageId);
   const isOnline = useIsOnline();
   useEffect(() => {
-    if (!read && isOnline) {
-      updateMessage({ read: true });
+    if (isPending && isOnline) {
+      updateMessage({ [flagName]: true });
     }
-  }, [read, isOnline, updateMessage]);
+  }, [flagName, isPending, isOnline, updateMessage]);
 }
 
 function MessageContent({ message }) {
   const localizer = useLocale();
   const { icon, tone, title, body } = describeMessage(message, localizer);
-  useMarkAsRead(message);
+  const event = buildMessageEvent(message, localizer);
+  useSetFlag(message.id, 'read', !message.read);
 
   return (
     <>
@@ -73,27 +77,28 @@ function MessageContent({ message }) {
         <Divider />
         <Text selectable>{body}</Text>
       </Card>
-      {message.eventStart !== null && <EventCard message={message} />}
+      {event && <EventCard message={message} event={event} />}
     </>
   );
 }
 
-function EventCard({ message }) {
+function EventCard({ message, event }) {
   const localizer = useLocale();
-  const { id, eventStart } = message;
-  const { title, body, eventName } = describeMessage(message, localizer);
-  const { mutate: updateMessage, error } = useUpdateMessage(id);
-  const event = { ...getMessageEventKey(message), title: eventName ?? title, notes: body };
+  const { startAt, isAllDay } = event;
+  const { eventName } = describeMessage(message, localizer);
+  const nowMs = useNow(DEADLINE_CHECK_INTERVAL_MS);
+  const isPast = isAllDay ? countDaysUntil(startAt, nowMs) < 0 : Date.parse(startAt) <= nowMs;
+  const { isAdded } = useCalendarStatus(event);
+  useSetFlag(message.id, 'addedToCalendar', isAdded && !message.addedToCalendar);
 
   return (
-    <Card className="gap-2 pt-1">
+    <Card className={isPast ? 'py-1' : 'gap-2 pt-1'}>
       <ListRow
         icon="time-outline"
-        title={localizer.formatWeekdayDateTime(eventStart)}
-        subtitle={joinDetails(eventName, localizer.formatRelativeDay(eventStart))}
+        title={isAllDay ? localizer.formatWeekdayDate(startAt) : localizer.formatWeekdayDateTime(startAt)}
+        subtitle={joinDetails(eventName, localizer.formatRelativeDay(startAt))}
       />
-      <ErrorBanner error={error} />
-      <AddToCalendarButton event={event} onAdded={() => updateMessage({ addedToCalendar: true })} />
+      {!isPast && <AddToCalendarButton event={event} />}
     </Card>
   );
 }

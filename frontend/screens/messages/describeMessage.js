@@ -1,5 +1,5 @@
 import { SCREEN_ICONS } from '../../navigation/screenIcons';
-import { getCalendarEventKey } from '../appointments/describeAppointment';
+import { getAppointmentLink } from '../appointments/describeAppointment';
 
 // By the screen that a message is about. The authority's own messages have none.
 const CATEGORIES = {
@@ -18,7 +18,7 @@ const DEFAULT_CATEGORY = { icon: 'megaphone-outline', tone: 'info' };
 
 /**
  * A message about a record also has `actionLabel`, for the button that opens `message.screen`, and `eventName`, which
- * says what happens at `message.eventStart`.
+ * says what happens at `message.event`.
  *
  * @param {import('../../services/messageService').Message} message
  * @param {import('../../locales/useLocale').Localizer} localizer
@@ -35,9 +35,21 @@ export function describeMessage(message, { t, localizeField }) {
   };
 }
 
-/** An appointment and its reminder share one calendar event, so it is added once and removed on cancellation. */
-export function getMessageEventKey({ id, appointmentId, eventStart }) {
-  return appointmentId
-    ? getCalendarEventKey({ id: appointmentId, slotStart: eventStart })
-    : { link: `luban://messages/${encodeURIComponent(id)}`, startAt: eventStart };
+/**
+ * An appointment's reminder shares the appointment's calendar event.
+ *
+ * @returns {import('../../device/linkedEvents').CalendarEvent | null}
+ */
+export function buildMessageEvent(message, localizer) {
+  // A message that the first release cached has no `event`.
+  const { id, appointmentId, eventStart, event = eventStart && { startAt: eventStart } } = message;
+  if (!event) {
+    return null;
+  }
+  const { key, startAt, isAllDay } = event;
+  const { title, body, eventName } = describeMessage(message, localizer);
+  const identity = appointmentId
+    ? { link: getAppointmentLink(appointmentId) }
+    : { link: `luban://messages/${encodeURIComponent(id)}`, key };
+  return { ...identity, startAt, isAllDay, title: eventName ?? title, notes: body };
 }

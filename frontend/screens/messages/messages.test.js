@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '../../navigation/navigationRef';
+import { queryClient } from '../../services/queryClient';
 import { insertMessage, requestAsMember } from '../../tests/support/members';
-import { insertPerson, insertTicket } from '../../tests/support/records';
-import { renderApp, setOnline } from '../../tests/support/renderApp';
+import { getRelativeDate, insertPerson, insertTicket } from '../../tests/support/records';
+import { renderApp, setOnline, setServerFault } from '../../tests/support/renderApp';
 import { createTestCalendar } from '../../tests/support/testCalendar';
 import { pressButton } from '../../tests/support/userActions';
 
@@ -15,11 +16,12 @@ async function renderInbox() {
   return renderApp({ member, path: 'messages' });
 }
 
-async function renderEventMessage(calendar) {
+async function renderEventMessage(calendar, eventStart = '2040-03-01T14:00:00+08:00') {
   const member = await insertPerson();
-  const message = await insertMessage(member, { eventStart: '2040-03-01T14:00:00+08:00' });
-  await renderApp({ member, path: `messages/${message.id}`, device: { calendar } });
-  return message;
+  const message = await insertMessage(member, { eventStart });
+  const device = await renderApp({ member, path: `messages/${message.id}`, device: { calendar } });
+  await screen.findByText(message.bodyEn);
+  return { id: message.id, device };
 }
 
 it('shows an opened message as read in the inbox', async () => {
@@ -83,6 +85,53 @@ it('creates one calendar event for two presses', async () => {
   await waitFor(() => expect(calendar.requestPermission).toHaveBeenCalledTimes(2));
   await screen.findByRole('button', { name: /calendar/, disabled: false });
   expect(calendar.events).toHaveLength(1);
+});
+
+it("adds today's date without a time as an all-day event", async () => {
+  const calendar = createTestCalendar();
+  await renderEventMessage(calendar, getRelativeDate(0));
+
+  await pressButton('Add to calendar');
+
+  await waitFor(() => expect(calendar.events).toMatchObject([{ isAllDay: true }]));
+});
+
+it.each([
+  ['a minute ago', () => new Date(Date.now() - 60_000).toISOString()],
+  ['all day yesterday', () => getRelativeDate(-1)],
+])('does not offer an event that was %s', async (_case, getEventStart) => {
+  await renderEventMessage(createTestCalendar(), getEventStart());
+
+  expect(screen.queryByRole('button', { name: 'Add to calendar' })).not.toBeOnTheScreen();
+});
+
+describe('Add to calendar while offline', () => {
+  async function addOffline() {
+    const { id, device } = await renderEventMessage(createTestCalendar());
+    await setServerFault({ mode: 'fail', method: 'PATCH' });
+    await setOnline(device, false);
+    await pressButton('Add to calendar');
+    await screen.findByRole('button', { name: 'In your calendar', disabled: false });
+    return { id, device };
+  }
+
+  it('shows no error', async () => {
+    await addOffline();
+
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+    expect(screen.queryByText(/went wrong|can't reach|no reply/)).not.toBeOnTheScreen();
+  });
+
+  it('flags the message on reconnection', async () => {
+    const { id, device } = await addOffline();
+
+    await setServerFault({ mode: 'none' });
+    await setOnline(device, true);
+
+    await waitFor(async () =>
+      expect(await requestAsMember(`/messages/${id}`)).toMatchObject({ addedToCalendar: true }),
+    );
+  });
 });
 
 it('explains a refused calendar permission and leaves the message unflagged', async () => {

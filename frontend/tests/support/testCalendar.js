@@ -20,6 +20,9 @@ export function createTestCalendar({ promptResult = 'granted' } = {}) {
       lastEventId += 1;
       calendar.events.push({ ...details, id: String(lastEventId) });
     }),
+    updateEvent: jest.fn(async (eventId, details) => {
+      calendar.events = calendar.events.map((event) => (event.id === eventId ? { ...details, id: eventId } : event));
+    }),
     deleteEvent: jest.fn(async (eventId) => {
       calendar.events = calendar.events.filter(({ id }) => id !== eventId);
     }),

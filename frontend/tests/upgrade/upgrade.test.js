@@ -63,6 +63,11 @@ describe('the query cache of the first release', () => {
       params: { messageId: 'ticket_new-8be90d45d536f0a0c4f50b52909df3c1' },
       text: 'AB0000001',
     },
+    {
+      routeName: 'MessageDetail',
+      params: { messageId: 'ticket_new-8be90d45d536f0a0c4f50b52909df3c1' },
+      text: 'Add to calendar',
+    },
   ])('shows "$text" on $routeName', async ({ routeName, params, text }) => {
     await renderUpgradedApp();
 

@@ -11,19 +11,12 @@ import { showToast } from '../../../stores/toastStore';
 /**
  * Adds `event` to the phone's calendar once, however often it is pressed, or says how to allow calendar access.
  *
- * @param {object} props
- * @param {import('../../../hooks/useCalendar').CalendarEvent} props.event
- * @param {() => void} [props.onAdded] Called after each press that leaves the event in the calendar.
+ * @param {{ event: import('../../../device/linkedEvents').CalendarEvent }} props
  */
-export function AddToCalendarButton({ event, onAdded }) {
+export function AddToCalendarButton({ event }) {
   const { t } = useLocale();
   const { isGranted, isAdded } = useCalendarStatus(event);
-  const addition = useAddToCalendar({
-    onAdded: () => {
-      showToast(t('calendar.added'));
-      onAdded?.();
-    },
-  });
+  const addition = useAddToCalendar({ onAdded: () => showToast(t('calendar.added')) });
 
   return (
     <View className="gap-2">
