@@ -1,3 +1,4 @@
+import { inArray } from 'drizzle-orm';
 import { loadRecordConfig } from '../../src/config/settings.js';
 import { runWithDatabase } from '../../src/db/database.js';
 import { importRecords } from '../../src/records/importRecords.js';
@@ -26,6 +27,7 @@ import { mileageReadingSeed, vehicleSeed } from './vehicles.js';
  * @property {(calendar: ReturnType<typeof createCalendar>, context: object) => object[] | Promise<object[]>} createItems
  *   `context` is `{ database, importItems }`, for a seed that must first write what its items refer to.
  * @property {boolean} [isRepeatable] Runs at every start. Other seeds run once, so that a restart shifts no dates.
+ * @property {boolean} [isIncremental] Inserts its missing items at every start, because newer seeds refer to them.
  * @property {(database: object, calendar: object) => Promise<void>} [afterImport] Writes what no record can carry.
  */
 
@@ -59,6 +61,18 @@ function createCalendar() {
   return { getDate, getTimestamp: (dayOffset, time = '09:00') => `${getDate(dayOffset)}T${time}:00${TAIPEI_OFFSET}` };
 }
 
+async function listMissingItems(database, recordTypeName, items) {
+  const { table, key } = RECORD_TYPES.get(recordTypeName);
+  const [keyName] = key;
+  const getKey = (item) => item[keyName];
+  const storedRows = await database
+    .select()
+    .from(table)
+    .where(inArray(table[keyName], items.map(getKey)));
+  const storedKeys = new Set(storedRows.map(getKey));
+  return items.filter((item) => !storedKeys.has(getKey(item)));
+}
+
 export function seedDatabase(databaseUrl) {
   return runWithDatabase(databaseUrl, async (database) => {
     const config = loadRecordConfig(devEnvironment);
@@ -70,9 +84,10 @@ export function seedDatabase(databaseUrl) {
       return importRecords({ database, clock: systemClock, config, recordType, source: createItemSource(items) });
     }
 
-    for (const { recordType, createItems, isRepeatable, afterImport } of SEEDS) {
-      if (isRepeatable || !appliedNames.includes(recordType)) {
-        await importItems(recordType, await createItems(calendar, { database, importItems }));
+    for (const { recordType, createItems, isRepeatable, isIncremental, afterImport } of SEEDS) {
+      if (isRepeatable || isIncremental || !appliedNames.includes(recordType)) {
+        const items = await createItems(calendar, { database, importItems });
+        await importItems(recordType, isIncremental ? await listMissingItems(database, recordType, items) : items);
         await afterImport?.(database, calendar);
         await database.insert(appliedSeeds).values({ name: recordType }).onConflictDoNothing();
       }

@@ -36,5 +36,6 @@ const ADJUDICATION_OFFICES = [
 /** @type {import('./index.js').Seed} */
 export const officeSeed = {
   recordType: 'offices',
+  isIncremental: true,
   createItems: () => [...OFFICES, ...ADJUDICATION_OFFICES].map((office) => ({ ...office, ...SAMPLE_HOURS })),
 };
