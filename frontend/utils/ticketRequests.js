@@ -30,11 +30,14 @@ export function computeInstalments(amount, instalmentCount) {
   return { monthlyAmount, lastAmount: amount - monthlyAmount * (instalmentCount - 1) };
 }
 
-/** @param {Schemas['Ticket']} ticket A paid one. */
+/** A settled ticket has no `paidAt` if a former owner paid it, or if the authority sent no date. */
+export const hasObjectionDeadline = (ticket) => ticket.status === 'paid' && Boolean(ticket.paidAt);
+
+/** @param {Schemas['Ticket']} ticket One with `hasObjectionDeadline`. */
 export const getObjectionDeadline = (ticket) => addCalendarDays(ticket.paidAt, OBJECTION_DAYS_AFTER_PAYMENT);
 
 const PREDICATES_BY_TYPE = {
-  objection: (ticket) => ticket.status !== 'paid' || countDaysUntil(getObjectionDeadline(ticket)) >= 0,
+  objection: (ticket) => !hasObjectionDeadline(ticket) || countDaysUntil(getObjectionDeadline(ticket)) >= 0,
   driver_transfer: (ticket) => countDaysUntil(ticket.dueDate) >= 0,
   instalments: (ticket) => isOutstanding(ticket) && listInstalmentCounts(ticket.balance).length > 0,
 };

@@ -44,6 +44,7 @@ describe('filing a request', () => {
     ['an objection after the due date', { dueDate: '2026-07-02' }, {}, 201],
     ['an objection 30 days after payment', { issuedAt: '2026-06-01', paidAt: '2026-06-15 00:10' }, {}, 201],
     ['an objection 31 days after payment', { issuedAt: '2026-06-01', paidAt: '2026-06-14 23:50' }, {}, 409],
+    ['an objection to a ticket that was paid on an unknown day', { amount: 900, paidAmount: 900 }, {}, 201],
     ['an objection to a withdrawn ticket', { voidedAt: TODAY }, {}, 409],
     ['a transfer on the due date', { dueDate: TODAY }, TRANSFER, 201],
     ['a transfer after the due date', { dueDate: '2026-07-14' }, TRANSFER, 409],

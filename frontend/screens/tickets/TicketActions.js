@@ -8,6 +8,7 @@ import { isOutstanding, isPayable } from '../../utils/bills';
 import {
   canFileRequest,
   getObjectionDeadline,
+  hasObjectionDeadline,
   isOpenRequest,
   listInstalmentCounts,
   listRequests,
@@ -97,7 +98,7 @@ function getRequestHint(ticket, type, { t, formatMonthDay }) {
   if (type === 'instalments') {
     return t('requests.hints.instalments', { monthCount: listInstalmentCounts(ticket.balance).at(-1) });
   }
-  return ticket.status === 'paid'
+  return hasObjectionDeadline(ticket)
     ? t('requests.hints.objectionAfterPayment', { date: formatMonthDay(getObjectionDeadline(ticket)) })
     : t('requests.hints.objection');
 }

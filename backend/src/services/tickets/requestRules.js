@@ -11,8 +11,9 @@ export const OPEN_STATUSES = ['submitted', 'in_review'];
 const createRuleError = (message) => createApiError(409, 'request_not_allowed', message);
 
 // The 30 days for an unpaid ticket start on the day of service, which is not on record, so the office decides those.
+// So it does for a settled ticket without `paidAt`, such as one that a former owner paid.
 function assertCanObject({ ticketNo, status, paidAt }, request, today) {
-  if (status !== 'paid') {
+  if (status !== 'paid' || !paidAt) {
     return;
   }
   const deadline = addCalendarDays(getTaipeiDate(paidAt), OBJECTION_DAYS_AFTER_PAYMENT);
