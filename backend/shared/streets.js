@@ -93,6 +93,8 @@ export function applyLeadingRegion(address) {
 
 /** Later in a street, only a city with its district counts: a city alone can be part of a building's name. */
 function mentionsOtherRegion(street, ownRegion) {
+  // 高雄市苓雅區 is also written 高雄苓雅區.
+  const listChineseNames = ({ city, district }) => [city + district, city.slice(0, -1) + district];
   const listEnglishNames = ({ cityEn, districtEn }) => [cityEn, districtEn].map(normalizeEnglishName);
   const chineseText = normalizeRegionName(street).replaceAll(' ', '');
   const otherEnglishNames = (normalizeEnglishName(street).match(ENGLISH_REGION_PATTERN) ?? []).filter(
@@ -100,7 +102,7 @@ function mentionsOtherRegion(street, ownRegion) {
   );
   return REGIONS.some(
     (region) =>
-      (region !== ownRegion && chineseText.includes(region.city + region.district)) ||
+      (region !== ownRegion && listChineseNames(region).some((name) => chineseText.includes(name))) ||
       otherEnglishNames.some((name) => listEnglishNames(region).includes(name)),
   );
 }

@@ -22,6 +22,7 @@ export const INVALID_ADDRESS_CASES = [
   [{ postcode: '999' }, 'postcode', 'postcodeUnknown'],
   [{ postcode: '10' }, 'postcode', 'postcodeUnknown'],
   [{ street: '高雄市苓雅區四維三路2號' }, 'street', 'otherRegion'],
+  [{ street: '高雄苓雅區四維三路2號' }, 'street', 'otherRegion'],
   [{ street: '新竹市自由路10號' }, 'street', 'otherRegion'],
   [{ street: '信義區市府路1號' }, 'street', 'otherRegion'],
   [{ street: '臺中市大安區中山南路356號' }, 'street', 'otherRegion'],
