@@ -15,6 +15,7 @@ import { getNameKey, isSimilarName, isTimeName, normalizeName } from './columnNa
 const MIDNIGHT_PATTERN = /[ T]0?0:00(:00)?$/;
 
 const listFieldNames = ([fieldName, field]) => [fieldName, ...field.aliases];
+const listSimilarNames = (entry) => [...listFieldNames(entry), ...(entry[1].relatedNames ?? [])];
 
 /**
  * @param {Record<string, import('./fields.js').Field>} fields
@@ -63,7 +64,7 @@ function findSimilarityError(columns, fields) {
   const absentFields = Object.entries(fields).filter((entry) => !hasField(columns, entry));
   for (const { name } of columns.filter((column) => column.isUnknown)) {
     const [fieldName] =
-      absentFields.find((entry) => listFieldNames(entry).some((candidate) => isSimilarName(name, candidate))) ?? [];
+      absentFields.find((entry) => listSimilarNames(entry).some((candidate) => isSimilarName(name, candidate))) ?? [];
     if (fieldName) {
       return `"${name}" is not a field, but resembles ${fieldName}, which is absent`;
     }

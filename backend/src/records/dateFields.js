@@ -41,7 +41,11 @@ const TIME_FORMATS = [
 const WEEKDAY_PATTERN = /\((?:星期|週)?[一二三四五六日]\)|(?:星期|週)[一二三四五六日]/;
 const MERIDIEM_PATTERN = /上午|下午|AM|PM/;
 const ZONE_PATTERN = /(?:Z|UTC|[+-](?:0\d|1[0-4])(?::?\d\d)?)$/;
+// Outside ISO 8601, 08:30-09:00 is a period, not a time with an offset.
+const TIME_RANGE_PATTERN = /^\d{1,2}:?\d\d ?-\d\d:?\d\d$/;
 const AMBIGUOUS_DATE_PATTERN = /^(\d{1,2}[-/.年]\d{1,2}[-/.月]\d|\d{6}\b)/;
+// As a paidAt or voidedAt, one of these would settle every unpaid bill of a file.
+const PLACEHOLDER_DATE_PATTERN = /^(1900|1911|1912|1970)-01-01/;
 const SERIAL_DATE_PATTERN = /^\d{5}(\.\d+)?$/;
 // 900 can be 0900 or 000900.
 const UNPADDED_TIME_PATTERN = /^(\d{1,3}|\d{5})$/;
@@ -115,6 +119,9 @@ function parseTime(text) {
 /** Returns an ISO 8601 timestamp. A time with no zone is Taipei's, and a date with no time is midnight. */
 export function parseTimestamp(text) {
   const { date, timeText } = splitDate(text, DATE_FORMATS);
+  if (TIME_RANGE_PATTERN.test(timeText) && !/T/i.test(text)) {
+    throw new FieldError('expected one time, not a range');
+  }
   const timestamp = `${date}T${parseTime(timeText || '00:00')}`;
   if (Number.isNaN(Date.parse(timestamp))) {
     throw new FieldError('expected a time that exists');
@@ -145,6 +152,12 @@ function createPastParser(parse) {
 
 export const parsePastDate = createPastParser(parseDate);
 
-export const parsePastTimestamp = createPastParser(parseTimestamp);
+export const parsePastTimestamp = createPastParser((text) => {
+  const timestamp = parseTimestamp(text);
+  if (PLACEHOLDER_DATE_PATTERN.test(timestamp)) {
+    throw new FieldError("the date is a database's placeholder for no date; leave the value empty");
+  }
+  return timestamp;
+});
 
 export const parseBirthDate = createPastParser(createDateParser(BIRTH_DATE_FORMATS));

@@ -7,6 +7,7 @@ import { FieldError } from './errors.js';
  * @typedef {object} Field
  * @property {(text: string, context: object) => unknown} parse Receives trimmed, non-empty text. Throws a FieldError.
  * @property {string[]} aliases The other names of the field's column, most of them Chinese.
+ * @property {string[]} [relatedNames] Names that may mean the field. Such a column is an error if the field is absent.
  * @property {boolean} isRequired
  * @property {string} [alternativeName] A field that the input can give instead of this one.
  * @property {boolean} [isSensitive] Keeps the value out of error messages.
@@ -17,6 +18,7 @@ const INTEGER_PATTERN = /^-?(\d+|\d{1,3}([, ]\d{3})+)(\.00?)?$/;
 const DECIMAL_PATTERN = /^[+-]?\d+(\.\d+)?$/;
 // Such as 1.23457E+11 and 123.0. The conversion may have lost digits or leading zeros.
 const CONVERTED_KEY_PATTERN = /^(\d(\.\d+)?E\+\d+|\d+\.00?)$/i;
+const INVISIBLE_CHARACTER_PATTERN = /\p{Format}/u;
 const CURRENCY_PATTERN = /^(NT\$|NTD|TWD|\$|新[臺台]幣)\s*|\s*(元|NTD|TWD)$/gi;
 const PLATE_PATTERN = /^(?=.*\d)[\p{L}\d-]{2,12}$/u;
 // A spreadsheet reads MAR-2001 and 03-01 as dates, and saves them as Mar-01, 1-Mar, 3月1日 or 2001-03-01.
@@ -83,6 +85,9 @@ export function parseKey(text) {
     throw new FieldError(
       'the key was saved as a decimal number or in scientific notation; format the spreadsheet column as text',
     );
+  }
+  if (INVISIBLE_CHARACTER_PATTERN.test(text)) {
+    throw new FieldError('the key contains an invisible character, such as a zero-width space');
   }
   return parseKeyText(text.normalize('NFKC'));
 }

@@ -81,6 +81,12 @@ describe('PUT /authority/{recordType}', () => {
     expect(response.body.message).toBe('index 0: "paid" is not a field, but resembles paidAt, which is absent');
   });
 
+  it.each(['結案日期', '入帳日期', '是否已繳'])('rejects %s in place of paidAt', async (name) => {
+    const response = await putRecords('tickets', [buildTicket({ ownerRef: 'owner', [name]: '1150710' })]);
+
+    expect(response.body.message).toContain('resembles paidAt');
+  });
+
   it('warns once of each ignored property', async () => {
     const fields = { ownerRef: (await insertPerson()).userRef, remark: 'checked' };
 

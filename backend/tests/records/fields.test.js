@@ -1,5 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { parseBirthDate, parseDate, parsePastDate, parseTimestamp, parseYear } from '../../src/records/dateFields.js';
+import {
+  parseBirthDate,
+  parseDate,
+  parsePastDate,
+  parsePastTimestamp,
+  parseTimestamp,
+  parseYear,
+} from '../../src/records/dateFields.js';
 import {
   createDecimalParser,
   parseAmount,
@@ -57,6 +64,12 @@ describe('parsePastDate', () => {
   });
 });
 
+describe('parsePastTimestamp', () => {
+  it.each(['1900-01-01 00:00:00.000', '1970-01-01T00:00:00Z', '0010101'])('rejects the placeholder %s', (text) => {
+    expect(() => parsePastTimestamp(text, { clock })).toThrow('placeholder for no date');
+  });
+});
+
 describe('parseBirthDate', () => {
   it.each(['780702', '0780702', '78年7月2日', '78/07/02', '民國78年7月2日', '19890702'])('reads %s', (text) => {
     expect(parseBirthDate(text, { clock })).toBe('1989-07-02');
@@ -83,6 +96,7 @@ describe('parseTimestamp', () => {
     '20260702T063000Z',
     '2026-07-02T06:30:00.000Z',
     '2026-07-02 15:30:00+09',
+    '2026-07-02T01:30-05:00',
   ])('reads %s', (text) => {
     expect(new Date(parseTimestamp(text))).toEqual(new Date('2026-07-02T14:30:00+08:00'));
   });
@@ -95,6 +109,7 @@ describe('parseTimestamp', () => {
     ['2026-07-02 25:00', 'expected a time that exists'],
     ['1150702 1475', 'expected a time that exists'],
     ['1150702 900', 'the time has lost its leading zeros'],
+    ['115/7/2 08:30-09:00', 'not a range'],
     ['2026-07-02 noon', 'invalid time'],
   ])('rejects %s', (text, expectedMessage) => {
     expect(() => parseTimestamp(text)).toThrow(expectedMessage);
@@ -143,6 +158,10 @@ describe('the other parsers', () => {
 
   it('rejects a key that a spreadsheet rounded to scientific notation', () => {
     expect(() => parseKey('1.23457E+11')).toThrow('scientific notation');
+  });
+
+  it('rejects a key with a zero-width space', () => {
+    expect(() => parseKey('A01K7M302\u200b')).toThrow('invisible character');
   });
 
   it('rejects a key that was saved as a decimal number', () => {

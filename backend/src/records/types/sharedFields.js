@@ -55,6 +55,11 @@ export const VOIDED_AT_FIELD = defineOptional(parsePastTimestamp, [
   '註銷日期',
   '作廢日期',
   '取消日期',
+  '撤單日期',
+  '撤案日期',
+  '免罰日期',
   'voidDate',
+  'withdrawnAt',
+  'cancelDate',
   'cancelledAt',
 ]);
