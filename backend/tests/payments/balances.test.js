@@ -37,6 +37,7 @@ describe('a ticket of 900 that was paid here', () => {
     ["without a receipt, then imported with that day's paidAt and a number", null, [STORE_PAYMENT], 0, 0],
     ['without a receipt, then paid at a store on a later day', null, [{ ...STORE_PAYMENT, paidAt: TOMORROW }], 0, 900],
     ['imported without the leading zeros of its receipt', '0012345678', [{ paidAt: TODAY, receiptNo: '12345678' }], 0, 0],
+    ['imported without the hyphen of its receipt', 'AB-12345678', [{ paidAt: TODAY, receiptNo: 'AB12345678' }], 0, 0],
     ["imported with that day's paidAt and no receipt", 'R001', [{ paidAt: TODAY }], 0, 0],
     ['imported with a later paidAt and no receipt', 'R001', [{ paidAt: TOMORROW }], 0, 0],
     ['imported with another receipt and a paidAmount of 0', 'R001', [{ ...STORE_PAYMENT, paidAmount: 0 }], 0, 0],
@@ -47,6 +48,7 @@ describe('a ticket of 900 that was paid here', () => {
     ['lowered to 600', 'R001', [{ amount: 600 }], 0, 300],
     ['raised to 1,400', 'R001', [{ amount: 1400 }], 500, 0],
     ['confirmed without a receipt, then raised', 'R001', [{ paidAt: TODAY }, { amount: 1400 }], 500, 0],
+    ['confirmed, then raised by a file without seconds', 'R001', [{ paidAt: `${TODAY} 13:30:15` }, { amount: 1400, paidAt: `${TODAY} 13:30` }], 500, 0],
     ['raised, with the rest paid at a store', 'R001', [{ amount: 1400 }, STORE_PAYMENT], 0, 0],
     ['raised, with the rest paid at a store that gave no receipt', 'R001', [{ amount: 1400 }, { paidAt: TODAY }], 0, 0],
     ['raised and paid at a store in one import', 'R001', [{ amount: 1400, ...STORE_PAYMENT }], 0, 0],
@@ -133,6 +135,21 @@ describe('a ticket of 900 that was paid at a store and then raised to 1,400', ()
     await updateTicket(raisedTicket, getChanges(payment));
 
     expect(await getTicket(client, ticket)).toMatchObject({ status: 'paid', balance: 0, refundDue: 0 });
+  });
+});
+
+describe('a ticket that was paid at a store and then reassigned', () => {
+  it('hides its receipt from the new owner after the number has lost its leading zeros', async () => {
+    const { ticket } = await setUpUnpaidTicket();
+    const newOwner = await createGuestClient();
+
+    await importChanges(ticket, [
+      { paidAt: TODAY, receiptNo: '0042' },
+      { ownerRef: newOwner.userRef },
+      { receiptNo: '42' },
+    ]);
+
+    expect(await getTicket(newOwner, ticket)).toMatchObject({ status: 'paid', receiptNo: null, receipts: [] });
   });
 });
 

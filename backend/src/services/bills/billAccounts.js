@@ -4,8 +4,8 @@ import { sql } from 'drizzle-orm';
 
 export const buildTaipeiDate = (timestamp) => sql`(${timestamp} at time zone 'Asia/Taipei')::date`;
 
-/** A spreadsheet drops the leading zeros of a receipt number. */
-const normalizeReceiptNo = (receiptNo) => sql`ltrim(upper(${receiptNo}), '0')`;
+/** For a receipt or ticket number. People and systems vary its case and separators, and a spreadsheet drops its zeros. */
+export const normalizeNumber = (number) => sql`ltrim(upper(translate(${number}, '- ', '')), '0')`;
 
 /** A lateral subquery, `refund`, with the `amount` and the latest `refunded_at` of one export row's refunds. */
 export function selectRefundTotal(paymentItemId) {
@@ -29,8 +29,8 @@ function buildConfirmation(table) {
   const recordDate = buildTaipeiDate(table.paidAt);
   const paymentDate = buildTaipeiDate(sql`payment.paid_at`);
 
-  const hasOurReceiptNo = sql`bool_or(${normalizeReceiptNo(table.receiptNo)}
-    in (${normalizeReceiptNo(sql`payment.receipt_no`)}, ${normalizeReceiptNo(sql`payment.gateway_receipt_no`)}))`;
+  const hasOurReceiptNo = sql`bool_or(${normalizeNumber(table.receiptNo)}
+    in (${normalizeNumber(sql`payment.receipt_no`)}, ${normalizeNumber(sql`payment.gateway_receipt_no`)}))`;
   const hadPaidInFull = sql`(item.payer_ref = ${whenPaid.ownerRef}
     and sum(item.amount) filter (where ${paymentDate} <= ${recordDate}) >= ${whenPaid.amount})`;
   const hasNoOtherReceiptNo = sql`(${table.receiptNo} is null or ${table.paidAmount} = 0

@@ -1,7 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { logLedgerChanges } from '../payments/ledgerChanges.js';
-import { buildTaipeiDate, getValuesWhenPaid, selectBillAccounts, selectRefundTotal } from './billAccounts.js';
+import {
+  buildTaipeiDate,
+  getValuesWhenPaid,
+  normalizeNumber,
+  selectBillAccounts,
+  selectRefundTotal,
+} from './billAccounts.js';
 
 // The authority's record of a bill holds only its latest payment, and not who made it or how much was due then.
 // These statements keep those facts. They run while `table` has the old values and `incoming` the new ones.
@@ -13,12 +19,14 @@ export function buildIncomingCondition({ table, keyField }) {
 
 function buildConditions(billType) {
   const { name, table, keyField } = billType;
+  // A file that was saved by a spreadsheet has lost the receipt's leading zeros and the time's seconds.
+  const hasSameReceiptNo = sql`${normalizeNumber(sql`incoming.receipt_no`)}
+    is not distinct from ${normalizeNumber(table.receiptNo)}`;
+  const hasSameDate = sql`${buildTaipeiDate(sql`incoming.paid_at`)} is not distinct from ${buildTaipeiDate(table.paidAt)}`;
+  const isDateCorrection = sql`(incoming.receipt_no, incoming.paid_at, ${table.paidAt}) is not null`;
   return {
     isIncoming: buildIncomingCondition(billType),
-    isSamePayment: sql`(
-      (incoming.paid_at, incoming.receipt_no) is not distinct from (${table.paidAt}, ${table.receiptNo})
-      or incoming.receipt_no = ${table.receiptNo} and incoming.paid_at is not null and ${table.paidAt} is not null
-    ) is true`,
+    isSamePayment: sql`(${hasSameReceiptNo} and (${hasSameDate} or ${isDateCorrection}))`,
     isPaidItem: sql`item.bill_key = ${table[keyField]} and item.bill_type = ${name} and item.status = 'succeeded'`,
   };
 }
