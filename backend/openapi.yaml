@@ -158,6 +158,10 @@ paths:
       x-access: session
       parameters:
         - { name: ticketNo, in: path, required: true, schema: { $ref: '#/components/schemas/RecordKey' } }
+        - name: match
+          in: query
+          description: '`normalized` ignores case, spaces, hyphens and leading zeros, for a number that a person typed.'
+          schema: { type: string, enum: [exact, normalized], default: exact }
       responses:
         '200':
           description: The ticket.

@@ -5,7 +5,7 @@ import { useListedItemQuery } from './useListedItemQuery';
 
 async function findTicket(ticketNo) {
   try {
-    return await getTicket(ticketNo);
+    return await getTicket(ticketNo, { match: 'normalized' });
   } catch (error) {
     if (error.code === 'not_found') {
       return null;

@@ -11,5 +11,9 @@ const LIST_PATHS = { ticket: '/tickets', fuel_fee: '/fuel-fees' };
  */
 export const listBills = (billType, params) => api.get(LIST_PATHS[billType], { params });
 
-/** @returns {Promise<Schemas['TicketDetail']>} */
-export const getTicket = (ticketNo) => api.get(`/tickets/${encodeURIComponent(ticketNo)}`);
+/**
+ * @param {string} ticketNo
+ * @param {import('./api-types').operations['getTicket']['parameters']['query']} [params]
+ * @returns {Promise<Schemas['TicketDetail']>}
+ */
+export const getTicket = (ticketNo, params) => api.get(`/tickets/${encodeURIComponent(ticketNo)}`, { params });

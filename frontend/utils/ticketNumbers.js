@@ -14,7 +14,7 @@ export const findPrintedTicketNos = (text) => text.normalize('NFKC').toUpperCase
 /** Returns the numbers that a typed number or a pasted message can mean, the most likely first. */
 export function listTicketNoCandidates(text) {
   const typedText = text.normalize('NFKC').trim();
-  const typedNumbers = TYPED_NUMBER_PATTERN.test(typedText) ? [normalizeTicketNo(typedText), typedText] : [];
+  const typedNumbers = TYPED_NUMBER_PATTERN.test(typedText) ? [normalizeTicketNo(typedText)] : [];
   return [...new Set([...findPrintedTicketNos(text), ...typedNumbers])].slice(0, MAX_CANDIDATE_COUNT);
 }
 

@@ -7,14 +7,19 @@ function ignoreClientAbort(error) {
   }
 }
 
-export function createBillController({ ticketDetailService, fuelFeeService, barcodeService }) {
+export function createBillController({ ticketService, ticketDetailService, fuelFeeService, barcodeService }) {
   return {
     async listTickets(request, response) {
       response.json(await ticketDetailService.listTickets(request.session.userRef, request.query));
     },
 
     async getTicket(request, response) {
-      response.json(await ticketDetailService.getTicket(request.session, request.params.ticketNo));
+      const { session, params, query } = request;
+      const ticketNo =
+        query.match === 'normalized'
+          ? await ticketService.resolveKey(session.userRef, params.ticketNo)
+          : params.ticketNo;
+      response.json(await ticketDetailService.getTicket(session, ticketNo));
     },
 
     async getTicketPhoto(request, response) {

@@ -1,3 +1,4 @@
+import { and, sql } from 'drizzle-orm';
 import { inArrayPlaceholder } from '../db/placeholders.js';
 import { BILL_TYPES } from './bills/billTypes.js';
 
@@ -8,11 +9,12 @@ const isPayableAtStore = (bill) => bill.status === 'unpaid' && bill.balance === 
 
 export function createBarcodeService({ database }) {
   function prepareQuery({ name, table, keyField }) {
-    const { barcode1, barcode2, barcode3 } = table;
+    const { barcode1, barcode2, barcode3, barcodeAmount, barcodeDueDate, amount, dueDate } = table;
+    const areCurrent = sql`((${barcodeAmount}, ${barcodeDueDate}) = (${amount}, ${dueDate})) is not false`;
     return database
       .select({ key: table[keyField], barcodes: { barcode1, barcode2, barcode3 } })
       .from(table)
-      .where(inArrayPlaceholder(table[keyField], 'keys'))
+      .where(and(inArrayPlaceholder(table[keyField], 'keys'), areCurrent))
       .prepare(`select_${name}_barcodes`);
   }
 

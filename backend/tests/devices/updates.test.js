@@ -8,6 +8,7 @@ import { createGuestClient, createMemberClient, signInAsGuest } from '../support
 import { clock } from '../support/clock.js';
 import { createDevice, createSessionClient, pollUpdates } from '../support/devices.js';
 import { insertMessage } from '../support/members.js';
+import { payBills } from '../support/payments.js';
 import { RESIDENT_ID } from '../support/people.js';
 import { runScript, writeTemporaryFile } from '../support/processes.js';
 import { storeRecords } from '../support/records.js';
@@ -78,6 +79,26 @@ describe('the ticket marker', () => {
     const ticket = await insertTicket({ ownerRef });
 
     await updateTicket(ticket, { [fieldName]: PAID_AT });
+
+    expect((await getUpdates(device)).ticketMarker).toBeNull();
+  });
+
+  it.each(['paidAt', 'voidedAt'])("is an earlier ticket's once the latest has got %s", async (fieldName) => {
+    const { device, ownerRef } = await createRememberedClient(createGuestClient);
+    await insertTicket({ ownerRef });
+    const { ticketMarker } = await getUpdates(device);
+
+    await updateTicket(await insertTicket({ ownerRef }), { [fieldName]: PAID_AT });
+
+    expect(await getUpdates(device)).toMatchObject({ ticketMarker });
+  });
+
+  it('leaves out tickets that were paid here', async () => {
+    const { client, device, ownerRef } = await createRememberedClient(createGuestClient);
+    const tickets = [buildTicket({ ownerRef }), buildTicket({ ownerRef })];
+    await storeRecords('tickets', tickets);
+
+    await payBills(client, tickets);
 
     expect((await getUpdates(device)).ticketMarker).toBeNull();
   });

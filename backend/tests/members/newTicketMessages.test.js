@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { buildTicket, insertTicket, updateTicket } from '../support/bills.js';
 import { createMemberClient } from '../support/clients.js';
 import { listMessages } from '../support/members.js';
+import { payBills } from '../support/payments.js';
 import { runScript, writeTemporaryFile } from '../support/processes.js';
 import { storeRecords } from '../support/records.js';
 import { config } from '../support/testApp.js';
@@ -57,6 +58,61 @@ it('creates a message for the driver that a ticket is reassigned to', async () =
   await updateTicket(ticket, { ownerRef: driver.userRef });
 
   expect(await listMessages(driver)).toHaveLength(1);
+});
+
+it('creates another message when a ticket is reassigned back', async () => {
+  const [owner, driver] = [await createMemberClient(), await createMemberClient()];
+  const ticket = await insertTicket({ ownerRef: owner.userRef });
+  await updateTicket(ticket, { ownerRef: driver.userRef });
+
+  await updateTicket(ticket, { ownerRef: owner.userRef });
+
+  expect(await listMessages(owner)).toHaveLength(2);
+});
+
+it('creates no other message when a ticket is reassigned back to the member who paid it', async () => {
+  const [owner, driver] = [await createMemberClient(), await createMemberClient()];
+  const ticket = await insertTicket({ ownerRef: owner.userRef });
+  await payBills(owner, [ticket]);
+  await updateTicket(ticket, { ownerRef: driver.userRef });
+
+  await updateTicket(ticket, { ownerRef: owner.userRef });
+
+  expect(await listMessages(owner)).toHaveLength(1);
+});
+
+it('names the balance to the new owner of a partly paid ticket', async () => {
+  const [owner, driver] = [await createMemberClient(), await createMemberClient()];
+  const ticket = await insertTicket({ ownerRef: owner.userRef, amount: 900 });
+  const { paidAt, receiptNo } = await payBills(owner, [ticket]);
+
+  await updateTicket(ticket, { ownerRef: driver.userRef, amount: 1400, paidAt, receiptNo });
+
+  expect(await listMessages(driver)).toMatchObject([{ bodyEn: expect.stringContaining('NT$500') }]);
+});
+
+it('names the balance of a ticket that arrives partly paid', async () => {
+  const client = await createMemberClient();
+
+  await insertTicket({ ownerRef: client.userRef, amount: 1400, paidAt: '2026-07-10', paidAmount: 900 });
+
+  expect(await listMessages(client)).toMatchObject([{ bodyEn: expect.stringContaining('NT$500') }]);
+});
+
+it('creates a message each time a ticket is withdrawn or restored', async () => {
+  const client = await createMemberClient();
+  const ticket = await insertTicket({ ownerRef: client.userRef });
+
+  for (const voidedAt of ['2026-07-10', null, '2026-07-10']) {
+    await updateTicket(ticket, { voidedAt });
+  }
+
+  expect((await listMessages(client)).map((message) => message.titleEn)).toEqual([
+    'A ticket was withdrawn',
+    'You have a new ticket',
+    'A ticket was withdrawn',
+    'You have a new ticket',
+  ]);
 });
 
 it.each(['paidAt', 'voidedAt'])('creates no message for a ticket with %s', async (field) => {

@@ -37,6 +37,15 @@ it('finds a paid ticket by its number in lower case', async () => {
   expect(await screen.findByText('Paid 5 Mar 2026')).toBeOnTheScreen();
 });
 
+it('finds a ticket whose stored number has lower case and a hyphen', async () => {
+  await insertTicket(guest, { ticketNo: ticketNo.replace('A0', 'a0-'), ...STORE_PAYMENT });
+  await renderApp({ guest, path: 'tickets' });
+
+  await checkText(ticketNo);
+
+  expect(await screen.findByText('Paid 5 Mar 2026')).toBeOnTheScreen();
+});
+
 it('finds a paid ticket from the search of the unpaid list', async () => {
   await insertTickets(guest, [{ ticketNo, ...STORE_PAYMENT }, ...Array(6).fill({})]);
   await renderApp({ guest, path: 'tickets' });

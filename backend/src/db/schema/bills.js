@@ -22,6 +22,9 @@ const createBillColumns = () => ({
   barcode1: text(),
   barcode2: text(),
   barcode3: text(),
+  // The amount and the due date that the barcodes encode. Null stands for the current value.
+  barcodeAmount: integer(),
+  barcodeDueDate: date(),
   voidedAt: timestamptz(),
   updatedAt: timestamptz().notNull().defaultNow(),
 });

@@ -23,10 +23,13 @@ export const devices = pgTable(
   ],
 );
 
-/** The latest import that brought new tickets to a person who has a device. */
-export const ticketMarkers = pgTable('ticket_markers', {
-  ownerRef: createPersonReference().primaryKey(),
-  // Null if the import brought several.
-  ticketNo: text(),
-  importedAt: timestamptz().notNull(),
-});
+/** When each ticket was imported as new to its owner. Only people who have a device get rows. */
+export const ticketMarkers = pgTable(
+  'ticket_markers',
+  {
+    ownerRef: createPersonReference(),
+    ticketNo: text().primaryKey(),
+    importedAt: timestamptz().notNull(),
+  },
+  (table) => [index('ticket_markers_owner_ref_index').on(table.ownerRef, table.importedAt)],
+);

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { areColumnsDistinct, areColumnsEqual, joinWithCommas, quoteColumn } from '../columnSql.js';
+import { areColumnsDistinct, areColumnsEqual, joinWithCommas, listColumns, quoteColumn } from '../columnSql.js';
 import { FieldError } from '../errors.js';
 import { defineOptional, parseKey } from '../fields.js';
 
@@ -25,21 +25,27 @@ export const BARCODE_FIELDS = {
 
 /**
  * Barcodes encode the amount and the due date. When a staged bill changes either, it keeps only the barcodes in its
- * input, and none if those repeat the stored ones.
+ * input. If those repeat the stored ones, the bill records the values that they encode, so that they stay hidden however
+ * often they are imported.
  *
  * @param {import('./index.js').RecordType} recordType
  */
-export async function clearStaleBarcodes(transaction, { table, key }) {
+export async function invalidateStaleBarcodes(transaction, { table, key }) {
   const names = Object.keys(BARCODE_FIELDS);
+  const isStored = sql`not incoming.is_new and ${areColumnsEqual(key, 'stored', 'incoming')}`;
+  const hasNewValues = areColumnsDistinct(['amount', 'dueDate'], 'stored', 'incoming');
   const hasNewBarcodes = areColumnsDistinct(names, 'stored', 'incoming');
   const assignments = names.map(
     (name) => sql`${quoteColumn(name)} = case
-      when ${hasNewBarcodes} and ${name} = any(provided_columns) then ${quoteColumn(name, 'incoming')}
+      when ${name} = any(provided_columns) then ${quoteColumn(name, 'incoming')}
     end`,
   );
   await transaction.execute(sql`
-    update incoming set ${joinWithCommas(assignments)}
-    from ${table} stored
-    where not incoming.is_new and ${areColumnsEqual(key, 'stored', 'incoming')}
-      and ${areColumnsDistinct(['amount', 'dueDate'], 'stored', 'incoming')}`);
+    update incoming set ${joinWithCommas(assignments)} from ${table} stored where ${isStored} and ${hasNewValues}`);
+  await transaction.execute(sql`
+    update ${table} stored set
+      barcode_amount = case when not (${hasNewBarcodes}) then coalesce(barcode_amount, stored.amount) end,
+      barcode_due_date = case when not (${hasNewBarcodes}) then coalesce(barcode_due_date, stored.due_date) end
+    from incoming
+    where ${isStored} and num_nonnulls(${listColumns(names, 'stored')}) > 0 and (${hasNewValues} or ${hasNewBarcodes})`);
 }

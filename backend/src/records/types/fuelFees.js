@@ -2,7 +2,7 @@ import { fuelFees } from '../../db/schema/index.js';
 import { FUEL_FEE } from '../../services/bills/billTypes.js';
 import { parseYear } from '../dateFields.js';
 import { createIntegerParser, defineOptional, defineRequired, parseKey } from '../fields.js';
-import { clearStaleBarcodes } from './barcodeFields.js';
+import { invalidateStaleBarcodes } from './barcodeFields.js';
 import { BILL_FIELDS } from './billFields.js';
 import { updateLedger } from './billLedger.js';
 import { ID_ALIASES, VEHICLE_KEY_FIELDS } from './sharedFields.js';
@@ -21,6 +21,6 @@ export const fuelFeeRecordType = {
   },
   async beforeWrite(transaction, context) {
     await updateLedger(transaction, FUEL_FEE, context);
-    await clearStaleBarcodes(transaction, fuelFeeRecordType);
+    await invalidateStaleBarcodes(transaction, fuelFeeRecordType);
   },
 };

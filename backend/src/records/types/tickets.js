@@ -1,6 +1,6 @@
 import { tickets } from '../../db/schema/index.js';
 import { TICKET } from '../../services/bills/billTypes.js';
-import { createNewTicketMessages } from '../../services/messages/newTicketMessages.js';
+import { createNewTicketMessages, stageReissuedTickets } from '../../services/messages/newTicketMessages.js';
 import { parsePastTimestamp } from '../dateFields.js';
 import {
   createIntegerParser,
@@ -12,7 +12,7 @@ import {
   parsePlate,
   parseText,
 } from '../fields.js';
-import { clearStaleBarcodes } from './barcodeFields.js';
+import { invalidateStaleBarcodes } from './barcodeFields.js';
 import { BILL_FIELDS } from './billFields.js';
 import { updateLedger } from './billLedger.js';
 import { OFFICE_ID_ALIASES, parseVehicleKind, PLATE_ALIASES, VEHICLE_KIND_ALIASES } from './sharedFields.js';
@@ -53,7 +53,8 @@ export const ticketRecordType = {
   dateOrder: ['issuedAt', 'dueDate'],
   async beforeWrite(transaction, context) {
     await updateLedger(transaction, TICKET, context);
-    await clearStaleBarcodes(transaction, ticketRecordType);
-    await createNewTicketMessages(transaction, context);
+    await invalidateStaleBarcodes(transaction, ticketRecordType);
+    await stageReissuedTickets(transaction);
   },
+  afterWrite: createNewTicketMessages,
 };

@@ -4,6 +4,7 @@ import { paymentItems } from '../../db/schema/index.js';
 import { createNotFoundError } from '../../utils/apiError.js';
 import { createPage, decodeCursor, PAGE_SIZE } from '../../utils/pagination.js';
 import { getTaipeiDate } from '../../utils/time.js';
+import { normalizeNumber } from './billAccounts.js';
 import { createActivityLoader } from './billActivity.js';
 import { deriveBillState } from './billState.js';
 
@@ -42,16 +43,23 @@ export function createBillService(billType, { database, clock }) {
   const selectBill = selectBills(database, eq(keyColumn, sql.placeholder('key'))).prepare(`select_${name}`);
   const addActivity = createActivityLoader(database, billType);
 
+  // A bill that was reassigned after its payment stays in the payer's history.
+  const ownedKeys = database.select({ key: keyColumn }).from(table).where(isOwner);
+  const chargedKeys = database
+    .select({ key: paymentItems.billKey })
+    .from(paymentItems)
+    .where(eq(paymentItems.payerRef, USER_REF));
+  const isOwnedOrCharged = inArray(keyColumn, ownedKeys.unionAll(chargedKeys));
+
+  const hasTypedKey = eq(normalizeNumber(keyColumn), normalizeNumber(sql.placeholder('typedKey')));
+  const selectTypedBill = selectBills(database, and(isOwnedOrCharged, hasTypedKey))
+    .orderBy(desc(eq(keyColumn, sql.placeholder('typedKey'))), keyColumn)
+    .prepare(`select_typed_${name}`);
+
   function prepareHistoryQuery(status, condition) {
-    // A bill that was reassigned after its payment stays in the payer's history.
-    const ownedKeys = database.select({ key: keyColumn }).from(table).where(isOwner);
-    const chargedKeys = database
-      .select({ key: paymentItems.billKey })
-      .from(paymentItems)
-      .where(eq(paymentItems.payerRef, USER_REF));
     const isAfterCursor = sql`(${historyAt}, ${keyColumn})
       < (${sql.placeholder('cursorTimestamp')}, ${sql.placeholder('cursorKey')})`;
-    const isListed = and(inArray(keyColumn, ownedKeys.unionAll(chargedKeys)), condition, isAfterCursor);
+    const isListed = and(isOwnedOrCharged, condition, isAfterCursor);
     return selectBills(database, isListed, { historyAt: sql`${historyAt}`.mapWith(table.paidAt) })
       .orderBy(desc(historyAt), desc(keyColumn))
       .limit(PAGE_SIZE + 1)
@@ -81,6 +89,15 @@ export function createBillService(billType, { database, clock }) {
       const { items, nextCursor } = createPage(rows, (row) => [row.historyAt, row[keyField]]);
       const bills = items.map((row) => ({ ...row, historyAt: undefined }));
       return { items: await addActivity(userRef, bills), nextCursor };
+    },
+
+    /** Returns the key of the person's bill that `typedKey` means, preferring an exact match, or throws a 404. */
+    async resolveKey(userRef, typedKey) {
+      const [bill] = await selectTypedBill.execute({ ...getParameters(userRef), typedKey });
+      if (!bill) {
+        throw createNotFoundError(keyField, typedKey);
+      }
+      return bill[keyField];
     },
 
     async getBill(userRef, key) {

@@ -1,28 +1,34 @@
 import { sql } from 'drizzle-orm';
+import { deriveBillState } from '../bills/billState.js';
+import { TICKET } from '../bills/billTypes.js';
 
 // A marker is the time at which something arrived. A phone notifies of a marker that is later than the last one it saw.
 
 /**
- * Advances the ticket marker of each owner who has a device. Ticket imports run one at a time, so markers only increase.
+ * Marks the tickets of owners who have a device, all with one time. Ticket imports run one at a time, so each has a
+ * later time than the one before.
  *
- * @param {import('drizzle-orm').SQL} newTicketsByOwner A FROM item with `owner_ref`, `ticket_count` and `ticket_no`.
+ * @param {import('drizzle-orm').SQL} newTickets A FROM item with `owner_ref` and `ticket_no`.
  */
-export async function advanceTicketMarkers(transaction, newTicketsByOwner) {
+export async function insertTicketMarkers(transaction, newTickets) {
   await transaction.execute(sql`
     insert into ticket_markers (owner_ref, ticket_no, imported_at)
-    select owner_ref, case when ticket_count = 1 then ticket_no end, clock_timestamp()
-    from ${newTicketsByOwner}
+    select owner_ref, ticket_no, statement_timestamp()
+    from ${newTickets}
     where owner_ref in (select user_ref from devices)
-    on conflict (owner_ref) do update set ticket_no = excluded.ticket_no, imported_at = excluded.imported_at`);
+    on conflict (ticket_no) do update set owner_ref = excluded.owner_ref, imported_at = excluded.imported_at`);
 }
 
-/** A FROM item with the person's row of `ticket_markers`, unless its ticket was since settled, withdrawn or reassigned. */
-export const selectLatestTicket = (userRef) => sql`(
-  select marker.ticket_no, marker.imported_at
-  from ticket_markers marker left join tickets ticket using (ticket_no)
-  where marker.owner_ref = ${userRef} and coalesce(ticket.owner_ref = marker.owner_ref, true)
-    and ticket.paid_at is null and ticket.voided_at is null
-) latest_ticket`;
+/** A FROM item with the latest marker of the person's unsettled tickets. `ticket_no` is null if several have it. */
+export function selectLatestTicket(userRef) {
+  const { ledger, isSettled } = deriveBillState(TICKET, userRef);
+  return sql`(
+    select marker.imported_at, case when count(*) = 1 then min(ticket_no) end as ticket_no
+    from ticket_markers marker join tickets using (ticket_no) cross join lateral ${ledger}
+    where marker.owner_ref = ${userRef} and not ${isSettled}
+    group by marker.imported_at order by marker.imported_at desc limit 1
+  ) latest_ticket`;
+}
 
 /** A FROM item with the person's unread messages, except those about new tickets, which have the ticket marker. */
 export const selectUnreadMessages = (userRef) => sql`(

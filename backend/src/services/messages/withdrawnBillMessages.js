@@ -18,13 +18,14 @@ export async function createWithdrawnBillMessages(transaction, billType, { clock
     type: `${name}_withdrawn`,
     source: sql`(
       select ${table.ownerRef}, count(*) as item_count, sum(${table.amount}) as amount, min(${table[keyField]}) as key,
-        min(${table.plate}) as plate, extract(epoch from max(incoming.voided_at)) as voided_at
+        min(${table.plate}) as plate
       from ${table} join incoming on ${buildIncomingCondition(billType)}
       where incoming.voided_at is not null and ${table.voidedAt} is null
       group by ${table.ownerRef}
     ) batch`,
     ownerRef: sql`batch.owner_ref`,
-    key: [sql`batch.key`, sql`batch.voided_at`],
+    // A restored bill can be withdrawn again.
+    key: [sql`batch.key`, sql`now()`],
     isNationalOnly: name === 'fuel_fee',
     params: {
       [keyField]: sql`batch.key`,
