@@ -7,7 +7,7 @@ import { filterByPlate, getPlateSearchKey } from '../utils/plates.js';
 
 const READING_COUNT = 2;
 
-const VEHICLE_COLUMNS = {
+export const VEHICLE_COLUMNS = {
   kind: vehicles.kind,
   plate: vehicles.plate,
   ownerRef: vehicles.ownerRef,

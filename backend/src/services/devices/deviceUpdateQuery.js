@@ -4,6 +4,7 @@ import { devices, people, preferences, ticketMarkers } from '../../db/schema/ind
 import { buildTaipeiDate } from '../bills/billAccounts.js';
 import { deriveBillState } from '../bills/billState.js';
 import { FUEL_FEE, TICKET } from '../bills/billTypes.js';
+import { VEHICLE_COLUMNS } from '../vehicleService.js';
 import { isValidDeviceOfPerson } from './deviceValidity.js';
 import { selectLatestTicket, selectUnreadMessages } from './markers.js';
 
@@ -19,13 +20,20 @@ function selectDueDates(billType, isAllowed = sql`true`) {
       and ${table.dueDate} >= ${sql.placeholder('today')} and not ${isSettled})`;
 }
 
+const IS_BOOKED_BY_DEADLINE = sql`exists (
+  select from appointments join slots on slots.id = appointments.slot_id
+  where (appointments.owner_ref, appointments.kind, appointments.plate) = (vehicles.owner_ref, vehicles.kind, vehicles.plate)
+    and status = 'booked' and slot_start > ${sql.placeholder('now')}
+    and ${buildTaipeiDate(sql`slot_start`)} <= ${VEHICLE_COLUMNS.inspectionDeadline})`;
+
 // These must equal the summary's `upcomingDates`, which take one query for each type.
 const DATES_BY_TYPE = {
   ticket_due: selectDueDates(TICKET),
   fuel_fee_due: selectDueDates(FUEL_FEE, isNational),
   inspection_due: sql`array(
     select next_inspection::text from vehicles
-    where ${isNational} and owner_ref = ${devices.userRef} and voided_at is null)`,
+    where ${isNational} and owner_ref = ${devices.userRef} and voided_at is null
+      and not (${isMember} and ${IS_BOOKED_BY_DEADLINE}))`,
   appointment: sql`array(
     select ${buildTaipeiDate(sql`slot_start`)}::text
     from appointments join slots on slots.id = appointments.slot_id
