@@ -1,13 +1,11 @@
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
-import { getPermissionState } from './permissionState';
+import { createPermissionMethods } from './permissions';
 
 const MAX_POSITION_AGE_MS = 5 * 60 * 1000;
 
 export const location = {
-  getPermission: async () => getPermissionState(await Location.getForegroundPermissionsAsync()),
-
-  requestPermission: () => Location.requestForegroundPermissionsAsync(),
+  ...createPermissionMethods(Location.getForegroundPermissionsAsync, Location.requestForegroundPermissionsAsync),
 
   isServiceEnabled: () => Location.hasServicesEnabledAsync(),
 
@@ -21,8 +19,6 @@ export const location = {
       }));
     return { lat: coords.latitude, lng: coords.longitude };
   },
-
-  openAppSettings: () => Linking.openSettings(),
 
   // iOS has no public link to the Location Services switch.
   openServiceSettings: () =>

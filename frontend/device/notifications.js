@@ -1,8 +1,8 @@
 import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { i18n } from '../locales/i18n';
-import { getPermissionState } from './permissionState';
+import { createPermissionMethods } from './permissions';
 
 /**
  * @typedef {object} LocalNotification
@@ -36,6 +36,11 @@ async function createChannel() {
   }
 }
 
+async function requestPermissionAsync() {
+  await createChannel();
+  return Notifications.requestPermissionsAsync();
+}
+
 function scheduleNotification({ title, body, target, triggerAt }) {
   const dateTrigger = triggerAt && { type: Notifications.SchedulableTriggerInputTypes.DATE, date: triggerAt };
   return Notifications.scheduleNotificationAsync({
@@ -53,14 +58,7 @@ function enqueueOperation(operation) {
 }
 
 export const notifications = {
-  getPermission: async () => getPermissionState(await Notifications.getPermissionsAsync()),
-
-  async requestPermission() {
-    await createChannel();
-    await Notifications.requestPermissionsAsync();
-  },
-
-  openAppSettings: () => Linking.openSettings(),
+  ...createPermissionMethods(Notifications.getPermissionsAsync, requestPermissionAsync),
 
   /** @param {LocalNotification} notification */
   showNotification: (notification) =>

@@ -3,6 +3,7 @@ import { fakeNotifications } from '../dev/fakes/fakeNotifications';
 import { installBrowserGlobals, removeBrowserGlobals } from '../tests/support/browserGlobals';
 import { loadWithNativeModules } from '../tests/support/nativeModules';
 import { createNativeNotificationModules } from '../tests/support/nativeNotificationModules';
+import { testPermissionCases } from '../tests/support/permissionCases';
 
 const ALERT = { title: 'Title', body: 'Body', target: { screen: 'Tickets' } };
 const REMINDER = { ...ALERT, triggerAt: new Date('2040-03-01') };
@@ -38,20 +39,7 @@ describe.each([
   ['notifications', loadAdapter],
   ['fakeNotifications', loadFake],
 ])('%s', (_name, loadNotifications) => {
-  it.each(['granted', 'undecided', 'denied', 'blocked'])('reads the permission "%s"', async (permission) => {
-    expect(await loadNotifications({ permission }).notifications.getPermission()).toBe(permission);
-  });
-
-  it.each([
-    ['undecided', 'granted'],
-    ['blocked', 'blocked'],
-  ])('goes from "%s" to "%s" at a request that the user would accept', async (permission, expectedPermission) => {
-    const { notifications } = loadNotifications({ permission });
-
-    await notifications.requestPermission();
-
-    expect(await notifications.getPermission()).toBe(expectedPermission);
-  });
+  testPermissionCases((permission) => loadNotifications({ permission }).notifications);
 
   it('replaces the scheduled reminders', async () => {
     const { notifications, listTriggerDates } = loadNotifications();

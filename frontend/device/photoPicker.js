@@ -1,6 +1,11 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
-import { getPermissionState } from './permissionState';
+import {
+  getCameraPermissionsAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { createPermissionMethods } from './permissions';
 
 // Enough to read a sign or a document, in about 300 kB.
 const MAX_SIDE_PIXELS = 1600;
@@ -28,9 +33,9 @@ async function shrinkAssets(assets) {
   return photos;
 }
 
-/** Both pickers resolve to an array of JPEGs in base64, which is empty if the user cancels. */
+/** Both pickers resolve to an array of JPEGs in base64, which is empty if the user cancels. The permission is the camera's. */
 export const photoPicker = {
-  requestCameraPermission: async () => getPermissionState(await requestCameraPermissionsAsync()),
+  ...createPermissionMethods(getCameraPermissionsAsync, requestCameraPermissionsAsync),
 
   async pickFromCamera() {
     const { assets } = await launchCameraAsync({ mediaTypes: ['images'] });

@@ -1,4 +1,5 @@
 import { useDevice } from '../device/DeviceContext';
+import { requestAccess } from '../device/permissions';
 import { queryClient } from '../services/queryClient';
 import { useScreenQuery } from './useScreenQuery';
 
@@ -60,16 +61,14 @@ export function useDevicePosition() {
 
   /** Prompts, opens the phone's settings or locates again, as `status` requires. */
   async function requestPosition() {
-    if (status === 'blocked') {
-      await location.openAppSettings();
-    } else if (status === 'disabled') {
+    if (status === 'disabled') {
       await location.openServiceSettings();
     } else if (status === 'available') {
       await positionQuery.refetch();
     } else if (isGranted) {
       await queryClient.resetQueries({ queryKey: POSITION_KEY });
     } else {
-      await location.requestPermission();
+      await requestAccess(location);
     }
     await accessQuery.refetch();
   }

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useDevice } from '../device/DeviceContext';
+import { requestAccess } from '../device/permissions';
 
 /**
  * Reading never prompts, and is repeated on each return to the foreground. `permission` is undefined until it is known.
@@ -17,15 +18,12 @@ export function useNotificationPermission() {
 
   async function promptForPermission() {
     await notifications.requestPermission();
-    return (await refetch()).data;
+    await refetch();
   }
 
-  // Android also reports a prompt that was dismissed with Back as blocked, so the prompt is always tried first.
   async function requestPermission() {
-    if ((await promptForPermission()) === 'blocked' && permission === 'blocked') {
-      await notifications.openAppSettings();
-      await refetch();
-    }
+    await requestAccess(notifications);
+    await refetch();
   }
 
   return { permission, promptForPermission, requestPermission };

@@ -1,4 +1,5 @@
-const PERMISSION_KEY = 'fakeNotifications';
+import { createFakePermissionMethods } from './fakePermission';
+
 const REMINDERS_KEY = 'fakeReminders';
 const BANNER_DURATION_MS = 6000;
 const BANNER_STYLE = `position: fixed; inset: 12px 12px auto; z-index: 10000; padding: 14px 16px; border: 0;
@@ -8,22 +9,14 @@ const BANNER_STYLE = `position: fixed; inset: 12px 12px auto; z-index: 10000; pa
 let tapListener = null;
 const banners = new Set();
 
-const grantPermission = async () => localStorage.setItem(PERMISSION_KEY, 'granted');
-
 /**
  * Set `localStorage.fakeNotifications` to undecided, denied, blocked or granted to preview that state.
  * Reminders never fire; `localStorage.fakeReminders` lists them.
  */
 export const fakeNotifications = {
-  getPermission: async () => localStorage.getItem(PERMISSION_KEY) ?? 'undecided',
-  openAppSettings: grantPermission,
-  replaceReminders: async (reminders) => localStorage.setItem(REMINDERS_KEY, JSON.stringify(reminders)),
+  ...createFakePermissionMethods('fakeNotifications'),
 
-  async requestPermission() {
-    if (localStorage.getItem(PERMISSION_KEY) !== 'blocked') {
-      await grantPermission();
-    }
-  },
+  replaceReminders: async (reminders) => localStorage.setItem(REMINDERS_KEY, JSON.stringify(reminders)),
 
   async clearNotifications() {
     localStorage.removeItem(REMINDERS_KEY);

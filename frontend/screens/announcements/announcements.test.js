@@ -118,7 +118,17 @@ describe('without a position', () => {
 
     await pressButton('Open phone settings');
 
-    expect(device.location[expectedMethod]).toHaveBeenCalled();
+    await waitFor(() => expect(device.location[expectedMethod]).toHaveBeenCalled());
+  });
+
+  it('prompts again when Android only reports the permission as blocked', async () => {
+    const position = generateRemotePosition();
+    const device = await renderHome({ position, permission: 'blocked', promptResult: 'granted' });
+
+    await pressButton('Open phone settings');
+
+    await waitFor(() => expect(device.location.getPosition).toHaveBeenCalled());
+    expect(device.location.openAppSettings).not.toHaveBeenCalled();
   });
 
   it("notices a permission that was granted in the phone's settings", async () => {

@@ -50,8 +50,7 @@ it("leads to the phone's settings when notifications are blocked", async () => {
 });
 
 it('prompts again when Android only reports notifications as blocked', async () => {
-  const notifications = createTestNotifications({ permission: 'blocked' });
-  notifications.requestPermission.mockImplementation(() => notifications.getPermission.mockResolvedValue('granted'));
+  const notifications = createTestNotifications({ permission: 'blocked', promptResult: 'granted' });
   await renderApp({ member: await insertPerson(), path: 'settings', device: { notifications } });
 
   await pressButton('Open phone settings');

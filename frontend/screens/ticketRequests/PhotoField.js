@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { Linking, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
@@ -49,7 +49,7 @@ export function PhotoField({ draftKey, hint }) {
       {addition.isError && <FieldError message={t('requests.photos.addFailed')} />}
       {addition.isCameraBlocked && (
         <Banner tone="warning" message={t('requests.photos.cameraBlocked')}>
-          <TextButton label={t('requests.photos.openSettings')} onPress={() => Linking.openSettings()} />
+          <TextButton label={t('requests.photos.openSettings')} onPress={addition.unblockCamera} />
         </Banner>
       )}
       <Text variant="small" color="muted">

@@ -185,11 +185,25 @@ describe('a photo', () => {
 
   it('leads to Settings when the camera is blocked', async () => {
     const { photoPicker } = await fillObjection();
-    photoPicker.requestCameraPermission.mockResolvedValue('blocked');
-
+    photoPicker.getPermission.mockResolvedValue('blocked');
+    photoPicker.requestPermission.mockResolvedValue('blocked');
     await pressButton('Camera');
 
-    expect(await screen.findByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+    await pressButton('Settings');
+
+    await waitFor(() => expect(photoPicker.openAppSettings).toHaveBeenCalledTimes(1));
+  });
+
+  it('prompts again when Android only reports the camera as blocked', async () => {
+    const { photoPicker } = await fillObjection();
+    photoPicker.getPermission.mockResolvedValue('blocked');
+    photoPicker.requestPermission.mockResolvedValueOnce('blocked');
+    await pressButton('Camera');
+
+    await pressButton('Settings');
+
+    await waitFor(() => expect(photoPicker.pickFromCamera).toHaveBeenCalled());
+    expect(photoPicker.openAppSettings).not.toHaveBeenCalled();
   });
 });
 

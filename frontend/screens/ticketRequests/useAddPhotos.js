@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useDevice } from '../../device/DeviceContext';
+import { requestAccess } from '../../device/permissions';
 import { addDraftPhoto } from '../../stores/requestDraftStore';
 
 /** Adds up to `maxCount` photos to a draft. */
@@ -9,8 +10,7 @@ export function useAddPhotos(draftKey, maxCount) {
   const { photoPicker, photoStorage } = useDevice();
   const [isCameraBlocked, setIsCameraBlocked] = useState(false);
 
-  async function pickFromCamera() {
-    const permission = await photoPicker.requestCameraPermission();
+  async function pickFromCamera(permission) {
     setIsCameraBlocked(permission === 'blocked');
     return permission === 'granted' ? photoPicker.pickFromCamera() : [];
   }
@@ -27,7 +27,8 @@ export function useAddPhotos(draftKey, maxCount) {
   });
 
   return {
-    addFromCamera: () => mutate(pickFromCamera),
+    addFromCamera: () => mutate(async () => pickFromCamera(await photoPicker.requestPermission())),
+    unblockCamera: () => mutate(async () => pickFromCamera(await requestAccess(photoPicker))),
     addFromLibrary: () => mutate(() => photoPicker.pickFromLibrary(maxCount)),
     isPending,
     isError,

@@ -1,16 +1,9 @@
 import { createNativeModule } from './nativeModules';
-
-const PERMISSION_RESPONSES = {
-  granted: { granted: true, status: 'granted', canAskAgain: true },
-  undecided: { granted: false, status: 'undetermined', canAskAgain: true },
-  denied: { granted: false, status: 'denied', canAskAgain: true },
-  blocked: { granted: false, status: 'denied', canAskAgain: false },
-};
+import { createNativePermission } from './nativePermission';
 
 /** Creates the native side of expo-notifications. `center` holds the `scheduled` and `delivered` requests. */
-export function createNativeNotificationModules({ permission: initialPermission = 'granted' } = {}) {
+export function createNativeNotificationModules({ permission } = {}) {
   const center = { scheduled: [], delivered: [], channelIds: new Set() };
-  let permission = initialPermission;
   let lastResponse = null;
 
   const emitter = createNativeModule({
@@ -27,13 +20,7 @@ export function createNativeNotificationModules({ permission: initialPermission 
     ExpoTopicSubscriptionModule: {},
     ExpoNotificationPresenter: { dismissAllNotificationsAsync: async () => (center.delivered = []) },
     NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
-    ExpoNotificationPermissionsModule: {
-      getPermissionsAsync: async () => PERMISSION_RESPONSES[permission],
-      async requestPermissionsAsync() {
-        permission = permission === 'blocked' ? 'blocked' : 'granted';
-        return PERMISSION_RESPONSES[permission];
-      },
-    },
+    ExpoNotificationPermissionsModule: createNativePermission(permission),
     ExpoNotificationScheduler: {
       cancelAllScheduledNotificationsAsync: async () => (center.scheduled = []),
       async scheduleNotificationAsync(identifier, content, trigger) {

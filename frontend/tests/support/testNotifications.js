@@ -1,3 +1,5 @@
+import { createTestPermissionMethods } from './testPermission';
+
 /**
  * Creates a mock notification adapter. `reminders` holds what the phone would have scheduled.
  *
@@ -5,14 +7,10 @@
  * @param {import('../../device/permissionState').PermissionState} [options.permission]
  * @param {{ screen: string, params?: object }} [options.launchTarget] The target of a tap that launched the app.
  */
-export function createTestNotifications({ permission = 'granted', launchTarget } = {}) {
+export function createTestNotifications({ permission = 'granted', promptResult, launchTarget } = {}) {
   const notifications = {
     reminders: [],
-    getPermission: jest.fn(async () => permission),
-    requestPermission: jest.fn(async () => {
-      notifications.getPermission.mockResolvedValue(permission === 'blocked' ? 'blocked' : 'granted');
-    }),
-    openAppSettings: jest.fn(),
+    ...createTestPermissionMethods(permission, promptResult),
     showNotification: jest.fn(),
     replaceReminders: jest.fn(async (reminders) => {
       notifications.reminders = reminders;

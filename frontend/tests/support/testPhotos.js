@@ -1,4 +1,5 @@
 import { createFakePhotoStorage } from '../../dev/fakes/fakePhotoStorage';
+import { createTestPermissionMethods } from './testPermission';
 
 // An image of 8 by 8 pixels.
 const PHOTO =
@@ -7,7 +8,7 @@ const PHOTO =
 /** The camera gives one photo, and the library as many as it may. */
 export function createTestPhotoPicker() {
   return {
-    requestCameraPermission: jest.fn(async () => 'granted'),
+    ...createTestPermissionMethods('granted'),
     pickFromCamera: jest.fn(async () => [PHOTO]),
     pickFromLibrary: jest.fn(async (maxCount) => Array(maxCount).fill(PHOTO)),
   };
