@@ -5,6 +5,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 const CAMERA_DURATION_MS = 800;
 
+/** Android reads a map's colour scheme and draws a marker's view only once, so a change needs a new native view. */
+const getRemountKey = (appearance) => (Platform.OS === 'android' ? appearance : undefined);
+
 /**
  * Fills its parent. `children` are Markers.
  *
@@ -31,6 +34,7 @@ function MapView({ viewport: { lat, lng, latSpan, lngSpan }, isFollowing = true,
 
   return (
     <NativeMapView
+      key={getRemountKey(colorScheme)}
       ref={mapRef}
       style={{ flex: 1 }}
       initialRegion={region}
@@ -48,13 +52,15 @@ function MapView({ viewport: { lat, lng, latSpan, lngSpan }, isFollowing = true,
   );
 }
 
-/** Centres `children` on `position`. `label` is for screen readers. */
+/** Centres `children` on `position`. It is one element, whose props are primitives that decide what it shows. */
 function Marker({ position, label, zIndex, onPress, children }) {
   return (
     <NativeMarker
+      key={getRemountKey(JSON.stringify(children.props))}
       coordinate={{ latitude: position.lat, longitude: position.lng }}
       anchor={{ x: 0.5, y: 0.5 }}
-      accessibilityLabel={label}
+      // Screen readers read the title. `accessibilityLabel` stays on a view that is not part of the map.
+      title={label}
       // On iOS a changed zIndex removes and adds every marker, which makes them blink.
       zIndex={Platform.OS === 'ios' ? undefined : zIndex}
       onPress={onPress}

@@ -1,7 +1,15 @@
 import { createURL } from 'expo-linking';
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { dismissAuthSession, openAuthSessionAsync } from 'expo-web-browser';
+import { Linking, Platform } from 'react-native';
 
 const returnUrl = createURL('payment');
+
+/** On iOS the sheet closes only when its own page redirects, and not when a bank's app opens the return link. */
+function dismissOnReturn({ url }) {
+  if (Platform.OS === 'ios' && url.startsWith(returnUrl)) {
+    dismissAuthSession();
+  }
+}
 
 export const paymentBrowser = {
   returnUrl,
@@ -10,6 +18,11 @@ export const paymentBrowser = {
    * payment. An ephemeral session shares no cookies with Safari, so iOS does not ask for consent to "sign in".
    */
   async openPage(paymentUrl) {
-    await openAuthSessionAsync(paymentUrl, returnUrl, { preferEphemeralSession: true });
+    const subscription = Linking.addEventListener('url', dismissOnReturn);
+    try {
+      await openAuthSessionAsync(paymentUrl, returnUrl, { preferEphemeralSession: true });
+    } finally {
+      subscription.remove();
+    }
   },
 };

@@ -17,7 +17,8 @@ function createOverlay(paymentUrl) {
 export const fakePaymentBrowser = {
   returnUrl,
   openPage(paymentUrl) {
-    const overlay = document.body.appendChild(createOverlay(paymentUrl));
+    const overlay = createOverlay(paymentUrl);
+    document.body.append(overlay);
     const frame = overlay.querySelector('iframe');
 
     return new Promise((resolve) => {
