@@ -2,6 +2,13 @@ const { withGradleProperties } = require('expo/config-plugins');
 const nativeTexts = require('./locales/native/en.json');
 const { palettes } = require('./theme/palettes');
 
+const BUILD_NUMBER = 1;
+
+// It uploads source maps during a native build, which then fails without Sentry's credentials.
+const SENTRY_PLUGINS = process.env.EXPO_PUBLIC_SENTRY_DSN
+  ? [['@sentry/react-native/expo', { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT }]]
+  : [];
+
 // By default Android limits all of AsyncStorage to 6 MB, which the query cache of a large fleet can exceed.
 const STORAGE_SIZE_PROPERTY = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '200' };
 
@@ -23,11 +30,13 @@ module.exports = {
   locales: { 'zh-Hant': './locales/native/zh.json', en: './locales/native/en.json' },
   ios: {
     bundleIdentifier: 'tw.luban.app',
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: 'tw.luban.app',
+    versionCode: BUILD_NUMBER,
     // A backup would copy the cached personal records off the phone.
     allowBackup: false,
     // Added by the project template or by libraries, and not used by the app.
@@ -36,6 +45,7 @@ module.exports = {
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_SETTINGS',
       'com.google.android.c2dm.permission.RECEIVE',
     ],
     adaptiveIcon: {
@@ -46,6 +56,7 @@ module.exports = {
   },
   plugins: [
     withStorageSize,
+    ...SENTRY_PLUGINS,
     'expo-background-task',
     'expo-localization',
     'expo-web-browser',

@@ -2,6 +2,7 @@ const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   '@react-navigation',
+  '@sentry/react-native',
   '@?expo',
   'nativewind',
   'standard-navigation',

@@ -1,4 +1,5 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withTheme } = require('./theme/metro');
 
-module.exports = withTheme(getDefaultConfig(__dirname));
+// Expo's default config, plus the debug ID that matches a crash report to its source map.
+module.exports = withTheme(getSentryExpoConfig(__dirname, { includeWebReplay: false, includeWebFeedback: false }));

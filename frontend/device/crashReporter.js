@@ -1,5 +1,17 @@
 import * as Sentry from '@sentry/react-native';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { scrubCrashEvent } from '../utils/crashEvent';
+
+/** Sentry would read these from its native SDK, which is off. The source map upload uses the same format. */
+function getReleaseOptions() {
+  const { version, ios, android } = Constants.expoConfig;
+  const { appId, buildNumber } = Platform.select({
+    ios: { appId: ios.bundleIdentifier, buildNumber: ios.buildNumber },
+    android: { appId: android.package, buildNumber: String(android.versionCode) },
+  });
+  return { release: `${appId}@${version}+${buildNumber}`, dist: buildNumber };
+}
 
 /** @param {string | undefined} dsn Without it Sentry is not started and nothing is sent. */
 export function createCrashReporter(dsn) {
@@ -9,6 +21,7 @@ export function createCrashReporter(dsn) {
 
   Sentry.init({
     dsn,
+    ...getReleaseOptions(),
     beforeSend: scrubCrashEvent,
     maxBreadcrumbs: 0,
     sendClientReports: false,
