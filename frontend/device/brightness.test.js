@@ -11,15 +11,15 @@ const ExpoBrightness = {
   setBrightnessAsync: async (level) => (appLevel = level),
   restoreSystemBrightnessAsync: async () => (appLevel = null),
 };
-const { brightness } = loadWithNativeModules({ ExpoBrightness }, () => jest.requireActual('./brightness'));
+const { brightness } = loadWithNativeModules({ ExpoBrightness }, () => require('./brightness'));
 
 beforeEach(() => {
   appLevel = null;
 });
 
 describe.each([
-  ['the adapter', brightness, () => appLevel === 1],
-  ['the stand-in', fakeBrightness, () => fakeBrightness.isMaximized],
+  ['brightness', brightness, () => appLevel === 1],
+  ['fakeBrightness', fakeBrightness, () => fakeBrightness.isMaximized],
 ])('%s', (_name, { maximizeBrightness }, isMaximized) => {
   it('sets the full brightness', async () => {
     await maximizeBrightness();

@@ -14,8 +14,8 @@ const readDataUri = async (uri) => uri.split(',')[1];
 afterEach(() => photoStorage.deleteAllPhotos());
 
 describe.each([
-  ['the adapter', () => photoStorage, readFileUri],
-  ['the stand-in', createTestPhotoStorage, readDataUri],
+  ['photoStorage', () => photoStorage, readFileUri],
+  ['fakePhotoStorage', createTestPhotoStorage, readDataUri],
 ])('%s', (_name, createStorage, readUri) => {
   let storage;
 

@@ -4,6 +4,7 @@ export const fakeNetwork = {
     for (const eventName of ['online', 'offline']) {
       window.addEventListener(eventName, () => listener(navigator.onLine), { signal: abortController.signal });
     }
+    listener(navigator.onLine);
     return () => abortController.abort();
   },
 };
