@@ -75,13 +75,18 @@ module.exports = defineConfig([
     ignores: ['frontend/dev/**', 'frontend/tests/**', '**/*.test.js', '**/*.config.js'],
     rules: {
       'no-console': 'error',
-      'no-restricted-globals': ['error', 'window', 'document', 'localStorage'],
+      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator', 'crypto'],
       'no-restricted-imports': restrictImports(),
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
         { property: 'formatToParts', message: 'Hermes lacks it on iOS.' },
         { object: 'Intl', property: 'PluralRules', message: 'Hermes lacks it. Use a plural translation key.' },
+        ...['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes lacks it.',
+        })),
         { object: 'Alert', property: 'alert', message: 'Use ConfirmSheet or showToast.' },
       ],
     },

@@ -69,5 +69,14 @@ export default defineConfig([
   },
   { files: ['src/commands/**', 'dev/**', 'tests/support/**', 'benchmarks/**'], rules: { 'no-console': 'off' } },
   { files: ['index.js', 'app.js', 'src/**'], rules: restrictImports(DEV_IMPORTS) },
+  {
+    name: 'Code that also runs on a phone',
+    files: ['shared/**'],
+    rules: {
+      ...restrictImports({ regex: String.raw`^(?!\./)`, message: 'The app bundles shared/ alone.' }),
+      'no-restricted-globals': ['error', 'Buffer', 'crypto', 'Intl', 'process'],
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' }],
+    },
+  },
   ...layerConfigs,
 ]);

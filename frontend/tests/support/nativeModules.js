@@ -1,13 +1,9 @@
-import * as ReactNative from 'react-native';
-
 /**
  * Calls `loadModules` with an empty module registry, in which Expo's libraries run their real JavaScript on
  * `nativeModules`, by name. The app is a standalone build unless `ExpoGo` is among them.
  */
 export function loadWithNativeModules(nativeModules, loadModules) {
   jest.resetModules();
-  // The loaded modules share the test's React Native, so that the test sees their calls to it.
-  jest.doMock('react-native', () => ReactNative);
   const modulesCore = jest.requireMock('expo-modules-core');
   const replacements = { ExpoGo: null, ...nativeModules };
   for (const functionName of ['requireNativeModule', 'requireOptionalNativeModule']) {
