@@ -2,7 +2,7 @@ const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
   '@react-navigation',
-  '@sentry/react-native',
+  '@sentry',
   '@?expo',
   'nativewind',
   'standard-navigation',

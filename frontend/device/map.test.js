@@ -1,4 +1,3 @@
-import '../locales/i18n';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { Commands } from 'react-native-maps/src/specs/NativeComponentMapView';
@@ -15,6 +14,8 @@ jest.mock('react-native-maps/src/specs/NativeComponentMapView', () => ({
   default: 'RNMapsMapView',
   Commands: { animateToRegion: jest.fn() },
 }));
+// The stand-in's terrain is made of DOM elements.
+jest.mock('../dev/fakes/map/MapDrawing', () => ({ MapDrawing: () => null }));
 
 const TAIPEI = { lat: 25.05, lng: 121.55, latSpan: 0.1, lngSpan: 0.1 };
 const KAOHSIUNG = { ...TAIPEI, lat: 22.63, lng: 120.3 };

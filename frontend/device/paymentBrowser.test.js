@@ -7,46 +7,48 @@ const PAYMENT_URL = 'https://pay.example.com/orders/1';
 const openAppLink = (url) => DeviceEventEmitter.emit('url', { url });
 
 /** iOS presents a sheet, which sees only its own page's redirects. */
-function createIosBrowser() {
+function createIosBrowser(nativeModule) {
   let resolveSession;
   const browser = { pageUrl: null, redirectPage: () => endSession('success'), closePage: () => endSession('cancel') };
   function endSession(type) {
     browser.pageUrl = null;
     resolveSession({ type });
   }
-  const ExpoWebBrowser = {
+  Object.assign(nativeModule, {
     openAuthSessionAsync(url) {
       browser.pageUrl = url;
       return new Promise((resolve) => (resolveSession = resolve));
     },
     dismissAuthSession: () => endSession('dismiss'),
-  };
-  return { browser, ExpoWebBrowser };
+  });
+  return browser;
 }
 
 /** Android starts the browser's activity, which leaves the screen when the app returns to the foreground. */
-function createAndroidBrowser() {
+function createAndroidBrowser(nativeModule) {
   const browser = { pageUrl: null, redirectPage: openAppLink, closePage };
   function closePage() {
     browser.pageUrl = null;
     DeviceEventEmitter.emit('change', 'active');
   }
   DeviceEventEmitter.addListener('url', closePage);
-  const ExpoWebBrowser = {
+  Object.assign(nativeModule, {
     async openBrowserAsync(url) {
       browser.pageUrl = url;
       return { type: 'opened' };
     },
-  };
-  return { browser, ExpoWebBrowser };
+  });
+  return browser;
 }
 
 function loadAdapter() {
+  const ExpoWebBrowser = {};
+  const { paymentBrowser } = loadWithNativeModules({ ExpoWebBrowser }, () => require('./paymentBrowser'));
   for (const eventSource of [AppState, Linking]) {
     eventSource.addEventListener.mockImplementation((name, listener) => DeviceEventEmitter.addListener(name, listener));
   }
-  const { browser, ExpoWebBrowser } = Platform.OS === 'ios' ? createIosBrowser() : createAndroidBrowser();
-  return { ...loadWithNativeModules({ ExpoWebBrowser }, () => require('./paymentBrowser')), browser };
+  const createBrowser = Platform.select({ ios: createIosBrowser, android: createAndroidBrowser });
+  return { paymentBrowser, browser: createBrowser(ExpoWebBrowser) };
 }
 
 function loadFake() {
