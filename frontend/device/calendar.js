@@ -1,9 +1,9 @@
 import { parseISO } from 'date-fns/parseISO';
 import * as Calendar from 'expo-calendar/legacy';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { palettes } from '../theme/palettes';
 import { addCalendarDays, getTaipeiDate } from '../utils/dates';
-import { getPermissionState } from './permissionState';
+import { createPermissionMethods } from './permissions';
 
 /**
  * @typedef {object} EventDetails
@@ -74,9 +74,7 @@ function toNativeEvent({ startDate, endDate, isAllDay, ...texts }) {
 }
 
 export const calendar = {
-  getPermission: async () => getPermissionState(await Calendar.getCalendarPermissionsAsync()),
-
-  requestPermission: async () => getPermissionState(await Calendar.requestCalendarPermissionsAsync()),
+  ...createPermissionMethods(Calendar.getCalendarPermissionsAsync, Calendar.requestCalendarPermissionsAsync),
 
   /** @returns {Promise<{ id: string, notes?: string, location?: string }[]>} */
   async listEvents(startDate, endDate) {
@@ -89,6 +87,4 @@ export const calendar = {
   updateEvent: (eventId, details) => Calendar.updateEventAsync(eventId, toNativeEvent(details)),
 
   deleteEvent: (eventId) => Calendar.deleteEventAsync(eventId),
-
-  openAppSettings: () => Linking.openSettings(),
 };

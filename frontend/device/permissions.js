@@ -1,5 +1,20 @@
 import { Linking } from 'react-native';
-import { getPermissionState } from './permissionState';
+
+/** @typedef {'granted' | 'undecided' | 'denied' | 'blocked'} PermissionState `blocked`: the system reports that it will not prompt again. */
+
+/**
+ * @param {import('expo').PermissionResponse} response
+ * @returns {PermissionState}
+ */
+function getPermissionState({ granted, status, canAskAgain }) {
+  if (granted) {
+    return 'granted';
+  }
+  if (status === 'undetermined') {
+    return 'undecided';
+  }
+  return canAskAgain ? 'denied' : 'blocked';
+}
 
 /** Returns the methods of every adapter that needs a permission. The arguments are an Expo library's own functions. */
 export function createPermissionMethods(getPermissionAsync, requestPermissionAsync) {
@@ -15,7 +30,7 @@ export function createPermissionMethods(getPermissionAsync, requestPermissionAsy
  * a prompt that was dismissed with Back as blocked, so the prompt is always tried first.
  *
  * @param {ReturnType<typeof createPermissionMethods>} adapter
- * @returns {Promise<import('./permissionState').PermissionState>}
+ * @returns {Promise<PermissionState>}
  */
 export async function requestAccess(adapter) {
   const previousPermission = await adapter.getPermission();

@@ -1,18 +1,16 @@
+import { createTestPermissionMethods } from './testPermission';
+
 /**
  * Creates a mock calendar adapter. `events` holds what the phone's calendar would.
  *
  * @param {object} [options]
- * @param {import('../../device/permissionState').PermissionState} [options.promptResult] The user's answer.
+ * @param {import('../../device/permissions').PermissionState} [options.promptResult] The user's answer.
  */
 export function createTestCalendar({ promptResult = 'granted' } = {}) {
   let lastEventId = 0;
   const calendar = {
     events: [],
-    getPermission: jest.fn(async () => 'undecided'),
-    requestPermission: jest.fn(async () => {
-      calendar.getPermission.mockResolvedValue(promptResult);
-      return promptResult;
-    }),
+    ...createTestPermissionMethods('undecided', promptResult),
     listEvents: jest.fn(async (startDate, endDate) =>
       calendar.events.filter((event) => event.startDate >= startDate && event.endDate <= endDate),
     ),
@@ -26,7 +24,6 @@ export function createTestCalendar({ promptResult = 'granted' } = {}) {
     deleteEvent: jest.fn(async (eventId) => {
       calendar.events = calendar.events.filter(({ id }) => id !== eventId);
     }),
-    openAppSettings: jest.fn(),
   };
   return calendar;
 }

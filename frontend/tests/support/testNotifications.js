@@ -4,7 +4,7 @@ import { createTestPermissionMethods } from './testPermission';
  * Creates a mock notification adapter. `reminders` holds what the phone would have scheduled.
  *
  * @param {object} [options]
- * @param {import('../../device/permissionState').PermissionState} [options.permission]
+ * @param {import('../../device/permissions').PermissionState} [options.permission]
  * @param {{ screen: string, params?: object }} [options.launchTarget] The target of a tap that launched the app.
  */
 export function createTestNotifications({ permission = 'granted', promptResult, launchTarget } = {}) {

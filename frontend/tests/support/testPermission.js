@@ -1,8 +1,8 @@
 /**
  * Creates the permission methods of a mock adapter.
  *
- * @param {import('../../device/permissionState').PermissionState} permission
- * @param {import('../../device/permissionState').PermissionState} [promptResult] The state after a request.
+ * @param {import('../../device/permissions').PermissionState} permission
+ * @param {import('../../device/permissions').PermissionState} [promptResult] The state after a request.
  */
 export function createTestPermissionMethods(
   permission,
