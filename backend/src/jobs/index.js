@@ -13,7 +13,7 @@ import { reminderJob } from './reminderJob.js';
  */
 
 /** @type {Job[]} */
-const JOBS = [cleanupJob, reconciliationJob, reminderJob];
+export const JOBS = [cleanupJob, reconciliationJob, reminderJob];
 
 export function scheduleJobs({ services, logger }) {
   const abortController = new AbortController();
