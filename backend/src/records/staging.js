@@ -157,8 +157,11 @@ export async function updateChangedRows(transaction, recordType) {
 
 /** Returns the number of inserted rows. */
 export async function insertNewRows(transaction, recordType) {
-  const columns = listColumns(getColumnNames(recordType));
+  const columnNames = getColumnNames(recordType);
+  const columns = listColumns(columnNames);
+  // In owner order, the foreign key checks and the owner index's inserts visit each page once.
+  const order = columnNames.includes('ownerRef') ? sql`order by owner_ref` : sql.empty();
   const { rowCount } = await transaction.execute(sql`
-    insert into ${recordType.table} (${columns}) select ${columns} from incoming where is_new`);
+    insert into ${recordType.table} (${columns}) select ${columns} from incoming where is_new ${order}`);
   return rowCount;
 }
