@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
+import { vehicles } from '../../src/db/schema/index.js';
+import { cleanupJob } from '../../src/jobs/cleanupJob.js';
 import { bookSlot, insertSlot, postAppointment } from '../support/appointments.js';
 import { createGuestClient, createMemberClient, signInAsGuest } from '../support/clients.js';
 import { listMessages } from '../support/members.js';
 import { insertPerson } from '../support/people.js';
-import { api } from '../support/testApp.js';
+import { api, database, services } from '../support/testApp.js';
 import { insertVehicle } from '../support/vehicles.js';
 
 async function setUpInspection(createClient = createMemberClient) {
@@ -109,5 +111,17 @@ describe.each([
     const { client, id } = await setUpRemoval('XYZ-5678');
 
     expect((await client.get(`/appointments/${id}`)).body.status).toBe('booked');
+  });
+});
+
+describe('the cleanup job', () => {
+  it("cancels a sold vehicle's booking that the import did not see", async () => {
+    const { client, slot } = await setUpInspection();
+    const { id } = await bookSlot(client, slot, { plate: 'ABC-1234' });
+    await database.update(vehicles).set({ ownerRef: (await insertPerson()).userRef });
+
+    await cleanupJob.run(services);
+
+    expect((await client.get(`/appointments/${id}`)).body.cancellationReason).toBe('vehicle_removed');
   });
 });

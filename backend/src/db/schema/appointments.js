@@ -76,6 +76,9 @@ export const appointments = pgTable(
       .on(table.ownerRef, table.type)
       .where(sql`status = 'booked' and not has_elapsed`),
     index('appointments_owner_ref_index').on(table.ownerRef),
+    index('appointments_plate_index')
+      .on(table.plate)
+      .where(sql`plate is not null`),
     index('appointments_slot_id_index').on(table.slotId),
     index('appointments_updated_at_index').on(table.updatedAt),
   ],

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { mileageReadings, vehicles } from '../../db/schema/index.js';
 import { cancelBookingsOfRemovedVehicles } from '../../services/appointments/bookingCancellation.js';
 import { MANUFACTURE_MONTH_FORMATS, normalizeManufactureMonth } from '../../utils/manufactureMonth.js';
@@ -32,7 +33,7 @@ export const vehicleRecordType = {
     inspectionDeadline: defineOptional(parseDate, ['檢驗期限', '定檢期限']),
     voidedAt: VOIDED_AT_FIELD,
   },
-  afterWrite: (transaction, { clock }) => cancelBookingsOfRemovedVehicles(transaction, clock.now()),
+  afterWrite: (transaction, { clock }) => cancelBookingsOfRemovedVehicles(transaction, sql`incoming`, clock.now()),
 };
 
 /** @type {import('./index.js').RecordType} */

@@ -46,15 +46,16 @@ export function cancelBookingsOfWithdrawnSlots(transaction, slotIdQuery, now) {
 }
 
 /**
- * Cancels every future inspection whose vehicle is scrapped or has a new owner. It is not limited to one import's
- * vehicles, so it also finds a booking that was made while an earlier import was uncommitted.
+ * Cancels the future inspections of the vehicles that are scrapped or have a new owner.
+ *
+ * @param {import('drizzle-orm').SQLWrapper} vehicleTable The vehicles to check: all of them, or an import's.
  */
-export async function cancelBookingsOfRemovedVehicles(transaction, now) {
+export async function cancelBookingsOfRemovedVehicles(transaction, vehicleTable, now) {
   const { rows } = await transaction.execute(sql`
     select appointments.id, slot_id
-    from appointments join slots on slots.id = slot_id join vehicles using (kind, plate)
+    from appointments join slots on slots.id = slot_id join ${vehicleTable} vehicle using (kind, plate)
     where slots.type = 'inspection' and slot_start > ${now} and status = 'booked'
-      and (vehicles.owner_ref <> appointments.owner_ref or vehicles.voided_at is not null)`);
+      and (vehicle.owner_ref <> appointments.owner_ref or vehicle.voided_at is not null)`);
   if (rows.length > 0) {
     await lockSlots(transaction, [...new Set(rows.map((row) => row.slot_id))]);
     await cancelAndNotify(transaction, hasAnyId(rows), { cancellationReason: 'vehicle_removed', now });

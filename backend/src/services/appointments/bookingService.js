@@ -1,11 +1,11 @@
 import { eq, not, sql } from 'drizzle-orm';
 import { runTransaction } from '../../db/database.js';
 import { acquireTransactionLock } from '../../db/locks.js';
-import { appointments, slots } from '../../db/schema/index.js';
+import { appointments, slots, vehicles } from '../../db/schema/index.js';
 import { createApiError, createInvalidRequestError, createNotFoundError } from '../../utils/apiError.js';
 import { assertMember } from '../accessRules.js';
 import { selectAppointments } from './appointmentService.js';
-import { cancelBooking } from './bookingCancellation.js';
+import { cancelBooking, cancelBookingsOfRemovedVehicles } from './bookingCancellation.js';
 import { lockSlots, reserveSeat } from './seats.js';
 
 const NO_VEHICLE = { kind: null, plate: null };
@@ -148,6 +148,12 @@ export function createBookingService({ database, clock, appointmentService, vehi
         }
         return cancelBooking(transaction, appointment, { cancellationReason: 'by_user', now: clock.now() });
       });
+    },
+
+    /** An import cannot see a booking that is made just before it commits. */
+    cancelOutdatedInspections() {
+      const cancelBookings = (transaction) => cancelBookingsOfRemovedVehicles(transaction, vehicles, clock.now());
+      return runTransaction(database, cancelBookings, { workload: 'job' });
     },
   };
 }

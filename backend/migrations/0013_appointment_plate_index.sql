@@ -1,0 +1,1 @@
+CREATE INDEX "appointments_plate_index" ON "appointments" USING btree ("plate") WHERE plate is not null;
