@@ -20,7 +20,8 @@
   examples: |
     一般道路超速罰單多少錢, 超速 20 公里罰多少, 超速 30 公里, how many points for speeding,
     fine for speeding by 20 km/h, 超速記幾點, penalty for going over the speed limit, will I get points for speeding,
-    how much is a speeding ticket, 超速的罰則, 被測速照相拍到要罰多少, 騎車超速被抓會怎樣, I got caught speeding
+    how much is a speeding ticket, 超速的罰則, 被測速照相拍到要罰多少, 騎車超速被抓會怎樣, I got caught speeding,
+    行車速度超過最高速限的處罰
 
 - id: freeway-speeding
   name:
@@ -58,7 +59,7 @@
   note:
     zh: 在高速或快速公路是 NT$3,000 到 6,000，記 2 點。
     en: On a freeway or expressway it is NT$3,000 to 6,000 and 2 points.
-  examples: 開太慢會被罰嗎, 國道龜速車, driving too slowly
+  examples: 開太慢會被罰嗎, 國道龜速車, driving too slowly, 前車開得很慢可以檢舉嗎
 
 - id: not-slowing-down
   name:
@@ -69,7 +70,7 @@
   note:
     zh: 學校、醫院、彎道、施工路段和視線不清時都要減速；壓過積水濺濕別人也算。
     en: That covers schools, hospitals, bends, roadworks and poor visibility, and splashing someone with a puddle.
-  examples: 經過學校沒減速, 開車濺起積水噴到路人, 被車子濺到水, splashing a pedestrian
+  examples: 經過學校沒減速, 開車濺起積水噴到路人, 被車子濺到水, splashing a pedestrian, 被路過的車濺了一身水窪的水
 
 - id: racing
   name:
@@ -79,7 +80,7 @@
   suspension: { licence: revoked, plates: 6 }
   isReportable: true
   source: { penaltyAct: [7-1, 43] }
-  examples: 飆車, 尬車
+  examples: 飆車, 尬車, 看到飆車族怎麼檢舉, 飆車族的處罰
 
 # Signals and signs
 
@@ -93,7 +94,8 @@
   source: { penaltyAct: [7-1, 53] }
   examples: |
     機車闖紅燈罰單多少錢, 闖紅燈記幾點, I ran a red light, how many points for a red light, 闖紅燈會怎樣,
-    闖紅燈被檢舉罰多少, 闖紅燈可以檢舉嗎, 不小心闖紅燈被拍要罰多少, penalty for running a red light on a scooter
+    闖紅燈被檢舉罰多少, 闖紅燈可以檢舉嗎, 不小心闖紅燈被拍要罰多少, penalty for running a red light on a scooter,
+    闖紅燈的罰鍰和記點, 半夜沒車闖紅燈也會被罰嗎, 騎車闖紅燈被警察攔下
 
 - id: right-on-red
   name:
@@ -135,7 +137,7 @@
       the junction can count as running the light.
   examples: |
     紅燈越線, 等紅燈壓到停止線算闖紅燈嗎, 等紅燈停在斑馬線上, 機車等紅燈超過停止線,
-    stopped over the line at a red light
+    stopped over the line at a red light, 停等紅燈時前輪超線被拍, 越線受罰
 
 - id: scooter-box
   name:
@@ -148,7 +150,7 @@
   note:
     zh: 大型重機也不能停在停等區。
     en: Large motorcycles may not wait there either.
-  examples: 大型重機能不能用機車停等區
+  examples: 大型重機能不能用機車停等區, 汽車停在機車停等區可以檢舉嗎
 
 - id: ignoring-signs
   name:
@@ -194,7 +196,7 @@
   fine: [600, 1200]
   points: 0
   source: { penaltyAct: [58] }
-  examples: 路口未淨空, 綠燈卡在路口中間
+  examples: 路口未淨空, 綠燈卡在路口中間, 車停在路口中間擋住橫向車流
 
 - id: yellow-box
   name:
@@ -220,7 +222,7 @@
     zh: 在平交道上停車、迴轉或超車也一樣。因此肇事會吊銷駕照，原則上終身不能再考。
     en: The same goes for stopping, turning or overtaking on one. If it causes a crash, the licence is revoked, normally
       for life.
-  examples: 平交道警鈴響了還通過, level crossing violation
+  examples: 平交道警鈴響了還通過, level crossing violation, 闖越平交道的處罰, 車卡在平交道上
 
 # Turns and lanes
 
@@ -253,8 +255,9 @@
       then go when that direction turns green. Large motorcycles turn like cars.
   examples: |
     沒待轉, 機車什麼時候要待轉, 機車可以直接左轉嗎, 兩段式左轉怎麼騎, 路口沒有待轉區要待轉嗎,
-    when must a scooter make a hook turn, 兩段式左轉的規定, 哪些路口不用待轉, 重機要待轉嗎,
-    can a scooter turn left directly
+    when must a scooter make a hook turn, 兩段式左轉的規定, 哪些路口不用待轉, can a scooter turn left directly,
+    機車要怎麼左轉, 沒待轉被警察抓, 哪些路口不用兩段式左轉, 為什麼機車要待轉,
+    ticket for turning left directly on my scooter
 
 - id: not-yielding-when-turning
   name:
@@ -273,7 +276,7 @@
   points: 1
   isReportable: true
   source: { penaltyAct: [7-1, 48] }
-  examples: 左轉專用道直行, 占用右轉車道
+  examples: 左轉專用道直行, 占用右轉車道, 直行車停在右轉道要讓後車嗎
 
 - id: illegal-u-turn
   name:
@@ -286,7 +289,9 @@
   note:
     zh: 有禁止迴轉或禁止左轉標誌，以及雙黃線、雙白線的路段都不能迴轉。
     en: U-turns are banned where a sign bans them or left turns, and across double yellow or white lines.
-  examples: 雙黃線迴轉, 哪裡不能迴轉, 禁止左轉可以迴轉嗎, can I make a U-turn over a double yellow line
+  examples: |
+    雙黃線迴轉, 哪裡不能迴轉, 禁止左轉可以迴轉嗎, can I make a U-turn over a double yellow line, 機車可以直接迴轉嗎,
+    迴轉的規定
 
 - id: turn-signal
   name:
@@ -303,7 +308,8 @@
   examples: |
     轉彎沒打方向燈, 變換車道未打方向燈, 方向燈要提前多少公尺打, 什麼時候要打方向燈, changing lanes without indicating,
     方向燈的使用時機, 切換車道沒打燈, 方向燈怎麼打才對, 方向燈太早關, 迴轉沒打方向燈, 被檢舉沒打方向燈罰多少,
-    不打方向燈會被罰嗎, 沒打方向燈可以檢舉嗎, 起步要打方向燈嗎, forgot to signal a turn
+    不打方向燈會被罰嗎, 沒打方向燈可以檢舉嗎, 起步要打方向燈嗎, forgot to signal a turn, 沒打方向燈被檢舉,
+    方向燈打太晚或打錯邊, 靠邊停車或起步要打方向燈嗎, 轉彎專用道也要打方向燈嗎
 
 - id: double-white-line
   name:
@@ -316,7 +322,7 @@
   note:
     zh: 在高速或快速公路是 NT$3,000 到 6,000。
     en: On a freeway or expressway it is NT$3,000 to 6,000.
-  examples: 壓雙白線, 違規變換車道, 隧道內變換車道, 雙白線可以變換車道嗎
+  examples: 壓雙白線, 違規變換車道, 隧道內變換車道, 雙白線可以變換車道嗎, 跨越禁止變換車道線
 
 - id: double-yellow-line
   name:
@@ -326,7 +332,7 @@
   points: 1
   isReportable: true
   source: { penaltyAct: [7-1, 45], markingRules: [165] }
-  examples: 壓到雙黃線, 雙黃線可以左轉嗎, 開到對向車道
+  examples: 壓到雙黃線, 雙黃線可以左轉嗎, 開到對向車道, 跨雙黃線超車, 閃違停車壓到雙黃線
 
 - id: wrong-way
   name:
@@ -338,7 +344,8 @@
   note:
     zh: 在高速或快速公路是 NT$6,000 到 36,000，並吊扣牌照 6 個月。
     en: On a freeway or expressway it is NT$6,000 to 36,000 and the plates for 6 months.
-  examples: 機車逆向, 單行道逆向, wrong way on a one-way street, 騎車逆向被開單
+  examples: |
+    機車逆向, 單行道逆向, wrong way on a one-way street, 騎車逆向被開單, 逆向騎一小段會被罰嗎, 看到逆向的車怎麼辦
 
 - id: sidewalk-driving
   name:
@@ -351,7 +358,9 @@
   note:
     zh: 騎樓也是人行道。
     en: Covered arcades count as sidewalks.
-  examples: 機車騎上人行道, 騎車經過騎樓, can I ride a scooter on the sidewalk
+  examples: |
+    機車騎上人行道, 騎車經過騎樓, can I ride a scooter on the sidewalk, 機車可以行駛人行道嗎,
+    riding a scooter on the sidewalk
 
 - id: scooter-banned-lane
   name:
@@ -364,7 +373,9 @@
   note:
     zh: 沒有標誌或標線時，機車要走最外側兩個車道。大型重機比照汽車。
     en: Without signs or markings, scooters keep to the two outer lanes. Large motorcycles follow the rules for cars.
-  examples: 機車可以騎內側車道嗎, 機車騎快車道, 騎到禁行機車道, can scooters use the inner lane
+  examples: |
+    機車可以騎內側車道嗎, 機車騎快車道, 騎到禁行機車道, can scooters use the inner lane, 外側車道被擋住可以騎內線嗎,
+    機車應該騎哪個車道, 沒寫禁行機車的內側車道可以騎嗎, ticket for riding in the car lane
 
 - id: lane-straddling
   name:
@@ -373,7 +384,7 @@
   fine: [600, 1800]
   points: 1
   source: { penaltyAct: [45] }
-  examples: 開車插隊, 駛出路面邊線, 機車鑽車縫
+  examples: 開車插隊, 駛出路面邊線
 
 - id: cycle-lane
   name:
@@ -418,7 +429,9 @@
     zh: 支線讓幹線，車道少的讓車道多的，轉彎讓直行，條件相同時左方車讓右方車。進圓環要讓環內的車。
     en: Minor roads yield to main roads, fewer lanes to more, turning to straight on, and otherwise left to right.
       Traffic in a roundabout goes first.
-  examples: 沒有紅綠燈的路口誰先走, 路權怎麼判斷, 支線道不讓幹線道, 圓環怎麼讓車, who has right of way
+  examples: |
+    沒有紅綠燈的路口誰先走, 路權怎麼判斷, 支線道不讓幹線道, 圓環怎麼讓車, who has right of way, 路權的優先順序,
+    巷子出來的車要讓大馬路的車嗎, 圓環要怎麼走
 
 - id: illegal-overtaking
   name:
@@ -432,7 +445,8 @@
     en: Wait for the vehicle ahead to let you by, signal, and pass on its left with half a metre to spare. Never
       overtake at signed bends, tunnels or junctions, or where it is banned. On a freeway or expressway it is NT$3,000
       to 6,000.
-  examples: 右側超車, 超車的規定, 超車要注意什麼, overtaking on the right, 超車和讓車的規定
+  examples: |
+    右側超車, 超車的規定, 超車要注意什麼, overtaking on the right, 超車和讓車的規定, 可以從右邊超車嗎, 被超車時要讓嗎
 
 - id: tailgating
   name:
@@ -444,7 +458,7 @@
   note:
     zh: 在高速或快速公路是 NT$3,000 到 6,000，當場舉發記 2 點。
     en: On a freeway or expressway it is NT$3,000 to 6,000, and 2 points if you are stopped.
-  examples: 跟車太近, 國道沒保持車距, following too closely on the freeway
+  examples: 跟車太近, following too closely on the freeway, 後車貼很近違規嗎, 行車要保持多少安全距離
 
 - id: unsafe-reversing
   name:
@@ -479,7 +493,7 @@
     en: Stop for anyone who is on a crossing or crossing at a junction, whatever the signal.
   examples: |
     斑馬線沒停讓行人, 轉彎不讓行人, 行人闖紅燈也要禮讓嗎, didn't stop at a crosswalk, 禮讓行人的規定, 沒讓行人會記點嗎,
-    do I have to stop for pedestrians
+    do I have to stop for pedestrians, 車不讓行人可以檢舉嗎, 右轉時斑馬線有人要停嗎
 
 - id: injuring-pedestrian
   name:
@@ -504,7 +518,9 @@
   note:
     zh: 聽到警笛就要立刻靠邊或換道避讓，也不能跟在後面急駛。
     en: Move aside as soon as you hear the siren, and don't follow it at speed.
-  examples: 擋到救護車, 遇到救護車要怎麼讓, blocking an ambulance, 聽到救護車不讓會怎樣
+  examples: |
+    擋到救護車, 遇到救護車要怎麼讓, blocking an ambulance, 聽到救護車不讓會怎樣, 等紅燈時後面有救護車怎麼辦,
+    塞車時怎麼讓消防車
 
 - id: dangerous-driving
   name:
@@ -532,7 +548,7 @@
   note:
     zh: 因此肇事會吊銷駕照。
     en: If it causes a crash, the licence is revoked.
-  examples: 惡意逼車, 在車道中突然煞車擋車, road rage, 被逼車怎麼辦, 逼車可以檢舉嗎
+  examples: 惡意逼車, 在車道中突然煞車擋車, road rage, 被逼車怎麼辦, 逼車可以檢舉嗎, 被人惡意擋車或切車
 
 - id: dooring
   name:
@@ -545,7 +561,7 @@
     zh: 乘客開的門也是罰駕駛；計程車司機已經提醒過，則罰乘客。有人受傷改記 3 點。
     en: The driver is fined even if a passenger opened it, unless a taxi driver had warned them. An injury makes it 3
       points.
-  examples: 開車門撞到機車
+  examples: 開車門撞到機車, 撞到突然打開的車門, 開車門沒注意後方來車
 
 - id: fleeing-police
   name:
@@ -557,7 +573,7 @@
   note:
     zh: 原本的違規另外處罰。
     en: The original offence is fined too.
-  examples: 警察攔車不停, 拒檢逃逸, not stopping for the police
+  examples: 警察攔車不停, 拒檢逃逸, not stopping for the police, 看到警察攔檢就跑會怎樣, 闖臨檢的處罰
 
 - id: disobeying-officer
   name:
@@ -569,7 +585,7 @@
   note:
     zh: 警察或義交的指揮和號誌不同時，以指揮為準。
     en: When an officer's directions and the lights differ, follow the officer.
-  examples: 警察指揮和紅綠燈不一樣要聽誰的, 義交指揮我過紅燈, 警察叫我闖紅燈
+  examples: 警察指揮和紅綠燈不一樣要聽誰的, 義交指揮我過紅燈, 警察叫我闖紅燈, 不聽義交指揮會被罰嗎
 
 - id: fatigue
   name:
@@ -581,7 +597,7 @@
   note:
     zh: 生病到影響安全還開車也一樣。
     en: The same goes for driving while too ill to do so safely.
-  examples: 疲勞駕駛, driving while tired
+  examples: 疲勞駕駛, driving while tired, 開車連續幾小時算疲勞駕駛
 
 # Alcohol and drugs
 
@@ -599,7 +615,8 @@
   examples: |
     酒駕會怎麼罰, 酒駕初犯的罰則, 酒測超標會吊照嗎, 機車酒駕罰多少, 酒駕會扣牌嗎, how much is a DUI fine,
     what happens if I am caught drunk driving, 酒駕的處罰規定, 酒後駕車違規怎麼罰, 喝酒開車被抓會怎樣, 酒駕吊扣駕照多久,
-    酒駕第一次被抓, 酒駕罰鍰多少, 騎機車酒駕, drunk driving on a scooter
+    酒駕第一次被抓, 酒駕罰鍰多少, 騎機車酒駕, drunk driving on a scooter, 酒駕的罰鍰和吊扣規定, 酒後騎車被警察抓到,
+    酒駕新法的罰則
 
 - id: repeat-drink-driving
   name:
@@ -623,7 +640,8 @@
   note:
     zh: 車輛當場移置，闖過酒測攔檢點也一樣。10 年內第二次罰 NT$360,000。
     en: The vehicle is impounded, and driving through a checkpoint counts too. A second time in 10 years costs NT$360,000.
-  examples: 拒測, 可以拒絕酒測嗎, 酒測臨檢不停車, can I refuse a breathalyser, 拒絕酒測的後果
+  examples: |
+    拒測, 可以拒絕酒測嗎, 酒測臨檢不停車, can I refuse a breathalyser, 拒絕酒測的後果, 不配合酒測的處罰, 酒測不吹會怎樣
 
 - id: drunk-drivers-passenger
   name:
@@ -635,7 +653,7 @@
     zh: 駕駛吐氣酒精達每公升 0.25 毫克時，滿 18 歲的乘客要受罰。滿 70 歲、心智障礙，以及計程車和客運的乘客除外。
     en: It applies to passengers from 18 when the driver has 0.25 mg per litre of breath or more. People from 70, those
       with a mental disability, and taxi and bus passengers are exempt.
-  examples: 酒駕同車乘客會被罰嗎, 酒駕連坐, is a drunk driver's passenger fined
+  examples: 酒駕同車乘客會被罰嗎, 酒駕連坐, is a drunk driver's passenger fined, 坐喝酒的朋友開的車會被罰嗎
 
 - id: drug-driving
   name:
@@ -676,7 +694,8 @@
       maximum, and each further one adds NT$12,000.
   examples: |
     沒駕照騎車會怎樣, 無照被抓, 只有機車駕照開汽車, 無照駕駛累犯, caught riding unlicensed, 無照駕駛的罰則,
-    沒有駕照可以騎車嗎, 無照駕駛多久不能考照, 無照騎車被開單, 沒有駕照開車會被罰嗎, riding a scooter without a licence
+    沒有駕照可以騎車嗎, 無照駕駛多久不能考照, 無照騎車被開單, 沒有駕照開車會被罰嗎, riding a scooter without a licence,
+    沒駕照開車被警察攔到, 無照駕駛的罰單怎麼處理, 無照駕駛會被扣車嗎, caught riding a scooter without a licence
 
 - id: underage-driving
   name:
@@ -690,7 +709,8 @@
     en: The police tell the parents, and both can be ordered to a road safety course. Under 14, the parents are fined.
       Settle it at the office named on the ticket.
   examples: |
-    未成年騎機車被抓怎麼處理, 小孩未滿 18 歲偷開車, my teenager was caught riding a scooter, 未成年無照家長要上課嗎
+    未成年騎機車被抓怎麼處理, 小孩未滿 18 歲偷開車, my teenager was caught riding a scooter, 未成年無照家長要上課嗎,
+    高中生無照騎車被抓, 未滿 18 歲無照駕駛的講習
 
 - id: driving-while-suspended
   name:
@@ -714,7 +734,9 @@
   note:
     zh: 車主已經盡力查證對方的駕照，可以免罰。
     en: An owner who took proper care to check the licence isn't fined.
-  examples: 無照駕駛車主會被罰嗎, 朋友沒駕照騎我的車, my friend without a licence drove my car
+  examples: |
+    無照駕駛車主會被罰嗎, 朋友沒駕照騎我的車, my friend without a licence drove my car,
+    車借給沒駕照的人出事車主有責任嗎
 
 - id: lending-licence
   name:
@@ -750,7 +772,8 @@
     en: A car licence gained before 30 June 2023 covers light scooters up to 50 cc. A later one doesn't.
   examples: |
     汽車駕照可以騎機車嗎, 汽車駕照可以騎 125 嗎, 汽車駕照可以騎 50cc 輕型機車嗎, 越級駕駛,
-    can I ride a scooter with a car licence
+    can I ride a scooter with a car licence, 只有汽車駕照騎機車算無照嗎,
+    I only have a light scooter licence and was caught on a 125
 
 - id: large-motorcycle-unlicensed
   name:
@@ -775,7 +798,7 @@
     zh: 執業登記向警察機關辦理。沒按期申報異動或參加年度查驗罰 NT$1,200，逾期 6 個月廢止登記；登記證沒放在指定位置罰 NT$1,500。
     en: Register with the police. Missing a change report or the yearly check costs NT$1,200, and the registration after
       6 months. Not displaying the certificate costs NT$1,500.
-  examples: 計程車執業登記證的規定, 執業登記年度查驗逾期
+  examples: 計程車執業登記證的規定
 
 - id: taxi-refusal
   name:
@@ -787,7 +810,7 @@
   note:
     zh: 可以記下車號、時間和地點，向警察機關反映。
     en: Note the plate, time and place, and tell the police.
-  examples: 檢舉計程車拒載
+  examples: 檢舉計程車拒載, 計程車司機繞路怎麼申訴, 計程車可以拒載短程嗎
 
 # Freeways and expressways
 
@@ -802,7 +825,9 @@
   note:
     zh: 只有標誌標示開放的路段和時段，才能走高速或快速公路的路肩。
     en: A freeway or expressway shoulder is open only where and when signs say so.
-  examples: 國道走路肩, 塞車可以開路肩嗎, using the freeway hard shoulder, can I drive on the shoulder in a traffic jam
+  examples: |
+    國道走路肩, 塞車可以開路肩嗎, using the freeway hard shoulder, can I drive on the shoulder in a traffic jam,
+    路肩開放的時段, 看到有人走路肩怎麼檢舉
 
 - id: blocking-passing-lane
   name:
@@ -814,7 +839,7 @@
   note:
     zh: 內側車道是超車道，超車後有安全距離就要回原車道。
     en: The inner lane is for overtaking, so move back once it is safe.
-  examples: 高速公路內線龜速, 內側車道要讓後車嗎, hogging the fast lane
+  examples: 高速公路內線龜速, hogging the fast lane
 
 - id: freeway-lane-change
   name:
@@ -865,7 +890,9 @@
   note:
     zh: 550 cc 以上的大型重機，也只能走交通部公告開放的路段和時段。
     en: Even motorcycles of 550 cc or more may use only the sections and hours that the ministry has opened.
-  examples: 機車誤闖高速公路, 重機可以上國道嗎, 白牌機車上快速道路, 機車可以騎快速道路嗎
+  examples: |
+    機車誤闖高速公路, 重機可以上國道嗎, 白牌機車上快速道路, 機車可以騎快速道路嗎, 不小心騎上國道怎麼辦,
+    機車跟著導航誤上快速道路
 
 - id: freeway-littering
   name:
@@ -900,8 +927,8 @@
     zh: 乘客沒戴也是罰騎士。安全帽要有商品檢驗標識並扣緊帽帶，沒扣好也算。
     en: The rider is fined for a passenger too. The helmet must carry the inspection mark and be fastened.
   examples: |
-    騎機車一定要戴安全帽嗎, 後座乘客沒戴安全帽罰誰, 安全帽沒扣, 戴工地帽騎車, 安全帽有什麼規定, 半罩安全帽合法嗎,
-    不戴安全帽會怎樣, 沒戴安全帽可以檢舉嗎, 載小孩沒戴安全帽, does my passenger need a helmet
+    騎機車一定要戴安全帽嗎, 後座乘客沒戴安全帽罰誰, 安全帽沒扣, 安全帽有什麼規定, 不戴安全帽會怎樣, 載小孩沒戴安全帽,
+    does my passenger need a helmet, 小孩坐機車要戴安全帽嗎, 安全帽被偷了怎麼騎回家, 沒戴安全帽可以檢舉嗎
 
 - id: seat-belt
   name:
@@ -916,7 +943,8 @@
       passengers need one on those roads. In a taxi or bus, a passenger who was told is fined instead.
   examples: |
     後座要繫安全帶嗎, 乘客沒繫安全帶罰誰, 搭計程車或客運要繫安全帶嗎, 國道沒繫安全帶,
-    do back seat passengers need a seat belt, 安全帶的規定, 搭遊覽車或公車要繫安全帶嗎, 副駕沒繫安全帶
+    do back seat passengers need a seat belt, 安全帶的規定, 搭遊覽車或公車要繫安全帶嗎, 副駕沒繫安全帶,
+    後座乘客未繫安全帶的處罰, 計程車乘客不繫安全帶罰誰
 
 - id: child-seat
   name:
@@ -924,11 +952,14 @@
     en: carrying a young child without a child seat
   fine: [1500, 3000]
   points: 0
-  source: { penaltyAct: [31, 31-2], safetyRules: [89] }
+  source: { penaltyAct: [31, 31-2], safetyRules: [89], childSeatRules: [2, 4] }
   note:
-    zh: 4 歲以下且 18 公斤以下的幼童要坐安全座椅，兒童都要坐後座。
-    en: Children up to 4 years and 18 kg need one, and all children sit in the back.
-  examples: 小孩幾歲要坐安全座椅, 兒童可以坐前座嗎, is a child seat required
+    zh: 2 歲以下要用後座的後向式座椅；4 歲以下且 18 公斤以下要坐後座的幼童座椅；到 12 歲都要坐後座並繫安全帶，體型不夠要加增高墊。計程車不強制用安全座椅。
+    en: Up to 2, use a rear-facing seat in the back. Up to 4 and 18 kg, use a child seat there. Up to 12, children sit
+      in the back, belted, with a booster if needed. Taxis need no child seat.
+  examples: |
+    小孩幾歲要坐安全座椅, 兒童可以坐前座嗎, is a child seat required, 搭計程車要用安全座椅嗎, 可以抱著嬰兒坐車嗎,
+    兒童要用增高墊嗎, can a child sit in the front seat, child seat rules
 
 - id: child-left-in-car
   name:
@@ -937,7 +968,7 @@
   fine: 3000
   points: 0
   source: { penaltyAct: [31] }
-  examples: 小孩留在車上
+  examples: 小孩留在車上, 把孩子獨留車內的處罰
 
 - id: phone-use
   name:
@@ -949,8 +980,8 @@
     zh: 罰的是行駛中手持使用。汽車駕駛被當場舉發另記 1 點。
     en: The offence is holding it while on the road. A car driver who is stopped also gets 1 point.
   examples: |
-    騎車看手機被開單, 等紅燈可以滑手機嗎, 開車講電話, texting while driving, 駕駛使用手機的處罰,
-    can I use my phone at a red light
+    騎車看手機被開單, 開車講電話, texting while driving, 駕駛使用手機的處罰, 行車中使用手機的罰則, 邊騎車邊拿手機,
+    開車手持手機通話罰多少, 駕駛時低頭玩手機
 
 - id: smoking
   name:
@@ -959,7 +990,8 @@
   fine: 1200
   points: 0
   source: { penaltyAct: [31-1] }
-  examples: 騎車抽菸, 開車可以抽菸嗎, smoking on a scooter, can I smoke while riding
+  examples: |
+    騎車抽菸, 開車可以抽菸嗎, smoking on a scooter, can I smoke while riding, 邊騎車邊抽菸違法嗎, 前面的騎士抽菸怎麼辦
 
 - id: scooter-load
   name:
@@ -974,7 +1006,8 @@
       handlebars by over 10 cm.
   examples: |
     機車三貼, 小孩站機車踏板, 機車可以載幾個人, 機車載貨的規定, three people on a scooter, 機車可以載小孩嗎,
-    can I carry two passengers on a scooter
+    can I carry two passengers on a scooter, 機車載超長或很大的東西, 機車前面載小孩, 機車後座側坐, 外送箱的尺寸規定,
+    一家四口擠一台機車
 
 - id: too-many-passengers
   name:
@@ -986,7 +1019,9 @@
   note:
     zh: 讓人坐在貨車車斗等車廂以外的地方也一樣。
     en: The same goes for carrying people outside the cabin, as on a truck bed.
-  examples: 五人座坐六個人, 汽車超載乘客, 貨車後斗載人
+  examples: |
+    五人座坐六個人, 汽車超載乘客, 貨車後斗載人, 貨車後面可以載人嗎, 人站在貨車車斗上, 小客車最多可以坐幾個人,
+    後座擠四個人
 
 - id: insecure-load
   name:
@@ -996,7 +1031,7 @@
   points: 2
   isReportable: true
   source: { penaltyAct: [7-1, 30] }
-  examples: 車上東西掉到路上, 貨物滲漏飛散
+  examples: 車上東西掉到路上, 貨物滲漏飛散, 前車掉東西砸到我的車, 砂石車沒蓋好掉砂石
 
 - id: oversized-load
   name:
@@ -1020,7 +1055,7 @@
   note:
     zh: 另外依超載程度，每公噸加罰 NT$1,000 到 5,000。拒絕過磅罰 NT$90,000。
     en: Each excess tonne adds NT$1,000 to 5,000. Refusing to be weighed costs NT$90,000.
-  examples: 貨車超載, 拒絕過磅
+  examples: 貨車超載, 拒絕過磅, 貨車一定要進地磅站過磅嗎, 砂石車超載的處罰
 
 # Lights, noise and equipment
 
@@ -1039,7 +1074,7 @@
       fog lights only in rain or fog.
   examples: |
     晚上忘記開大燈, 白天要開大燈嗎, 隧道沒開頭燈, 開遠光燈, 亂開霧燈, 亂開遠光燈可以檢舉嗎,
-    driving at night without lights
+    driving at night without lights, 被後車遠光燈照, 機車白天要開頭燈嗎, 下雨沒開大燈
 
 - id: horn
   name:
@@ -1051,7 +1086,7 @@
   note:
     zh: 只有視線不良的急彎或坡頂、郊外超車和緊急時才能按，不能連按 3 次。
     en: Use it only at blind bends and crests, to overtake outside town, or in danger, and never three times in a row.
-  examples: 長按喇叭, 什麼時候可以按喇叭, honking, 按喇叭違法嗎
+  examples: 長按喇叭, 什麼時候可以按喇叭, honking, 按喇叭違法嗎, 被後車一直按喇叭可以檢舉嗎, 半夜按喇叭
 
 - id: broken-equipment
   name:
@@ -1065,7 +1100,8 @@
     en: You must also put it right. Headlights aren't covered by this fine, and a change to them must be inspected and
       registered.
   examples: |
-    沒裝後照鏡, 煞車燈壞掉, 改方向燈顏色, 尾燈不亮, 改裝喇叭, broken tail light, 機車沒有後照鏡會被罰嗎, 車燈不亮被開單
+    沒裝後照鏡, 煞車燈壞掉, 改方向燈顏色, 尾燈不亮, 改裝喇叭, broken tail light, 機車沒有後照鏡會被罰嗎, 車燈不亮被開單,
+    車燈改成藍色或會閃的合法嗎, 後照鏡改小或收起來, 拆掉擋泥板或改尾燈, 機車加裝燈條
 
 - id: modified-exhaust
   name:
@@ -1078,7 +1114,9 @@
     zh: 非原廠型式的排氣管要到監理站登記。被舉發後要在 15 天內檢驗，拖延會被吊扣牌照。噪音超標另由環保局處罰。
     en: Register a non-original exhaust at a vehicle office. Once ticketed you have 15 days to have it inspected, or the
       plates can be suspended. The environmental bureau fines excess noise separately.
-  examples: 機車改排氣管合法嗎, 改管, 改裝排氣管驗車會過嗎, 排氣管改裝要登記嗎, is an aftermarket exhaust legal
+  examples: |
+    機車改排氣管合法嗎, 改管, 改裝排氣管驗車會過嗎, 排氣管改裝要登記嗎, is an aftermarket exhaust legal,
+    換非原廠排氣管會被開單嗎, 排氣管沒裝防燙蓋
 
 - id: noisy-vehicle
   name:
@@ -1091,9 +1129,7 @@
   note:
     zh: 太吵的車可以向環保局或警察反映，環保局也用聲音照相取締。
     en: Report a loud vehicle to the environmental bureau or the police. The bureau also runs noise cameras.
-  examples: |
-    排氣管太吵, 檢舉噪音車, 聲音照相, loud exhaust, 鄰居的機車很吵, 汽機車噪音擾人, 改裝排氣管怎麼檢舉,
-    改管噪音怎麼檢舉, 半夜改裝車很吵, how do I report a noisy scooter
+  examples: 拆掉消音器會被扣牌嗎, 騎車炸街製造噪音的罰則
 
 - id: major-modification
   name:
@@ -1124,8 +1160,7 @@
     zh: 先把車移到不妨礙交通的地方再叫道路救援。速限 40 以下的路段，三角架放車後 5 到 30 公尺；更快的路段放 30 到 100 公尺。
     en: Move it out of the way, then call for a tow. Set the triangle 5 to 30 m behind on roads up to 40 km/h, and 30 to
       100 m on faster ones.
-  examples: |
-    車子在路上拋錨怎麼辦, 三角架要放多遠, my car broke down on the road, 在國道或高架道路故障怎麼辦, 爆胎停在路上
+  examples: 車子在路上拋錨怎麼辦, 三角架要放多遠, my car broke down on the road, 爆胎停在路上
 
 # Plates
 
@@ -1141,8 +1176,8 @@
     en: The vehicle is impounded, and plates that you had but didn't fit are revoked. Parking on the road without plates
       counts too.
   examples: |
-    未懸掛號牌, 無牌車停路邊, 報廢車上路, 牌照吊扣期間開車, 沒掛車牌可以上路嗎, 沒掛牌的車停路邊為什麼被拖吊,
-    沒有車牌的車停在停車格, 牌照被註銷的車停在路邊
+    未懸掛號牌, 無牌車停路邊, 報廢車上路, 沒掛車牌可以上路嗎, 沒掛牌的車停路邊為什麼被拖吊, 沒有車牌的車停在停車格,
+    牌照被註銷的車停在路邊, 新車還沒領牌可以上路嗎, 沒有車牌的車可以停在停車格嗎
 
 - id: fake-plates
   name:
@@ -1178,7 +1213,9 @@
   note:
     zh: 車牌只是太髒、被東西擋住，或破損沒換，罰 NT$300 到 600。
     en: A plate that is only dirty, covered by a load or damaged costs NT$300 to 600.
-  examples: 遮車牌, 車牌太髒看不清楚, 車牌裝翹牌器, dirty or covered plate, 用東西遮住車牌
+  examples: |
+    遮車牌, 車牌太髒看不清楚, 車牌裝翹牌器, dirty or covered plate, 用東西遮住車牌, 車牌貼貼紙或反光,
+    故意把車牌折彎或翹起來, 號牌污損不能辨識的處罰
 
 # Parking
 
@@ -1193,7 +1230,7 @@
     en: The vehicle can be towed. An illegal brief stop costs NT$300 to 600, and double parking NT$1,800 to 3,000.
   examples: |
     違停一張多少, 機車違停罰單多少錢, how much is a parking ticket, 違規停車的罰則, 違停被開單要繳多少,
-    penalty for parking illegally
+    penalty for parking illegally, 違規停車的罰鍰標準
 
 - id: red-line
   name:
@@ -1209,7 +1246,7 @@
   examples: |
     紅線可以停車嗎, 紅線臨停, 機車停紅線被開單, 車子壓到一點紅線, 紅線停車會被拖吊嗎, 紅線是什麼意思, 紅線內側可以停嗎,
     what does a red line mean, 紅線停車罰多少, 紅線禁止停車的時間, 停紅線會被開單嗎, 停紅線被拖吊,
-    can I stop on a red line
+    can I stop on a red line, 紅線的禁停時間, 只有車頭或車尾超到紅線, 停在自家門口的紅線
 
 - id: yellow-line
   name:
@@ -1224,7 +1261,7 @@
       is allowed.
   examples: |
     黃線幾點可以停車, 黃線可以臨停嗎, 假日黃線可以停嗎, 紅線和黃線的差別, when can I park on a yellow line,
-    黃線禁停時段, 晚上黃線可以停車嗎
+    黃線禁停時段, 晚上黃線可以停車嗎, can I park on a yellow line on Sunday, 黃線可以停多久
 
 - id: illegal-stopping
   name:
@@ -1238,8 +1275,8 @@
       under 7 or a person with limited mobility may take longer. It is banned on red lines and sidewalks, within 10 m of
       a junction or bus stop, and alongside another vehicle.
   examples: |
-    臨停可以停多久, 臨時停車和停車的差別, 人在車上沒熄火算違停嗎, 路邊臨停卸貨, 打雙黃燈暫停一下, 臨停接送小孩,
-    how long can I stop to drop someone off
+    臨停可以停多久, 臨時停車和停車的差別, 路邊臨停卸貨, 臨停接送小孩, how long can I stop to drop someone off,
+    臨時停車的定義, 哪些地方禁止臨時停車, 計程車在紅線上下客, 貨車送貨可以臨停嗎
 
 - id: double-parking
   name:
@@ -1251,7 +1288,9 @@
   note:
     zh: 把車停在已靠路邊停放的車輛外側就算。併排臨時停車是 NT$300 到 600。
     en: It means parking alongside a vehicle that is at the kerb. A brief stop there costs NT$300 to 600.
-  examples: 併排臨停, 怎樣算併排停車, is double parking illegal
+  examples: |
+    併排臨停, 怎樣算併排停車, is double parking illegal, 停在機車格外側算併排嗎, 併排停車的認定標準,
+    人在車上併排也會罰嗎
 
 - id: sidewalk-parking
   name:
@@ -1265,7 +1304,7 @@
       gets 1 point if ticketed on the spot.
   examples: |
     機車可以停騎樓嗎, 人行道停車, 自家騎樓停車, can I park my scooter on the sidewalk, 騎樓是私有地也不能停車嗎,
-    機車停人行道被開單, 汽車停騎樓
+    機車停人行道被開單, 汽車停騎樓, 哪些人行道可以停機車, 騎樓停車會被拖吊嗎, 停在斑馬線上
 
 - id: junction-parking
   name:
@@ -1278,7 +1317,9 @@
     zh: 就算沒畫紅線也不能停，巷口和轉角都算，車可能被拖吊。臨停罰 NT$300 到 600。
     en: It is banned even without a red line, at lane entrances too, and the vehicle can be towed. A brief stop costs
       NT$300 to 600.
-  examples: 轉角沒畫紅線可以停車嗎, 停巷口被開單, parking near a corner, 離路口多遠才能停車
+  examples: |
+    轉角沒畫紅線可以停車嗎, 停巷口被開單, parking near a corner, 離路口多遠才能停車, 路口 10 公尺從哪裡開始算,
+    T 字路口可以停車嗎
 
 - id: bus-stop-parking
   name:
@@ -1290,7 +1331,7 @@
   note:
     zh: 就算沒畫紅線也不能停，車可能被拖吊。臨停罰 NT$300 到 600。
     en: It is banned even without a red line, and the vehicle can be towed. A brief stop costs NT$300 to 600.
-  examples: 公車站旁沒畫線可以停嗎, 公車停靠區臨停, 停公車站被拖吊
+  examples: 公車站旁沒畫線可以停嗎, 公車停靠區臨停, 停公車站被拖吊, 公車站牌前後多遠不能停車
 
 - id: hydrant-parking
   name:
@@ -1327,7 +1368,7 @@
       welfare bureau issues permits.
   examples: |
     停身障車格被開單, 有身障證明可以停身障車位嗎, 忘記放身障停車證, parking in a handicapped space, 身障車位誰可以停,
-    身障車位被占用, 沒載身障者可以停身障車位嗎
+    身障車位被占用, 沒載身障者可以停身障車位嗎, 一般車停殘障車位罰多少
 
 - id: wrong-bay
   name:
@@ -1342,7 +1383,8 @@
       towed. Parking outside the lines counts too.
   examples: |
     機車停汽車格, 自用車停卸貨格被開單, 停卸貨車位被拖吊, 停車超出格線, parking in a loading zone,
-    客貨車或貨車可以停一般車格嗎, 汽車停機車格, 卸貨車格誰可以停, 停警車或計程車專用格
+    客貨車或貨車可以停一般車格嗎, 汽車停機車格, 卸貨車格誰可以停, 停警車或計程車專用格, 卸貨車位的使用規定,
+    停在計程車招呼站或警車專用格, 限時停車格超過時間, 一台車占兩格
 
 - id: wrong-side-parking
   name:
@@ -1354,7 +1396,7 @@
   note:
     zh: 要順著行車方向停，汽車輪胎離路緣不能超過 40 公分。
     en: Park in the direction of travel, with a car's tyres within 40 cm of the kerb.
-  examples: 逆向停車, 停車離路邊太遠, parking facing the wrong way
+  examples: 逆向停車, 停車離路邊太遠, parking facing the wrong way, 車頭朝反方向停車, 單行道可以停左邊嗎
 
 - id: obstructive-parking
   name:
@@ -1369,7 +1411,7 @@
       police on 110.
   examples: |
     有車擋住我家門口怎麼辦, 車庫被別人的車擋住, 停在別人家門口, a car is blocking my driveway, 車庫門口被停車,
-    車被別的車擋住出不去
+    車被別的車擋住出不去, 車停在消防通道, 沒畫紅線但車擋到出入口可以拖吊嗎
 
 - id: vehicle-for-sale
   name:
@@ -1378,7 +1420,7 @@
   fine: [2400, 4800]
   points: 0
   source: { penaltyAct: [57] }
-  examples: 車行把待修車停路邊
+  examples: 車行把待修車停路邊, 中古車行把車停在路邊賣, 機車行的車占滿停車格
 
 - id: road-obstruction
   name:
@@ -1390,8 +1432,9 @@
     zh: 足以妨礙交通的東西都算道路障礙，可以向警察反映。
     en: Anything that hinders traffic counts, and you can report it to the police.
   examples: |
-    用花盆或三角錐占車位, 什麼算道路障礙, 路邊擺攤, reserving a parking space with cones, 停車格被東西占用, 檢舉路霸,
-    騎樓堆放雜物, 騎樓被堵住可以檢舉嗎, 用東西佔停車位違法嗎, 在停車格擺攤
+    用花盆或三角錐占車位, 什麼算道路障礙, reserving a parking space with cones, 停車格被東西占用, 檢舉路霸,
+    用東西佔停車位違法嗎, 店家用椅子或盆栽占用馬路, 門口放請勿停車的牌子合法嗎, 在路邊設斜坡道或廣告看板,
+    路霸要向哪個單位檢舉, 建材或貨櫃堆在路上
 
 # Bicycles, electric two-wheelers and pedestrians
 
@@ -1406,7 +1449,7 @@
     en: Refusing the test costs NT$24,000.
   examples: |
     喝酒騎腳踏車算酒駕嗎, 電動自行車酒駕, drunk cycling, 自行車酒駕有處罰嗎, 酒後騎 youbike,
-    can I ride a bicycle after drinking
+    can I ride a bicycle after drinking, 騎腳踏車也要酒測嗎
 
 - id: cycling-offences
   name:
@@ -1420,7 +1463,7 @@
       for it, giving way to pedestrians.
   examples: |
     腳踏車闖紅燈, 腳踏車可以騎人行道嗎, 自行車違規停車, 腳踏車違規會被罰嗎, can I ride a bicycle on the sidewalk,
-    騎腳踏車可以用手機嗎
+    騎腳踏車可以用手機嗎, 腳踏車逆向會被開單嗎, 自行車違規的罰則, 可以檢舉腳踏車違規嗎
 
 - id: cycling-load
   name:
@@ -1432,7 +1475,7 @@
     zh: 只有成年人用合格的車和兒童座椅，才能載 1 名幼童；微型電動二輪車不能載人。載物以 20 公斤為限，也不能牽引或攀附別的車。
     en: Only an adult with an approved bicycle and child seat may carry one young child, and a mini electric two-wheeler
       takes no passenger. Loads are limited to 20 kg, with no towing.
-  examples: 腳踏車可以載人嗎, 微型電動二輪車可以雙載嗎, 慢車載貨的規定
+  examples: 腳踏車可以載人嗎, 微型電動二輪車可以雙載嗎, 慢車載貨的規定, 自行車載兒童的規定, 腳踏車雙載或站火箭筒
 
 - id: mini-electric-no-plate
   name:
@@ -1454,7 +1497,7 @@
   note:
     zh: 時速超過 25 公里另罰 NT$900 到 1,800。
     en: Riding it over 25 km/h costs NT$900 to 1,800.
-  examples: 電動自行車解速限, 微電車超速
+  examples: 電動自行車解速限, 微電車超速, 電動自行車騎很快違法嗎
 
 - id: stand-up-scooter
   name:
@@ -1466,7 +1509,7 @@
     zh: 電動滑板車和平衡車，只能在縣市政府公告開放的路段和時段使用，人行道也一樣。
     en: Stand-up scooters and self-balancing boards are allowed only where and when the local government says so, on
       sidewalks too.
-  examples: 電動滑板車可以上路嗎, 平衡車可以騎人行道嗎, is a segway legal
+  examples: 電動滑板車可以上路嗎, 平衡車可以騎人行道嗎, is a segway legal, 電動獨輪車合法嗎
 
 - id: jaywalking
   name:
@@ -1478,4 +1521,5 @@
     zh: 100 公尺內有斑馬線、天橋或地下道，就要走那裡。
     en: Use a crossing, footbridge or underpass if there is one within 100 m.
   examples: |
-    行人闖紅燈, 過馬路不走斑馬線, pedestrian crossing on a red light, 行人不走行人穿越道會被罰嗎, is jaywalking illegal
+    行人闖紅燈, 過馬路不走斑馬線, pedestrian crossing on a red light, 行人不走行人穿越道會被罰嗎, is jaywalking illegal,
+    行人違規會被開單嗎, 行人跨越分隔島或雙黃線

@@ -26,6 +26,8 @@ describe('an answer', () => {
     ['駕照過期開車會被罰嗎', 'NT$1,800 到 3,600'],
     ['買新車要怎麼領牌', '出廠或進口證明'],
     ['強制險什麼時候到期', '到期日請看保險證'],
+    ['車禍鑑定要在多久內申請', '事故後 6 個月內'],
+    ['停車費過期沒繳會被罰嗎', '否則罰 NT$300'],
     ['I left my license at home, will I be fined?', 'sets no fine'],
     ["Where do I get my scooter's emissions test?", 'emissions testing station'],
     ['What is the fine for driving on the shoulder?', 'NT$3,000 to 6,000. An on-the-spot ticket adds 2 points.'],

@@ -2,13 +2,15 @@
   screens: [TicketRequests, Tickets]
   source: { penaltyStandards: [33, 40] }
   question:
-    zh: 申訴多久會有結果？
+    zh: 申訴要等多久才有回覆？
     en: How long does an objection take?
   answer:
     zh: 法規沒有訂天數。處罰機關通常要先請舉發單位查證再回覆，進度請洽應到案處所。在路伴提出的申訴，罰單上會顯示狀態，有結果時會收到訊息。
     en: The law sets no time. The office usually checks with the police unit before it replies, so ask it for progress.
       An objection filed in Luban shows its status on the ticket, and you get a message when it is decided.
-  examples: 查申訴進度, 我的申請, my requests, 申訴還沒有回覆, status of my appeal, 陳述後多久會回覆, 申訴要多久
+  examples: |
+    查申訴進度, 我的申請, my requests, 申訴還沒有回覆, status of my appeal, 陳述後多久會回覆, 申訴要多久,
+    怎麼查詢交通違規申訴的結果
 
 - id: objection-and-payment
   screens: [Tickets]
@@ -22,7 +24,7 @@
       late fine you can pay first and still object within 30 days. You are refunded if you win.
   examples: |
     申訴中罰單過期會加罰嗎, 繳完罰單還能申訴嗎, can I appeal after paying, will the fine go up during my appeal,
-    申訴期間罰單會加重嗎, 申訴時罰單要先繳嗎
+    申訴期間罰單會加重嗎, 申訴時罰單要先繳嗎, 已經繳納罰鍰還可以提出陳述嗎, can I contest a ticket after paying it
 
 - id: objection-rejected
   screens: [Tickets, Offices]
@@ -34,7 +36,9 @@
     zh: 接受結果，就在回函的期限內照一般方式繳納。仍然不服，請向處罰機關申請裁決書，並在送達後 30 天內向行政法院起訴。
     en: If you accept it, pay in the usual ways by the date in the reply. If not, ask the office for a written ruling,
       and sue in the administrative court within 30 days of being served it.
-  examples: 申訴失敗還能怎麼救濟, 對申訴結果不服, 收到申訴回函後怎麼繳, my appeal was denied, 申訴後維持原處分仍不服
+  examples: |
+    申訴失敗還能怎麼救濟, 對申訴結果不服, 收到申訴回函後怎麼繳, my appeal was denied, 申訴後維持原處分仍不服,
+    申訴沒過罰鍰要在何時繳
 
 - id: wrong-ticket-details
   screens: [Tickets]
@@ -46,7 +50,9 @@
     zh: 寫錯不一定會撤銷。地點、車號等能更正的錯誤，會退回舉發單位更正後照常處理；查明確實開錯又無法補正，才會結案。請在 30 天內附證據申訴。
     en: A mistake doesn't always void it. One that can be corrected goes back to the police and the ticket stands. Only
       a real error that can't be mended closes it. Object within 30 days, with evidence.
-  examples: 罰單上的車牌不對, 紅單的時間地點寫錯, the ticket has the wrong plate, 罰單上的車種或姓名有誤
+  examples: |
+    罰單上的車牌不對, 紅單的時間地點寫錯, the ticket has the wrong plate, 罰單上的車種或姓名有誤, 罰單的法條寫錯,
+    警察開單寫錯可以事後更正嗎, 罰單沒蓋章有效嗎, 罰單上車子的顏色不符
 
 - id: cloned-plate
   screens: [Tickets, Offices]
@@ -58,7 +64,9 @@
     zh: 先向警察報案，再在 30 天內附上報案證明、你的車輛照片和不在場的證據提出申訴。也可以問監理站能否換牌。
     en: Report it to the police, then object within 30 days with that report, photos of your vehicle and proof of where
       it was. You can also ask a vehicle office about new plates.
-  examples: 車牌被偽造收到罰單, 照片裡不是我的車, the ticket is for a car that is not my car
+  examples: |
+    照片裡不是我的車, the ticket is for a car that is not my car, 身分被冒用收到罰單, 有人掛和我一樣的車牌,
+    沒去過那個地方卻收到罰單, 別人偽造我的車牌害我收到罰單
 
 - id: ticket-after-theft
   screens: [Tickets, Offices]
@@ -70,7 +78,7 @@
     zh: 在應到案日期前，附上警察機關的失竊證明提出申訴；停車費等催繳單，則把證明交給開單的單位。也請到監理站辦失竊註銷牌照。
     en: Object before the due date, with the police's theft certificate. For parking or other bills, send it to whoever
       issued them. Cancel the plates at a vehicle office too.
-  examples: 機車被偷期間的違規要繳嗎, 車不見了卻收到催繳單
+  examples: 機車被偷期間的違規要繳嗎, 車不見了卻收到催繳單, 車被偷期間的停車費
 
 - id: emergency-offence
   screens: [Tickets]
@@ -96,7 +104,9 @@
     zh: 裁決書是處罰機關的正式處分，有它才能向法院起訴。不服舉發時，帶罰單和身分證件向應到案處所申請。逾期 60 天都沒處理，機關也會直接裁決並寄給你。
     en: A ruling is the office's formal decision, and you need one to go to court. Ask the office on the ticket, with
       the ticket and your ID. If you do nothing for 60 days past the due date, it rules without you and posts it.
-  examples: 申請開立裁決書, 裁決書和罰單有什麼不同, 逕行裁決, 臨櫃領裁決書要帶什麼, 可以請人代領裁決書嗎, 如何申請裁決書
+  examples: |
+    申請開立裁決書, 裁決書和罰單有什麼不同, 逕行裁決, 臨櫃領裁決書要帶什麼, 可以請人代領裁決書嗎, 如何申請裁決書,
+    可以線上或郵寄申請裁決書嗎, 裁決書遺失怎麼補發, 繳完罰單還能申請裁決書嗎, 公司車申請裁決書要什麼文件
 
 - id: pay-ruling
   screens: [Tickets, Offices]
@@ -122,21 +132,19 @@
       served. That limit can't be extended. The office must then review its ruling within 20 days.
   examples: |
     罰單要打行政訴訟, 交通裁決的救濟方式, 行政訴訟的期限, go to traffic court, 對裁決不服怎麼救濟, 收到裁決書還能申訴嗎,
-    提起訴訟有沒有期間限制, 行政訴訟要向哪個法院提
+    提起訴訟有沒有期間限制, 行政訴訟要向哪個法院提, 沒申訴可以直接提行政訴訟嗎, 對裁決聲明異議, 怎麼向法院提起交通訴訟
 
 - id: lawsuit-documents
   screens: [Offices]
-  source: { penaltyAct: [87] }
+  source: { penaltyAct: [87], administrativeLitigationAct: [237-2, 237-3, 237-5] }
   question:
     zh: 打交通行政訴訟要準備什麼？
     en: What do I need to file a traffic lawsuit?
   answer:
-    zh: 準備起訴狀和繕本、裁決書影本和證據，在裁決書送達後 30 天內遞給高等行政法院的地方行政訴訟庭，並繳裁判費。書狀範例和費用請洽該法院。
-    en: File a complaint and a copy of it, a copy of the ruling and your evidence with the district division of the High
-      Administrative Court, within 30 days of service, and pay the court fee. The court has forms and the amount.
-  examples: |
-    行政訴訟起訴狀怎麼寫, 行政訴訟裁判費多少, 向法院起訴要帶哪些文件, court fee for a traffic case,
-    行政訴訟要準備哪些資料
+    zh: 準備起訴狀和繕本、裁決書影本和證據，以裁決機關為被告，在裁決書送達後 30 天內遞給高等行政法院的地方行政訴訟庭，並繳裁判費 NT$300。書狀範例請洽該法院。
+    en: File a complaint and a copy, the ruling and your evidence with the High Administrative Court's district division
+      within 30 days of service, naming the office as defendant, and pay the NT$300 fee. The court has sample forms.
+  examples: 行政訴訟起訴狀怎麼寫, 向法院起訴要帶哪些文件, 行政訴訟要準備哪些資料
 
 - id: during-lawsuit
   source: { penaltyStandards: [66, 71] }
@@ -163,19 +171,22 @@
   examples: |
     收到行政執行署的通知, 欠罰單帳戶被扣款凍結, 罰單沒繳被扣薪, my bank account was seized for fines,
     罰單移送執行後怎麼繳, 強制執行可以分期嗎, my fine was sent to the enforcement agency, 收到執行命令,
-    罰鍰被移送行政執行要去哪裡繳
+    罰鍰被移送行政執行要去哪裡繳, 罰鍰什麼時候會被移送行政執行, 收到執行署的傳繳通知怎麼繳, 帳戶被扣押繳清後怎麼解除
 
 - id: old-fines
   screens: [Tickets, Offices]
-  source: { penaltyAct: [9-1, 65] }
+  source: { penaltyAct: [9-1, 65], administrativeExecutionAct: [7], administrativePenaltyAct: [27] }
   question:
     zh: 罰單放很多年會自動消失嗎？
     en: Do old fines expire?
   answer:
-    zh: 不要等它消失：沒繳的罰單會被裁決、加重並移送強制執行，結案前也不能過戶或換照。個案是否已過執行期間，請向應到案處所查詢。
-    en: Don't count on it. An unpaid ticket is ruled on, raised and sent for collection, and blocks transfers and
-      renewals until closed. Ask its office whether a case is past the time for enforcement.
-  examples: 罰單有追繳時效嗎, 很久以前的舊罰單會失效嗎, statute of limitations on fines, 罰單可以放多久不繳
+    zh: 不要等它消失：沒繳的罰單會被裁決、加重並移送強制執行，結案前也不能過戶或換照。裁決要在違規後 3 年內作成；確定後 5 年內沒執行就不再執行，已開始的可以再執行 5 年。個案請向應到案處所查詢。
+    en: "Don't wait for that: it is ruled on, raised and enforced, and blocks transfers and renewals. A ruling must come
+      within 3 years. Enforcement must start within 5 years of it becoming final, and can then run 5 more. Ask the
+      office about your case."
+  examples: |
+    罰單有追繳時效嗎, 很久以前的舊罰單會失效嗎, statute of limitations on fines, 罰單可以放多久不繳,
+    很多年以前的舊罰單還要繳嗎, 交通違規的裁處權時效, 違規好幾年後才收到裁決書還有效嗎
 
 - id: missed-instalment
   screens: [Offices]
@@ -201,8 +212,8 @@
       registered, or a large city's adjudication office. Drink-driving and injury cases stay where they happened, and
       the police handle cyclists and pedestrians.
   examples: |
-    應到案處所是什麼, 裁決所和監理站有什麼不同, 外縣市的罰單可以在本地處理嗎, 罰單可以移轉管轄嗎, 裁決所受理哪些業務,
-    罰單的管轄機關怎麼決定, 在外縣市被開單要去哪裡處理
+    應到案處所是什麼, 裁決所和監理站有什麼不同, 罰單可以移轉管轄嗎, 裁決所受理哪些業務, 罰單的管轄機關怎麼決定,
+    交通違規要到哪裡到案, 舉發單位和裁決機關的分工, 為什麼應到案處所不在違規地
 
 - id: agent-for-ticket
   screens: [Offices]
@@ -214,7 +225,7 @@
     zh: 可以委託別人帶罰單到案或繳納。代辦人請帶自己和你的身分證件；需不需要委託書，請先問應到案處所。
     en: Someone else can take the ticket in and pay it for you. They should bring their ID and yours. Ask the office
       whether it needs a letter of authority.
-  examples: 委託家人到裁決所辦理, 罰單一定要本人到案嗎
+  examples: 委託家人到裁決所辦理, 罰單一定要本人到案嗎, 本人無法到案可以委託嗎, 代辦交通違規需要委託書嗎
 
 - id: police-complaint
   source: { penaltyAct: [9] }
@@ -238,10 +249,11 @@
     en: Ask the office for the ticket's record of service. Delivery to your recorded address, or to the post office for
       it, counts. If it wasn't properly served, ask for a correction. To contest the ruling you must still sue within 30
       days.
-  examples: 沒收到通知單就被裁決, 沒收到罰單就被強制執行
+  examples: 沒收到通知單就被裁決, 沒收到罰單就被強制執行, 為什麼會收到裁決書
 
 - id: due-on-holiday
   screens: [Tickets]
+  source: { administrativeProcedureAct: [48] }
   question:
     zh: 罰單的期限剛好是假日怎麼辦？
     en: What if a ticket's due date is a holiday?
@@ -249,7 +261,7 @@
     zh: 期限的最後一天是週末或國定假日時，依行政程序法順延到下一個上班日。超商可能不收過了單上日期的罰單，提早繳最保險。
     en: When the last day is a weekend or public holiday, the Administrative Procedure Act moves it to the next working
       day. A store may refuse a ticket past its printed date, so pay early if you can.
-  examples: 應到案日遇到週末可以順延嗎
+  examples: 應到案日遇到週末可以順延嗎, 繳款期限遇到颱風假或連假
 
 - id: objection-documents
   screens: [Tickets, Offices]
@@ -289,7 +301,9 @@
     en: A ticket with no held item or suspension can be paid at a post office or collecting bank, or by card or phone
       transfer. You can also send a postal money order with the ticket, by registered mail, to its office. A handling
       fee may apply, and some of these won't take an overdue ticket.
-  examples: 郵寄匯票繳罰鍰, 郵局繳罰單, atm 轉帳繳罰單, 人在外縣市或國外怎麼繳罰單
+  examples: |
+    郵寄匯票繳罰鍰, 郵局繳罰單, atm 轉帳繳罰單, 人在外縣市或國外怎麼繳罰單, 電話語音繳交通罰鍰怎麼操作,
+    用郵政劃撥繳罰單, 可以用支票繳罰鍰嗎, 到銀行繳交通罰單, pay a fine at the post office
 
 - id: deceased-fines
   screens: [Offices]
@@ -311,7 +325,7 @@
     zh: 駕駛經歷和違規紀錄的證明，請帶身分證件和駕照向監理站申請；無肇事證明請先問監理站或當地警察機關。路伴的畫面不能當作證明。
     en: Apply at a vehicle office with your ID and licence. For proof of no accidents, ask it or the local police.
       Luban's screens aren't a certificate.
-  examples: 申請駕照經歷證明, 駕駛紀錄證明
+  examples: 申請駕照經歷證明, 駕駛紀錄證明, 申請交通違規紀錄證明, 求職要無肇事紀錄證明
 
 - id: counter-only-ticket
   screens: [Tickets, Offices]
@@ -327,7 +341,7 @@
   examples: |
     罰單無法線上繳納, 紅單不能勾選, 罰單寫要到案, 罰單繳不了, the ticket says pay at the counter, can't select a ticket,
     do I have to pay this fine in person, a ticket that can't be paid online, 什麼情況一定要去裁決所,
-    酒駕罰單要去哪裡繳, 哪些罰單不能在超商繳, 到案聽候裁決是什麼意思
+    酒駕罰單要去哪裡繳, 到案聽候裁決是什麼意思
 
 - id: counter-payment
   screens: [Offices]
@@ -358,7 +372,7 @@
   source: { penaltyStandards: [35, 58] }
   question:
     zh: 剛被開單，系統還查不到，可以先繳嗎？
-    en: Can I pay a ticket that isn't in the system yet?
+    en: Can I pay a ticket that hasn't been recorded yet?
   answer:
     zh: 罰單要由舉發單位移送並登錄後才查得到。想先繳，可以帶罰單到應到案處所，它會先收款並給收據，等案件送到再結案。
     en: A ticket shows only once the police have passed it on. To pay sooner, take it to the office named on it, which
@@ -386,7 +400,7 @@
     zh: 自行車、微型電動二輪車、行人和道路障礙的罰單，由違規地的警察機關處理，不在監理站。請照罰單到該分局繳納或申訴，也可以用郵政劃撥。
     en: Tickets for bicycles, mini electric two-wheelers, pedestrians and obstructions belong to the police where it
       happened, not to a vehicle office. Pay or object at the precinct on the ticket, or pay by postal giro.
-  examples: 慢車或攤販的罰單怎麼申訴
+  examples: 慢車或攤販的罰單怎麼申訴, 道路障礙的罰單去哪裡繳, 行人被開罰單怎麼繳
 
 - id: fines-abroad
   screens: [Tickets]
@@ -414,15 +428,15 @@
 
 - id: court-appeal
   screens: [Offices]
-  source: { penaltyStandards: [66, 71] }
+  source: { penaltyStandards: [66, 71], administrativeLitigationAct: [237-5, 241] }
   question:
     zh: 行政訴訟敗訴或勝訴之後呢？
     en: What happens after the court decides?
   answer:
-    zh: 敗訴可以依判決書所載的期限和方式上訴；判決確定後，就要照原裁決繳納或繳送證照。勝訴確定時，處罰機關會撤銷或變更處分，並退還已繳的罰鍰。
-    en: If you lose you can appeal as the judgment explains. Once it is final, you pay or hand in what the ruling says.
-      If you win, the office withdraws or changes the penalty and refunds what you paid.
-  examples: 不服法院判決可以上訴嗎, 行政訴訟輸了
+    zh: 敗訴可以在判決送達後 20 天內上訴，裁判費 NT$750；判決確定後，就要照原裁決繳納或繳送證照。勝訴確定時，處罰機關會撤銷或變更處分，並退還已繳的罰鍰。
+    en: If you lose, you can appeal within 20 days of service, for NT$750. Once the judgment is final, pay or hand in
+      what the ruling says. If you win, the office cancels or changes the penalty and refunds the fine.
+  examples: 不服法院判決可以上訴嗎, 行政訴訟輸了, 法院駁回後罰鍰怎麼繳, 收到行政法院的判決後罰單怎麼繳
 
 - id: objection-upheld
   screens: [Tickets]

@@ -9,7 +9,8 @@
       nobody, night-time parking, or a hidden sign. It is their choice, not your right.'
   examples: |
     輕微違規可以勸導嗎, 初犯可以不要罰嗎, 勸導單要繳錢嗎, 警察為什麼不先勸導就開單,
-    can I get a warning for a first offence, 哪些情形可以勸導免予舉發, 標誌被樹擋住看不到也要罰嗎, 勸導的條件
+    can I get a warning for a first offence, 哪些情形可以勸導免予舉發, 標誌被樹擋住看不到也要罰嗎, 勸導的條件,
+    違規停車可以先勸導嗎, 不知道規定或路不熟可以免罰嗎, 跟在大車後面看不到號誌被拍
 
 - id: speed-tolerance
   source: { penaltyStandards: [12] }
@@ -22,7 +23,8 @@
       decide. The certified instrument's reading decides, not your speedometer.
   examples: |
     測速照相的寬限值, 超速 10 公里會被拍嗎, 測速有誤差嗎, 超速是看時速表嗎,
-    how far over the speed limit before a camera tickets me, 超速多少才會被取締
+    how far over the speed limit before a camera tickets me, 超速多少才會被取締, 國道開 120 會被拍嗎,
+    速限 50 騎 60 會被開單嗎, 超速的取締標準
 
 - id: speed-camera-sign
   screens: [Tickets]
@@ -36,7 +38,7 @@
       expressways, for mobile cameras too. If it didn't, you can object.
   examples: |
     測速告示牌要距離多遠, 警察躲起來測速合法嗎, 移動式測速沒有警示牌, hidden speed camera with no sign,
-    為什麼測速前面要有提醒, 測速照相沒有標示可以申訴嗎
+    為什麼測速前面要有提醒, 測速照相沒有標示可以申訴嗎, 警察用雷射槍測速需要放告示牌嗎, 闖紅燈照相需要警告標誌嗎
 
 - id: default-speed-limit
   source: { safetyRules: [93] }
@@ -46,7 +48,7 @@
   answer:
     zh: 沒有標誌時速限是 50 公里；慢車道 40 公里；沒畫車道線或分向線的道路 30 公里。
     en: Without a sign it is 50 km/h, 40 in a slow lane, and 30 on a road with no lane or centre lines.
-  examples: 市區速限多少, 巷子的速限, speed limit in the city
+  examples: 市區速限多少, 巷子的速限, speed limit in the city, 一般道路的速限規定, 機車的速限是多少
 
 - id: repeated-parking-tickets
   screens: [Tickets]
@@ -60,7 +62,7 @@
       than that, you can object.
   examples: |
     違停一天被開兩張, 違規停車多久可以再開一張, 停同一個地方收到好幾張罰單, two parking tickets on the same day,
-    違規停車被連續舉發, 違停幾小時可以再開單
+    違規停車被連續舉發, 違停幾小時可以再開單, 違停被開過一張還會再被開單嗎, two parking tickets for the same stop
 
 - id: repeated-speeding-tickets
   screens: [Tickets]
@@ -73,8 +75,8 @@
     en: A second speeding ticket needs 6 km, 6 minutes or a junction in between, except in tunnels. Public reports of
       one offence within 6 minutes and with no junction between count once. Different offences are fined separately.
   examples: |
-    連續被拍兩張超速, 一罪不二罰, 同一個違規被重複檢舉, 連續舉發的規定, 被跟拍檢舉好幾張,
-    two speeding tickets minutes apart, 同一天同一地點被開兩張罰單
+    連續被拍兩張超速, 同一個違規被重複檢舉, 連續舉發的規定, 被跟拍檢舉好幾張, two speeding tickets minutes apart,
+    同一地點短時間內被連開兩張罰單
 
 - id: no-photo
   screens: [Tickets]
@@ -88,7 +90,7 @@
       pedestrian or flee can also post one. Most others need recorded evidence. You can object and ask for it.
   examples: |
     警察目睹就能開單嗎, 警察沒有證據可以開單嗎, 闖紅燈罰單沒附照片, 被攔下可以要求看證據嗎,
-    can the police fine me without evidence, 罰單沒有採證照片可以申訴嗎
+    can the police fine me without evidence, 罰單沒有採證照片可以申訴嗎, 警察說我闖紅燈要拿出證據嗎, 警察只憑目擊就舉發
 
 - id: posted-ticket
   screens: [Tickets]
@@ -101,8 +103,8 @@
     en: When a stop isn't practical, the police ticket the owner from a camera or other evidence and post the notice. If
       someone else drove, name them before the due date.
   examples: |
-    逕行舉發和當場舉發的差別, 科技執法是什麼, 罰單是罰車主還是駕駛, is the owner or the driver fined,
-    沒被攔下為什麼收到罰單, 哪些違規可以逕行舉發, 被檢舉沒有當場攔停也能開單嗎
+    逕行舉發和當場舉發的差別, 罰單是罰車主還是駕駛, is the owner or the driver fined, 沒被攔下為什麼收到罰單,
+    哪些違規可以逕行舉發, 被檢舉沒有當場攔停也能開單嗎
 
 - id: refusing-to-sign
   screens: [Tickets]
@@ -128,7 +130,8 @@
       once recorded, with its due date.
   examples: |
     違停被貼單多久會收到罰單, 白單可以直接繳嗎, 逕行舉發標示單, 白單和紅單的差別, 違規停車被開單後幾天會寄罰單,
-    違停被告發後多久收到罰單, 機車被貼白單
+    違停被告發後多久收到罰單, 機車被貼白單, 違停沒有被貼單為什麼收到罰單, 白單不見了怎麼辦,
+    there is a white slip on my scooter
 
 - id: issue-time-limit
   screens: [Tickets]
@@ -140,7 +143,9 @@
     zh: 違規超過 2 個月就不能舉發，有傷亡的事故另有規定。看的是舉發日期，不是你收到的那天；超過期限可以提出申訴。
     en: A ticket can't be issued more than 2 months after the offence, with exceptions for crashes with casualties. The
       day of issue counts, not the day it reached you. If it was late, you can object.
-  examples: 違規後多久內要舉發, 超過兩個月才開單, 半年前的違規現在才寄來, time limit for issuing a ticket
+  examples: |
+    違規後多久內要舉發, 超過兩個月才開單, 半年前的違規現在才寄來, time limit for issuing a ticket, 舉發交通違規的期限,
+    違規三個月後才收到紅單
 
 - id: report-violation
   source: { penaltyAct: [7-1], penaltyStandards: [20, 22] }
@@ -154,7 +159,9 @@
   examples: |
     檢舉交通違規的方法, 用行車紀錄器檢舉, 檢舉期限幾天, 檢舉違規要準備什麼, report a driver with dashcam footage,
     deadline to report a violation, 檢舉違規的管道, 檢舉交通違規的時效, 去哪裡檢舉違規, 發現別人違規要向哪個單位檢舉,
-    檢舉違規有沒有 app 或網站, 民眾檢舉交通違規要提供哪些資料, 我想檢舉違規, 檢舉交通違規有時間限制嗎
+    檢舉違規有沒有 app 或網站, 民眾檢舉交通違規要提供哪些資料, 我想檢舉違規, 檢舉交通違規有時間限制嗎,
+    交通違規檢舉的網站或信箱, 看到別人違規要向哪個單位檢舉, 外國人可以檢舉交通違規嗎, 在國道看到違規怎麼檢舉,
+    民眾檢舉交通違規的要件和規定, how do I report a bad driver with dashcam video
 
 - id: reportable-offences
   source: { penaltyAct: [7-1] }
@@ -166,7 +173,7 @@
     en: The list has red lights, not yielding to pedestrians, no signal, illegal turns, wrong-way and aggressive
       driving, no helmet, a car driver's phone and most freeway offences. Speeding, smoking, a rider's phone and
       ordinary red-line parking aren't on it.
-  examples: 檢舉項目有哪些, 超速可以檢舉嗎, 騎車抽菸可以檢舉嗎, 騎士滑手機能檢舉嗎
+  examples: 檢舉項目有哪些, 超速可以檢舉嗎, 騎車抽菸可以檢舉嗎, 騎士滑手機能檢舉嗎, 哪些違規不能檢舉了
 
 - id: report-parking
   source: { penaltyAct: [7-1, 56] }
@@ -179,7 +186,8 @@
       traffic, or a car on a sidewalk or crosswalk. For red lines and the rest, call 110 for an officer.
   examples: |
     我要檢舉違停, 紅線違停怎麼檢舉, 檢舉併排停車, 有人違停可以報警嗎, 有人違停怎麼辦, 違停要打哪支電話,
-    違停怎麼檢舉才會成功, how do I report a car parked illegally
+    違停怎麼檢舉才會成功, how do I report a car parked illegally, 鄰居亂停車怎麼處理, 巷口常有車違停向誰反映,
+    怎麼請警察來拖吊違停的車, 怎麼對付亂停的車
 
 - id: report-reward
   source: { penaltyAct: [91] }
@@ -190,7 +198,7 @@
     zh: 檢舉一般交通違規沒有獎金。法規只對檢舉肇事，以及蛇行、逼車等危險駕駛並查證屬實的人給予獎勵。
     en: Ordinary traffic reports earn nothing. The law rewards only those who report a crash's culprit, or dangerous
       driving that is then confirmed.
-  examples: 檢舉違停可以領錢嗎, 檢舉獎金多少, do I get paid for reporting
+  examples: 檢舉違停可以領錢嗎, 檢舉獎金多少, do I get paid for reporting, 哪些檢舉有獎金可以領
 
 - id: report-anonymity
   source: { penaltyStandards: [23, 24] }
@@ -203,68 +211,21 @@
       can't find out.
   examples: 可以匿名檢舉嗎, 可以查是誰檢舉我嗎, 檢舉人個資會外洩嗎, can I find out who reported me, 檢舉人的身分會保密嗎
 
-- id: breath-test-limit
-  source: { safetyRules: [114], penaltyAct: [35] }
-  question:
-    zh: 酒測值多少算酒駕？
-    en: What is the alcohol limit for driving?
-  answer:
-    zh: 吐氣酒精達每公升 0.15 毫克，或血液酒精達 0.03%，就不能駕車，初犯機車罰 NT$18,000 到 120,000，汽車 NT$36,000 到 150,000。數值更高還有刑事責任。含酒的料理和隔夜的酒也算。
-    en: The limit is 0.15 mg per litre of breath, or 0.03% in blood. A first offence costs NT$18,000 to 120,000 on a
-      motorcycle and NT$36,000 to 150,000 in a car, and higher readings are a crime. Alcohol in food or from last night
-      counts too.
-  examples: |
-    酒測標準, 酒精濃度多少會被罰, 吃燒酒雞或薑母鴨會酒駕嗎, 喝一罐啤酒酒測會超標嗎, 宿醉開車算酒駕嗎,
-    legal blood alcohol level, 酒駕的標準是多少, 酒測超過多少會被開單, how much can I drink and drive
-
-- id: breath-test-procedure
-  source: { penaltyStandards: [19-2] }
-  question:
-    zh: 酒測的程序是什麼？可以先漱口嗎？
-    en: How is a breath test carried out?
-  answer:
-    zh: 酒測要全程錄影。喝完酒不到 15 分鐘，可以要求漱口或等滿 15 分鐘再測。測成功後不能重測，除非結果明顯異常。
-    en: It is filmed throughout. If your last drink was under 15 minutes ago, you may rinse your mouth or wait that
-      long. A successful test isn't repeated unless the result is clearly abnormal.
-  examples: 酒測可以要求重測嗎, 酒測前可以喝水嗎, 酒測臨檢流程, 酒測器不準, 警察酒測要錄影嗎
-
-- id: drink-driving-court
-  screens: [Tickets]
-  source: { penaltyAct: [35], penaltyStandards: [3] }
-  question:
-    zh: 酒駕被法院判刑後，罰單還要繳嗎？
-    en: Do I still pay the ticket after a court fines me for drink-driving?
-  answer:
-    zh: 同一件事先依刑法處理。法院的罰金低於最低罰鍰時，要補繳差額；吊扣、吊銷和講習照樣執行。請帶判決書或緩起訴處分書和收據，到應到案處所核算。
-    en: The criminal case comes first. If the court's fine is below the minimum traffic fine, you pay the difference,
-      and any suspension or course still applies. Take the judgment or deferred prosecution order and receipt to the
-      office on the ticket.
-  examples: 酒駕緩起訴金可以抵罰鍰嗎, 酒駕刑事罰金和行政罰鍰都要繳嗎, 酒駕易科罰金後的紅單, 酒駕已繳法院罰金可以抵罰單嗎
-
-- id: drink-driving-crash
-  source: { penaltyAct: [35, 86] }
-  question:
-    zh: 酒駕肇事會怎樣？
-    en: What happens after a drink-driving crash?
-  answer:
-    zh: 除了酒駕的罰鍰，致人受傷吊扣駕照 2 到 4 年；致人重傷或死亡則吊銷駕照，終身不能再考，車輛可能被沒入。刑期由法院依刑法判決，請洽律師。
-    en: Besides the fine, an injury suspends the licence for 2 to 4 years. Serious injury or death revokes it for life,
-      and the vehicle can be confiscated. A court sets any sentence under the Criminal Code, so ask a lawyer.
-  examples: 酒駕撞傷人的處罰, 酒駕致死的刑責, 酒駕會被關嗎, will I go to jail for drunk driving, 酒駕撞到人會怎麼罰
-
 - id: safety-course
   screens: [Offices]
-  source: { penaltyAct: [24] }
+  source: { penaltyAct: [24], courseRules: [14] }
   question:
     zh: 被通知上道安講習，不去會怎樣？
     en: What if I miss a required road safety course?
   answer:
-    zh: 沒有正當理由不參加，罰 NT$1,800；再通知後逾期 6 個月仍不去，吊扣駕照 6 個月。時間、地點和要帶的證件在通知單上，要改期請事先聯絡通知你的監理站。
-    en: Missing it without good reason costs NT$1,800. Six months after a second notice, the licence is suspended for 6
-      months. The notice gives the time, place and papers. To move it, contact that office beforehand.
+    zh: 沒有正當理由不參加，罰 NT$1,800；再通知後逾期 6 個月仍不去，吊扣駕照 6 個月。請本人帶通知單和身分證件，照指定的時間地點報到。因病、服役等不能去，請附證明向辦理講習的單位申請延期。
+    en: Missing it without good reason costs NT$1,800, and 6 months after a second notice, the licence for 6 months. Go
+      in person, with the notice and your ID. If illness, service or the like prevents it, ask the organiser to
+      postpone, with proof.
   examples: |
     道安講習可以改期嗎, 違規講習沒去, 酒駕講習要帶什麼, 收到講習通知單, 講習可以請人代上嗎, 道安講習的注意事項,
-    沒參加道安講習會被罰嗎, 道安講習在哪裡上, 無法參加道安講習怎麼辦
+    沒參加道安講習會被罰嗎, 道安講習在哪裡上, 無法參加道安講習怎麼辦, 道安講習可以換地點上嗎, 講習通知單不見了,
+    道安講習在哪裡上課
 
 - id: yellow-light
   source: { penaltyAct: [53], markingRules: [206] }
@@ -275,7 +236,9 @@
     zh: 黃燈是警告即將變紅燈，這時通過停止線不算闖紅燈。紅燈亮起後才越過停止線並進入路口，就算闖紅燈，罰 NT$1,800 到 5,400。
     en: Yellow warns that red is coming, and passing the line then isn't running the light. Crossing the line and
       entering the junction on red is, at NT$1,800 to 5,400.
-  examples: 搶黃燈, 闖紅燈的認定標準, 過路口到一半變紅燈, what counts as running a red light
+  examples: |
+    搶黃燈, 闖紅燈的認定標準, 過路口到一半變紅燈, what counts as running a red light, 黃燈過停止線會被拍嗎,
+    闖紅燈的定義, 闖紅燈和紅燈越線怎麼區分
 
 - id: camera-locations
   source: { penaltyAct: [7-2] }
@@ -298,18 +261,8 @@
     zh: 測速儀器必須定期檢定合格。請在收到罰單後 30 天內申訴，要求舉發單位提供檢定合格證書，並附上你的行車紀錄。
     en: Speed instruments must pass periodic verification. Object within 30 days, ask the police unit for the
       certificate, and attach your own dashcam record.
-  examples: 測速器有沒有校正, 我沒有超速卻被拍
-
-- id: sober-time
-  source: { safetyRules: [114] }
-  question:
-    zh: 飲酒後要隔多久才能駕車？
-    en: How long after drinking can I drive?
-  answer:
-    zh: 法規不看時間，只看濃度：吐氣酒精達每公升 0.15 毫克就不能駕車。代謝速度因人而異，隔天仍可能超標，喝了酒請改搭車。
-    en: 'The law sets a level, not a time: 0.15 mg per litre of breath. People differ, and you can still be over it the
-      next day, so take other transport.'
-  examples: 酒後隔天可以騎車嗎
+  examples: |
+    測速器有沒有校正, 我沒有超速卻被拍, 測速照相的儀器有定期檢驗合格嗎, 雷達測速的準確度, 照片裡有兩台車怎麼認定誰超速
 
 - id: report-result
   source: { penaltyStandards: [22, 23] }
@@ -320,18 +273,19 @@
     zh: 受理的警察機關查證後會回覆你，進度請向它查詢。超過 7 天、匿名、重複檢舉、證據不清楚，或不是可檢舉的項目，都不會舉發。
     en: The police reply once they have checked, so ask them for progress. No ticket follows a report that is made over
       7 days after the offence, anonymous, repeated or unclear, or about an offence that isn't listed.
-  examples: 查檢舉進度, 檢舉不成立的原因
+  examples: 查檢舉進度, 檢舉不成立的原因, 檢舉失敗被退件, 檢舉了警察卻不開單, 可以撤回檢舉嗎
 
 - id: who-may-ticket
   source: { penaltyAct: [7], penaltyStandards: [6] }
   question:
-    zh: 誰可以開交通罰單？
-    en: Who can issue a traffic ticket?
+    zh: 除了警察，還有誰有權開罰單？
+    en: Who besides the police has the power to issue tickets?
   answer:
     zh: 交通勤務警察，以及依法執行交通稽查的人員，例如監理機關的稽查員。交通助理人員可以自行舉發違規停車。一般民眾只能檢舉。
     en: Traffic police and other officials with a legal duty to check traffic, such as the vehicle offices' inspectors.
       Traffic assistants can ticket illegal parking. The public can only report.
-  examples: 義交可以開單嗎, 交通助理有權舉發嗎
+  examples: |
+    義交可以開單嗎, 交通助理有權舉發嗎, 停車收費員可以開罰單嗎, 警察可以跨轄區或下班時開單嗎, 保全可以在路上指揮交通嗎
 
 - id: bicycle-rules
   source: { safetyRules: [124, 125, 128] }
@@ -342,7 +296,9 @@
     zh: 自行車要走慢車道並靠右，沒有慢車道就靠右側路邊，不能騎快車道；人行道要有標示開放才能騎。依標誌兩段式左轉，夜間要開燈，並讓行人先走。
     en: Keep right in the slow lane, or at the right edge if there is none, and stay out of fast lanes. Use a sidewalk
       only where signed. Turn left in two stages where signed, use lights at night and give way to pedestrians.
-  examples: 腳踏車要騎哪個車道, 自行車要兩段式左轉嗎, 自行車的交通規則, 腳踏車可以騎機車道嗎
+  examples: |
+    腳踏車要騎哪個車道, 自行車要兩段式左轉嗎, 自行車的交通規則, 腳踏車可以騎機車道嗎, 自行車可以騎快車道嗎,
+    騎腳踏車要注意什麼
 
 - id: report-evidence
   source: { penaltyStandards: [20, 22, 23] }
@@ -357,18 +313,19 @@
     民眾拍的照片影片有證據力嗎, 檢舉的照片影片有什麼要求, 檢舉影片要有時間日期嗎, 民眾的行車紀錄器沒經過認證可以開單嗎
 
 - id: police-stop
-  source: { penaltyAct: [35, 60], penaltyStandards: [11, 17] }
+  source: { penaltyAct: [35, 60], penaltyStandards: [11, 17], policePowersAct: [8, 29] }
   question:
     zh: 遇到警察攔查或臨檢，該怎麼做？
     en: What do I do at a police stop?
   answer:
-    zh: 請停車並配合查驗身分和駕照。警察開單時要告訴你違規行為和法條；不服可以當場說明，事後再申訴。違規後拒絕停車而逃逸罰 NT$10,000 到 30,000，闖過酒測攔檢點罰 NT$180,000。
-    en: Stop, and let the officer check your identity and licence. They must tell you the offence and its article. You
-      can explain there and object later. Fleeing after an offence costs NT$10,000 to 30,000, and driving through an
-      alcohol checkpoint NT$180,000.
+    zh: 警察可以攔停已發生或客觀上容易發生危害的車，要求出示證件和酒測；有事實顯示可能犯罪才能檢查車內。請停車配合，不服可以當場表示異議並要求紀錄。違規後拒檢逃逸罰 NT$10,000 到 30,000，闖過酒測站罰 NT$180,000。
+    en: The police can stop a vehicle that has caused or is likely to cause danger, and ask for ID and a breath test.
+      They can search it only on facts suggesting a crime. Stop and comply, and have any objection recorded. Fleeing
+      after an offence costs NT$10,000 to 30,000, and running a sobriety checkpoint NT$180,000.
   examples: |
     被臨檢怎麼辦, 臨檢可以拒絕嗎, 警察可以隨便攔車嗎, 被攔下一定要給證件嗎, 警察臨檢的規定,
-    what if the police pull me over
+    what if the police pull me over, 警察臨檢可以搜車或開後車廂嗎, 沒違規為什麼被警察攔下盤查, 臨檢時乘客也要給身分證嗎,
+    警察可以叫我下車嗎, can the police pull me over for no reason
 
 - id: use-of-fines
   source: { penaltyAct: [9] }
@@ -400,7 +357,7 @@
     zh: 法規沒有專門的條文，由警察依個案認定。引擎沒熄火、人還坐在車上，或只是為了閃過紅燈，仍可能以闖紅燈或不遵守號誌舉發。熄火步行也要遵守行人號誌。
     en: No article covers it, so the police judge each case. With the engine on, while seated, or just to dodge the
       light, it can still be ticketed. On foot with the engine off, you must follow the pedestrian signal.
-  examples: 牽車走斑馬線, 熄火牽車紅燈右轉, 機車用牽的上人行道
+  examples: 牽車走斑馬線, 熄火牽車紅燈右轉, 機車用牽的上人行道, 紅燈時牽著機車右轉或迴轉
 
 - id: two-stage-signal
   source: { safetyRules: [99, 109], markingRules: [65] }
@@ -422,7 +379,9 @@
     zh: 交通法規沒有專門處罰這些行為。但駕駛仍要注意車前狀況，因此肇事要負責；行駛中手持手機或看影片則是違規。
     en: No traffic article fines these as such. You must still watch the road, and you answer for a crash that they
       cause. Holding a phone or watching video while driving is an offence.
-  examples: 騎車可以聽音樂嗎, 穿拖鞋騎車, 開車吃東西喝飲料, can I wear earphones on a scooter
+  examples: |
+    騎車可以聽音樂嗎, 穿拖鞋騎車, 開車吃東西喝飲料, can I wear earphones on a scooter, 赤腳不穿鞋騎車, 騎車撐傘或單手騎,
+    穿高跟鞋開車
 
 - id: phone-mount
   source: { penaltyAct: [31-1], safetyRules: [90] }
@@ -466,7 +425,7 @@
     zh: 執行任務時可以不受速限和停車地點的限制；開著警示燈和警笛執行緊急任務時，也不受號誌限制。沒在執行任務，就和一般車輛一樣。
     en: On duty they are free of speed and parking limits, and with lights and siren in an emergency also of signals.
       Otherwise they follow the same rules as anyone.
-  examples: 哪些車可以闖紅燈, 警車停紅線, 垃圾車和郵務車可以臨停嗎
+  examples: 哪些車可以闖紅燈, 警車停紅線, 垃圾車和郵務車可以臨停嗎, 什麼車闖紅燈不會被罰
 
 - id: order-to-fix
   screens: [Offices]
@@ -493,29 +452,6 @@
       names no driver. Three of those in a year suspend the plates for 2 months.
   examples: 車輛被記次, 記次和記點的差別
 
-- id: road-use-permit
-  source: { safetyRules: [137, 141, 142, 143] }
-  question:
-    zh: 辦活動、搭棚或施工要用到馬路，怎麼申請？
-    en: How do I get permission to use a road for an event or works?
-  answer:
-    zh: 在道路辦活動、宴席、婚喪搭棚或拍片，要先向當地警察機關申請。施工或挖路則向道路主管機關申請。文件和提前的天數由各縣市規定。
-    en: An event, banquet, marquee or film shoot on a road needs the local police's permission first. Building or
-      digging needs the road authority's. Each city sets the papers and notice.
-  examples: 借用道路舉辦活動, 申請路權, 臨時使用道路, 搬家吊車要占用車道, 辦喪事在門口搭棚要申請嗎
-
-- id: taxi-practice
-  screens: [Offices]
-  source: { penaltyAct: [36, 37] }
-  question:
-    zh: 怎麼成為計程車駕駛？
-    en: How do I become a taxi driver?
-  answer:
-    zh: 先取得職業駕照，再向警察局申請執業登記，通過測驗和講習後領取登記證。有特定前科的人不能登記。個人車行的牌照另向縣市的公路主管機關申請。
-    en: Get a professional licence, then apply to the police for practice registration, with its test and course.
-      Certain convictions bar you. An owner-driver's plate comes from the local highway authority.
-  examples: 申請計程車執業登記證, 申請個人計程車行, 執業登記證遺失補發
-
 - id: truck-permit
   source: { penaltyAct: [5, 60] }
   question:
@@ -525,7 +461,7 @@
     zh: 禁行路段和時間由各縣市公告，通行證請向當地警察局申請。沒有通行證而進入，罰 NT$900 到 1,800。
     en: Each city announces its restricted roads and hours, and its police issue permits. Entering without one costs
       NT$900 to 1,800.
-  examples: 大貨車禁行區域, 申請大貨車通行證
+  examples: 大貨車禁行區域, 申請大貨車通行證, 大貨車可以開進市區嗎, 砂石車或聯結車的行駛路線管制, 哪些車需要申請通行證
 
 - id: pedestrian-rules
   source: { safetyRules: [133, 134] }
@@ -536,4 +472,4 @@
     zh: 有人行道要走人行道，沒有就靠邊走。100 公尺內有斑馬線、天橋或地下道就要使用，並遵守號誌；有雙黃線、分隔島或護欄的路段不能穿越。
     en: Use the sidewalk, or keep to the edge. Cross at a crosswalk, footbridge or underpass if one is within 100 m, and
       follow the signal. Never cross a double yellow line, an island or a barrier.
-  examples: 沒有斑馬線可以過馬路嗎
+  examples: 沒有斑馬線可以過馬路嗎, 邊走路邊滑手機過馬路會被罰嗎, 沒有人行道行人要走哪裡, 行人的路權

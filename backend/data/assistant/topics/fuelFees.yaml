@@ -21,7 +21,8 @@
     zh: 在「養管費」勾選要繳的項目，按下方的「繳納」，再到監理機關的繳費頁面完成。不需要紙本繳費單。
     en: Select the fees in Fuel fees, tap Pay, and finish on the authority's payment page. You don't need the paper slip.
   examples: |
-    我要繳機車燃料稅, 汽燃費可以線上刷卡嗎, 燃料費去哪裡繳, pay my scooter's fuel tax online, 兩台車的燃料費一起繳
+    我要繳機車燃料稅, 汽燃費可以線上刷卡嗎, 燃料費去哪裡繳, pay my scooter's fuel tax online, 兩台車的燃料費一起繳,
+    我要繳燃料稅, pay the fuel fee
 
 - id: fuel-fee-season
   screens: [FuelFees]
@@ -61,19 +62,21 @@
     zh: 就是以前的汽燃費，也常叫燃料稅。2026 年改名為「公路使用養護安全管理費」，用於道路養護、修建和安全管理。
     en: It funds road maintenance, building and safety. People also call it fuel tax, and in 2026 it was renamed the
       highway maintenance and safety management fee.
-  examples: 養管費跟汽燃費一樣嗎, 燃料稅改名了嗎, 為什麼要繳養管費, is the highway maintenance fee the same as fuel tax
+  examples: |
+    養管費跟汽燃費一樣嗎, 燃料稅改名了嗎, 為什麼要繳養管費, is the highway maintenance fee the same as fuel tax,
+    why do I have to pay a fuel fee
 
 - id: late-fuel-fee
   screens: [FuelFees]
   relatedRecords: fuelFees
-  source: { fuelFeeRules: [7, 13] }
+  source: { fuelFeeRules: [7, 13], highwayAct: [75] }
   question:
     zh: 公路養管費過期沒繳會怎樣？
     en: What if my fuel fee is overdue?
   answer:
-    zh: 監理機關會寄催繳通知；過了催繳期限仍沒繳，會依公路法另外處罰鍰。欠費沒繳清也不能過戶。
-    en: The authority sends a reminder, and fines you under the Highway Act if you miss that deadline too. You can't
-      transfer the vehicle until it's paid.
+    zh: 監理機關會寄催繳通知，請盡快補繳。過了催繳期限，欠費累計達 NT$900 會罰 NT$300 到 3,000，也不能辦過戶等異動或換發牌照。
+    en: The authority sends a reminder, so pay soon. After its deadline, arrears of NT$900 or more are fined NT$300 to
+      3,000, and block transfers, other changes and new plates.
   nationalSteps:
     zh: 逾期的費用仍可在路伴繳。
     en: You can still pay it here.
@@ -115,7 +118,8 @@
     zh: 沒有單子也能繳。登入後在「養管費」直接繳費，或申請電子繳款單寄到你的信箱。
     en: You don't need the slip. Sign in and pay in Fuel fees, or request an e-slip by email there.
   examples: |
-    燃料稅單遺失, 汽燃費補單, 繳費單不見, replace a missing fuel tax slip, the fuel bill never arrived in the post
+    燃料稅單遺失, 汽燃費補單, 繳費單不見, replace a missing fuel tax slip, the fuel bill never arrived in the post,
+    I did not receive the fuel charge notice
 
 - id: fuel-fee-history
   screens: [FuelFees]
@@ -128,7 +132,7 @@
       to show.
   examples: |
     燃料稅收據, 汽燃費在超商繳了還顯示未繳, 燃料費扣款了還在處理中, receipt for last year's fuel tax,
-    paid the fuel fee but it still shows
+    paid the fuel fee but it still shows, I paid the fuel fee but got another payment notice
 
 - id: fuel-fee-refund
   screens: [FuelFees, Offices]
@@ -154,4 +158,24 @@
     zh: 公路養管費按車輛徵收，不是隨油徵收，只要牌照還在就要繳。長期不用，可以到監理站辦停駛，期間就不計費。
     en: It is charged on the vehicle, not on fuel, for as long as it has plates. If you won't use it for a while, lay it
       up at a vehicle office and the fee stops.
-  examples: 車沒在開要繳燃料稅嗎
+  examples: 車沒在開要繳燃料稅嗎, 燃料稅為什麼不是看開多少算
+
+- id: fuel-fee-after-death
+  source: { fuelFeeRules: [7] }
+  question:
+    zh: 車主過世後，公路養管費還要繳嗎？
+    en: Is the fuel fee due after the owner dies?
+  answer:
+    zh: 從過世那天起停徵，繼承人從繼承那天起繳。辦繼承過戶前有人開上路，使用人要補繳到最後一次使用那天。
+    en: It stops on the day of death, and the heir pays from the day of inheritance. Anyone who drives it before the
+      transfer owes the fee up to the last day of use.
+  examples: 車主死亡燃料費誰繳
+
+- id: fuel-fee-direct-debit
+  question:
+    zh: 公路養管費可以約定自動扣繳嗎？
+    en: Can I pay the fuel fee by direct debit?
+  answer:
+    zh: 路伴不提供自動扣繳。約定帳戶扣款的申請、變更和終止，請洽監理站或監理服務網。
+    en: Not in Luban. Ask a vehicle office, or use the vehicle-services website, to start, change or end a direct debit.
+  examples: 燃料稅自動轉帳, automatic deduction of the fuel fee from my bank account

@@ -201,8 +201,8 @@
     en: After at least 7 days. If you passed the written test but failed the road test, you skip the written one for a
       year.
   examples: |
-    路考不及格, 筆試沒過要再報名嗎, failed my driving test and want to book again, 機車路考沒過怎麼辦, 駕照沒考過,
-    筆試成績可以保留多久, 路考沒過要重考筆試嗎, 重考駕照要等幾天
+    路考不及格, 筆試沒過要再報名嗎, failed my driving test and want to book again, 駕照沒考過, 筆試成績可以保留多久,
+    路考沒過要重考筆試嗎, 重考駕照要等幾天, 駕照考了好幾次都沒過, 筆試沒過多久可以再考, 機車的路考不及格了
 
 - id: road-test
   screens: [Appointments]
@@ -240,7 +240,8 @@
       pass the written test with 85 and the road test with 70. A car's road test has a course part and an on-road part.
   examples: |
     駕照怎麼考, 考駕照要考什麼, 第一次考機車駕照的步驟, 汽車考照的注意事項, how do I get a driving licence in Taiwan,
-    how do I get a scooter licence, 明天要考駕照要注意什麼, 考機車駕照要注意什麼, 考機車駕照的流程, 考汽車駕照的流程
+    how do I get a scooter licence, 明天要考駕照要注意什麼, 考機車駕照的流程, 考汽車駕照的流程, 考駕照有什麼訣竅,
+    想考汽車駕照要怎麼開始, what is the procedure for getting a licence, 報考機車駕照的注意事項
 
 - id: written-test-content
   screens: [MockTest]
@@ -265,8 +266,8 @@
     en: First comes a closed course, with reversing into a bay, parallel parking, an S-bend and a slope. Pass that and
       you drive on real roads. The pass mark is 70, and the office has the scoring sheet.
   examples: |
-    汽車路考要注意什麼, 路考要考倒車入庫和 S 型嗎, 道路駕駛考試, 路考內容, what does the driving test include,
-    汽車考照要考路邊停車嗎, 汽車路考有哪些關卡
+    路考要考倒車入庫和 S 型嗎, 道路駕駛考試, 路考內容, what does the driving test include, 汽車考照要考路邊停車嗎,
+    汽車路考有哪些關卡, 倒車入庫和路邊停車的考試技巧, 汽車路考 S 型怎麼過, 汽車路考的注意事項
 
 - id: motorcycle-road-test
   screens: [Appointments]
@@ -279,7 +280,8 @@
     en: It is a closed course, with a slow straight line, a two-stage turn, a lane change, right-angle turns, a stop and
       a level crossing. The pass mark is 70, and the office has the scoring sheet.
   examples: |
-    機車路考要注意什麼, 直線七秒, 機車駕照要路考嗎, 機車路考有哪些關卡, 機車路考的技巧, what is on the scooter test
+    直線七秒, 機車駕照要路考嗎, 機車路考有哪些關卡, 機車路考的技巧, what is on the scooter test, 直線七秒怎麼過,
+    機車路考腳可以落地嗎, 機車路考的注意事項
 
 - id: test-fees
   screens: [Offices]
@@ -291,7 +293,9 @@
     zh: 要付體檢費、報名費和駕照規費；用監理站的車應考，另收依油價計算的使用費。金額依車種而不同，請洽要報考的監理站。駕訓班學費由各班訂定。
     en: You pay for the medical check, the test and the licence, plus a charge tied to fuel prices if you use the
       office's vehicle. Amounts depend on the class, so ask the office. Driving schools set their own fees.
-  examples: 考照費用, 機車考照報名費, 駕訓班學費多少, how much is a scooter licence, 上駕訓班要多少錢, 考重機駕照的費用
+  examples: |
+    考照費用, 機車考照報名費, 駕訓班學費多少, how much is a scooter licence, 上駕訓班要多少錢, 考重機駕照的費用,
+    駕訓班的價錢
 
 - id: test-vehicle
   screens: [Appointments]
@@ -317,7 +321,8 @@
       which a school's graduates skip. Large motorcycles always need a school. Ask the school about its lessons.
   examples: |
     自學考汽車駕照, 機車要上駕訓班嗎, 駕訓班要上多久, 駕訓班可以請假嗎, 駕訓班的學科一定要上嗎,
-    可以自己去監理站考汽車駕照嗎, 不上駕訓班可以考駕照嗎, can I take the test without driving school
+    可以自己去監理站考汽車駕照嗎, 不上駕訓班可以考駕照嗎, can I take the test without driving school,
+    不去駕訓班自己考駕照, 駕訓班都在教什麼
 
 - id: foreigner-test
   screens: [RestrictionNotice, MockTest]

@@ -9,7 +9,8 @@
     en: Take your ID to a vehicle office and fill in the form for a replacement. The same goes for a damaged licence.
   examples: |
     駕照不見了, 補駕照要帶什麼, 錢包掉了駕照要去哪補辦, my driving licence was stolen, damaged licence,
-    駕照和行照都掉了, 駕照遺失如何申請補發, 駕照掉了怎麼辦
+    駕照和行照都掉了, 駕照遺失如何申請補發, 駕照掉了怎麼辦, 補發駕照可以請人代辦嗎, 可以在外縣市補辦駕照嗎,
+    how to apply for reissue of a damaged driving license
 
 - id: renew-licence
   screens: [Offices, Member]
@@ -23,7 +24,8 @@
       revoked since 31 October 2024, and foreign residents without permanent residence do renew. Take your ID and
       licence to a vehicle office within a month either side of its expiry.
   examples: |
-    換駕照要帶什麼, 駕照過期怎麼換新, where do I renew an expired driving licence, 駕照幾年要換一次, 駕照到期要換嗎
+    換駕照要帶什麼, 駕照過期怎麼換新, where do I renew an expired driving licence, 駕照幾年要換一次, 駕照到期要換嗎,
+    駕照上的有效日期到了要換嗎
 
 - id: senior-licence
   screens: [Offices, Member]
@@ -37,8 +39,8 @@
       3 years, with the check, the course and a cognitive test. An offence that causes a crash after 75 adds driving
       school training.
   examples: |
-    阿公75歲駕照要換嗎, 老人換照體檢, senior licence renewal, 高齡換照的認知功能測驗, 滿 75 歲換駕照要做什麼檢查,
-    高齡駕駛換照體檢去哪裡做
+    阿公75歲駕照要換嗎, 老人換照體檢, senior licence renewal, 滿 75 歲換駕照要做什麼檢查, 高齡駕駛換照體檢去哪裡做,
+    幾歲以上要換駕照, 收到高齡換照通知, do drivers over 75 have to renew their licence
 
 - id: change-name
   screens: [Offices]
@@ -62,7 +64,7 @@
     zh: 帶身分證件和有效的駕照到監理站申請，照片和規費請先向該站確認。持互惠國的國際駕照來台，停留超過 30 天要到監理站簽證。
     en: Apply at a vehicle office with your ID and a valid licence, and ask it about photos and the fee. A permit from a
       reciprocal country works in Taiwan for 30 days, then needs an office's endorsement.
-  examples: 國際駕照, 辦國際駕照要帶什麼, 國際駕照去哪裡辦
+  examples: 國際駕照, 辦國際駕照要帶什麼, 國際駕照去哪裡辦, 國際駕照可以代辦嗎, 國際駕照過期怎麼換
 
 - id: convert-foreign-licence
   screens: [Offices]
@@ -76,7 +78,8 @@
       country does the same. You need a medical check, and the licence must be authenticated. Ask a vehicle office about
       yours.
   examples: |
-    國外駕照換照, convert my overseas licence to a Taiwanese licence, how do I swap my US licence for a Taiwanese one
+    國外駕照換照, convert my overseas licence to a Taiwanese licence, how do I swap my US licence for a Taiwanese one,
+    which countries have licence reciprocity with Taiwan
 
 - id: licence-not-carried
   source: { penaltyAct: [14, 25] }
@@ -103,7 +106,8 @@
       licences are light, ordinary or large. A higher class generally covers lower ones. A small-vehicle licence covers
       up to 9 seats and light trucks, but no scooter over 50 cc.
   examples: |
-    小客車駕照可以開貨車嗎, 普通駕照可以開幾人座, 駕照分級, can I drive a van on a car licence, 汽車駕照可以開什麼車
+    小客車駕照可以開貨車嗎, 普通駕照可以開幾人座, 駕照分級, can I drive a van on a car licence, 汽車駕照可以開什麼車,
+    大貨車駕照可以開小客車嗎
 
 - id: motorcycle-classes
   source: { safetyRules: [3] }
@@ -116,7 +120,7 @@
       Electric motorcycles are classed by power, and need a licence and plate too.
   examples: |
     白牌黃牌紅牌的差別, 125 機車要什麼駕照, 普通重型駕照可以騎幾 cc, which licence do I need for a 125cc scooter,
-    電動機車為什麼掛白牌, 輕型和普通重型機車的差別
+    電動機車為什麼掛白牌, 輕型和普通重型機車的差別, do I need a licence for 50cc, 騎 50cc 要駕照嗎
 
 - id: large-motorcycle-licence
   screens: [Offices]
@@ -176,7 +180,7 @@
     zh: 用自排車考的駕照會註記持照條件，只能開自排；手排駕照兩種都能開。違反持照條件罰 NT$6,000 到 12,000，車輛當場移置。
     en: A licence gained in an automatic is limited to automatics, while a manual one covers both. Breaking a licence
       condition costs NT$6,000 to 12,000, and the vehicle is impounded.
-  examples: 考手排和自排駕照的差別, 違反持照條件, 自排駕照想改考手排
+  examples: 考手排和自排駕照的差別, 違反持照條件, 自排駕照想改考手排, 駕照要考手排還是自排
 
 - id: electric-two-wheelers
   source: { penaltyAct: [69, 69-1, 72-2, 73], safetyRules: [3] }
@@ -190,7 +194,8 @@
       needs neither.
   examples: |
     電動機車要駕照嗎, 微型電動二輪車要駕照嗎, 電動自行車幾歲可以騎, 微電車要戴安全帽嗎, 電動輔助自行車要掛牌嗎,
-    do I need a licence for an e-bike, do electric scooters need a licence, 電動自行車要掛牌和保險嗎
+    do I need a licence for an e-bike, do electric scooters need a licence, 電動自行車要掛牌和保險嗎,
+    沒駕照可以騎電動車嗎, 外勞騎的電動車要駕照嗎
 
 - id: bicycle-helmet
   source: { penaltyAct: [73] }
@@ -265,7 +270,8 @@
       office.
   examples: |
     國際駕照簽證, 外國觀光客可以騎機車嗎, can I drive in Taiwan on an IDP, can a tourist ride a scooter,
-    can I drive with my foreign licence, 持國際駕照在國內開車
+    can I drive with my foreign licence, 持國際駕照在國內開車, can I ride a scooter on my foreign licence,
+    can tourists rent a scooter without a local licence
 
 - id: licence-address
   screens: [Addresses, Offices]
@@ -277,7 +283,7 @@
     zh: 住址依法變更後，要帶身分證件向監理站辦理駕照和車籍的變更登記；駕照沒辦可以罰 NT$300 到 600。只想改收信的地方，會員可以在「通訊地址」設定。
     en: After a legal change of address, take your ID to a vehicle office to update your licence and vehicles. Not
       updating the licence can cost NT$300 to 600. To change only where mail goes, members use Addresses.
-  examples: 車籍地址變更, 行照地址變更
+  examples: 車籍地址變更, 行照地址變更, 駕照上的地址怎麼變更, change the address printed on my licence or registration
 
 - id: military-licence
   screens: [Offices]
@@ -302,14 +308,3 @@
     en: It must be a 1-inch colour photo from the last 2 years, on a plain background, with no hat or retouching. To
       change it, take your ID, licence and a new photo to a vehicle office.
   examples: 駕照大頭照的規定
-
-- id: drunk-not-driving
-  source: { penaltyAct: [35] }
-  question:
-    zh: 喝了酒坐在車上或牽車，算酒駕嗎？
-    en: Is it drink-driving to sit in a parked car or push a scooter?
-  answer:
-    zh: 處罰的是酒後「駕駛」。有沒有駕駛由警察和法院依個案認定，只要操控車輛移動，即使距離很短或開著輔助駕駛，都可能成立。喝了酒請不要發動或移動車輛。
-    en: The offence is driving. The police and courts judge each case, and moving the vehicle under your control can
-      count, even briefly or with driver assistance on. After drinking, don't start or move it.
-  examples: 酒後在車上睡覺, 酒後移車算酒駕嗎, 喝酒開自動駕駛, 車沒發動算酒駕嗎

@@ -60,9 +60,9 @@
     en: Sign in as a member, open "Addresses" on Home, fill in "Residence" and tap "Save addresses". Notices then go
       there. It doesn't change your household registration.
   examples: |
-    地址, 變更住址, 設定住居所, 查我的地址, 駕照地址變更, 地址填錯了, update my mailing address,
-    set my residence address, change the address for my car, 我搬到台中了, 戶籍地址和住的地方不同,
-    監理站登記的地址怎麼改, 新增住居所地址, 改地址, 我要改通訊地址, change my address
+    地址, 變更住址, 設定住居所, 查我的地址, 地址填錯了, update my mailing address, set my residence address,
+    change the address for my car, 我搬到台中了, 戶籍地址和住的地方不同, 監理站登記的地址怎麼改, 新增住居所地址, 改地址,
+    我要改通訊地址, change my address
 
 - id: redirect-mail
   screens: [Addresses]
@@ -106,7 +106,8 @@
   examples: |
     寄存送達, 掛號沒人收, 都收不到監理站的信, 罰單寄到舊家沒收到, I missed a registered letter,
     never got the letter in the mail, 為什麼我都沒收到罰單, 罰單寄存在郵局領到時已經過期, 沒收到通知單卻被加罰,
-    罰單寄存送達是什麼意思, 罰單寄到戶籍地沒人收
+    罰單寄存送達是什麼意思, 罰單寄到戶籍地沒人收, 罰單寄到戶籍地但我沒住那裡, 沒收到通知單卻被加重罰鍰,
+    查到有違規但沒收到紅單, 罰單招領逾期被退回
 
 - id: postcode
   screens: [Addresses]

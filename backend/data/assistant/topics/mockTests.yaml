@@ -37,7 +37,7 @@
       test has moved to 50 questions, and you can choose that length too.
   examples: |
     模擬考限時幾分鐘, 筆試題數, 模擬考時間到會怎樣, 模擬考可以暫停嗎, number of questions in the theory test,
-    mock test time limit
+    mock test time limit, 機車筆試有幾題
 
 - id: mock-test-language
   screens: [MockTest]

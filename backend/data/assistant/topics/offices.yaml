@@ -46,7 +46,8 @@
     en: Hours vary by office. Open the one that you want in Offices, and call ahead for weekends, holidays or lunchtime.
   examples: |
     營業時間, 監理所假日有上班嗎, 監理站中午休息嗎, 高雄監理站開到幾點, is the DMV open on weekends,
-    what time does the Taipei office close, 中午有上班嗎, are you open on holidays, 裁決所的上班時間, 監理站幾點關門
+    what time does the Taipei office close, 中午有上班嗎, are you open on holidays, 裁決所的上班時間, 監理站幾點關門,
+    裁決所中午或假日有服務嗎, 裁決處的服務時間
 
 - id: contact-person
   screens: [Offices]

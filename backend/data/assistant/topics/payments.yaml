@@ -9,7 +9,7 @@
     en: Once you sign in, Home shows the total of your tickets and fuel fees, and you can pay it all at once.
   examples: |
     我有沒有欠費, 我還有什麼沒繳, 待繳總額, do I owe anything, my outstanding balance, how much do I owe,
-    what do I need to pay, 我要繳多少錢, 我欠多少錢, 有什麼要繳的
+    what do I need to pay, 我要繳多少錢, 我欠多少錢, 有什麼要繳的, 我還有多少沒繳
 
 - id: pay-ticket
   screens: [Tickets, Checkout]
@@ -22,10 +22,10 @@
       can also take the notice to a convenience store, post office or vehicle office.
   examples: |
     我要繳罰單, 紅單可以線上繳嗎, 罰款去哪裡繳, 怎麼繳費, 繳超速罰單, 違停罰單要怎麼付, 闖紅燈被開單要去哪繳,
-    pay my fine online, where do I pay a parking ticket, pay a speeding ticket in the app, 被警察開單了怎麼辦,
-    被拍到的罰單去哪繳, 交通罰鍰的繳納方式, 測速照相的罰單要去哪裡繳, pay my ticket, 交通違規罰鍰有哪些繳納管道,
-    機車罰單怎麼繳, 繳罰單, 我的罰單怎麼繳, 我要繳費, how do I pay, pay a fine, 可以用 app 繳罰單嗎,
-    can I pay in the app, 罰鍰可以到哪些地方繳
+    pay my fine online, where do I pay a parking ticket, pay a speeding ticket in the app, 被拍到的罰單去哪繳,
+    交通罰鍰的繳納方式, 測速照相的罰單要去哪裡繳, pay my ticket, 交通違規罰鍰有哪些繳納管道, 機車罰單怎麼繳, 繳罰單,
+    我的罰單怎麼繳, 我要繳費, how do I pay, pay a fine, 可以用 app 繳罰單嗎, can I pay in the app, 罰鍰可以到哪些地方繳,
+    I want to pay a fine, I cannot read Chinese how do I pay my ticket, 交通違規罰鍰應如何繳納, 收到紅單要去哪裡繳錢
 
 - id: pay-together
   screens: [Tickets, Checkout]
@@ -49,7 +49,7 @@
       number. You can also take the notice to a convenience store, post office or vehicle office.
   examples: |
     罰單可以刷卡嗎, 線上付款安全嗎, can I pay a fine by credit card, do you take Apple Pay,
-    罰單可以用信用卡或行動支付繳嗎, 可以刷卡嗎, can I pay by card
+    罰單可以用信用卡或行動支付繳嗎, 可以刷卡嗎, can I pay by card, 違規罰款有哪幾種繳法
 
 - id: payment-processing
   screens: [Tickets]
@@ -91,7 +91,7 @@
     便利商店繳費多久入帳, 罰單繳了還在, 在郵局付過紅單還是查得到, 繳完多久銷案,
     paid my fine at FamilyMart but it still shows, how long does a convenience store payment take,
     ticket still there after paying, 線上繳完狀態沒變, status is still unpaid after I paid, 紅單繳了多久才會消失,
-    罰單繳過了又收到催繳, 怎麼確認罰單已經銷案, 已經繳納罰鍰為何還查得到違規紀錄
+    罰單繳過了又收到催繳, 已經繳納罰鍰為何還查得到違規紀錄
 
 - id: payment-refund
   screens: [Tickets]
@@ -105,7 +105,8 @@
       call 0800-231-035.
   examples: |
     罰單多繳了, 被扣款兩次, 紅單撤銷後怎麼退錢, 退款, charged twice for a fine, refund for a ticket, 申請退還溢繳的罰鍰,
-    退款要準備什麼, 繳錯罰單可以退嗎, 怎麼查罰單有沒有重複繳, 退款多久會下來
+    退款要準備什麼, 繳錯罰單可以退嗎, 怎麼查罰單有沒有重複繳, 退款多久會下來, 罰單重複繳納怎麼退費, 罰鍰退款多久會下來,
+    申訴成功已繳的罰鍰怎麼退, 怎麼知道罰單有沒有繳兩次, 可以請人代辦罰鍰退款嗎
 
 - id: payment-receipt
   screens: [Tickets, Statement]
@@ -119,7 +120,7 @@
   examples: |
     罰單收據, 需要繳費證明報帳, 列印收據, 收據號碼, download the receipt for a fine that I paid, proof of payment,
     我的收據在哪裡, find my receipts, evidence of payment, prove that I paid, 罰單繳款收據遺失可以補發嗎,
-    申請罰鍰繳納證明, 我要收據, I need a receipt
+    申請罰鍰繳納證明, 我要收據, I need a receipt, 申請交通罰鍰的繳納證明, 網路繳罰單會有收據嗎
 
 - id: ticket-history
   screens: [Tickets]
@@ -129,7 +130,9 @@
   answer:
     zh: 在「罰單」切到「繳納紀錄」，就有每張已繳罰單的日期和金額，點開可以看收據號碼。
     en: Switch to "History" in Tickets for each paid ticket's date and amount. Open one for its receipt number.
-  examples: 繳費紀錄, 查罰單繳納紀錄, 去年繳了多少罰單, payment history, see my past fines, 怎麼查罰單繳了沒
+  examples: |
+    繳費紀錄, 查罰單繳納紀錄, 去年繳了多少罰單, payment history, see my past fines, 怎麼查罰單繳了沒,
+    如何確認罰單已經銷案
 
 - id: store-payment
   screens: [Tickets, FuelFees]
@@ -145,7 +148,7 @@
       the bill isn't overdue. Afterwards tap "I have paid", so that you don't pay twice.
   examples: |
     可以去超商繳罰單嗎, 燃料稅可以在超商繳嗎, 繳費條碼在哪裡, 為什麼沒有條碼, can I pay tickets at 7-Eleven,
-    show the barcode, 超商繳費, pay at a store
+    show the barcode, 超商繳費, pay at a store, 罰單可以在便利商店繳嗎
 
 - id: payment-statement
   screens: [Statement]

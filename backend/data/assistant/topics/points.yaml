@@ -10,7 +10,7 @@
   examples: |
     記點, 查記點, 我有沒有被記點, 我的駕照被扣幾分, 點數在哪裡看, 記點紀錄, 我的點數還剩多少, check my demerit points,
     points on my licence, points balance, 闖紅燈後我的點數有多少, 我的機車駕照被記幾點, 我的點數, 查我的記點, my points,
-    my points total
+    my points total, 怎麼查詢違規記點
 
 - id: points-threshold
   screens: [Points]
@@ -25,7 +25,8 @@
       it. Luban warns you from 6 points.
   examples: |
     違規點數上限, 記點累積太多會怎樣, 幾點會被吊照, 我是不是快被吊扣了, 點數出現警告, what happens at 12 points,
-    am I close to losing my licence, points limit, why is there a points warning, 違規記點制度
+    am I close to losing my licence, points limit, why is there a points warning, 違規記點制度,
+    違規記點的規定和計算方式
 
 - id: points-expiry
   screens: [Points]
@@ -87,4 +88,4 @@
     en: Only tickets issued on the spot can carry points, 1 to 3 each. Tickets from cameras or public reports carry none.
   examples: |
     被拍超速會記點嗎, 違停會扣點嗎, 為什麼被記點, do speed camera tickets add points, 被檢舉會記點嗎,
-    違規記點的項目有哪些
+    違規記點的項目有哪些, 照相的罰單會記點嗎

@@ -13,7 +13,8 @@
     en: Tap the vehicle in Me to see what is left to pay.
   examples: |
     過戶, 買二手車過戶手續, 車子過戶給家人, 機車怎麼過戶, I am selling my scooter, transfer my car to my son,
-    把機車送給家人, bought a used car and need to change ownership
+    把機車送給家人, bought a used car and need to change ownership, 辦理車輛過戶登記的流程, 私下買賣二手機車要注意什麼,
+    可以在外縣市的監理站過戶嗎, how to apply for a vehicle ownership transfer
 
 - id: lost-registration
   screens: [Offices]
@@ -25,7 +26,9 @@
     zh: 由車主帶身分證件到監理站申請補發。一般自用汽車和機車的行照不必定期換發，過了上面的日期仍然有效。
     en: The owner applies at a vehicle office with their ID. Ordinary private cars and motorcycles no longer renew the
       card, so it stays valid past its printed date.
-  examples: 行照, 補發機車行照, 行照過期要換嗎, renew my vehicle registration, 行照過期會被罰嗎
+  examples: |
+    行照, 補發機車行照, 行照過期要換嗎, renew my vehicle registration, 行照過期會被罰嗎, 行照破損怎麼換發,
+    補發行照要帶什麼
 
 - id: lost-plate
   screens: [Offices]
@@ -39,7 +42,7 @@
       plate, go straight to the office.
   examples: |
     大牌不見, 車牌損壞換新, replace a damaged licence plate, 車牌撞凹了, 車牌褪色掉漆, 車牌被撞掉了, 車牌被人拔走,
-    車禍車牌損壞, 車牌不見要報警嗎, 車牌遺失補發
+    車禍車牌損壞, 車牌不見要報警嗎, 車牌遺失補發, 車牌遺失一面要重新領牌嗎, 車牌掉了還可以上路嗎, 撿到車牌怎麼辦
 
 - id: stolen-vehicle
   screens: [Offices]
@@ -51,7 +54,9 @@
     zh: 先報警取得失竊證明，再到監理站註銷牌照。公路養管費只算到失竊前一天。
     en: Report it to the police for a theft certificate, then cancel the plates at a vehicle office. The fuel fee stops
       the day before the theft.
-  examples: 機車失竊, someone stole my scooter, 機車被偷要怎麼報案, 汽機車失竊要辦哪些手續
+  examples: |
+    機車失竊, someone stole my scooter, 機車被偷要怎麼報案, 汽機車失竊要辦哪些手續, 汽車被偷要註銷牌照嗎,
+    機車不見了怎麼辦
 
 - id: scrap-vehicle
   screens: [Offices]
@@ -64,9 +69,9 @@
     en: Fill in the form at a vehicle office, hand in the plates and pay any arrears. It can't be registered again.
       Overpaid fuel fee is refunded by the day.
   examples: |
-    機車報廢要帶什麼, 舊車不要了想回收, get rid of my old scooter, deregister a car, 車壞了不能開要辦什麼手續,
-    汽車報廢流程, 機車報廢可以請車行代辦嗎, 機車想報廢, 廢棄不用的車要怎麼回收報廢, 報廢要繳回車牌嗎,
-    how do I scrap my scooter
+    機車報廢要帶什麼, get rid of my old scooter, deregister a car, 車壞了不能開要辦什麼手續, 汽車報廢流程,
+    機車報廢可以請車行代辦嗎, 機車想報廢, 廢棄不用的車要怎麼回收報廢, 報廢要繳回車牌嗎, how do I scrap my scooter,
+    車輛報廢登記的應備證件, 有罰單沒繳可以報廢嗎, 車主不在可以代辦報廢嗎
 
 - id: lay-up-vehicle
   screens: [Offices]
@@ -91,7 +96,8 @@
     zh: 繼承人要在 1 年內到監理站辦理異動登記，否則牌照會被註銷。來不及時，可在期限前書面申請延長 6 個月。
     en: The heir must register the change at a vehicle office within a year, or the plates are cancelled. You can ask in
       writing, before then, for 6 more months.
-  examples: 爸爸往生車子要過戶, 繼承機車, my father died and left a car, 車主死亡車輛如何辦理繼承過戶
+  examples: |
+    爸爸往生車子要過戶, 繼承機車, my father died and left a car, 車主死亡車輛如何辦理繼承過戶, 家人過世後的車要怎麼報廢
 
 - id: modify-vehicle
   screens: [Offices]
@@ -104,7 +110,10 @@
     en: A change of colour, engine, body, seats or headlights must pass an inspection and be registered at a vehicle
       office, with the vehicle's papers. A new engine must be of the same type and fuel. Adding a turbo or tinting the
       lights isn't allowed.
-  examples: 變更車身顏色, 機車改裝, I repainted my car, 可以更換引擎嗎, 哪些改裝是合法的, 改 led 大燈
+  examples: |
+    變更車身顏色, 機車改裝, I repainted my car, 可以更換引擎嗎, 哪些改裝是合法的, 改 led 大燈,
+    車身貼膜或彩繪要變更登記嗎, 改輪框或避震器合法嗎, 大燈太亮的改裝違法嗎, 機車加裝後箱或貨架, 拆掉後座座椅,
+    廂型車改成露營車
 
 - id: new-plates
   screens: [Offices]
@@ -129,7 +138,9 @@
     zh: 選號和競標在監理服務網或監理站辦理，費用依號碼而定。已經有車牌的車要換號，得繳回舊牌再重新領牌。
     en: Numbers are chosen or auctioned on the vehicle-services website or at a vehicle office, at a price that depends
       on the number. To change one, you hand in the old plates and register again.
-  examples: 想換車牌, 車牌標售, personalised plate, 車牌號碼可以自己選嗎, 選車牌號碼要多少錢, 車牌怎麼選號
+  examples: |
+    想換車牌, 車牌標售, personalised plate, 車牌號碼可以自己選嗎, 選車牌號碼要多少錢, 車牌怎麼選號,
+    車牌號碼不吉利可以換嗎, 舊式車牌換新式車牌, 舊車的車牌號碼可以留給新車嗎
 
 - id: temporary-plates
   screens: [Offices]
@@ -141,7 +152,7 @@
     zh: 還沒領正式牌照的車，要開去驗車、試車或交車時，向監理站申請臨時牌照。多半以 5 天為限，期滿要繳回，也不能載客貨營業。
     en: A vehicle without plates needs them to go to an inspection, a test drive or a delivery. A vehicle office issues
       them, mostly for up to 5 days. Return them afterwards, and carry nothing for hire.
-  examples: 申請臨時牌照
+  examples: 申請臨時牌照, 臨時車牌可以上路嗎
 
 - id: transfer-documents
   screens: [Offices]
@@ -207,7 +218,7 @@
       environmental bureau has frozen it. Ask a vehicle office who did, and clear it with them first.
   examples: |
     車輛被禁動怎麼解除, 有罰單沒繳可以過戶嗎, 有貸款的車可以過戶嗎, can I sell a car with unpaid fines,
-    欠燃料費可以過戶嗎
+    欠燃料費可以過戶嗎, 罰單沒繳可以辦車輛異動嗎
 
 - id: scrapping-reward
   screens: [Offices]
@@ -220,7 +231,10 @@
     en: The Ministry of Environment and local environmental bureaus run recycling rewards and trade-in and electric
       scooter subsidies, so ask them for this year's terms. After a licensed recycler takes it, you must still hand in
       the plates at a vehicle office to stop the taxes.
-  examples: 機車報廢可以領多少錢, 汰舊換新補助, 淘汰二行程或老舊機車的補助, 買電動機車的補助怎麼申請, 廢車回收獎勵金
+  examples: |
+    機車報廢可以領多少錢, 汰舊換新補助, 淘汰二行程或老舊機車的補助, 買電動機車的補助怎麼申請, 廢車回收獎勵金,
+    補助款多久會撥下來, 電動自行車有補助嗎, 申請汰換老舊機車補助要什麼文件, 舊車換新車減徵貨物稅, 老舊柴油車汰換補助,
+    購買電動機車補助的資格和金額, 報廢機車的回收獎勵金怎麼申請
 
 - id: main-driver
   screens: [Offices]

@@ -34,7 +34,7 @@
       inspection, and the evening before an appointment.
   examples: |
     有新罰單會通知嗎, 驗車前可以提醒我嗎, notify me when I get a ticket, 到期前會提醒我嗎, 申請違規的簡訊通知,
-    will I be reminded before a deadline, 怎麼設定到期提醒
+    will I be reminded before a deadline, 怎麼設定到期提醒, 有違規時可以用簡訊或電子郵件通知我嗎
 
 - id: missing-notifications
   screens: [Settings, Messages]

@@ -10,7 +10,8 @@
       for you, and ask the office before posting it. Keep the execution slip for when you collect.
   examples: |
     吊扣駕照要去哪裡辦, 吊扣駕照要本人親自送去嗎, 吊扣的駕照可以郵寄嗎, 扣牌要把車牌交到哪裡, 如何辦理吊扣駕照或牌照,
-    辦理吊扣要帶哪些證件, 吊扣駕照可以請人代辦嗎, where do I hand in my licence
+    辦理吊扣要帶哪些證件, 吊扣駕照可以請人代辦嗎, where do I hand in my licence, 駕照遺失了怎麼辦理吊扣, 吊扣牌照的手續,
+    吊扣可以請人代辦嗎, 吊銷駕照要去哪裡繳回
 
 - id: collect-licence
   screens: [Offices]
@@ -25,7 +26,7 @@
       fines paid.
   examples: |
     領回被吊扣的駕照要帶什麼, 吊扣執行單不見了, 扣牌期滿領牌, collect my suspended licence, 吊扣期滿駕照怎麼領,
-    可以請人代領吊扣的駕照嗎
+    可以請人代領吊扣的駕照嗎, 吊扣期滿的駕照可以郵寄領回嗎
 
 - id: not-surrendering
   screens: [Offices]
@@ -61,8 +62,7 @@
       refusing a test or fleeing an injury. The ruling says which. You need the course and all fines paid, a driving
       school after a ban of 3 years or more, and alcohol education or treatment after drink-driving.
   examples: |
-    酒駕吊銷後怎麼重新考照, 終身吊銷還能考駕照嗎, 駕照被註銷怎麼恢復, 駕照吊銷後何時可以重新考領, 吊銷駕照後怎麼重考,
-    my licence was revoked
+    酒駕吊銷後怎麼重新考照, 駕照被註銷怎麼恢復, 駕照吊銷後何時可以重新考領, 吊銷駕照後怎麼重考, my licence was revoked
 
 - id: plates-after-cancellation
   screens: [Offices]
@@ -86,7 +86,9 @@
     zh: 代保管的物件會隨罰單送到應到案處所。帶罰單和身分證件去結案，依法可以發還的會當場發還，也可以委託別人領。這類罰單不能線上繳。
     en: They go with the ticket to the office named on it. Settle it there with the ticket and your ID, or send someone,
       and whatever may be returned is handed back. Such a ticket can't be paid online.
-  examples: 駕照被警察扣走, 代保管物件, 行照被警察收走, 被扣的牌照或駕照要去哪裡領
+  examples: |
+    駕照被警察扣走, 代保管物件, 行照被警察收走, 被扣的牌照或駕照要去哪裡領, 車牌被警察拆走怎麼拿回來,
+    逾期檢驗被扣的牌照怎麼領回
 
 - id: suspension-scope
   source: { penaltyAct: [68], penaltyStandards: [70] }
@@ -97,7 +99,8 @@
     zh: 記點造成的吊扣，汽車和機車分開執行。吊銷則及於你持有的各級駕照。實際範圍以裁決書為準，開車前請先向處罰機關確認。
     en: A suspension for points applies to the car or the motorcycle licence alone. A revocation takes every class that
       you hold. The ruling decides, so check with its office before you drive.
-  examples: 吊銷會連汽車機車駕照一起嗎, 酒駕吊銷的是汽車還是機車駕照, 騎機車違規會吊扣汽車駕照嗎
+  examples: |
+    吊銷會連汽車機車駕照一起嗎, 酒駕吊銷的是汽車還是機車駕照, 騎機車違規會吊扣汽車駕照嗎, 汽車駕照吊扣期間可以騎機車嗎
 
 - id: suspension-to-fine
   screens: [Offices]
@@ -146,7 +149,7 @@
     zh: 從把駕照或牌照繳送給處罰機關執行的那天起算，不是違規當天。起訖日期請看執行單，或向該機關查詢。
     en: It runs from the day that you hand the licence or plates to the office, not from the offence. The execution slip
       or that office has the dates.
-  examples: 吊扣駕照的起迄日怎麼計算, 還沒交駕照可以開車嗎
+  examples: 吊扣駕照的起迄日怎麼計算, 還沒交駕照可以開車嗎, 怎麼查駕照吊扣到哪一天
 
 - id: points-suspension
   screens: [Points, Offices]

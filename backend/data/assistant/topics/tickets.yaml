@@ -15,7 +15,8 @@
     do I have a speeding ticket, 有沒繳的單子嗎, 我有超速或闖紅燈的欠款嗎, 怎麼查詢交通違規紀錄, 可以上網查罰單嗎,
     我還欠多少罰單, 如何查詢車輛有無違規未繳, 哪裡可以查違規罰鍰, 我有罰單嗎, 我的罰單, 我有沒有罰單, 我有違規嗎,
     有罰單嗎, 我有幾張罰單, 查違規, 我的車有罰單嗎, 看我的罰單, 未繳罰單, 我被罰了嗎, my tickets, do I have any tickets,
-    unpaid fines, have I been fined, how many tickets do I have, 還有哪些罰單沒繳, 我有沒有違規
+    unpaid fines, have I been fined, how many tickets do I have, 還有哪些罰單沒繳, 我有沒有違規, 機車有罰單嗎,
+    如何查詢車輛有無交通違規
 
 - id: new-ticket-delay
   screens: [Tickets]
@@ -30,10 +31,11 @@
       doesn't mean that you weren't caught. Turn on "Remember this phone" in Settings to be notified.
   examples: |
     好像被拍了, 剛剛經過測速照相閃了一下, 昨天闖紅燈不知道有沒有被照到, 超速被拍多久會收到, 被警察開單了怎麼查不到,
-    罰單幾天會出現, 我是不是被檢舉了, I think a speed camera caught me, my ticket is not showing yet,
-    how long until a fine appears, can't find the ticket that I got, 超速要等多久才查得到,
-    how long is the wait for a ticket to arrive, 罰單多久會寄到, 罰單一直沒寄來, 看到閃光是不是超速被拍,
-    違規後多久會收到通知單, 騎車被測速閃到是超速嗎
+    罰單幾天會出現, I think a speed camera caught me, my ticket is not showing yet, how long until a fine appears,
+    can't find the ticket that I got, 超速要等多久才查得到, how long is the wait for a ticket to arrive, 罰單多久會寄到,
+    罰單一直沒寄來, 看到閃光是不是超速被拍, 違規後多久會收到通知單, 騎車被測速閃到是超速嗎,
+    被測速照相閃到一定會收到罰單嗎, 怎麼知道自己有沒有被拍, 被檢舉多久會收到罰單, 違規後幾天可以查到紀錄,
+    怎麼查我有沒有被檢舉
 
 - id: ticket-details
   screens: [Tickets]
@@ -47,7 +49,8 @@
   examples: |
     想看違規照片, 我是在哪裡被開單的, 為什麼被罰, 罰單單號, can I see the photo evidence of the violation,
     why was I fined, where did I get this ticket, 線上查違規的採證照片, see the photo of my speeding ticket,
-    查看罰單照片, show the ticket photo, 被檢舉可以看影片嗎
+    查看罰單照片, show the ticket photo, 被檢舉可以看影片嗎, 罰單的照片看不清楚可以調閱嗎, 申請看檢舉的影片,
+    採證照片遺失可以補發嗎
 
 - id: ticket-deadline
   screens: [Tickets]
@@ -62,7 +65,7 @@
       arrives with under 30 days left, or none, you have 30 days from being served.'
   examples: |
     罰單繳費期限, 紅單最晚什麼時候要繳, 我的罰單哪天到期, when is my fine due, ticket payment deadline,
-    應到案日期是什麼, 罰單寄到時已超過應到案日期
+    應到案日期是什麼, 罰單寄到時已超過應到案日期, 收到罰單後多久內要繳, how much time do I have to pay a fine
 
 - id: late-ticket
   screens: [Tickets]
@@ -82,7 +85,8 @@
     紅單過期還能繳嗎, 罰單忘記繳會加罰多少, 超過期限的罰單可以線上繳嗎, 罰單金額為什麼變貴,
     I missed the due date of my fine, can I still pay an overdue ticket, is there a late fee on fines, 超速罰單逾期,
     overdue parking ticket, 過了期限會多收錢嗎, will a late payment cost more, 過期的罰單要去哪裡繳, 罰單逾期會加重嗎,
-    逾期的罰單可以在超商繳嗎, 超過應到案日期要怎麼繳納, 逾期未繳的罰鍰怎麼計算, 罰單過期了怎麼辦, my ticket is overdue
+    超過應到案日期要怎麼繳納, 逾期未繳的罰鍰怎麼計算, 罰單過期了怎麼辦, my ticket is overdue,
+    超過應到案日期還沒繳怎麼辦, 交通罰鍰逾期加重的標準
 
 - id: ignored-ticket
   screens: [Tickets]
@@ -112,7 +116,9 @@
     罰單申訴, 我要申訴, 我明明沒有違規卻被開單, 被檢舉違停我不服, 申訴期限幾天, 不服舉發要怎麼陳述意見, 可以線上申訴嗎,
     超速罰單不合理, appeal a speeding fine, dispute a parking ticket, this ticket is a mistake,
     how long do I have to contest a fine, 闖紅燈的罰單有行車紀錄器可以申訴嗎, contest a red light fine,
-    對罰單內容有疑義, 收到罰單覺得不合理要怎麼申訴, 怎麼申訴, 罰單怎麼申訴, how do I appeal, 被檢舉可以申訴嗎
+    對罰單內容有疑義, 收到罰單覺得不合理要怎麼申訴, 怎麼申訴, 罰單怎麼申訴, how do I appeal, 被檢舉可以申訴嗎,
+    被開單覺得不合理怎麼申訴, 交通違規陳述的方式, 可以線上申訴罰單嗎, 警察亂開單怎麼辦, 對舉發有疑義要向誰提出,
+    違停罰單怎麼申訴, 超速罰單可以申訴嗎
 
 - id: name-real-driver
   screens: [Tickets, Offices]
@@ -129,7 +135,8 @@
     my friend borrowed my car and got a fine, my wife was driving when we got the speeding ticket,
     transfer the fine to someone, the speeding ticket is in my name but a relative drove, 歸責要準備哪些文件,
     把罰單移轉給駕駛人要帶什麼文件, 車借給朋友闖紅燈罰單可以轉給他嗎, 違規的不是車主要怎麼辦理歸責,
-    超過期限還可以歸責嗎, 機車借給同學被拍超速要怎麼歸責, 怎麼歸責, I wasn't driving
+    超過期限還可以歸責嗎, 機車借給同學被拍超速要怎麼歸責, 怎麼歸責, I wasn't driving, 公司車的違規怎麼轉給員工,
+    車借給朋友被開單要誰繳, 可以線上辦理歸責嗎, 超過期限還能辦歸責嗎, 申請歸責的期限
 
 - id: ticket-instalments
   screens: [Tickets, Offices]
@@ -144,7 +151,8 @@
       in instalments".
   examples: |
     罰款太多繳不起, 沒錢繳紅單, 分期付款, I can't afford this ticket, payment plan for fines, 申請分期要帶什麼,
-    最多可以分幾期, 酒駕罰單可以分期嗎, 罰鍰分期的條件, 無力一次繳清罰鍰怎麼辦, 怎麼申請分期, apply for instalments
+    最多可以分幾期, 酒駕罰單可以分期嗎, 罰鍰分期的條件, 無力一次繳清罰鍰怎麼辦, 怎麼申請分期, apply for instalments,
+    辦理罰鍰分期的資格和條件, 罰單分期可以請人代辦嗎, 分期每期最少要繳多少
 
 - id: lost-ticket
   screens: [Tickets]
@@ -160,8 +168,8 @@
     zh: 在路伴登入後，到「罰單」就能找到它並直接繳費。
     en: Or sign in here, find it in Tickets and pay there.
   examples: |
-    紅單不見了, 罰單遺失補單, misplaced my traffic ticket, 罰單條碼超商刷不過, 沒收到紅單要怎麼繳,
-    違規通知單遺失如何補發, 罰單不見了要怎麼繳款
+    紅單不見了, 罰單遺失補單, misplaced my traffic ticket, 沒收到紅單要怎麼繳, 違規通知單遺失如何補發,
+    罰單不見了要怎麼繳款, 沒收到罰單或罰單過期要怎麼繳
 
 - id: ticket-after-sale
   screens: [Tickets, Offices]
@@ -173,7 +181,9 @@
     zh: 請先看違規日期：過戶前的違規，仍會通知當時的車主。如果不是你開的，請在應到案日期前，帶證明向處罰機關申請歸責。
     en: "Check its date: an offence from before the transfer still goes to the owner at the time. If you weren't
       driving, name the driver to the office on the ticket, with proof, before its due date."
-  examples: 過戶後還被開單, 賣車前的紅單誰要繳, sold my scooter but still getting fines, 車子已經過戶還收到違規通知單
+  examples: |
+    過戶後還被開單, 賣車前的紅單誰要繳, sold my scooter but still getting fines, 車子已經過戶還收到違規通知單,
+    車已過戶為什麼收到停車費催繳
 
 - id: ticket-amount
   screens: [Tickets]
@@ -186,7 +196,9 @@
     zh: 法規訂的是範圍，實際金額依統一裁罰基準表，看違規項目、車種和是否逾期而定，期限內繳最低。路伴顯示監理機關的最新金額，逾期後可能比紙本高。
     en: The law sets a range, and a national table picks the amount by offence, vehicle and how late you pay. It is
       lowest on time. Luban shows the authority's latest amount, which can be higher than the paper's once it's overdue.
-  examples: 紅單金額和紙本不同, 罰鍰有範圍時實際罰多少, 裁罰基準表, how much is a traffic fine
+  examples: |
+    紅單金額和紙本不同, 罰鍰有範圍時實際罰多少, 裁罰基準表, how much is a traffic fine, 同樣的違規為什麼罰的金額不一樣,
+    罰單上沒寫金額要繳多少, 哪裡可以查各種違規的罰鍰標準
 
 - id: scam-message
   screens: [Tickets, TicketCheck]

@@ -72,7 +72,7 @@
       motorcycles. Ordinary scooters have no such inspection, but need a yearly emissions test from 5 years old.
   examples: |
     新車幾年要驗車, 機車要定檢嗎, 十年老車一年驗幾次, do scooters need an inspection, does a new car need inspecting,
-    幾年的車要驗車, 重機要驗車嗎
+    幾年的車要驗車, 重機要驗車嗎, 營業車或貨車多久驗一次, 汽車定期檢驗的規定
 
 - id: inspection-window
   screens: [Mileage, InspectionBooking]
@@ -156,14 +156,15 @@
 
 - id: fines-and-inspection
   screens: [Tickets, InspectionBooking]
-  source: { penaltyAct: [9-1, 17] }
+  source: { penaltyAct: [9-1, 17], insuranceAct: [51] }
   question:
     zh: 有罰單沒繳，還能驗車嗎？
     en: Can I get an inspection with unpaid fines?
   answer:
-    zh: 法規要求先繳清罰鍰的是過戶、停駛、復駛、繳銷和換發牌照或駕照，定期檢驗不在其中。請按時驗車，以免另外被罰；有疑問可以先問檢驗站。
+    zh: 法規要求先繳清罰鍰的是過戶、停駛、復駛、繳銷和換發牌照或駕照，定期檢驗不在其中。請按時驗車，以免另外被罰；有疑問可以先問檢驗站。但強制險的罰鍰沒繳，就不受理驗車。
     en: The law requires fines to be paid before a transfer, a lay-up, or cancelling or renewing plates or a licence. A
-      periodic inspection isn't on that list. Go on time to avoid another fine, and ask the station if in doubt.
+      periodic inspection isn't on that list. Go on time to avoid another fine, and ask the station if in doubt. An
+      unpaid compulsory insurance fine does block it.
   examples: 驗車前要先繳清罰單嗎, do I have to pay my tickets before the inspection, 欠罰單可以驗車嗎
 
 - id: inspection-items

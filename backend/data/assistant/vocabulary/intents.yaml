@@ -8,8 +8,8 @@ unpaid: |
   outstanding, owe, owed, owing, havent paid, not paid, arrears, balance
 method: |
   方式, 方法, 管道, 信用卡, 刷卡, 轉帳, 金融卡, 行動支付, 現金, 銀行轉帳, 銀行帳戶, 街口, 台灣pay, 轉帳扣款, 語音,
-  金融機構, 悠遊付, method, ways, card, credit card, debit card, apple pay, line pay, google pay, bank transfer, cash,
-  atm, visa card, bank account, bank card
+  金融機構, 悠遊付, 支票, 匯票, 劃撥, 郵政劃撥, 電子支付, 電話語音, method, ways, card, credit card, debit card,
+  apple pay, line pay, google pay, bank transfer, cash, atm, visa card, bank account, bank card, giro
 charged: |
   扣款, 扣錢, 扣了錢, 錢扣了, 被扣款, 刷了, 刷過, 被扣錢, 已扣, 請款, 銀行扣款, 銀行已經扣款, 銀行顯示, 銀行通知,
   charged, debited, deducted, money was taken, took my money, money left, went through on, bank shows, bank says,
@@ -81,13 +81,13 @@ change: |
   改天, 改日期, 改時間, 往前, 往後, 改為, 換到, 切換成, 切成, 轉成, 設成, 調成, change, update, switch, edit, move,
   postpone, reschedule, rebook, push back, put off, shift, amend, swap, push it, pushed back
 absent: |
-  沒去, 沒到, 缺席, 遲到, 未到, 睡過頭, 無法參加, 不能參加, 無法如期, 沒參加, 未參加, 請假, no show, didnt show,
-  didnt go, dont show up, absent
+  沒去, 沒到, 缺席, 遲到, 未到, 睡過頭, 無法參加, 不能參加, 無法如期, 沒參加, 未參加, 請假, 無法到場, 不克, 不去,
+  no show, didnt show, didnt go, dont show up, absent
 second: 第二個, 兩個, 再約, 兩場, 另一個, 兩筆, 第二筆, second, two, another, more than one
 bring: |
   帶, 攜帶, 證件, 文件, 應備, 準備什麼, 準備哪些, 帶啥, 帶些什麼, 帶什麼, 應備文件, 證明文件, 攜帶什麼, 帶哪些, 要準備,
-  需準備, 應準備, 檢附, 檢具, 應附, 備妥, 須備, bring, documents, papers, paperwork, take with, what to prepare,
-  what do i need for, need to take, take to, take along
+  需準備, 應準備, 檢附, 檢具, 應附, 備妥, 須備, 應備證件, 哪些資料, 什麼資料, bring, documents, papers, paperwork,
+  take with, what to prepare, what do i need for, need to take, take to, take along, required documents
 fail: |
   沒過, 不過關, 不及格, 不合格, 沒通過, 未通過, 考不過, 驗不過, 沒考過, 失敗, 重考, 補考, 再考, 覆驗, 複驗, 過不了,
   沒有過, fail, failure, didnt pass, retake, resit, declined, flunk, unsuccessful
@@ -103,7 +103,7 @@ offline: |
   離線, 沒網路, 沒有網路, 斷網, 沒訊號, 沒有wifi, 不用網路, 沒連網, 不連網, 飛航模式, offline, no internet,
   without internet, no signal, no connection, without wifi, no network, no wifi, without a connection, without data
 age: |
-  幾歲, 年齡, 年紀, 資格, 條件, 成年, 滿18, 滿十八, 滿20, 具備, 18歲, 十八歲, how old, age, years old, eligible,
+  幾歲, 年齡, 年紀, 資格, 條件, 成年, 滿18, 滿十八, 滿20, 具備, 18歲, 十八歲, 要件, how old, age, years old, eligible,
   eligibility, requirements, qualify, turn 18
 elderly: 高齡, 老人, 長者, 年長, 長輩, 銀髮, 70歲, 75歲, 七十歲, 七十五歲, 認知, elderly, senior, older, cognitive
 lost: |
@@ -112,11 +112,11 @@ lost: |
   被撞掉, lost, lose, missing, misplaced, replace, replacement, reissue, damaged, cant find my, gone missing, torn,
   worn, faded
 stolen: 被偷, 失竊, 遭竊, 偷走, 被竊, 被扒, 拔走, 被拔, 被幹走, stolen, stole, theft, pickpocket
-renew: 換發, 換照, 換新, 續期, 延長, 展延, renew, renewal, extend
+renew: 換發, 換照, 換新, 續期, 延長, 展延, 續保, renew, renewal, extend
 convert: 換領, 轉換, 免考, convert, exchange
 apply: |
-  申請, 申辦, 辦理, 申領, 流程, 取得, 步驟, 程序, 怎麼辦理, 索取, 申報, 核發, 補申請, apply, application, request,
-  obtain, procedure, steps
+  申請, 申辦, 辦理, 申領, 流程, 取得, 步驟, 程序, 怎麼辦理, 索取, 申報, 核發, 補申請, 申請書, 申請表, 聲請, 洽辦, apply,
+  application, request, obtain, procedure, steps
 transfer: transfer, reassign, hand over
 inherit: 過世, 往生, 去世, 死亡, 繼承, 身故, 已死亡, inherit, inheritance, died, passed away, deceased, death
 name: 姓名, 名字, 改名字, name, surname
@@ -131,7 +131,8 @@ post: |
 served: |
   送達, 沒收到, 收不到, 沒有收到, 未收到, 寄存, 被退回, 招領, 沒領, 沒人收, 沒來, 沒寄來, 還沒來, 還沒收到, 未收,
   沒收過, 未接獲, served, never received, never got, didnt receive, didnt get, not received, not receiving, not getting,
-  havent received, never arrived, uncollected, hasnt arrived, didnt arrive, never came
+  havent received, never arrived, uncollected, hasnt arrived, didnt arrive, never came, not receive, did not receive,
+  failed to receive, have not received
 workplace: |
   就業處所, 工作地, 上班的地方, 上班地點, 公司地址, 寄到公司, 寄公司, 辦公室, 工作, workplace, work address,
   office address, at work, to work, my office, employer, job
@@ -213,11 +214,12 @@ howLong: 多久, 幾天, 多長, 等多久, 幾個工作天, 幾日, 多少天, 
 howMany: 幾點, 多少, 幾, how many
 price: |
   多少錢, 費用, 金額, 價格, 收費, 罰多少, 要多少, 費率, 怎麼算, 錢, 計算, 如何算, 計徵, 學費, 報名費, 規費, 拖吊費,
-  移置費, 保管費, 罰多少錢, 稅額, 罰鍰金額, 公道價, 行情, 花多少, 多錢, 加徵, how much, cost, price, amount, fee, rate,
-  charge, money, calculated
+  移置費, 保管費, 罰多少錢, 稅額, 罰鍰金額, 公道價, 行情, 花多少, 多錢, 加徵, 收費標準, 計費, 計收, how much, cost,
+  price, amount, fee, rate, charge, money, calculated
 where: |
   哪裡, 在哪, 哪邊, 哪兒, 去哪, 哪, 哪個單位, 哪一單位, 什麼單位, 向何處, 至何處, 在何處, 到何處, 何處辦理, 到哪,
-  哪些地點, 哪些地方, where, wheres
+  哪些地點, 哪些地方, 何處, 何單位, 哪個機關, 何機關, 找誰, 向誰, 權責單位, 權管單位, 定檢站, 排氣檢驗站, 排氣檢測站,
+  where, wheres
 why: 為什麼, 怎麼會, 為啥, 為什麼不能, 為何不能, 為啥不能, 怎麼不能, 為什麼不行, 怎麼不見, why, how come
 cannot: |
   不能, 無法, 不行, 沒辦法, 不了, 不進去, 不進, 進不去, 查不到, 找不到, 看不到, 不到, 空白, 空的, 登不進去, 登不進,
@@ -228,24 +230,24 @@ number: 號碼, 編號, 字號, number
 enter: 輸入, 填, 填寫, 格式, 新增, 加到, 加進, 存到, 同步, enter, fill, format, input, add, save, sync
 download: 下載, 列印, 分享, 匯出, 印出, 印, 截圖, download, print, share, export, copy
 app: 路伴, 軟體, 程式, 介面, 畫面, 頁面, 首頁, app, luban, interface, screen, page, menu, home screen
-phone: 手機, phone, device, mobile
+phone: 手機, 智慧型手機, phone, device, mobile, smartphone
 notice: notice
 relative: |
   朋友, 家人, 別人, 爸爸, 媽媽, 爸, 媽, 父母, 爸媽, 父親, 母親, 哥哥, 弟弟, 姊姊, 姐姐, 妹妹, 哥, 弟, 姐, 姊, 妹, 老公,
   老婆, 先生, 太太, 兒子, 女兒, 同事, 同學, 室友, 男友, 女友, 男朋友, 女朋友, 阿公, 阿嬤, 爺爺, 奶奶, 親戚, 員工, 表弟,
   表哥, 表妹, 表姊, 叔叔, 舅舅, 阿姨, 鄰居, 老闆, 配偶, 家裡, 孫子, 外公, 外婆, 婆婆, 公公, 媳婦, 女婿, 他人, 親屬,
-  親人, friend, family, father, dad, mother, mum, mom, parents, brother, sister, husband, wife, partner, son, daughter,
-  colleague, roommate, boyfriend, girlfriend, grandpa, grandma, grandfather, grandmother, cousin, employee, someone,
-  someone else, uncle, aunt, nephew, niece, neighbour, neighbor, boss, spouse, mate, flatmate, coworker, relative,
-  grandparents
+  親人, 二親等, 子女, 家屬, 夫妻, friend, family, father, dad, mother, mum, mom, parents, brother, sister, husband,
+  wife, partner, son, daughter, colleague, roommate, boyfriend, girlfriend, grandpa, grandma, grandfather, grandmother,
+  cousin, employee, someone, someone else, uncle, aunt, nephew, niece, neighbour, neighbor, boss, spouse, mate,
+  flatmate, coworker, relative, grandparents
 booked: |
   約好, 約了, 已預約, 已報名, 報名成功, 預約成功, 約到, 我的預約, 我約的, 報名結果, booked, my booking, my bookings,
   my appointment, my appointments, my reservation, did i book, upcoming
 my: 我的, 我有, 我被, 我還, 我現在, 我目前, 自己的, 我有沒有, my, mine, do i have, have i, am i, did i, i have
 lookUp: |
   查, 查詢, 查看, 查到, 看, 看到, 看看, 找, 搜尋, 確認, 顯示, 列出, 打開我的, 帶我去, 瀏覽, 檢視, 核對, 查閱, 調閱,
-  查明, check, look up, lookup, look, see, view, show, find, search, list, display, read, appear, verify, confirm,
-  shown, seen, found, open my, open the, pull up, bring up, take me to
+  查明, 查得, 得知, check, look up, lookup, look, see, view, show, find, search, list, display, read, appear, verify,
+  confirm, shown, seen, found, open my, open the, pull up, bring up, take me to, inquire, inquiry
 complaint: 投訴, 客訴, 不滿, 不當, 態度, complain, complaint
 warningOnly: 勸導, 勸導單, 口頭警告, a warning
 tolerance: 寬限, 寬限值, 寬容值, 誤差, 寬限期, tolerance, leeway, grace
@@ -256,12 +258,13 @@ handingIn: 繳送, 繳回, 交出, 交回, 繳交駕照, hand in, surrender, giv
 notCarried: |
   沒帶, 未帶, 忘了帶, 忘記帶, 忘帶, 未攜帶, 沒有帶, 隨身, 放在家, at home, forgot to carry, forgot to bring,
   not carrying, with me, on me
-reward: 獎金, 獎勵, 獎勵金, 補助, 領錢, reward, bounty, subsidy
+reward: 獎金, 獎勵, 獎勵金, 補助, 領錢, 補助款, 補助金, 回收金, 檢舉獎金, reward, bounty, subsidy
 anonymous: 匿名, 實名, 具名, anonymous
-repeated: 連續, 連開, 再犯, 累犯, repeat, consecutive
-exemption: 免繳, 免徵, 減免, 免稅, 免費, 優惠, 免, exempt, exemption, concession
+repeated: |
+  連續, 連開, 再犯, 累犯, 一事不二罰, 一罪不二罰, 一罪兩罰, 兩張, 再被開單, 再開單, 重複開單, repeat, consecutive
+exemption: 免繳, 免徵, 減免, 免稅, 免費, 優惠, 免, 免費停車, 半價, 折扣, 打折, 優待, 減徵, exempt, exemption, concession
 demand: 催繳, 追繳, 催收, 催繳單, 追繳單, 補繳單, 工本費
-criteria: 標準, 基準, 酒測值, 酒精濃度, 數值, 超標, standard, criteria, level
+criteria: 標準, 基準, 酒測值, 酒精濃度, 數值, 超標, 排放標準, standard, criteria, level
 contents: |
   項目, 內容, 範圍, 考什麼, 考哪些, 驗什麼, 關卡, 哪關, 注意什麼, 注意啥, 注意事項, 注意哪些, 哪些事項, 考哪幾項,
   要注意, 該注意, include, consist, what is in, whats in, whats on
@@ -285,7 +288,7 @@ forged: 偽造, 變造, 假車牌, 假牌, forged, fake plates
 prohibited: 禁止, 不得, 不准, 不可, prohibited, banned, not allowed
 movingVehicle: 移車, 被移, 亂移, 移動, 挪車, 移開, 移出, 移到
 covering: 遮, 遮住, 遮蔽, 遮擋, 蓋住, covered
-levying: 開徵, 徵收, 課徵
+levying: 開徵, 徵收, 課徵, 課, 稽徵
 progress: 進度, 有結果, 回覆, 答覆, 回函
 registrationChange: 異動, 異動登記
 mounting: 懸掛, 掛
@@ -298,17 +301,79 @@ scene: 現場
 purpose: 用途, 用在, 用到哪, 用於, used for
 otherParty: 對方, 對造, 他造, 肇事者, other party, other driver
 legalEffect: 效力, 證據力, 拘束力, binding
-illness: 就醫, 送醫, 急診, 生病, 急病
+illness: 就醫, 送醫, 急診, 生病, 急病, 內急, 尿急, 肚子痛, 身體不適, 因病
 handover: 點交, 交車
 abroad: 國外, 出國, 海外, abroad, overseas
 registrationRecord: 車籍, 車籍地
 rain: 下雨, 雨天, 下雨天, 下大雨, rain
-animal: 狗, 貓, 寵物, 動物, 狗狗, 貓咪, 小狗, 小貓, 毛小孩, dog, cat, pet, animal
+animal: |
+  狗, 貓, 寵物, 動物, 狗狗, 貓咪, 小狗, 小貓, 毛小孩, 鹿, 鳥, 野生動物, 流浪狗, 野狗, 飼主, 遛狗, dog, cat, pet, animal
 headphones: 耳機, 聽歌, 聽音樂, headphones, earphones, earbuds
-footwear: 拖鞋, 夾腳拖, 高跟鞋, 赤腳, flip flops, slippers, barefoot
+footwear: 拖鞋, 夾腳拖, 高跟鞋, 赤腳, 不穿鞋, 沒穿鞋, flip flops, slippers, barefoot
 parkland: 公園, 河濱, 河濱公園, 堤外, riverside
-privateLand: 私人土地, 私有地, 私有土地, 私地, 私人車位, 社區, private land, private property
+privateLand: |
+  私人土地, 私有地, 私有土地, 私地, 私人車位, 社區, 法定空地, 退縮地, 校園, 私設巷道, 既成道路, 防火巷, 公寓,
+  private land, private property
 metres: 公尺, metres, meters
 engine: 引擎, engine
 rental: 租車, 租賃, 租賃車, 承租人, 租來, 共享, irent, wemo, goshare, rental, rented
 numberChoice: 選號, 選牌, 標牌
+directDebit: |
+  約定轉帳, 自動扣款, 自動扣繳, 自動轉帳, 轉帳納稅, 代扣, 扣繳, 轉帳代繳, 委託轉帳, 長期約定, direct debit,
+  automatic deduction, automatic payment, auto pay
+postOffice: 郵局, 郵局繳, 在郵局, 郵政劃撥, 劃撥, 匯票, post office, at the post office, at a post office, giro
+kiosk: 多媒體機, 機台, 事務機, ibon, famiport, kiosk
+serviceFee: 手續費, service fee, handling fee, service charge
+handlingCost: 工本費
+surcharge: 滯納金, 滯納, 滯納期
+installing: 增設, 設立, 裝設, 加設, 新設, 規劃, 申請設置, install
+erasing: 塗銷, 塗掉, 磨除, 廢止
+unclear: 不清楚, 斑駁, 脫落, 不明確, 看不清楚, 模糊不清, unclear
+receivedByOthers: 代收, 管理員, 警衛, doorman
+otherCity: 外縣市, 其他縣市, 跨縣市, 跨區, 他縣市, 別的縣市, 異地, another city
+resuming: 恢復, 回復, 解除
+movingOut: 遷出, 遷移, 遷戶籍, 遷入, 分戶
+outlyingIsland: 離島, outlying island
+disaster: 泡水, 泡水車, 淹水, 災害, 水災, flood
+scratch: 被刮, 刮傷, 刮到, 刮花, 拖壞, 車損, scratched
+correction: 更正, correction
+criminalRecord: 前科, 案底, 良民證, criminal record, conviction
+mediation: 和解, 調解, 和解書, 調解委員會, 私了, 私下和解, mediation, settlement
+damageItems: 精神賠償, 慰撫金, 精神損失, 醫藥費, 醫療費, 修車費, 修理費, 折舊, 工作損失, pain and suffering
+appraisalOpinion: 意見書, 鑑定意見書, 鑑定報告
+attending: 出席, 列席, 到場, 出庭, 開庭, 鑑定會議, 陪同, 趕到, 趕回
+policeStatement: 筆錄, 做筆錄, 談話紀錄, police statement
+witness: 證人, 目擊, 目擊者, 目睹, witness
+phasingOut: 淘汰, 汰舊, 汰換, 汰舊換新, 老舊
+confiscation: 沒入, 沒收, 充公, confiscated
+auction: 拍賣, 法拍, 法拍車, 標售, auction
+lifetime: 終身, 終生, 永久, lifetime, for life
+travelBan: 限制出境, 境管, 管收, 出境, leaving taiwan, leave taiwan
+publicNotice: 公示送達, public notice
+statute: 條文, 法條, 處罰條例, 道路交通管理處罰條例, 道交條例, 新制, 新法, traffic law
+vehicleLoan: 車貸, 貸款, 動保, 動產擔保, vehicle loan, lien
+welfareBody: 社福, 社會福利, 社福團體, 社福機構, 社會福利團體, 長照
+signalTiming: 秒數, 時制, 時相, 倒數
+slope: 上坡, 下坡, 坡道, 山路, uphill, downhill, mountain road
+roadClosure: 交通管制, 封路, 封街, 封閉, 改道, road closure
+roadworks: 施工, 工程, 挖路, roadworks
+streetEvent: |
+  廟會, 遶境, 繞境, 宮廟, 陣頭, 辦桌, 搭棚, 喪事, 靈堂, 喪家, 婚喪喜慶, 路跑, 辦活動, 舉辦活動, 拍片, 臨時活動
+stall: 擺攤, 攤販, 攤位, 路邊攤, 流動攤販, 餐車, 胖卡, 做生意, 賣東西, 發傳單, stall, vendor
+burning: 燒金紙, 燒紙錢, 燒東西, 燃燒, burn
+drain: 水溝蓋, 水溝, 側溝, drain cover
+shade: 樹蔭, 陰涼處, 陰影, 躲太陽, 烈日, 遮陽, 躲雨, shade
+littering: 菸蒂, 煙蒂, 丟垃圾, 亂丟, 吐檳榔汁, litter
+skating: 滑板, 直排輪, 溜冰, skate, skateboard
+rack: 車頂架, 攜車架, 置放架, 車頂, 貨架, 後箱, 行李箱, 外送箱, roof rack, bike rack
+dangerousGoods: 危險物品, 危險品, 瓦斯桶, dangerous goods
+imported: 進口, 進口車, 外匯車, 右駕, 右駕車, import
+pregnant: 孕婦, 婦幼, 親子, pregnant
+covertEnforcement: 躲起來, 躲在, 偷拍, 便衣, 便服, 埋伏, 隱藏式, 暗處, plain clothes
+policeSearch: 搜車, 搜索, 搜身, 後車廂, 盤查
+calibration: 校正, 校驗, 檢定合格, 準確度, calibrated
+beingReported: 被檢舉, 被民眾檢舉, 被人檢舉, 遭檢舉, 遭民眾檢舉, 檢舉我, reported me, reports me
+colourBlindness: 色盲, 色弱
+byTheDay: 按日, 按天
+rejection: 駁回, 不成立, 維持原處分, 申訴結果
+pawned: 權利車, 典當, 當鋪

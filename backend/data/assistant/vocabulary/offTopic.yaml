@@ -26,10 +26,9 @@ food: |
 shopping: |
   全聯, 好市多, 家樂福, 蝦皮, 淘寶, 網購, 購物, 百貨, 超市, 賣場, 屈臣氏, 集點, 紅利, 回饋, 兌換, 折價, 便宜, 會員卡,
   包裹, 快遞, 宅配, 訂單, 退貨, 收貨, 出貨, 取貨, 禮物, 衣服, 推薦, 哩程兌換, 7 11點數, 超商點數, 全家點數, 信用卡點數,
-  團購, 拍賣, 免運, 門市, 超商取貨, momo, pchome, costco, ikea, amazon, shopee, shop, shopping, supermarket, mall,
-  loyalty, redeem, coupon, cashback, parcel, package, shipping, delivery, gift, clothes, shoes, bag, handbag, recommend,
-  cheap, cheapest, subscription, line points, credit card points, uniqlo, ebay, grocery, voucher, gift card,
-  store points
+  團購, 免運, 門市, 超商取貨, momo, pchome, costco, ikea, amazon, shopee, shop, shopping, supermarket, mall, loyalty,
+  redeem, coupon, cashback, parcel, package, shipping, delivery, gift, clothes, shoes, bag, handbag, recommend, cheap,
+  cheapest, subscription, line points, credit card points, uniqlo, ebay, grocery, voucher, gift card, store points
 health: |
   醫生, 醫師, 牙醫, 看病, 看診, 門診, 洗牙, 健保, 健保卡, 疫苗, 感冒, 頭痛, 發燒, 藥, 藥局, 驗血, 驗孕, 驗光, 抽血,
   健檢, 健康檢查, 減肥, 美髮, 剪頭髮, 美甲, 按摩, 掛號看診, 醫院掛號, 中醫, 眼科, 皮膚科, 懷孕, 血壓, 失眠, 心理, 美容,
@@ -49,9 +48,9 @@ government: |
   護照, 台胞證, 戶政, 戶籍謄本, 區公所, 移民署, 國稅局, 結婚, 離婚, 兵役, 選舉, 投票, 總統, 圖書館, 垃圾車, 營業執照,
   身分證補發, 身分證遺失, 身分證掉了, 身分證不見, 補辦身分證, 自然人憑證, 里長, 低收, 退休, 失業, 勞工, 勞動,
   居留證延期, 工作證, 建照, 健保局, 借書, 還書, passport, visa, immigration, embassy, work permit, building permit,
-  business licence, business license, marriage, wedding, divorce, election, vote, president, library, littering,
-  garbage, rubbish, city hall, social security, jury, firearm, gun, renew my arc, extend my arc, citizenship,
-  green card, birth certificate
+  business licence, business license, marriage, wedding, divorce, election, vote, president, library, garbage, rubbish,
+  city hall, social security, jury, firearm, gun, renew my arc, extend my arc, citizenship, green card,
+  birth certificate
 education: |
   多益, 托福, 雅思, 英檢, 日檢, 學測, 統測, 指考, 國考, 高普考, 公務員, 期中考, 期末考, 大學, 高中, 研究所, 數學, 物理,
   化學, 日文, 論文, 作文, 單字, 補習, 翻譯, 面試, 履歷, 證照, 學生證, 護理師, 會計師, 丙級, 乙級, 檢定, 段考, 學英文,
@@ -78,7 +77,7 @@ housing: |
   building inspection, fire inspection
 motoring: |
   油價, 加油, 加油站, 無鉛, 柴油, 汽油, 省油, 油耗, 機油, 保養, 汽車保養, 機車保養, 洗車, 修車, 維修, 電瓶, 充電,
-  充電站, 試駕, 試乘, 發不動, 租遊覽車, 包車旅遊, 車價, 新車價, 異音, 故障燈, 煞車皮, petrol, gasoline, diesel, gas,
+  充電站, 試駕, 試乘, 發不動, 租遊覽車, 包車旅遊, 車價, 新車價, 異音, 煞車皮, petrol, gasoline, diesel, gas,
   gas station, gas mileage, fuel price, fuel economy, fuel efficient, fuel consumption, fuel pump, fuel tank, oil,
   battery, charging, car wash, mechanic, test drive, dealer, dealership, car loan, engine light, toyota, honda
 weather: 天氣, 氣溫, 地震, 空氣, weather, temperature, forecast, earthquake, news

@@ -2,14 +2,17 @@
 ticket: |
   罰單, 紅單, 罰鍰, 罰款, 罰金, 交通罰款, 交通罰單, 違規單, 告發單, 舉發單, 舉發通知單, 違規通知單, 違規通知, 通知單,
   違規紀錄, 違規記錄, 違規案件, 違規罰單, 違規罰鍰, 違章, 被開單, 開單, 開罰單, 開罰, 吃單, 被開了, 被開, 舉發, 告發,
-  取締, 這張單, 那張單, 一張單, 有單, 超速單, 違停單, 罰鍰金額, 開立罰單, 製單, ticket, fine, fined, citation,
-  traffic ticket, traffic fine, traffic penalty, driving fine, penalty notice, red slip, parking ticket, parking fine
+  取締, 這張單, 那張單, 一張單, 有單, 超速單, 違停單, 罰鍰金額, 開立罰單, 製單, 交通罰鍰, 違規罰款, 交通違規罰鍰,
+  交通違規罰單, 交通違規案件, 違規舉發, 舉發違規, 吃紅單, 違反道路交通管理事件通知單, 再被開單, 再開單, 重複開單,
+  ticket, fine, fined, citation, traffic ticket, traffic fine, traffic penalty, driving fine, penalty notice, red slip,
+  parking ticket, parking fine, pink slip, violation notice
 camera: |
   被拍, 被照, 拍到, 照到, 照相, 被閃, 閃了一下, 閃光, 相機, 照相機, 攝影機, 科技執法, 測速照相, 測速相機, 測速照相機,
   被照相, camera, flash, speed camera, traffic camera, caught on camera
 towing: |
-  拖吊, 被拖, 拖走, 拖到, 吊走, 拖吊車, 移置, 拖吊場, 保管場, 拖吊費, 移置費, 被拖吊, 托吊, towed, tow, impound, pound
-ruling: 裁決書, 裁決, 交通裁決, 處分書, ruling, adjudication
+  拖吊, 被拖, 拖走, 拖到, 吊走, 拖吊車, 移置, 拖吊場, 保管場, 拖吊費, 移置費, 被拖吊, 托吊, 拖車場, 被吊車, 拖離,
+  拖吊移置, 拖吊保管, 拖, towed, tow, impound, pound
+ruling: 裁決書, 裁決, 交通裁決, 處分書, 裁決通知, ruling, adjudication, adjudication decision, written decision
 realDriver: |
   歸責, 轉歸責, 實際駕駛, 不是我開, 不是我騎, 別人開的, 別人騎的, 實際駕駛人, 不是我駕駛, 不是本人駕駛, 非本人駕駛,
   real driver, actual driver, wasnt driving, was not driving, wasnt the driver, not the driver, else was driving,
@@ -99,7 +102,9 @@ coach: |
   coach tour, excursion bus, coach, bus, buses
 accident: |
   車禍, 肇事, 擦撞, 事故, 交通事故, 道路交通事故, 行車事故, 被撞, 追撞, 撞到, 撞, 撞傷, 撞死, 相撞, a車, 碰撞, 出車禍,
-  肇事原因, 肇事者, accident, collision, crash, car accident, traffic accident, car crash, fender bender
+  肇事原因, 肇事者, 肇事鑑定, 事故鑑定, 行車事故鑑定, 撞車, 互撞, 對撞, 撞上, 撞人, 撞壞, 自撞, 自摔, 摔車, 犁田, 雷殘,
+  假車禍, 碰瓷, 事故證明, 事故資料, 肇事責任, accident, collision, crash, car accident, traffic accident, car crash,
+  fender bender, crashed into, rear ended
 roadSign: 標誌, 交通標誌, 標誌牌, 告示牌, 警示牌, 警告標誌, 牌子, road sign, traffic sign, warning sign, signs
 writtenTest: 筆試, 學科, written test, written exam, written, theory, theory test, theory exam, knowledge test
 mockTest: |
@@ -178,8 +183,9 @@ foreigner: |
   resident id, gold card
 company: |
   法人, 公司車, 公司的車, 公司名下, 公司行號, 公司帳號, 公司戶, 行號, 統編, 統一編號, 企業, 車隊, 公司, 商號, 工作室,
-  機關團體, 事業單位, 營利事業, 有限公司, 股份有限公司, 協會, 基金會, company, business, corporate, corporation,
-  legal entity, firm, fleet, tax id, organisation, organization, llc, ltd, enterprise, unified business number
+  機關團體, 事業單位, 營利事業, 有限公司, 股份有限公司, 協會, 基金會, 公司登記, company, business, corporate,
+  corporation, legal entity, firm, fleet, tax id, organisation, organization, llc, ltd, enterprise,
+  unified business number
 violation: |
   違規, 交通違規, 違法, 違反, 犯法, 犯規, 不依規定, 未依規定, 違停, 違停單, 亂停, 違不違法, 違不違規, violation,
   offence, offense, infraction, traffic violation, traffic offence, traffic offense, illegal, illegally, improper,
@@ -188,7 +194,9 @@ penalty: |
   罰, 被罰, 處罰, 受罰, 罰則, 罰責, 裁罰, 處分, 懲罰, 罰錢, 罰多少, 罰多少錢, 罰多重, 被抓, 抓到, 會怎樣, 會怎麼樣,
   會如何, 後果, 下場, 查獲, 查處, 裁處, 論罰, 犯罪, 罰鍰金額, 法律效果, 法律責任, 制裁, 罰不罰, penalty, punishment,
   punished, fined, caught, what happens, consequence
-speedCheck: 測速, 測速照相, 測速相機, 測速照相機, 測速器, 區間測速, 雷達, speed camera, speed trap, speed check, radar
+speedCheck: |
+  測速, 測速照相, 測速相機, 測速照相機, 測速器, 區間測速, 雷達, 雷射槍, 測速槍, 測速儀, 測速儀器, speed camera,
+  speed trap, speed check, radar
 postedTicket: 逕行舉發, 逕舉
 windscreenSlip: |
   白單, 貼單, 被貼單, 夾單, 標示單, 雨刷上, 擋風玻璃上, on the windscreen, on my windscreen, on the windshield,
@@ -196,19 +204,28 @@ windscreenSlip: |
 custody: |
   保管, 代保管, 保管場, 拖吊場, 保管費, 扣車, 扣留, 查扣, 扣走, 被扣, 收走, 沒收, impound, impounded, pound,
   confiscated, seized
-adjudicationOffice: 裁決所, 裁決處, 裁罰中心, 交通事件裁決所, 應到案處所, adjudication office
-lawsuit: 行政訴訟, 訴訟, 起訴, 起訴狀, 提告, 打官司, 交通法庭, 行政法院, lawsuit, sue, litigation, traffic court
+adjudicationOffice: |
+  裁決所, 裁決處, 裁罰中心, 交通事件裁決所, 應到案處所, 交通事件裁決處, 裁決中心, 裁決機關, 處罰機關, 裁罰機關, 交裁所,
+  adjudication office
+lawsuit: |
+  行政訴訟, 訴訟, 起訴, 起訴狀, 提告, 打官司, 交通法庭, 行政法院, 官司, 告人, 訴狀, 被告, lawsuit, sue, litigation,
+  traffic court
 court: 法院, 法官, 判決, 判刑, 緩起訴, 地檢署, 易科罰金, 刑事, court, judge, prosecutor, criminal
-prison: 坐牢, 被關, 關多久, 刑期, 刑責, 徒刑, jail, prison
+prison: |
+  坐牢, 被關, 關多久, 刑期, 刑責, 徒刑, 入獄, 判幾年, 判多久, 刑事責任, 公共危險, 公共危險罪, 移送法辦, 法辦, 刑法,
+  怎麼判, jail, prison, crime
 revocation: 吊銷, 註銷, 撤照, 被吊銷, 掉銷, revoke, revocation
 plateIssue: 領牌, 請領, 新領, 申領牌照, 上牌, get plates, get a plate
 unplated: |
   無牌, 沒掛牌, 未掛牌, 沒牌, 沒掛, 不掛, 未掛, 未懸掛, 沒有車牌, 沒車牌, unplated, without plates, no plates,
   without a plate
-parkingFee: 停車費, 停車單, 停車繳費單, 停車欠費, 停車收費, parking fee, parking bill, parking charge
+parkingFee: |
+  停車費, 停車單, 停車繳費單, 停車欠費, 停車收費, 路邊停車費, 停車費用, 停車補繳費單, 停車繳費通知單, 停車收費單,
+  補繳費單, 路邊收費, parking fee, parking bill, parking charge, parking slip
 emissions: |
-  排氣, 廢氣, 排氣檢驗, 排氣定檢, 排氣定期檢驗, 排氣檢查, 排氣檢測, 驗排氣, 驗廢氣, 排氣檢驗站, emissions,
-  emissions test, emissions check, emissions inspection, exhaust test, smog check, smog test
+  排氣, 廢氣, 排氣檢驗, 排氣定檢, 排氣定期檢驗, 排氣檢查, 排氣檢測, 驗排氣, 驗廢氣, 排氣檢驗站, 排放, 排放標準, 空污,
+  空氣污染, 空汙, 排氣檢測站, 定檢站, emissions, emissions test, emissions check, emissions inspection, exhaust test,
+  smog check, smog test
 insurance: |
   保險, 投保, 強制險, 保單, 保險證, 保險卡, 強制保險, 強制汽車責任保險, 強制責任險, 續保, 車險, insurance, insured,
   uninsured, compulsory insurance
@@ -218,29 +235,37 @@ buyer: 買方, 買家, 買主, 新車主, buyer, new owner
 formerOwner: 前車主, 原車主, 前一手, previous owner, former owner
 abandoned: 廢棄, 廢棄車, 廢棄車輛, 廢車, 棄置, 殭屍車, abandoned, wreck, derelict
 hitAndRun: 肇逃, 肇事逃逸, hit and run, leaving the scene
-injury: 受傷, 撞傷, 傷亡, 重傷, 撞死, 致死, injury, injured, hurt, killed
-fault: 責任, 肇責, 誰的錯, 過失, 初判表, 肇因, 肇事原因, fault, liable, liability, blame
-compensation: 賠, 賠償, 求償, 索賠, 理賠, 和解, 調解, compensation, claim, damages
-appraisal: 鑑定, 覆議, 鑑定會, appraisal, appraised
+injury: 受傷, 撞傷, 傷亡, 重傷, 撞死, 致死, 傷者, 摔傷, 死傷, injury, injured, hurt, killed
+fault: |
+  責任, 肇責, 誰的錯, 過失, 初判表, 肇因, 肇事原因, 肇事責任, 誰錯, 誰對誰錯, 對錯, 主因, 次因, 要負責, 誰負責, fault,
+  liable, liability, blame
+compensation: |
+  賠, 賠償, 求償, 索賠, 理賠, 賠錢, 賠償金, 和解金, 補償, 國賠, 國家賠償, 損害賠償, 民事, 賠不起, 精神賠償, 慰撫金,
+  compensation, claim, damages
+appraisal: |
+  鑑定, 覆議, 鑑定會, 肇事鑑定, 事故鑑定, 行車事故鑑定, 車鑑會, 鑑定委員會, 鑑定會議, 鑑定意見書, 鑑定報告, 覆議會,
+  複議, 重新鑑定, appraisal, appraised
 trafficRules: 交通規則, 交通法規, 交規, traffic rules, road rules, highway code, rules of the road
 disability: |
-  身心障礙, 身心障礙者, 身障, 身障者, 殘障, 肢障, 聽障, 行動不便, 肢體障礙, 視障, 身心障礙人士, disabled, disability,
-  handicapped
+  身心障礙, 身心障礙者, 身障, 身障者, 殘障, 肢障, 聽障, 行動不便, 肢體障礙, 視障, 身心障礙人士, 身心障礙手冊,
+  身心障礙證明, 身障手冊, 殘障手冊, 殘障人士, 身障人士, 特製機車, 特製車, disabled, disability, handicapped
 police: 警察, 員警, 交警, 警方, 警員, 義交, 警察局, 派出所, 報警, 報案, police, cop, officer
 barcode: 條碼, 繳費條碼, barcode, bar code
 biometrics: |
   臉部, 指紋, 人臉, 刷臉, 生物辨識, 臉部辨識, 指紋辨識, face id, faceid, touch id, fingerprint, biometric, face
 statement: 繳費明細, 對帳單, 報表, csv, statement
-household: 戶籍, 戶籍地, 戶籍地址, 戶口, household
+household: 戶籍, 戶籍地, 戶籍地址, 戶口, 遷戶籍, 同戶, 同戶籍, 同一戶籍, 設籍, 一戶, household
 kilometres: 公里, 幾公里, 多少公里, km, kms, kilometres, kilometers, km h, kmh, kph
 environmentBureau: 環保局, 環保單位, 環保署, 環境部, environmental bureau
 tax: |
   稅, 繳稅, 欠稅, 退稅, 免稅, 補稅, 稅款, 稅額, 稅金, 納稅, 稅單, 稅捐, 稅捐處, 稅捐稽徵處, 稅務局, 稽徵機關, 牌照稅,
-  使用牌照稅, 牌照稅單, tax, plate tax, licence tax, license tax, licence plate tax, license plate tax, vehicle tax
-taxiRegistration: 執業登記, 執業登記證, 執登, practice registration
+  使用牌照稅, 牌照稅單, 課稅, 稅捐機關, 稅處, 地方稅, 補徵, 完稅, tax, plate tax, licence tax, license tax,
+  licence plate tax, license plate tax, vehicle tax
+taxiRegistration: |
+  執業登記, 執業登記證, 執登, 職業登記證, 營業登記證, 登記證, practice registration, taxi drivers certificate
 drivingAbroad: |
   日文譯本, 國外開車, 出國開車, 自駕, 日本開車, 美國開車, 大陸開車, drive abroad, drive overseas, drive in japan
-parkingOffice: 停管處, 停車管理, 停車管理工程處, parking office
+parkingOffice: 停管處, 停車管理, 停車管理工程處, 停車管理處, 停管, 收費員, 開單員, parking office
 preliminaryAnalysis: 初判表, 初步分析研判表, 研判表, 初步分析, preliminary analysis
 executionSlip: 執行單, execution slip
 dementia: 失智, 失智症, dementia
@@ -248,12 +273,15 @@ licenceCondition: 持照條件, licence condition
 dispute: |
   申訴, 異議, 不服, 陳述, 申覆, 開錯, 冤枉, 不合理, 上訴, 救濟, 誤開, 沒有違規, 沒違規, 抗議, 不公平, 有意見, 申辯,
   不該罰, 冤, 不是我的, 不在那裡, 少罰, 減輕, 不認, 不承認, 誤判, 陳述意見, 疑義, 誣賴, 陳情, 申訴書, 陳述書, 陳述單,
-  dispute, appeal, contest, object, objection, challenge, fight, unfair, disagree, wrongly, overturn, protest, waive,
-  unjust, innocent, wasnt me, isnt mine, not mine, never there, arent mine, light was green
+  訴願, 聲明異議, 復查, 申復, 行政救濟, 亂開單, 亂開, 申訴結果, dispute, appeal, contest, object, objection, challenge,
+  fight, unfair, disagree, wrongly, overturn, protest, waive, unjust, innocent, wasnt me, isnt mine, not mine,
+  never there, arent mine, light was green
 instalment: |
   分期, 繳不起, 繳不出, 沒錢, 付不起, 付不出, instalment, cant afford, cannot afford, payment plan, monthly, split,
   in installment, installment plan, in installments, by installments
-report: 檢舉, 舉報, 通報, 被檢舉, 民眾檢舉, 反映, 查報, 檢舉人, report
+report: |
+  檢舉, 舉報, 通報, 被檢舉, 民眾檢舉, 反映, 查報, 檢舉人, 檢舉獎金, 告發人, 被民眾檢舉, 被人檢舉, 遭檢舉, 遭民眾檢舉,
+  檢舉我, report, reported me, reports me
 refund: 退, 退款, 退費, 退錢, 退回, 退還, 退稅, refund, money back, reimburse
 ignore: |
   不繳, 不理, 不付, 不去繳, 強制執行, 扣薪, 查封, 行政執行, 行政執行署, 執行署, 執行分署, 移送執行, 移送, 執行命令,
@@ -261,3 +289,20 @@ ignore: |
 course: 講習, 上課, 課程, 道安, 道路交通安全講習, 交通安全講習, 安全講習, 道安講習, course, class, lecture, seminar
 medical: 體檢, 體格, 視力, 色盲, 體能, medical, physical, eyesight, eye test, health check
 receipt: 收據, 繳費證明, 繳納證明, 證明, 憑證, 報帳, 核銷, receipt, proof, proof of payment, pdf, prove
+negligence: 過失傷害, 過失致死, 過失致人於死, 過失殺人, 業務過失, 刑事告訴, 提出告訴, negligent
+courtFee: 裁判費, 訴訟費, 訴訟費用, court fee
+compensationFund: 特別補償基金, 補償基金, 特補基金, compensation fund
+soloCrash: 自撞, 自摔, 摔車, 犁田, 雷殘, 滑倒, 摔倒
+appraisalReview: 覆議, 覆議會, 複議, 重新鑑定
+accidentRecords: 現場圖, 登記聯單, 聯單, 事故證明, 事故資料, 現場照片
+parkingPass: 月票, 月租, 季票, 定期票, monthly pass, parking pass
+carPark: 停車場, 公有停車場, 路外停車場, 立體停車場, 地下停車場, 平面停車場, car park, parking lot
+longStay: 久停, 長期停放, 長期占用, 長期佔用, 停很久, 放很久, 一直停
+transportOffice: 交通局, 交工處, 交通處, transport office
+diesel: 柴油車, 柴油大貨車, diesel vehicle
+twoStroke: 二行程, 兩行程, 2行程, two stroke
+cleanAirZone: 空氣品質維護區, 空品維護區, 空維區, 空品區, 低污染排放示範區, clean air zone
+taxiBusiness: 個人車行, 個人計程車, 靠行, 白牌車, 多元化計程車, 多元計程車
+cognitiveTest: 認知功能, 認知功能測驗, 認知測驗, cognitive test, cognitive function, cognitive function test
+trafficWarden: 義交
+courtComplaint: 起訴狀, 訴狀

@@ -12,20 +12,25 @@ const CANDIDATE_COUNT = 30;
 const PHRASING_BOOST = 3;
 // An unlisted pair of characters can straddle two words, and a longer word yields several pairs.
 const CATEGORY_FACTORS = { unlisted: 0.5, commonWords: 0.2 };
-// An answer also mentions things that it is not about.
-const ANSWER_TERM_FACTOR = 0.75;
+// One mention of a term can be incidental, so its coverage grows with the count of the topic's texts that have it.
+const TERM_SATURATION = 0.7;
+// The score rises to 1 with this power of the similarity, so only a near-exact phrasing gains.
+const EXACT_MATCH_EXPONENT = 12;
 
 const getNames = (terms) => terms.map((term) => term.name);
 const isContentTerm = (term) => term.category !== 'commonWords';
 const joinContentTerms = (terms) => getNames(terms.filter(isContentTerm)).join('\n');
+const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
+const saturateCount = (count = 0) => count / (count + TERM_SATURATION);
+const countNames = (names) => names.reduce((counts, name) => counts.set(name, (counts.get(name) ?? 0) + 1), new Map());
 
 function createDocument(topic, id) {
   const termsByPhrasing = topic.phrasings.map(extractTerms);
   const phrasings = termsByPhrasing.flat();
   const answer = [topic.answer, topic.nationalSteps].filter(Boolean).flatMap(Object.values).flatMap(extractTerms);
   const phrasingNames = new Set(getNames(phrasings));
-  const answerOnlyNames = new Set(getNames(answer)).difference(phrasingNames);
-  return { id, topic, termsByPhrasing, phrasings, answer, phrasingNames, answerOnlyNames };
+  const textCounts = countNames([...getNames(phrasings), ...new Set(getNames(answer))]);
+  return { id, topic, termsByPhrasing, phrasings, answer, phrasingNames, textCounts };
 }
 
 /**
@@ -43,17 +48,14 @@ export function createTopicIndex(topics) {
     processTerm: (name) => name,
   });
   index.addAll(documents);
-
-  const allNames = documents.flatMap(({ phrasingNames, answerOnlyNames }) => [...phrasingNames, ...answerOnlyNames]);
-  const occurrencesByName = Map.groupBy(allNames, (name) => name);
+  const topicCounts = countNames(documents.flatMap(({ textCounts }) => [...textCounts.keys()]));
 
   /** The inverse document frequency, so a term that no topic has weighs most. */
   function getWeight({ name, category }) {
-    const topicCount = occurrencesByName.get(name)?.length ?? 0;
-    return Math.log(1 + topics.length / (1 + topicCount)) * (CATEGORY_FACTORS[category] ?? 1);
+    return Math.log(1 + topics.length / (1 + (topicCounts.get(name) ?? 0))) * (CATEGORY_FACTORS[category] ?? 1);
   }
 
-  const sumWeights = (terms) => terms.reduce((sum, term) => sum + getWeight(term), 0);
+  const sumWeights = (terms) => sumValues(terms.map(getWeight));
 
   return {
     /** @returns {RankedTopic[]} Best first. */
@@ -66,12 +68,14 @@ export function createTopicIndex(topics) {
         return sumWeights(sharedTerms) / Math.sqrt(sumWeights(phrasingTerms) * questionWeight);
       }
 
-      function scoreDocument({ topic, termsByPhrasing, phrasingNames, answerOnlyNames }) {
-        const phrasingTerms = terms.filter(({ name }) => phrasingNames.has(name));
-        const answerTerms = terms.filter(({ name }) => answerOnlyNames.has(name));
-        const coverage = (sumWeights(phrasingTerms) + ANSWER_TERM_FACTOR * sumWeights(answerTerms)) / questionWeight;
+      function scoreDocument({ topic, termsByPhrasing, phrasingNames, textCounts }) {
         const similarity = Math.max(...termsByPhrasing.map(computeCosine));
-        return { topic, score: (coverage + similarity) / 2, matchedTerms: phrasingTerms.filter(isContentTerm) };
+        const coveredWeight = sumValues(
+          terms.map((term) => getWeight(term) * saturateCount(textCounts.get(term.name))),
+        );
+        const mean = (coveredWeight / questionWeight + similarity) / 2;
+        const matchedTerms = terms.filter((term) => isContentTerm(term) && phrasingNames.has(term.name));
+        return { topic, score: mean + (1 - mean) * similarity ** EXACT_MATCH_EXPONENT, matchedTerms };
       }
 
       return index

@@ -2,17 +2,16 @@ import { loadTopics } from './assistantData.js';
 import { extractTerms } from './termExtractor.js';
 import { createTopicIndex } from './topicIndex.js';
 
-// The best topic answers if it meets any one of these. Its lead is the share of its score that the next topic lacks.
-const CONFIDENCE_RULES = [
-  // One of the topic's own phrasings, as a tapped suggestion is.
-  { minScore: 0.999, minLead: 0, minMatchedTermCount: 1 },
-  { minScore: 0.73, minLead: 0.03, minMatchedTermCount: 1 },
-  // A long question has details that no topic covers.
-  { minScore: 0.45, minLead: 0.13, minMatchedTermCount: 3 },
-  { minScore: 0.45, minLead: 0.3, minMatchedTermCount: 2 },
-];
-const MIN_NEAR_SCORE = 0.25;
-const MIN_NEAR_SCORE_WITHOUT_DOMAIN_TERM = 0.55;
+// The softmax's parameters, fitted by maximum likelihood to labelled questions.
+const SCORE_SCALE = 20;
+const NO_TOPIC_SCORE = 0.34;
+// Gossip often shares one term with a topic.
+const NO_TOPIC_SCORE_WITH_ONE_TERM = 0.56;
+const MIN_ANSWER_PROBABILITY = 0.65;
+// A near-exact phrasing, such as a tapped suggestion, answers however near the next topic is.
+const MIN_EXACT_SCORE = 0.97;
+const MIN_NEAR_SCORE = 0.21;
+const MIN_NEAR_SCORE_WITHOUT_DOMAIN_TERM = 0.54;
 const SUGGESTION_COUNT = 3;
 
 export const topics = loadTopics();
@@ -34,12 +33,12 @@ function isOnTopic(terms, best) {
   return best.score >= (terms.some(isDomainTerm) ? MIN_NEAR_SCORE : MIN_NEAR_SCORE_WITHOUT_DOMAIN_TERM);
 }
 
-function isConfident([best, next]) {
-  const lead = 1 - (next?.score ?? 0) / best.score;
-  return CONFIDENCE_RULES.some(
-    ({ minScore, minLead, minMatchedTermCount }) =>
-      best.score >= minScore && lead >= minLead && best.matchedTerms.length >= minMatchedTermCount,
-  );
+/** The best topic's probability is its share of a softmax over the candidates and the case that none is right. */
+function isConfident(ranking) {
+  const noTopicScore = ranking[0].matchedTerms.length > 1 ? NO_TOPIC_SCORE : NO_TOPIC_SCORE_WITH_ONE_TERM;
+  const scores = [...ranking.map(({ score }) => score), noTopicScore];
+  const probability = 1 / scores.reduce((sum, score) => sum + Math.exp(SCORE_SCALE * (score - scores[0])), 0);
+  return probability >= MIN_ANSWER_PROBABILITY || scores[0] >= MIN_EXACT_SCORE;
 }
 
 /**

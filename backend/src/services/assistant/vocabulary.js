@@ -23,7 +23,8 @@ const joinStems = (tokens) => tokens.map((token) => stemmer(token)).join(' ');
 
 const entriesByText = Map.groupBy(entries, (entry) => entry.tokens.join(' '));
 const entriesByStems = Map.groupBy(entries, (entry) => joinStems(entry.tokens));
-const maxPhraseLength = Math.max(...entries.map((entry) => entry.tokens.length));
+const entriesByLength = entries.toSorted((left, right) => left.tokens.length - right.tokens.length);
+const maxLengthsByFirstStem = new Map(entriesByLength.map(({ tokens }) => [stemmer(tokens[0]), tokens.length]));
 
 export const englishWords = entries.flatMap((entry) => entry.tokens).filter((token) => !isChinese(token));
 
@@ -32,7 +33,8 @@ export function findPhrases(tokens) {
   const stems = tokens.map((token) => stemmer(token));
 
   function findLongestPhrase(start) {
-    for (let end = Math.min(start + maxPhraseLength, tokens.length); end > start; end -= 1) {
+    const maxLength = maxLengthsByFirstStem.get(stems[start]) ?? 0;
+    for (let end = Math.min(start + maxLength, tokens.length); end > start; end -= 1) {
       const getKey = (words) => words.slice(start, end).join(' ');
       // "speeding" and "speed" share a stem, so the exact text comes first.
       const matches = entriesByText.get(getKey(tokens)) ?? entriesByStems.get(getKey(stems));
@@ -44,13 +46,8 @@ export function findPhrases(tokens) {
   }
 
   const phrases = [];
-  let start = 0;
-  while (start < tokens.length) {
-    const phrase = findLongestPhrase(start);
-    if (phrase) {
-      phrases.push(phrase);
-    }
-    start = phrase?.end ?? start + 1;
+  for (let start = 0; start < tokens.length; start = phrases.at(-1)?.end ?? start + 1) {
+    phrases.push(findLongestPhrase(start));
   }
-  return phrases;
+  return phrases.filter(Boolean);
 }
