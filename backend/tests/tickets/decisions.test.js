@@ -110,6 +110,14 @@ describe('the message', () => {
     ]);
   });
 
+  it('is sent again each time the decision is reversed', async () => {
+    for (const status of ['accepted', 'rejected', 'accepted', 'accepted']) {
+      await decideRequest(request, status);
+    }
+
+    expect(await listDecisionMessages()).toHaveLength(3);
+  });
+
   it('of a rejection names the next legal step', async () => {
     await decideRequest(request, 'rejected');
 
