@@ -139,15 +139,14 @@ describe('a ticket of 900 that was paid at a store and then raised to 1,400', ()
 });
 
 describe('a ticket that was paid at a store and then reassigned', () => {
-  it('hides its receipt from the new owner after the number has lost its leading zeros', async () => {
+  it.each([
+    ['has lost its leading zeros', '0042'],
+    ['is added', null],
+  ])('hides its receipt from the new owner after the number %s', async (_description, receiptNo) => {
     const { ticket } = await setUpUnpaidTicket();
     const newOwner = await createGuestClient();
 
-    await importChanges(ticket, [
-      { paidAt: TODAY, receiptNo: '0042' },
-      { ownerRef: newOwner.userRef },
-      { receiptNo: '42' },
-    ]);
+    await importChanges(ticket, [{ paidAt: TODAY, receiptNo }, { ownerRef: newOwner.userRef }, { receiptNo: '42' }]);
 
     expect(await getTicket(newOwner, ticket)).toMatchObject({ status: 'paid', receiptNo: null, receipts: [] });
   });

@@ -24,10 +24,14 @@ function buildConditions(billType) {
     is not distinct from ${normalizeNumber(table.receiptNo)}`;
   const hasSameDate = sql`${buildTaipeiDate(sql`incoming.paid_at`)} is not distinct from ${buildTaipeiDate(table.paidAt)}`;
   const isDateCorrection = sql`(incoming.receipt_no, incoming.paid_at, ${table.paidAt}) is not null`;
+  const isPaidItem = sql`item.bill_key = ${table[keyField]} and item.bill_type = ${name} and item.status = 'succeeded'`;
+  // After a payment here, a first receipt can be that of another payment on the same day.
+  const isReceiptAddition = sql`(${table.receiptNo} is null and incoming.paid_at = ${table.paidAt}
+    and (select true from payment_items item where ${isPaidItem} limit 1) is null) is true`;
   return {
     isIncoming: buildIncomingCondition(billType),
-    isSamePayment: sql`(${hasSameReceiptNo} and (${hasSameDate} or ${isDateCorrection}))`,
-    isPaidItem: sql`item.bill_key = ${table[keyField]} and item.bill_type = ${name} and item.status = 'succeeded'`,
+    isSamePayment: sql`(${hasSameReceiptNo} and (${hasSameDate} or ${isDateCorrection}) or ${isReceiptAddition})`,
+    isPaidItem,
   };
 }
 
