@@ -1159,7 +1159,8 @@
   note:
     zh: 先把車移到不妨礙交通的地方再叫道路救援。速限 40 以下的路段，三角架放車後 5 到 30 公尺；更快的一般道路放 30 到 100 公尺。高速和快速公路的路肩放 50 到 100 公尺，車道上要 100 公尺以上。
     en: Move it out of the way, then call for a tow. Set the triangle 5 to 30 m behind on roads up to 40 km/h, and 30 to
-      100 m on faster ordinary roads. On a freeway or expressway it is 50 to 100 m on the shoulder, and 100 m or more in a lane.
+      100 m on faster ordinary roads. On a freeway or expressway it is 50 to 100 m on the shoulder, and 100 m or more
+      in a lane.
   examples: 車子在路上拋錨怎麼辦, 三角架要放多遠, my car broke down on the road, 爆胎停在路上
 
 # Plates

@@ -259,7 +259,9 @@
     en: What if a ticket's due date is a holiday?
   answer:
     zh: 期限的最後一天是週末或國定假日時，依行政程序法順延到下一個上班日，但星期六到期的只延到星期一上午。超商可能不收過了單上日期的罰單，提早繳最保險。
-    en: When the last day is a weekend or public holiday, the Administrative Procedure Act moves it to the next working day, but a Saturday only to Monday morning. A store may refuse a ticket past its printed date, so pay early if you can.
+    en: When the last day is a weekend or public holiday, the Administrative Procedure Act moves it to the next working
+      day, but a Saturday only to Monday morning. A store may refuse a ticket past its printed date, so pay early if you
+      can.
   examples: 應到案日遇到週末可以順延嗎, 繳款期限遇到颱風假或連假
 
 - id: objection-documents
