@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Luban API
-  version: 1.0.0
+  version: 1.1.0
   description: |
     Amounts are whole New Taiwan dollars. A `date` is a calendar day in Taipei.
 

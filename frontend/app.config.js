@@ -2,7 +2,7 @@ const { withGradleProperties } = require('expo/config-plugins');
 const nativeTexts = require('./locales/native/en.json');
 const { palettes } = require('./theme/palettes');
 
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 // It uploads source maps during a native build, which then fails without Sentry's credentials.
 const SENTRY_PLUGINS = process.env.EXPO_PUBLIC_SENTRY_DSN
@@ -22,7 +22,7 @@ module.exports = {
   name: 'Luban',
   slug: 'luban',
   scheme: 'luban',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
