@@ -55,9 +55,7 @@ export function useUpdateCalendar() {
   return useMutation({
     scope: CALENDAR_SCOPE,
     mutationFn: (eventsByLink) => updateLinkedEvents(calendar, eventsByLink),
-    onSettled: async () => {
-      // An invalidation does not restart a query's first fetch, which may have read the calendar before the write.
-      await queryClient.cancelQueries({ queryKey: [PERSONAL_SCOPE, 'calendar'] });
+    onSettled: () => {
       invalidatePersonalQueries('calendar');
     },
   });
