@@ -54,8 +54,8 @@ export const messageSeed = {
       eventStart: eventInDays && getTimestamp(eventInDays, '13:30'),
     })),
   async afterImport(database, { getTimestamp }) {
-    for (const { id, ownerRef, dayOffset } of MESSAGES) {
-      const changes = { receivedAt: new Date(getTimestamp(dayOffset)), read: ownerRef === 'yijun' };
+    for (const { id, dayOffset } of MESSAGES) {
+      const changes = { receivedAt: new Date(getTimestamp(dayOffset)), read: dayOffset < -5 };
       await database.update(messages).set(changes).where(eq(messages.id, id));
     }
   },

@@ -87,6 +87,14 @@ describe('PUT /authority/{recordType}', () => {
     expect(response.body.message).toContain('resembles paidAt');
   });
 
+  it.each(['已繳金額', '實繳金額'])('rejects %s, which can include a payment in Luban', async (name) => {
+    const ticket = buildTicket({ ownerRef: 'owner', paidAt: '2026-07-10', [name]: 900 });
+
+    const response = await putRecords('tickets', [ticket]);
+
+    expect(response.body.message).toContain('resembles paidAmount');
+  });
+
   it('warns once of each ignored property', async () => {
     const fields = { ownerRef: (await insertPerson()).userRef, remark: 'checked' };
 

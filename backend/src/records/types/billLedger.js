@@ -7,7 +7,10 @@ const ZERO_PATTERN = /^(NT\$|\$)?\s*0(\.00?)?\s*元?$/i;
 
 const parsePaidAmount = (text) => (ZERO_PATTERN.test(text.normalize('NFKC')) ? 0 : parseAmount(text));
 
-export const PAID_AMOUNT_FIELD = defineOptional(parsePaidAmount, ['已繳金額', '實繳金額', '代收金額']);
+// The related names usually mean all that was received. Read as paidAmount, a payment in Luban would count twice.
+export const PAID_AMOUNT_FIELD = defineOptional(parsePaidAmount, ['代收金額', '其他管道繳納金額'], {
+  relatedNames: ['已繳金額', '實繳金額'],
+});
 
 /**
  * Part of the `beforeWrite` hook of a bill import.
