@@ -94,7 +94,7 @@
   source: { penaltyAct: [7-1, 53] }
   examples: |
     機車闖紅燈罰單多少錢, 闖紅燈記幾點, I ran a red light, how many points for a red light, 闖紅燈會怎樣,
-    闖紅燈被檢舉罰多少, 闖紅燈可以檢舉嗎, 不小心闖紅燈被拍要罰多少, penalty for running a red light on a scooter,
+    被人檢舉闖紅燈要罰多少, 闖紅燈可以檢舉嗎, 不小心闖紅燈被拍要罰多少, penalty for running a red light on a scooter,
     闖紅燈的罰鍰和記點, 半夜沒車闖紅燈也會被罰嗎, 騎車闖紅燈被警察攔下
 
 - id: right-on-red
@@ -345,7 +345,7 @@
     zh: 在高速或快速公路是 NT$6,000 到 36,000，並吊扣牌照 6 個月。
     en: On a freeway or expressway it is NT$6,000 to 36,000 and the plates for 6 months.
   examples: |
-    機車逆向, 單行道逆向, wrong way on a one-way street, 騎車逆向被開單, 逆向騎一小段會被罰嗎, 看到逆向的車怎麼辦
+    機車逆向, 逆向開進單行道, wrong way on a one-way street, 騎車逆向被開單, 逆向騎一小段會被罰嗎, 看到逆向的車怎麼辦
 
 - id: sidewalk-driving
   name:
@@ -406,7 +406,7 @@
   note:
     zh: 只有起步、準備轉彎或停車時可以進入；用分隔島分開快慢車道的道路不受限制。
     en: They may enter it only to pull out, turn or park, unless an island divides the fast and slow lanes.
-  examples: 重機能騎慢車道嗎, 汽車開機車道
+  examples: 慢車道開放重機騎嗎, 汽車開機車道
 
 - id: wrong-lane
   name:
@@ -663,8 +663,8 @@
   suspension: { licence: revoked, plates: 24 }
   source: { penaltyAct: [35] }
   note:
-    zh: 車輛可能被沒入，另有刑事責任。拒絕毒品檢測罰 NT$270,000。
-    en: The vehicle can be confiscated, and it is a crime too. Refusing a drug test costs NT$270,000.
+    zh: 車輛會被沒入，另有刑事責任。拒絕毒品檢測罰 NT$270,000。
+    en: The vehicle is confiscated, and it is a crime too. Refusing a drug test costs NT$270,000.
   examples: 吸毒後開車, 拒絕毒品唾液快篩, driving on drugs
 
 - id: ignition-interlock
@@ -928,7 +928,7 @@
     en: The rider is fined for a passenger too. The helmet must carry the inspection mark and be fastened.
   examples: |
     騎機車一定要戴安全帽嗎, 後座乘客沒戴安全帽罰誰, 安全帽沒扣, 安全帽有什麼規定, 不戴安全帽會怎樣, 載小孩沒戴安全帽,
-    does my passenger need a helmet, 小孩坐機車要戴安全帽嗎, 安全帽被偷了怎麼騎回家, 沒戴安全帽可以檢舉嗎
+    does my passenger need a helmet, 小孩坐機車要戴安全帽嗎, 安全帽遭竊還能騎車回去嗎, 沒戴安全帽可以檢舉嗎
 
 - id: seat-belt
   name:
@@ -952,7 +952,7 @@
     en: carrying a young child without a child seat
   fine: [1500, 3000]
   points: 0
-  source: { penaltyAct: [31, 31-2], safetyRules: [89], childSeatRules: [2, 4] }
+  source: { penaltyAct: [31, 31-2], safetyRules: [89], childSeatRules: [2, 4], seatBeltRules: [3] }
   note:
     zh: 2 歲以下要用後座的後向式座椅；4 歲以下且 18 公斤以下要坐後座的幼童座椅；到 12 歲都要坐後座並繫安全帶，體型不夠要加增高墊。計程車不強制用安全座椅。
     en: Up to 2, use a rear-facing seat in the back. Up to 4 and 18 kg, use a child seat there. Up to 12, children sit
@@ -1161,7 +1161,7 @@
     en: Move it out of the way, then call for a tow. Set the triangle 5 to 30 m behind on roads up to 40 km/h, and 30 to
       100 m on faster ordinary roads. On a freeway or expressway it is 50 to 100 m on the shoulder, and 100 m or more
       in a lane.
-  examples: 車子在路上拋錨怎麼辦, 三角架要放多遠, my car broke down on the road, 爆胎停在路上
+  examples: 開到一半拋錨該怎麼處理, 三角架要放多遠, my car broke down on the road, 爆胎停在路上
 
 # Plates
 
@@ -1245,9 +1245,9 @@
     en: Unless a sign says otherwise, a red line bans stopping at all hours, and the vehicle can be towed. Even a brief
       stop costs NT$300 to 600.
   examples: |
-    紅線可以停車嗎, 紅線臨停, 機車停紅線被開單, 車子壓到一點紅線, 紅線停車會被拖吊嗎, 紅線是什麼意思, 紅線內側可以停嗎,
-    what does a red line mean, 紅線停車罰多少, 紅線禁止停車的時間, 停紅線會被開單嗎, 停紅線被拖吊,
-    can I stop on a red line, 紅線的禁停時間, 只有車頭或車尾超到紅線, 停在自家門口的紅線
+    紅線可以停車嗎, 在紅線臨停一下, 機車放在紅線上收到罰單, 車子壓到一點紅線, 紅線停車會被拖吊嗎, 紅線是什麼意思,
+    紅線內側可以停嗎, what does a red line mean, 紅線停車罰多少, 紅線禁止停車的時間, 車放在紅線上會不會被開單,
+    停紅線被拖吊, can I stop on a red line, 紅線的禁停時間, 只有車頭或車尾超到紅線, 停在自家門口的紅線
 
 - id: yellow-line
   name:
@@ -1383,7 +1383,7 @@
     en: Loading and other reserved bays are only for the vehicles, uses and hours on their sign, and others can be
       towed. Parking outside the lines counts too.
   examples: |
-    機車停汽車格, 自用車停卸貨格被開單, 停卸貨車位被拖吊, 停車超出格線, parking in a loading zone,
+    汽車格裡停機車, 自用車停卸貨格被開單, 停卸貨車位被拖吊, 停車超出格線, parking in a loading zone,
     客貨車或貨車可以停一般車格嗎, 汽車停機車格, 卸貨車格誰可以停, 停警車或計程車專用格, 卸貨車位的使用規定,
     停在計程車招呼站或警車專用格, 限時停車格超過時間, 一台車占兩格
 

@@ -11,7 +11,7 @@
     肇事責任比例, 撞到違停的車是誰的責任, 車禍算誰的錯, 對方無照出車禍責任怎麼算, 撞到闖紅燈的行人有責任嗎,
     違停被撞要負責嗎, who is at fault in an accident, 車禍肇責怎麼判, 追撞是誰的責任, 追撞前車是誰的責任,
     轉彎車和直行車相撞誰的錯, 違停害人出車禍要負責嗎, 行人亂穿越被撞駕駛有責任嗎, 沒駕照被撞也要負肇事責任嗎,
-    沒有碰撞對方自己摔倒我有責任嗎, 警察會當場判定誰對誰錯嗎, 應注意而未注意的肇責
+    沒有碰撞對方自己摔倒我有責任嗎, 警察會當場判定誰對誰錯嗎, 沒注意車前狀況要負肇責嗎
 
 - id: accident-appraisal
   source: { appraisalRules: [3, 9], appraisalFees: [4, 5] }
@@ -29,15 +29,15 @@
     可以委託別人申請鑑定嗎, 多久會收到鑑定意見書, cost and deadline of an accident appraisal
 
 - id: accident-compensation
-  source: { civilCode: [197] }
+  source: { civilCode: [197], criminalProcedureCode: [237] }
   question:
     zh: 車禍後怎麼求償？對方不賠怎麼辦？
     en: How do I claim compensation after a crash?
   answer:
-    zh: 先通知保險公司，並留好醫療、修車單據和警方資料。談不攏可以向區公所的調解委員會申請調解，或向法院起訴，要在知道損害和對方是誰起 2 年內請求。有人受傷也能提出刑事告訴。警察不處理賠償。
+    zh: 先通知保險公司，並留好醫療、修車單據和警方資料。談不攏可以向區公所的調解委員會申請調解，或向法院起訴，要在知道損害和對方是誰起 2 年內請求。傷者也能提出刑事告訴，但期限只有 6 個月。警察不處理賠償。
     en: Tell your insurer, and keep medical and repair bills and the police records. If you can't agree, ask the
       district office for mediation or sue, within 2 years of knowing the loss and who caused it. An injury also allows
-      a criminal complaint. The police don't handle damages.
+      a criminal complaint, but only within 6 months. The police don't handle damages.
   examples: |
     肇事者不肯理賠, 車禍後怎麼保障自己的權益, 對方不賠錢, 車禍民事求償的時效, 車禍對方避不見面不處理,
     警察會幫忙談賠償嗎, 車禍只有車損怎麼求償, 車禍對方沒錢賠, 車禍之後的理賠和法律問題,
@@ -94,9 +94,10 @@
     zh: 哪些車禍不受理鑑定？可以退費嗎？
     en: Which crashes can't be appraised, and is the fee refunded?
   answer:
-    zh: 沒經警察處理、不在道路上、已超過 6 個月、已經鑑定過，或已在偵查審判中而不是司法機關囑託的，都不受理。不受理或因跡證不足而不鑑定時會退費；想撤回請洽鑑定會。
+    zh: 沒經警察處理、不在道路上、已超過 6 個月、已經鑑定過，或已在偵查審判中而不是司法機關囑託的，都不受理。不受理，或跡證不足而連分析意見都沒有時，會退費；想撤回請洽鑑定會。
     en: Those not handled by the police, off the road, over 6 months old, already appraised, or in court without its
-      referral. The fee is refunded if the case is refused or lacks evidence. Ask the committee about withdrawing.
+      referral. The fee is refunded if the case is refused, or has too little evidence for even an analysis. Ask the
+      committee about withdrawing.
   examples: 沒報警的車禍可以申請鑑定嗎, 已經提告還能申請鑑定嗎, 撤回鑑定申請可以退費嗎, 鑑定會不予受理的情形
 
 - id: appraisal-hearing
@@ -122,7 +123,7 @@
     en: 'For an injury: treatment, care, travel, lost earnings and pain and suffering. For a vehicle: repairs or lost
       value. There is no tariff, so it depends on your evidence, and a court can reduce it for your own fault.'
   examples: |
-    車禍要賠多少, 車禍的精神賠償怎麼算, 車禍受傷不能工作可以求償嗎, 修車費要算折舊嗎, 車禍和解金多少才合理,
+    車禍的賠償金額, 車禍的精神賠償怎麼算, 車禍受傷不能工作可以求償嗎, 修車費要算折舊嗎, 車禍和解金多少才合理,
     撞到名車賠不起, 對方要求的賠償不合理, 車禍可以求償哪些
 
 - id: accident-mediation
@@ -134,18 +135,19 @@
     en: Write down the parties, what happened, the amount, whether it includes compulsory insurance and whether
       complaints are waived, and tell your insurer before signing. Or take your ID and the police slip to a district
       office's mediation committee.
-  examples: 車禍和解, 申請車禍調解, 車禍和解書怎麼寫, 車禍調解要帶什麼, 車禍和解要注意什麼, 去哪裡調解車禍
+  examples: 車禍和解, 申請車禍調解, 車禍和解書怎麼寫, 車禍調解要帶什麼, 談車禍和解的注意事項, 去哪裡調解車禍
 
 - id: accident-criminal-liability
-  source: { criminalCode: [276, 284, 287], criminalProcedureCode: [237], penaltyAct: [61] }
+  source: { criminalCode: [276, 284, 287], criminalProcedureCode: [237], penaltyAct: [61, 86] }
   question:
     zh: 車禍撞傷或撞死人，有什麼刑事責任？
     en: What is the criminal liability for injuring or killing someone in a crash?
   answer:
-    zh: 有過失才有刑責。過失傷害最重 1 年，致重傷 3 年，傷者要在知道對方是誰起 6 個月內提告。過失致死最重 5 年，不必提告也會偵辦；違規肇事致死還會吊銷駕照。個案請洽律師。
+    zh: 有過失才有刑責。過失傷害最重 1 年，致重傷 3 年，傷者要在知道對方是誰起 6 個月內提告。過失致死最重 5 年，不必提告也會偵辦；違規肇事致死還會吊銷駕照。酒駕、毒駕、無照或不讓行人等，刑度可能更高。個案請洽律師。
     en: 'Only if you were negligent: up to 1 year for injury and 3 for serious injury, if the victim complains within 6
       months of knowing who did it. A death carries up to 5 years without a complaint, and revocation if you broke a
-      traffic rule. Ask a lawyer.'
+      traffic rule. Drink, drugs, having no licence or not yielding to a pedestrian can raise these terms. Ask a
+      lawyer.'
   examples: |
     開車撞死人要坐牢嗎, 車禍過失傷害的提告期限, 車禍被告過失傷害, 車禍過失致死判多久, 車禍受傷怎麼提出刑事告訴,
     肇事要負哪些法律責任, 撞到行人會有前科嗎, 車禍提告的期限, 車禍的民事和刑事責任,

@@ -68,7 +68,7 @@
       details. Leaving without that can be a hit and run. You can still report it later to the police where it happened,
       but fault is then harder to establish.
   examples: |
-    車禍事後報案, 小車禍不報警自己和解, 沒人受傷的車禍需要報警嗎, 小擦撞要報警嗎, 車禍隔天才報案可以嗎,
+    車禍過後才補報案, 小車禍不報警自己和解, 沒人受傷的車禍需要報警嗎, 小擦撞要報警嗎, 車禍隔天才報案可以嗎,
     當場和解後還能報案嗎, 車禍當時沒報警回家才發現受傷
 
 - id: other-party-details
@@ -147,10 +147,10 @@
     zh: 道路交通事故的定義是什麼？
     en: What counts as a road traffic accident?
   answer:
-    zh: 車輛在道路上行駛，造成傷亡或財物損壞就算，自行車和自己摔車也包括在內。道路是指供公眾通行的地方；在私人停車場等處發生的不算，但仍可報警留下紀錄並求償。
+    zh: 車輛在道路上行駛，造成傷亡或財物損壞就算，自行車和自己摔車也包括在內。道路是指供公眾通行的地方；在不對外開放的停車場等處發生的不算，但仍可報警留下紀錄並求償。
     en: Any injury or damage caused by a vehicle moving on a road, including bicycles and solo falls. A road is a place
-      open to public passage. A crash in a private car park isn't one, but you can still call the police and claim
-      damages.
+      open to public passage. A crash in a car park closed to the public isn't one, but you can still call the police
+      and claim damages.
   examples: 自行車相撞算車禍嗎, 在停車場或社區裡擦撞警察會處理嗎, 自摔算交通事故嗎
 
 - id: accident-warning-sign

@@ -304,7 +304,7 @@
       fee may apply, and some of these won't take an overdue ticket.
   examples: |
     郵寄匯票繳罰鍰, 郵局繳罰單, atm 轉帳繳罰單, 人在外縣市或國外怎麼繳罰單, 電話語音繳交通罰鍰怎麼操作,
-    用郵政劃撥繳罰單, 可以用支票繳罰鍰嗎, 到銀行繳交通罰單, pay a fine at the post office
+    用郵政劃撥繳罰單, 罰鍰收不收支票, 到銀行繳交通罰單, pay a fine at the post office
 
 - id: deceased-fines
   screens: [Offices]
@@ -429,14 +429,15 @@
 
 - id: court-appeal
   screens: [Offices]
-  source: { penaltyStandards: [66, 71], administrativeLitigationAct: [237-5, 241] }
+  source: { penaltyStandards: [66, 71], administrativeLitigationAct: [237-5, 241, 242] }
   question:
     zh: 行政訴訟敗訴或勝訴之後呢？
     en: What happens after the court decides?
   answer:
-    zh: 敗訴可以在判決送達後 20 天內上訴，裁判費 NT$750；判決確定後，就要照原裁決繳納或繳送證照。勝訴確定時，處罰機關會撤銷或變更處分，並退還已繳的罰鍰。
-    en: If you lose, you can appeal within 20 days of service, for NT$750. Once the judgment is final, pay or hand in
-      what the ruling says. If you win, the office cancels or changes the penalty and refunds the fine.
+    zh: 敗訴而認為判決違法，可以在送達後 20 天內上訴，裁判費 NT$750。除非法院裁定停止，吊扣不會因上訴而暫停；判決確定後，就照原裁決執行。勝訴確定時，處罰機關會撤銷或變更處分，並退還已繳的罰鍰。
+    en: If you lose, you can appeal on a point of law within 20 days of service, for NT$750. A suspension goes ahead
+      meanwhile unless the court stays it. Once the judgment is final, the ruling is carried out. If you win, the office
+      cancels or changes the penalty and refunds the fine.
   examples: 不服法院判決可以上訴嗎, 行政訴訟輸了, 法院駁回後罰鍰怎麼繳, 收到行政法院的判決後罰單怎麼繳
 
 - id: objection-upheld

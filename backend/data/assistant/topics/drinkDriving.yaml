@@ -48,10 +48,10 @@
     zh: 酒駕肇事會怎樣？
     en: What happens after a drink-driving crash?
   answer:
-    zh: 除了酒駕的罰鍰，致人受傷吊扣駕照 2 到 4 年；致人重傷或死亡則吊銷駕照，終身不能再考，車輛可能被沒入。致重傷處 1 到 7 年徒刑，致死 3 到 10 年，10 年內再犯更重。
-    en: Beyond the fine, an injury suspends the licence for 2 to 4 years. Serious injury or death revokes it for life,
-      and the vehicle can be confiscated. Prison is 1 to 7 years for serious injury and 3 to 10 for a death, and more
-      for a repeat within 10 years.
+    zh: 除了酒駕的罰鍰和吊扣牌照，致人受傷吊扣駕照 2 到 4 年；致人重傷或死亡則吊銷駕照，終身不能再考，車輛也會被沒入。致重傷處 1 到 7 年徒刑，致死 3 到 10 年，10 年內再犯更重。
+    en: Beyond the fine and plate suspension, an injury suspends the licence for 2 to 4 years. Serious injury or death
+      revokes it for life, and the vehicle is confiscated. Prison is 1 to 7 years for serious injury and 3 to 10 for a
+      death, and more for a repeat within 10 years.
   examples: 酒駕撞傷人的處罰, 酒駕致死的刑責, 酒駕撞到人會怎麼罰, 酒駕撞死人判幾年, 酒駕肇事致人重傷
 
 - id: sober-time
@@ -95,10 +95,11 @@
     zh: 警察可以隨便要求酒測或強制抽血嗎？
     en: When can the police demand a breath or blood test?
   answer:
-    zh: 在設有告示的酒測站，或車輛已發生危害、客觀上容易發生危害時，警察可以要求酒測。肇事而涉嫌酒駕又拒測或無法吹氣，可以報請檢察官許可強制抽血。有異議可以當場提出並要求紀錄，但拒測罰 NT$180,000。
+    zh: 在設有告示的酒測站，或車輛已發生危害、客觀上容易發生危害時，警察可以要求酒測。肇事而涉嫌酒駕又拒測或無法吹氣，可以報請檢察官許可強制抽血，急迫時可以先抽再報。有異議可以當場提出並要求紀錄，但拒測罰 NT$180,000，還會吊銷駕照、吊扣牌照 2 年。
     en: At a signed checkpoint, or when a vehicle has caused or is objectively likely to cause danger. After a crash, a
-      suspect who won't or can't blow can be blood-tested with a prosecutor's leave. You can object and have it
-      recorded, but refusing costs NT$180,000.
+      suspect who won't or can't blow can be blood-tested with a prosecutor's leave, which can come afterwards if it is
+      urgent. You can object and have it recorded, but refusing costs NT$180,000, your licence, and the plates for 2
+      years.
   examples: 沒喝酒也一定要配合酒測嗎, 拒測會被強制抽血嗎, 沒違規警察可以攔下來酒測嗎
 
 - id: report-drunk-driver
@@ -118,10 +119,10 @@
     zh: 酒駕被開單後的處理流程是什麼？
     en: What are the steps after a drink-driving ticket?
   answer:
-    zh: 在期限內帶罰單、身分證件和駕照，到違規地的處罰機關繳罰鍰或辦分期，並繳送駕照，再憑收據領車，之後依通知上道安講習。被移送法辦的，罰鍰等刑事結果確定再核算。
+    zh: 在期限內帶罰單、身分證件和駕照，到違規地的處罰機關繳罰鍰或辦分期，並繳送駕照，再憑收據領車，之後依通知上道安講習。牌照會吊扣 2 年，領回的車不能上路。被移送法辦的，罰鍰等刑事結果確定再核算。
     en: By the due date, take the ticket, your ID and licence to the office where it happened, pay or arrange
-      instalments, and hand in the licence. Collect the vehicle with the receipt, and attend the course. In a criminal
-      case the fine is settled after its outcome.
+      instalments, and hand in the licence. Collect the vehicle with the receipt, and attend the course. The plates are
+      suspended for 2 years, so the vehicle can't be driven. In a criminal case the fine is settled after its outcome.
   examples: 酒駕罰單怎麼處理, 酒駕被抓之後的流程, 酒駕到裁決所要帶什麼
 
 - id: vehicle-confiscation

@@ -15,9 +15,10 @@
     zh: 國道的內側車道可以一直開嗎？
     en: Can I stay in a freeway's inner lane?
   answer:
-    zh: 內側是超車道，小型車只有在不堵塞車流時，才能以最高速限持續行駛。大型車和慢速車要走外側。沒照規定罰 NT$3,000 到 6,000，堵塞超車道罰 NT$6,000 到 12,000。
-    en: It is for passing. A car may stay in it only at the speed limit and without holding up traffic. Large and slow
-      vehicles keep to the outer lane. The fine is NT$3,000 to 6,000, or NT$6,000 to 12,000 for blocking it.
+    zh: 內側是超車道，小型車只有在不堵塞車流時，才能以最高速限持續行駛，塞車時除外。大型車和慢速車要走外側。沒照規定罰 NT$3,000 到 6,000，堵塞超車道罰 NT$6,000 到 12,000。
+    en: It is for passing. A car may stay in it only at the speed limit and without holding up traffic, except in a jam.
+      Large and slow vehicles keep to the outer lane. The fine is NT$3,000 to 6,000, or NT$6,000 to 12,000 for blocking
+      it.
   examples: 內側車道要讓後車嗎, 開到最高速限可以占用內線嗎, 國道內線要開多快, 內線被後車閃燈要讓嗎
 
 - id: freeway-speed-limit
@@ -37,10 +38,10 @@
     zh: 車在國道或快速道路故障怎麼辦？
     en: What if I break down on a freeway?
   answer:
-    zh: 打方向燈滑到路肩，開危險警告燈，在車後 50 到 100 公尺放故障標誌，人到護欄外等候，並撥 1968 求援。停在車道上時，標誌要放 100 公尺以上並立刻報警。停超過 1 小時會被拖吊，費用自付。
+    zh: 打方向燈滑到路肩，開危險警告燈，在車後 50 到 100 公尺放故障標誌，人到護欄外等候，並撥 1968 求援。停在車道上時，標誌要放 100 公尺以上並立刻報警。停超過 1 小時會被開單和拖吊，費用自付。
     en: Signal onto the shoulder, put on the hazard lights, set the triangle 50 to 100 m back, wait behind the barrier
-      and call 1968. If stuck in a lane, set it over 100 m back and call the police. After 1 hour it is towed at your
-      cost.
+      and call 1968. If stuck in a lane, set it over 100 m back and call the police. After 1 hour it is ticketed, and
+      towed at your cost.
   examples: 在國道或高架道路故障怎麼辦, 高速公路上爆胎, 國道拋錨叫拖吊, 在高速公路開到沒油, 國道上三角架要放多遠
 
 - id: freeway-emergency-stop
@@ -71,10 +72,11 @@
     zh: 大型重機可以走哪些路？
     en: Where may large motorcycles ride?
   answer:
-    zh: 紅牌和黃牌比照小型汽車：可以走內側車道和快速公路，不必兩段式左轉，但不能走機車專用道，也不能在快速公路同車道併行或超車。國道只有交通部公告開放的路段，550cc 以上才能走。
-    en: 'Red and yellow plates follow car rules: inner lanes and expressways are open and there is no two-stage turn,
-      but scooter lanes are closed, as is sharing a lane on an expressway. Only 550 cc and over may use freeway sections
-      that the ministry opens.'
+    zh: 除非另有標示，紅牌和黃牌比照小型汽車：可以走內側車道和快速公路，不必兩段式左轉，但不能走機車專用道，也不能在快速公路同車道併行或超車。國道原則上禁行；交通部公告開放的路段和時段，也只限 550 cc 以上，且騎士持該級駕照滿 1 年並有汽車駕照。
+    en: 'Unless signed otherwise, red and yellow plates follow car rules: inner lanes and expressways are open and there
+      is no two-stage turn, but scooter lanes are closed, as is sharing a lane on an expressway. Freeways are closed,
+      apart from sections and hours that the ministry opens to 550 cc and over. There the rider needs 1 year on that
+      licence, and a car licence.'
   examples: 重機可以騎快速道路嗎, 重機要待轉嗎, 重機可以騎禁行機車道嗎, 大型重機的行駛規定, 重機可以鑽車縫嗎
 
 - id: bus-lane
@@ -83,20 +85,21 @@
     zh: 一般車輛可以走公車專用道嗎？
     en: May I use a bus lane?
   answer:
-    zh: 專用車道只限標示的車種，其他車輛和行人不能進入，另有標示時段的依標示。違規依情形罰 NT$600 到 1,800。
-    en: A reserved lane is only for the vehicles marked on it, during any hours shown. Others are fined NT$600 to 1,800,
-      depending on the case.
+    zh: 專用車道只限標示的車種，其他車輛和行人不能進入，另有標示時段的依標示。汽機車違規依情形罰 NT$600 到 1,800。
+    en: A reserved lane is only for the vehicles marked on it, during any hours shown. Other motor vehicles are fined
+      NT$600 to 1,800, depending on the case.
   examples: 機車騎公車專用道罰多少, 計程車或遊覽車可以行駛公車專用道嗎, 公車專用道的管制時間
 
 - id: lane-filtering
-  source: { safetyRules: [94, 101], penaltyAct: [47, 58] }
+  source: { safetyRules: [94, 101], penaltyAct: [45, 47, 58] }
   question:
     zh: 機車可以鑽車縫或和汽車併行嗎？
     en: May scooters filter between cars?
   answer:
-    zh: 法規沒有「鑽車縫」的專門條文，但併行要保持間隔。從右側超車或間隔不足，罰 NT$1,200 到 2,400；紅燈時插進車道間而造成壅塞，罰 NT$600 到 1,200。
-    en: No rule names filtering, but you must keep a safe gap. Passing on the right or too close costs NT$1,200 to
-      2,400, and squeezing between lanes at a red light so as to block traffic NT$600 to 1,200.
+    zh: 法規沒有「鑽車縫」的專門條文，但併行要保持間隔。只有一個車道時，從右側超車或間隔不足罰 NT$1,200 到 2,400；在多車道任意跨線或插隊，罰 NT$600 到 1,800；紅燈時插進車道間而造成壅塞，罰 NT$600 到 1,200。
+    en: No rule names filtering, but you must keep a safe gap. With a single lane, passing on the right or too close
+      costs NT$1,200 to 2,400. With more, straddling lanes or cutting in costs NT$600 to 1,800, and squeezing between
+      lanes at a red light so as to block traffic NT$600 to 1,200.
   examples: 機車鑽車縫, 等紅燈時機車鑽到最前面違規嗎, 同車道併行違法嗎, is lane splitting legal
 
 - id: line-meanings
@@ -176,14 +179,15 @@
   examples: 打了方向燈後車就要讓嗎, 匯入車道誰有路權, 路邊起步沒讓後方來車, 要禮讓公車切出來嗎
 
 - id: hazard-lights
-  source: { freewayRules: [5, 15], penaltyAct: [42] }
+  source: { freewayRules: [5, 15], penaltyAct: [33, 42] }
   question:
     zh: 什麼時候可以開雙黃燈？
     en: When should I use hazard lights?
   answer:
-    zh: 危險警告燈用在故障、事故，或在國道遇到濃霧大雨而慢行、暫停時。它不能代替方向燈，也不會讓違規停車變合法。不依規定使用燈光罰 NT$1,200 到 3,600。
+    zh: 危險警告燈用在故障、事故，或在國道遇到濃霧大雨而慢行、暫停時。它不能代替方向燈，也不會讓違規停車變合法。不依規定使用燈光罰 NT$1,200 到 3,600，在高速或快速公路是 NT$3,000 到 6,000。
     en: For a breakdown or crash, or when fog or rain forces you to crawl or stop on a freeway. They neither replace
-      indicators nor excuse illegal parking. Misusing lights costs NT$1,200 to 3,600.
+      indicators nor excuse illegal parking. Misusing lights costs NT$1,200 to 3,600, or NT$3,000 to 6,000 on a freeway
+      or expressway.
   examples: 下大雨可以閃雙黃燈嗎, 危險警告燈的使用時機
 
 - id: phone-at-red-light
@@ -232,14 +236,15 @@
     孕婦可以不繫安全帶嗎, 因病或受傷無法繫安全帶, 老車後座沒有安全帶會被罰嗎, 安全帶繫在腋下算違規嗎, 安全帶的正確繫法
 
 - id: helmet-standard
-  source: { safetyRules: [88] }
+  source: { safetyRules: [88], freewayRules: [20] }
   question:
     zh: 什麼樣的安全帽才合格？
     en: What standard must a helmet meet?
   answer:
-    zh: 要是機車用、貼有商品檢驗標識，而且沒有破損或改造的安全帽，半罩式也可以。要正面戴好並在下巴扣緊；工地帽和自行車帽不算。
-    en: A motorcycle helmet with the inspection mark, undamaged and unaltered. Half helmets qualify. Wear it facing
-      forward and fastened under the chin. Hard hats and cycle helmets don't count.
+    zh: 要是機車用、貼有商品檢驗標識，而且沒有破損或改造的安全帽，半罩式也可以，但大型重機上快速公路要戴全罩或露臉式。要正面戴好並在下巴扣緊；工地帽和自行車帽不算。
+    en: A motorcycle helmet with the inspection mark, undamaged and unaltered. Half helmets qualify, except on a large
+      motorcycle on an expressway. Wear it facing forward and fastened under the chin. Hard hats and cycle helmets don't
+      count.
   examples: 戴工地帽騎車, 半罩安全帽合法嗎, 安全帽沒有合格標章會被罰嗎, 安全帽可以裝行車紀錄器嗎
 
 - id: dashcam
@@ -254,14 +259,15 @@
   examples: 沒裝行車紀錄器會被罰嗎, 大型車的視野輔助系統
 
 - id: roof-rack
-  source: { safetyRules: [77] }
+  source: { safetyRules: [38, 77] }
   question:
     zh: 汽車可以裝車頂架、攜車架或拖露營車嗎？
     en: Can I fit a roof rack, bike rack or trailer?
   answer:
-    zh: 置放架和物品要固定好，不能超出車身兩側或遮住車牌和車燈，裝在車後不能超出 50 公分。附掛拖車要先經監理站核定，行駛中拖車內不能載人。
+    zh: 置放架和物品要固定好，不能超出車身兩側或遮住車牌和車燈，裝在車後不能超出 50 公分。裝在車頂時，總高度以車寬的 1.5 倍為限，最高 2.85 公尺。附掛拖車要先經監理站核定，行駛中拖車內不能載人。
     en: Racks and loads must be secure, no wider than the car, clear of plates and lights, and at most 50 cm behind it.
-      A trailer needs the vehicle office's approval, and nobody may ride in it.
+      The total height is limited to 1.5 times the car's width, and to 2.85 m. A trailer needs the vehicle office's
+      approval, and nobody may ride in it.
   examples: 車後掛腳踏車合法嗎, 車頂放行李箱的規定, 小客車附掛拖車
 
 - id: leaning-out
@@ -287,15 +293,15 @@
   examples: 自動駕駛出車禍誰負責, 開車看電視或追劇會被罰嗎
 
 - id: other-powered-devices
-  source: { penaltyAct: [12, 32, 32-1] }
+  source: { penaltyAct: [12, 32, 32-1, 69] }
   question:
     zh: 沙灘車、農機或拼裝車可以上路嗎？
     en: Can ATVs, machinery or home-built vehicles use the road?
   answer:
-    zh: 不屬於汽車的動力載具和休閒器材不能上路，罰 NT$1,200 到 3,600。堆高機等動力機械要有臨時通行證和駕照，否則罰 NT$3,000 到 9,000。沒經核准的拼裝車會被處罰並沒入。
-    en: Powered leisure devices that aren't motor vehicles are banned, at NT$1,200 to 3,600. Machinery such as forklifts
-      needs a temporary permit and a licence, or it is NT$3,000 to 9,000. An unapproved home-built vehicle is fined and
-      confiscated.
+    zh: 不屬於汽車的動力載具和休閒器材不能上路，罰 NT$1,200 到 3,600；電動滑板車和平衡車則看縣市有沒有開放。堆高機等動力機械要有臨時通行證和駕照，否則罰 NT$3,000 到 9,000。沒經核准的拼裝車會被處罰並沒入。
+    en: Powered leisure devices that aren't motor vehicles are banned, at NT$1,200 to 3,600, though a city can allow
+      stand-up e-scooters. Machinery such as forklifts needs a temporary permit and a licence, or it is NT$3,000 to
+      9,000. An unapproved home-built vehicle is fined and confiscated.
   examples: 堆高機或怪手可以開在馬路上嗎, 卡丁車可以上路嗎, 拼裝三輪車合法嗎, 腳踏車自己加裝馬達
 
 - id: skating-on-road
@@ -310,14 +316,15 @@
   examples: 路上玩滑板違法嗎, 行人走在車道上會被罰嗎, 在馬路中間拍照
 
 - id: bicycle-equipment
-  source: { safetyRules: [119, 128], penaltyAct: [72] }
+  source: { safetyRules: [119, 128], penaltyAct: [71-1, 72] }
   question:
     zh: 自行車要有哪些配備？要掛牌或駕照嗎？
     en: What must a bicycle have?
   answer:
-    zh: 腳踏車不用車牌和駕照，但煞車、鈴、燈光和反光裝置要完好，夜間要開燈。設備不全或擅自改裝，罰 NT$300 到 1,200。
-    en: No plate or licence, but working brakes, a bell, lights and reflectors, with lights on at night. Missing or
-      altered equipment costs NT$300 to 1,200.
+    zh: 腳踏車不用車牌和駕照，但煞車、鈴、燈光和反光裝置要完好，夜間要開燈。設備不全或擅自改裝，罰 NT$300 到 1,200。微型電動二輪車則要掛牌；改裝它或電動輔助自行車的規格，罰 NT$3,600 到 7,200。
+    en: A pedal bike needs no plate or licence, but working brakes, a bell, lights and reflectors, with lights on at
+      night. Missing or altered equipment costs NT$300 to 1,200. A mini electric two-wheeler does need a plate, and
+      modifying one or a pedal-assist bike costs NT$3,600 to 7,200.
   examples: 腳踏車一定要裝車燈嗎, 自行車沒有煞車可以上路嗎, 騎腳踏車需要駕照嗎
 
 - id: slow-vehicle-types

@@ -48,7 +48,7 @@
     en: Send the plate, time, place and pictures to the local environmental bureau or the ministry's reporting site, and
       ask the bureau about rewards. A vehicle that skips or fails the test it is called to is fined NT$1,500 to 60,000.
   examples: |
-    檢舉烏賊車, 機車排白煙, 檢舉排黑煙的車, how do I report a smoky vehicle, 檢舉烏賊車有獎金嗎,
+    遇到烏賊車想檢舉, 機車排白煙, 檢舉排黑煙的車, how do I report a smoky vehicle, 檢舉烏賊車有獎金嗎,
     前面的車廢氣很臭可以檢舉嗎, 公車排放黑煙向誰反映, 車子冒黑煙會被罰嗎, 檢舉車輛排放廢氣的方式
 
 - id: emissions-notice
@@ -137,10 +137,10 @@
     zh: 車子太吵，要怎麼檢舉？
     en: How do I report a noisy vehicle?
   answer:
-    zh: 記下車號、時間和地點，向當地環保局或環境部的噪音車檢舉網站檢舉；正在擾人可以撥 110。環保局會通知檢驗，也用聲音照相取締，超標或不到檢罰 NT$3,600 到 36,000。
+    zh: 記下車號、時間和地點，向當地環保局或環境部的噪音車檢舉網站檢舉；正在擾人可以撥 110。環保局會通知檢驗，也用聲音照相取締，超標或不到檢罰 NT$3,600 到 36,000，1 年內再度超標還可能吊扣牌照。
     en: Give the plate, time and place to the local environmental bureau or the ministry's reporting site, or call 110
       while it lasts. The bureau calls it in for a test and also runs noise cameras. Failing or skipping costs NT$3,600
-      to 36,000.
+      to 36,000, and failing again within a year can suspend the plates.
   examples: |
     排氣管太吵, 檢舉噪音車, 聲音照相, 鄰居的機車很吵, 汽機車噪音擾人, 改裝排氣管怎麼檢舉, 半夜改管車很吵怎麼辦,
     車輛噪音超標罰多少, 改裝車的噪音誰來管, 機動車輛噪音的管制, 改管噪音怎麼檢舉, 半夜改裝車很吵,

@@ -38,7 +38,7 @@
       expressways, for mobile cameras too. If it didn't, you can object.
   examples: |
     測速告示牌要距離多遠, 警察躲起來測速合法嗎, 移動式測速沒有警示牌, hidden speed camera with no sign,
-    為什麼測速前面要有提醒, 測速照相沒有標示可以申訴嗎, 警察用雷射槍測速需要放告示牌嗎, 闖紅燈照相需要警告標誌嗎
+    測速前面設提醒的原因, 測速照相沒有標示可以申訴嗎, 警察用雷射槍測速需要放告示牌嗎, 闖紅燈照相需要警告標誌嗎
 
 - id: default-speed-limit
   source: { safetyRules: [93] }
@@ -298,7 +298,7 @@
       only where signed. Turn left in two stages where signed, use lights at night and give way to pedestrians.
   examples: |
     腳踏車要騎哪個車道, 自行車要兩段式左轉嗎, 自行車的交通規則, 腳踏車可以騎機車道嗎, 自行車可以騎快車道嗎,
-    騎腳踏車要注意什麼
+    騎單車的注意事項
 
 - id: report-evidence
   source: { penaltyStandards: [20, 22, 23] }
@@ -313,15 +313,16 @@
     民眾拍的照片影片有證據力嗎, 檢舉的照片影片有什麼要求, 檢舉影片要有時間日期嗎, 民眾的行車紀錄器沒經過認證可以開單嗎
 
 - id: police-stop
-  source: { penaltyAct: [35, 60], penaltyStandards: [11, 17], policePowersAct: [8, 29] }
+  source: { penaltyAct: [35, 60], policePowersAct: [6, 7, 8, 29] }
   question:
     zh: 遇到警察攔查或臨檢，該怎麼做？
     en: What do I do at a police stop?
   answer:
-    zh: 警察可以攔停已發生或客觀上容易發生危害的車，要求出示證件和酒測；有事實顯示可能犯罪才能檢查車內。請停車配合，不服可以當場表示異議並要求紀錄。違規後拒檢逃逸罰 NT$10,000 到 30,000，闖過酒測站罰 NT$180,000。
-    en: The police can stop a vehicle that has caused or is likely to cause danger, and ask for ID and a breath test.
-      They can search it only on facts suggesting a crime. Stop and comply, and have any objection recorded. Fleeing
-      after an offence costs NT$10,000 to 30,000, and running a sobriety checkpoint NT$180,000.
+    zh: 警察可以在臨檢點攔車查身分，也可以攔下已經或很可能造成危害的車，要求出示證件和酒測；有事實顯示可能犯罪才能檢查車內。請停車配合，不服可以當場表示異議並要求紀錄。違規後拒檢逃逸罰 NT$10,000 到 30,000 並吊扣駕照 6 個月；闖過酒測站罰 NT$180,000，吊銷駕照並吊扣牌照。
+    en: The police can check your ID at a checkpoint. They can also stop a vehicle that has caused or is likely to cause
+      danger, and ask for ID and a breath test. They can search it only on facts suggesting a crime. Stop and comply,
+      and have any objection recorded. Fleeing after an offence costs NT$10,000 to 30,000 and the licence for 6 months.
+      Running a sobriety checkpoint costs NT$180,000, revokes the licence and suspends the plates.
   examples: |
     被臨檢怎麼辦, 臨檢可以拒絕嗎, 警察可以隨便攔車嗎, 被攔下一定要給證件嗎, 警察臨檢的規定,
     what if the police pull me over, 警察臨檢可以搜車或開後車廂嗎, 沒違規為什麼被警察攔下盤查, 臨檢時乘客也要給身分證嗎,
@@ -368,7 +369,7 @@
     zh: 法規沒有為待轉另訂方向燈規定。兩段式左轉是先直行到待轉區，不是直接左轉，所以不要打左轉燈；途中要變換車道時，就要打那一側的方向燈。
     en: The rules have no special signal for it. You ride straight to the waiting box and don't turn left, so don't
       signal left. If you change lanes on the way, signal to that side.
-  examples: 待轉要打什麼燈, 進待轉區要打左轉燈還是右轉燈
+  examples: 待轉要打什麼燈, 騎去待轉區時該打哪一邊的燈
 
 - id: riding-habits
   source: { penaltyAct: [31-1], safetyRules: [88, 90, 94] }

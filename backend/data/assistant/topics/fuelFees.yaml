@@ -74,9 +74,9 @@
     zh: 公路養管費過期沒繳會怎樣？
     en: What if my fuel fee is overdue?
   answer:
-    zh: 監理機關會寄催繳通知，請盡快補繳。過了催繳期限，欠費累計達 NT$900 會罰 NT$300 到 3,000，也不能辦過戶等異動或換發牌照。
+    zh: 監理機關會寄催繳通知，請盡快補繳。過了催繳期限，欠費累計達 NT$900 會罰 NT$300 到 3,000。不論欠多少，都要繳清才能辦過戶等異動或換發牌照。
     en: The authority sends a reminder, so pay soon. After its deadline, arrears of NT$900 or more are fined NT$300 to
-      3,000, and block transfers, other changes and new plates.
+      3,000. Arrears of any size block transfers, other changes and new plates.
   nationalSteps:
     zh: 逾期的費用仍可在路伴繳。
     en: You can still pay it here.

@@ -35,15 +35,16 @@
     車沒在騎也要保強制險嗎, fine for riding without insurance, 未投保強制險的罰鍰
 
 - id: insurance-claim
-  source: { insuranceAct: [7, 14, 27], insuranceBenefits: [2, 6, 7] }
+  source: { insuranceAct: [7, 13, 14, 27], insuranceBenefits: [2, 6, 7, 9] }
   question:
     zh: 強制險賠什麼？怎麼申請理賠？
     en: What does compulsory insurance cover?
   answer:
-    zh: 不論誰有過失，強制險都賠乘客和車外的人：醫療最高 NT$200,000，死亡 NT$3,000,000，連同失能合計最高 NT$3,200,000。不賠車輛、財物和自撞的駕駛。請在 2 年內，帶事故資料、診斷書和收據向保險公司申請。
+    zh: 不論誰有過失，強制險都賠乘客和車外的人：醫療最高 NT$200,000，死亡 NT$3,000,000，連同失能合計最高 NT$3,200,000。死亡和失能的額度適用 2026 年 7 月起的事故，更早的照修正前的額度。不賠車輛、財物和自撞的駕駛。請在 2 年內，帶事故資料、診斷書和收據向保險公司申請。
     en: 'Whoever is at fault, it pays passengers and people outside the vehicle: up to NT$200,000 for treatment,
-      NT$3,000,000 for a death, and NT$3,200,000 in all with disability. It excludes property and a driver who crashes
-      alone. Claim from the insurer within 2 years.'
+      NT$3,000,000 for a death, and NT$3,200,000 in all with disability. Crashes before July 2026 have the earlier death
+      and disability limits. It excludes property and a driver who crashes alone. Claim from the insurer within 2
+      years.'
   examples: |
     強制險理賠範圍, 強制險和第三人責任險的差別, make an insurance claim, 強制險最多賠多少, 強制險有賠修車費嗎,
     自摔強制險會賠嗎, 申請強制險理賠要什麼文件, 強制險理賠的期限, 車禍受傷怎麼申請保險理賠

@@ -37,9 +37,10 @@
     zh: 拿小型車駕照開大貨車或大客車罰多少？
     en: What is the fine for driving a truck or bus on a car licence?
   answer:
-    zh: 駕駛和車主各罰 NT$40,000 到 80,000，車輛當場移置，駕照吊扣 1 到 2 年，牌照吊扣 3 個月。完全沒有駕照，罰鍰也一樣。
+    zh: 駕駛和車主各罰 NT$40,000 到 80,000，車輛當場移置，駕照吊扣 1 到 2 年，牌照吊扣 3 個月。完全沒有駕照，罰鍰也一樣。再犯或肇事致人傷亡罰得更重；車主已盡力查證駕照，可以免罰。
     en: Driver and owner each pay NT$40,000 to 80,000. The vehicle is impounded, the licence suspended for 1 to 2 years
-      and the plates for 3 months. The fine is the same with no licence.
+      and the plates for 3 months. The fine is the same with no licence. A repeat or an injury brings more, and an owner
+      who took care to check the licence is exempt.
   examples: 無照駕駛大貨車或聯結車, 越級開大客車
 
 - id: licence-after-death
@@ -70,9 +71,10 @@
     zh: 高齡換照的認知功能測驗去哪裡做？
     en: Where do seniors take the cognitive test?
   answer:
-    zh: 在公立醫院、衛生機關或監理機關指定的院所做，滿 75 歲換照才需要。也可以改附沒有中度以上失智症的證明；兩者都沒有就不能換照。
-    en: At a public hospital, health centre or designated clinic, for renewals from 75. A certificate that you have no
-      moderate or worse dementia does instead. Without either, you can't renew.
+    zh: 在公立醫院、衛生機關或監理機關指定的院所做。普通駕照滿 75 歲換照或考照時需要，也可以改附沒有中度以上失智症的證明。職業駕照則是小型車超過 68 歲、大型車超過 65 歲就要做，或附沒有失智症的證明。
+    en: At a public hospital, health centre or designated clinic. An ordinary licence needs it from 75, or else a
+      certificate that you have no moderate or worse dementia. A professional one needs it, or proof of no dementia,
+      after 68 for cars and 65 for large vehicles.
   examples: 高齡換照的認知功能測驗, 認知功能測驗沒過怎麼辦, what if I fail the cognitive function test
 
 - id: foreigner-vehicle

@@ -239,7 +239,7 @@
     en: From 18, pass a medical check, and for a car spend 3 months on a learner permit or attend a driving school. Then
       pass the written test with 85 and the road test with 70. A car's road test has a course part and an on-road part.
   examples: |
-    駕照怎麼考, 考駕照要考什麼, 第一次考機車駕照的步驟, 汽車考照的注意事項, how do I get a driving licence in Taiwan,
+    駕照怎麼考, 考駕照有哪些科目, 第一次考機車駕照的步驟, 汽車考照的注意事項, how do I get a driving licence in Taiwan,
     how do I get a scooter licence, 明天要考駕照要注意什麼, 考機車駕照的流程, 考汽車駕照的流程, 考駕照有什麼訣竅,
     想考汽車駕照要怎麼開始, what is the procedure for getting a licence, 報考機車駕照的注意事項
 
@@ -280,7 +280,7 @@
     en: It is a closed course, with a slow straight line, a two-stage turn, a lane change, right-angle turns, a stop and
       a level crossing. The pass mark is 70, and the office has the scoring sheet.
   examples: |
-    直線七秒, 機車駕照要路考嗎, 機車路考有哪些關卡, 機車路考的技巧, what is on the scooter test, 直線七秒怎麼過,
+    直線七秒, 機車駕照要路考嗎, 機車路考有哪些關卡, 機車路考的技巧, what is on the scooter test, 怎麼練才能通過直線七秒,
     機車路考腳可以落地嗎, 機車路考的注意事項
 
 - id: test-fees

@@ -180,7 +180,7 @@
     zh: 用自排車考的駕照會註記持照條件，只能開自排；手排駕照兩種都能開。違反持照條件罰 NT$6,000 到 12,000，車輛當場移置。
     en: A licence gained in an automatic is limited to automatics, while a manual one covers both. Breaking a licence
       condition costs NT$6,000 to 12,000, and the vehicle is impounded.
-  examples: 考手排和自排駕照的差別, 違反持照條件, 自排駕照想改考手排, 駕照要考手排還是自排
+  examples: 考手排和自排駕照的差別, 違反持照條件, 自排駕照想改考手排, 報考時選自排或手排駕照
 
 - id: electric-two-wheelers
   source: { penaltyAct: [69, 69-1, 72-2, 73], safetyRules: [3] }

@@ -177,9 +177,10 @@
     zh: 人在車上或打雙黃燈，還算違規停車嗎？
     en: Is it illegal parking if I stay in the car or use the hazard lights?
   answer:
-    zh: 為了上下人或裝卸貨、停不到 3 分鐘且隨時能開走，才算臨時停車；否則人在車上或沒熄火也算停車。紅線等禁止臨停的地方，停一下就違規，打雙黃燈也一樣。
+    zh: 為了上下人或裝卸貨、停不到 3 分鐘且隨時能開走，才算臨時停車；否則人在車上或沒熄火也算停車。接送未滿 7 歲或行動不便的人可以久一點。紅線等禁止臨停的地方，停一下就違規，打雙黃燈也一樣。
     en: A stop is brief only if it is for people or goods, under 3 minutes, and you can drive off at once. Anything else
-      is parking, even with you inside. Where stopping is banned, as on a red line, hazard lights change nothing.
+      is parking, even with you inside, though a child under 7 or a person with limited mobility may take longer. Where
+      stopping is banned, as on a red line, hazard lights change nothing.
   examples: |
     人在車上沒熄火算違停嗎, 打雙黃燈暫停一下, 下車買個東西一下子就被開單, 違停不到三分鐘也會被罰嗎,
     閃雙黃燈就可以停路邊嗎
@@ -190,9 +191,9 @@
     zh: 停在紅線內側或水溝蓋上算違規嗎？
     en: Can I park on the inner side of a red line?
   answer:
-    zh: 紅線管制的是整個路段，不分內側外側。水溝蓋、退縮地或私有地只要供公眾通行，就算道路，仍可能被開單和拖吊。
-    en: A red line covers that stretch of road on both sides of the paint. Drain covers, setbacks and private land count
-      as road if open to public passage, so you can be ticketed and towed.
+    zh: 紅線管制的是那個路段，法規沒有把內側排除在外。水溝蓋、退縮地或私有地只要供公眾通行，就算道路，仍可能被開單和拖吊。
+    en: A red line covers that stretch of road, and the rules make no exception for its inner side. Drain covers,
+      setbacks and private land count as road if open to public passage, so you can be ticketed and towed.
   examples: 紅線裡面的空地可以停車嗎, 停在水溝蓋上, 紅線右側停車被拖吊
 
 - id: parking-new-line

@@ -233,9 +233,9 @@
     zh: 車在停車場受損或有收費糾紛，找誰處理？
     en: Who handles damage or a dispute in a car park?
   answer:
-    zh: 先拍照並通知管理員，被撞或失竊請報警並請求保留監視器畫面。和業者談不攏，可以向當地的停車管理單位或消費者服務專線 1950 申訴。
+    zh: 先拍照並通知管理員，被撞或失竊請報警並請求保留監視器畫面。和業者談不攏，可以向當地的停車管理單位或消費者服務中心申訴。
     en: Take photos and tell the attendant. For a crash or theft, call the police and ask for the footage to be kept. If
-      the operator won't settle, complain to the local parking office or the consumer line, 1950.
+      the operator won't settle, complain to the local parking office or consumer service centre.
   examples: 車停在停車場被刮傷業者要賠嗎, 私人停車場收費太高, 停車場的票卡或代幣遺失, 檢舉違法經營的停車場
 
 - id: car-park-licence

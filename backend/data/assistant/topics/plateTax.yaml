@@ -5,9 +5,10 @@
     zh: 牌照稅是什麼？誰要繳、何時繳？
     en: What is licence tax, and who pays it when?
   answer:
-    zh: 使用公共道路的汽機車都在使用牌照稅的課徵範圍，由車籍地的稅捐機關向車主或使用人徵收，和公路養管費是兩筆。自用車每年 4 月繳，營業車分 4 月和 10 月兩期。路伴不能代收。
+    zh: 使用公共道路的汽機車都在使用牌照稅的課徵範圍，由車籍地的稅捐機關向車主或使用人徵收，和公路養管費是兩筆。小排氣量的機車不用繳。自用車每年 4 月繳，營業車分 4 月和 10 月兩期。路伴不能代收。
     en: The local tax office charges it to the owner or user of a vehicle that uses public roads, apart from the fuel
-      fee. Private vehicles pay each April, and commercial ones in April and October. Luban can't collect it.
+      fee. Small scooters pay none. Private vehicles pay each April, and commercial ones in April and October. Luban
+      can't collect it.
   examples: |
     牌照稅, 牌照稅什麼時候繳, 牌照稅和燃料稅差在哪, 牌照稅是誰要繳, is plate tax the same as the fuel fee,
     when is the licence tax due, 牌照稅的課徵對象和範圍, 營業車的牌照稅何時開徵, 牌照稅幾月開徵, 牌照稅的繳納期間,
@@ -72,10 +73,10 @@
     zh: 身心障礙者可以免牌照稅嗎？
     en: Are disabled people exempt from the licence tax?
   answer:
-    zh: 可以，每位身障者限一輛。有駕照的，車要在本人名下。因身障而沒有駕照的，可以用本人或配偶的車，配偶不必同戶籍；二親等內親屬的車，要同戶籍，或車籍地和身障者的戶籍地相同。
+    zh: 可以，每位身障者限一輛。有駕照的，車要在本人名下。因身障而沒有駕照的，可以用本人或配偶的車，配偶不必同戶籍；二親等內親屬的車，要同戶籍，或車籍地和身障者的戶籍地相同。要先申請，超過 2,400 cc 的車仍要繳差額。
     en: Yes, for one vehicle each. A licence holder must own it. Someone whose disability rules out a licence can use
       their own or a spouse's, or that of a relative within the second degree if the relative or the vehicle is
-      registered at their address.
+      registered at their address. You must apply, and a car over 2,400 cc pays the difference.
   examples: |
     身障免徵牌照稅的條件, 家人的車可以申請身障免牌照稅嗎, 身障者沒有駕照可以免牌照稅嗎, 配偶的車可以辦身障免稅嗎,
     身障免稅的車主要同戶籍嗎, 一戶有兩位身障者可以免稅幾輛, 身障者有駕照但車是家人的能免稅嗎,
@@ -140,9 +141,9 @@
     en: Which vehicles are exempt from the licence tax?
   answer:
     zh: 身障者用車、救護和消防等專用車、公車，以及在離島領照使用的車可以免稅，離島的小客車限 2,400cc 以下。立案的社福團體憑社政機關的證明，原則上限 3 輛。電動車由各縣市決定免徵，最長到 2030 年底。請先向稅捐機關申請。
-    en: Disabled people's vehicles, emergency vehicles, buses, and vehicles on outlying islands (cars up to 2,400 cc). A
-      welfare body certified by the social affairs office normally gets 3. Cities may exempt electric vehicles until the
-      end of 2030. Apply to the tax office first.
+    en: Disabled people's vehicles, emergency vehicles, scheduled buses, and vehicles registered and used on outlying
+      islands (cars up to 2,400 cc). A welfare body certified by the social affairs office normally gets 3. Cities may
+      exempt electric vehicles until the end of 2030. Apply to the tax office first.
   examples: |
     電動車要繳牌照稅嗎, 社福機構的車申請免牌照稅, 牌照稅減免, 離島的車免牌照稅嗎, 電動機車免牌照稅到什麼時候,
     社會福利團體的車免稅有幾輛
@@ -209,9 +210,9 @@
     zh: 牌照稅重複繳或多繳，怎麼退？
     en: How do I reclaim licence tax that I overpaid?
   answer:
-    zh: 在繳納後 10 年內，帶身分證件、收據和存摺，向車籍地的稅捐機關或在地方稅網站申請退稅。車已過戶時退給誰，由該機關依繳納的情形認定。
-    en: Apply to the tax office or its website within 10 years of paying, with your ID, receipts and bank details. If
-      the vehicle has changed hands, that office decides who gets the refund.
+    zh: 在繳納後 10 年內，帶身分證件、收據和存摺，向車籍地的稅捐機關或在地方稅網站申請退稅；是政府機關的錯，期限是 15 年。車已過戶時退給誰，由該機關依繳納的情形認定。
+    en: Apply to the tax office or its website within 10 years of paying, or 15 if the error was the government's, with
+      your ID, receipts and bank details. If the vehicle has changed hands, that office decides who gets the refund.
   examples: |
     牌照稅重複繳怎麼退, 牌照稅退稅, 牌照稅繳了兩次, 牌照稅退稅可以直接匯入帳戶嗎, 過戶後牌照稅退給誰,
     牌照稅退稅的申請期限

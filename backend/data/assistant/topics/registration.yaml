@@ -56,7 +56,7 @@
       the day before the theft.
   examples: |
     機車失竊, someone stole my scooter, 機車被偷要怎麼報案, 汽機車失竊要辦哪些手續, 汽車被偷要註銷牌照嗎,
-    機車不見了怎麼辦
+    發現機車不見該怎麼處理
 
 - id: scrap-vehicle
   screens: [Offices]

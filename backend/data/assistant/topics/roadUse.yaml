@@ -86,9 +86,10 @@
     zh: 紅綠燈故障或標誌損壞，要怎麼通報？
     en: How do I report a broken traffic light or sign?
   answer:
-    zh: 請撥 1999 或通知當地交通局，影響安全時撥 110。號誌故障又沒人指揮時，當成無號誌路口：減速，支線讓幹線，轉彎讓直行。
+    zh: 請撥 1999 或通知當地交通局，影響安全時撥 110。號誌故障又沒人指揮時，當成無號誌路口：減速，支線讓幹線，車道少的讓車道多的，轉彎讓直行，條件相同時左方車讓右方車。
     en: 'Call 1999 or the local transport office, or 110 if it is dangerous. With the lights out and nobody directing,
-      slow down: side roads yield to main roads, and turning traffic to through traffic.'
+      slow down: side roads yield to main roads, fewer lanes to more, turning traffic to through traffic, and otherwise
+      the vehicle on the left yields.'
   examples: 號誌不亮要找誰修, 紅綠燈壞了可以直接過嗎, 反射鏡或交通標誌歪掉, 路面有坑洞向誰通報, 交通號誌故障通報專線
 
 - id: request-traffic-facility
@@ -122,4 +123,4 @@
     zh: 義交由各縣市警察局的交通單位管理。活動或施工要請義交協勤，或想報名加入，資格和費用請洽當地的交通警察大隊。
     en: Each city's traffic police run the volunteers. Ask them about wardens for an event or works, the cost, and how
       to join.
-  examples: 申請義交指揮交通, 當義交的資格
+  examples: 辦活動想請義交來指揮, 當義交的資格

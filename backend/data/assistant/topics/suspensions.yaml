@@ -161,4 +161,4 @@
     zh: 一年內滿 12 點，處罰機關會寄裁決書。請在上面的期限內帶駕照和身分證件去繳送，吊扣 2 個月。期滿後上完講習、繳清罰鍰，再到監理站換發駕照。
     en: At 12 points in a year the office posts a ruling. Hand in your licence, with your ID, by its date, for a 2-month
       suspension. Afterwards take the course, pay all fines and have the licence reissued at a vehicle office.
-  examples: 違規記點被吊扣駕照怎麼處理, 駕照因記點被吊扣要如何處理
+  examples: 違規記點被吊扣駕照怎麼處理, 因為記點要被吊扣駕照該怎麼辦

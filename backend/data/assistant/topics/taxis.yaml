@@ -43,9 +43,9 @@
     zh: 有前科可以開計程車嗎？
     en: Can I drive a taxi with a criminal record?
   answer:
-    zh: 曾因殺人、強盜、妨害性自主、酒駕、槍砲或毒品等罪判決確定，不能辦執業登記。性犯罪以外的，緩刑期滿或服刑完畢，且申請前 12 年內沒再被判刑或服刑，就不受限制。
-    en: Convictions such as homicide, robbery, sex offences, drink-driving, guns or drugs bar registration. Except for
-      sex offences, the bar lifts once the sentence is over and you have had 12 years without another.
+    zh: 曾因故意殺人、強盜、妨害性自主、酒駕、槍砲或毒品等罪判決確定，不能辦執業登記。性犯罪以外的，緩刑期滿或服刑完畢，且申請前 12 年內沒再被判刑或服刑，就不受限制。
+    en: Convictions such as murder, robbery, sex offences, drink-driving, guns or drugs bar registration. Except for sex
+      offences, the bar lifts once the sentence is over and you have had 12 years without another.
   examples: 哪些罪不能辦計程車執業登記, 計程車司機犯罪會被廢止登記嗎
 
 - id: taxi-business

@@ -121,9 +121,10 @@
     zh: 對強制執行有異議怎麼辦？
     en: How do I object to enforcement?
   answer:
-    zh: 對執行命令或方法不服，在執行終結前向該執行分署聲明異議。已經繳清或處分已被撤銷，請附證明申請終止執行。對罰單本身有意見，要找原處罰機關。
-    en: Object to the enforcement branch before it ends. If you have paid, or the penalty was cancelled, ask it to stop,
-      with proof. Questions about the ticket itself go to the office that ruled.
+    zh: 對執行命令或方法不服，在執行終結前向該執行分署聲明異議，但執行不會因此自動暫停。已經繳清或處分已被撤銷，請附證明申請終止執行。對罰單本身有意見，要找原處罰機關。
+    en: Object to the enforcement branch before it ends, though objecting doesn't pause it by itself. If you have paid,
+      or the penalty was cancelled, ask it to stop, with proof. Questions about the ticket itself go to the office that
+      ruled.
   examples: 不服行政執行署扣款, 被強制執行還可以申訴嗎
 
 - id: fines-and-travel
@@ -132,10 +133,10 @@
     zh: 罰單沒繳會被限制出境或被關嗎？
     en: Can unpaid fines stop me leaving Taiwan?
   answer:
-    zh: 罰鍰不是刑罰，不會留前科。移送強制執行後，有能力卻不繳或通知不到場，才可能被限制住居和出境，欠款未達 NT$100,000 原則上不會，但已出境 2 次的除外。情節嚴重的，法院可以裁定管收。
-    en: A fine isn't a criminal record. Only in enforcement, if you can pay but won't or ignore a summons, can travel be
-      restricted, and not under NT$100,000 unless you have already left twice. In serious cases a court can order
-      custody.
+    zh: 罰鍰不是刑罰，不會留前科。移送強制執行後，有能力卻不繳、隱匿財產或通知不到場等，才可能被限制住居和出境，欠款未達 NT$100,000 原則上不會，但已出境 2 次的除外。情節嚴重的，法院可以裁定管收。
+    en: A fine isn't a criminal record. Travel can be restricted only in enforcement, for example if you can pay but
+      won't, hide assets or ignore a summons, and not for debts under NT$100,000 unless you have already left twice. In
+      serious cases a court can order custody.
   examples: |
     欠罰單可以出國嗎, 不繳罰單會坐牢嗎, 交通罰單會留下前科嗎, will I be stopped at the airport for an unpaid ticket
 
@@ -145,9 +146,10 @@
     zh: 罰單由管理員或家人代收，算送達嗎？
     en: Is a ticket served if someone else signs for it?
   answer:
-    zh: 同住的人、受雇人或管理員簽收就算送達。沒人收時會寄存在郵局並貼通知，保存 3 個月。住址不明時可以公示送達，公告 20 天後生效。
+    zh: 同住的人、受雇人或管理員簽收就算送達。沒人收時會寄存在郵局並貼通知，保存 3 個月；沒去領也算送達，期限照算。住址不明時可以公示送達，公告 20 天後生效。
     en: Yes, if a housemate, employee or doorman takes it. Otherwise it is left at the post office for 3 months, with a
-      notice on your door. If your address is unknown it can be served by public notice, effective after 20 days.
+      notice on your door, and is served even if you never collect it. If your address is unknown it can be served by
+      public notice, effective after 20 days.
   examples: 什麼是公示送達, 大樓管理員收了罰單沒轉交, 罰單怎樣才算合法送達
 
 - id: several-offences
@@ -189,9 +191,9 @@
     zh: 被終身吊銷駕照，還有機會重考嗎？
     en: Can I ever retest after a lifetime ban?
   answer:
-    zh: 符合特定條件可以向監理站申請：肇事致死要滿 12 年，致重傷 10 年，致傷 8 年，其他 6 年，考過先發短期駕照。酒駕或毒駕造成的終身吊銷不適用。
+    zh: 符合特定條件可以向監理站申請：肇事致死要滿 12 年，致重傷 10 年，致傷 8 年，其他 6 年，考過先發短期駕照。酒駕、毒駕或拒測造成的終身吊銷不適用。
     en: On certain conditions you can apply after 12 years for a death, 10 for serious injury, 8 for injury and 6
-      otherwise, and get a short-term licence first. That excludes bans for drink or drugs.
+      otherwise, and get a short-term licence first. That excludes bans for drink, drugs or refusing a test.
   examples: 終身吊銷還能考駕照嗎, 終身不得考領駕照的申請條件
 
 - id: cancelled-without-notice
@@ -211,9 +213,9 @@
     zh: 牌照吊扣期間，車可以開或停在路邊嗎？
     en: Can I drive or park on the street while my plates are suspended?
   answer:
-    zh: 都不行。吊扣期間上路罰 NT$36,000，車輛當場移置，牌照還會被吊銷。沒掛牌停在道路上也會被處罰和移置，請停在私人場地。
-    en: No. Driving costs NT$36,000, the vehicle is impounded and the plates are revoked. Parking on a road without
-      plates is fined and towed too, so keep it on private land.
+    zh: 都不行。吊扣期間上路，車主罰 NT$36,000，駕駛是別人時也罰同額，車輛當場移置，牌照還會被吊銷。沒掛牌停在道路上也會被處罰和移置，請停在私人場地。
+    en: No. Driving costs the owner NT$36,000, and any other driver the same. The vehicle is impounded and the plates
+      are revoked. Parking on a road without plates is fined and towed too, so keep it on private land.
   examples: 牌照吊扣期間開車, 被扣牌的車要停哪裡
 
 - id: hidden-enforcement
@@ -222,7 +224,7 @@
     zh: 警察躲起來或穿便服拍照取締，合法嗎？
     en: May the police enforce from hiding or in plain clothes?
   answer:
-    zh: 處罰條例只要求測速前方要有警告標誌，沒有規定警察必須站在明顯處。不能或不宜當場攔停時，可以憑照片逕行舉發。認為程序不當，可以申訴或向該警察局反映。
+    zh: 處罰條例要求測速前方要有警告標誌，但沒有規定警察必須站在明顯處。不能或不宜當場攔停時，可以憑照片逕行舉發。認為程序不當，可以申訴或向該警察局反映。
     en: The Act requires a warning sign before a speed check, but not that officers be visible. Where a stop isn't
       practical they can ticket from photos. If you think it was improper, object or complain to that police department.
   examples: 警察躲在暗處偷拍違規, 便衣警察可以開單嗎, 警察躲在路口抓違規
@@ -276,9 +278,10 @@
     zh: 公司車違規要吊扣駕照或上講習時，是罰誰？
     en: Who takes a suspension or course for a company vehicle?
   answer:
-    zh: 公司要在應到案日期前歸責實際駕駛人。沒有歸責時，該上講習的改記車輛違規紀錄，該吊扣或吊銷駕照的，改為吊扣或吊銷那輛車的牌照。
+    zh: 公司要在應到案日期前歸責實際駕駛人。沒有歸責時，該上講習的改記車輛違規紀錄，該吊扣或吊銷駕照的，改為吊扣或吊銷那輛車的牌照。車是公司租來的，則改罰 2 倍或 3 倍的罰鍰。
     en: The company must name the driver by the due date. Otherwise a course becomes a strike against the vehicle, and a
-      suspension or revocation falls on its plates.
+      suspension or revocation falls on its plates. A company using a leased vehicle pays double or triple the fine
+      instead.
   examples: 公司車被拍沒辦歸責會怎樣, 車主沒有駕照違規要吊扣誰的
 
 - id: rental-impounded

@@ -248,7 +248,7 @@
       can quote it too, so never pay through a message. If it isn''t, it may be too new: don''t follow a link or pay, and
       check with the police unit or 165.'
   examples: |
-    收到紙本罰單不知道真假, 用單號查罰單, 假罰單, look up a ticket by its number, 這張罰單是真的嗎, is this ticket real
+    收到紙本罰單不知道真假, 用單號查罰單, 分辨假罰單, look up a ticket by its number, 這張罰單是真的嗎, is this ticket real
 
 - id: search-tickets
   screens: [Tickets]

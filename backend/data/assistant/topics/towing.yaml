@@ -35,10 +35,10 @@
     zh: 什麼情況車會被拖吊？
     en: When can a vehicle be towed?
   answer:
-    zh: 違規停車時，駕駛不在車上或不肯移車，警察或交通助理就可以拖吊，也可以用民間拖吊車；法規沒有要求先廣播或通知。沒掛牌、無照駕駛和酒駕的車也會被移置。
+    zh: 違規停車時，駕駛不在車上或不肯移車，警察或交通助理就可以拖吊，也可以用民間拖吊車；處罰條例沒有要求先廣播或通知，但各縣市另有自己的作業規定。沒掛牌、無照駕駛和酒駕的車也會被移置。
     en: Police or traffic assistants can tow an illegally parked vehicle whose driver is away or won't move it, also
-      with a private truck. The Act requires no warning first. Vehicles without plates, or with unlicensed or drunk
-      drivers, are removed too.
+      with a private truck. The Act requires no warning first, but each city has its own procedure. Vehicles without
+      plates, or with unlicensed or drunk drivers, are removed too.
   examples: |
     違停一定會被拖吊嗎, 拖吊的規定和程序, 拖吊前會先通知車主嗎, 為什麼我的車被拖吊, 拖吊的法律依據,
     拖吊違規車輛的法令依據, 拖吊前要先廣播或鳴笛嗎, 民間拖吊車可以拖違停嗎, 車上有留電話為什麼還被拖吊,

@@ -156,15 +156,15 @@
 
 - id: fines-and-inspection
   screens: [Tickets, InspectionBooking]
-  source: { penaltyAct: [9-1, 17], insuranceAct: [51] }
+  source: { penaltyAct: [9-1, 17], insuranceAct: [16, 51] }
   question:
     zh: 有罰單沒繳，還能驗車嗎？
     en: Can I get an inspection with unpaid fines?
   answer:
-    zh: 法規要求先繳清罰鍰的是過戶、停駛、復駛、繳銷和換發牌照或駕照，定期檢驗不在其中。請按時驗車，以免另外被罰；有疑問可以先問檢驗站。但強制險的罰鍰沒繳，就不受理驗車。
+    zh: 法規要求先繳清罰鍰的是過戶、停駛、復駛、繳銷和換發牌照或駕照，定期檢驗不在其中。請按時驗車，以免另外被罰；有疑問可以先問檢驗站。但強制險的罰鍰沒繳，或保期剩不到 30 天，就不受理驗車。
     en: The law requires fines to be paid before a transfer, a lay-up, or cancelling or renewing plates or a licence. A
       periodic inspection isn't on that list. Go on time to avoid another fine, and ask the station if in doubt. An
-      unpaid compulsory insurance fine does block it.
+      unpaid compulsory insurance fine does block it, as does having under 30 days of cover left.
   examples: 驗車前要先繳清罰單嗎, do I have to pay my tickets before the inspection, 欠罰單可以驗車嗎
 
 - id: inspection-items
