@@ -2,6 +2,7 @@ import { hex as getContrastRatio } from 'wcag-contrast';
 import { palettes } from './palettes';
 
 const MIN_AA_RATIO = 4.5;
+const MIN_GRAPHIC_RATIO = 3;
 const SURFACES = ['background', 'surface', 'surfaceSubtle', 'field'];
 const STATUS_COLORS = ['danger', 'warning', 'success', 'info'];
 
@@ -24,4 +25,10 @@ it.each(['light', 'dark'])('gives all text AA contrast in the %s palette', (them
   );
 
   expect(failingPairs).toEqual([]);
+});
+
+it.each(['light', 'dark'])('gives a caution bar AA contrast on a card in the %s palette', (theme) => {
+  const { caution, surface } = palettes[theme];
+
+  expect(getContrastRatio(caution, surface)).toBeGreaterThanOrEqual(MIN_GRAPHIC_RATIO);
 });

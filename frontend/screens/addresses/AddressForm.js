@@ -11,6 +11,7 @@ import { LeaveGuard } from '../../components/LeaveGuard';
 import { CachedDataBanner } from '../../components/query/CachedDataBanner';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
 import { clearAddressDraft } from '../../stores/addressDraftStore';
 import { useIsOnline } from '../../stores/connectivity';
@@ -25,11 +26,14 @@ import { WorkAddressSection } from './WorkAddressSection';
 
 const getPostcodeKey = ({ postcode, city, district }) => [postcode.slice(0, 3), city, district].join();
 
-function getSubmitLabelKey({ isOnline, isDirty }) {
+function getSubmitLabelKey({ isOnline, isDirty, hasStoredAddress }) {
   if (!isOnline) {
     return 'addresses.offline';
   }
-  return isDirty ? 'addresses.save' : 'addresses.unchanged';
+  if (isDirty) {
+    return 'addresses.save';
+  }
+  return hasStoredAddress ? 'addresses.unchanged' : 'addresses.enterAddress';
 }
 
 export function AddressForm({ profileQuery }) {
@@ -47,6 +51,9 @@ export function AddressForm({ profileQuery }) {
   const { saveChanges, hasUnsentEdits, isPending, isSuccess, error } = useAddressSave(form);
   const [unconfirmedChanges, setUnconfirmedChanges] = useState({});
   const [confirmedAddresses, setConfirmedAddresses] = useState([]);
+  const hasErrors = Object.keys(errors).length > 0;
+  const hasDraftNote = isDraftRestored && isDirty && !isSuccess && !hasErrors && !error;
+  const hasStoredAddress = Boolean(profileQuery.data.residenceAddress);
 
   function listUnconfirmedAddresses(changes) {
     const confirmedKeys = [...Object.values(storedValues), ...confirmedAddresses].map(getPostcodeKey);
@@ -80,7 +87,6 @@ export function AddressForm({ profileQuery }) {
     <>
       <ScrollContent>
         <CachedDataBanner query={profileQuery} />
-        {isDraftRestored && isDirty && !isSuccess && <Banner tone="warning" message={t('addresses.draftRestored')} />}
         <Banner title={t('addresses.legalNotice.title')} message={t('addresses.legalNotice.message')} />
         <SectionHeader title={t('addresses.residenceAddress')} />
         <AddressFields form={form} name="residenceAddress" />
@@ -88,9 +94,14 @@ export function AddressForm({ profileQuery }) {
       </ScrollContent>
       <Footer>
         <ErrorBanner error={error} />
-        {Object.keys(errors).length > 0 && <FieldError message={t('addresses.errors.summary')} />}
+        {hasErrors && <FieldError message={t('addresses.errors.summary')} />}
+        {hasDraftNote && (
+          <Text variant="small" color="muted" className="text-center">
+            {t('addresses.draftRestored')}
+          </Text>
+        )}
         <Button
-          label={t(getSubmitLabelKey({ isOnline, isDirty }))}
+          label={t(getSubmitLabelKey({ isOnline, isDirty, hasStoredAddress }))}
           isDisabled={!isOnline || !isDirty}
           isLoading={isPending}
           onPress={submitForm}

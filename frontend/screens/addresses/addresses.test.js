@@ -126,11 +126,11 @@ it('accepts a full-width postcode with a hyphen', async () => {
 });
 
 it.each([
-  [POSTCODE_LABEL, '999', 'No postcode starts with these digits.'],
+  [POSTCODE_LABEL, '999', 'No postcode starts with these digits'],
   [STREET_LABEL, '新竹市自由路10號', /in another city or district/],
-  [STREET_LABEL, ' ', 'Enter the street and number.'],
-  [STREET_LABEL, '復興南路', 'Add the house number.'],
-  ['Workplace, Street and number', '縣民大道 7 號', 'Choose a city and a district.'],
+  [STREET_LABEL, ' ', 'Enter the street and number'],
+  [STREET_LABEL, '復興南路', 'Add the house number'],
+  ['Workplace, Street and number', '縣民大道 7 號', 'Choose a city and a district'],
 ])('rejects "%s" set to "%s"', async (label, text, expectedError) => {
   await openAddresses({ residenceAddress: RESIDENCE_ADDRESS });
   await pressButton('Add a workplace');
@@ -180,7 +180,7 @@ describe('with an unsaved street', () => {
 
     await setOnline(device, false);
 
-    expect(screen.getByRole('button', { name: 'Go online to save' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Connect to save' })).toBeDisabled();
   });
 
   it('stays when the user goes back and chooses to keep editing', async () => {
@@ -236,7 +236,7 @@ describe('with an unsaved street', () => {
 
     await restartApp(device, { path: 'addresses' });
 
-    expect(await screen.findByText(/It is not saved yet/)).toBeOnTheScreen();
+    expect(await screen.findByText("Your draft isn't saved yet.")).toBeOnTheScreen();
     expect(screen.getByLabelText(STREET_LABEL)).toHaveDisplayValue('和平東路 2 號');
   });
 

@@ -33,7 +33,12 @@ export function NearbyAnnouncements() {
       </View>
       <View className="gap-3">
         {hasList ? (
-          <QueryState query={query} errorTitle={t('announcements.loadError')} skeleton={<SkeletonCards count={2} />}>
+          <QueryState
+            isSection
+            query={query}
+            errorTitle={t('announcements.loadError')}
+            skeleton={<SkeletonCards count={1} />}
+          >
             {({ items, nearestOffice }) => <AnnouncementList announcements={items} nearestOffice={nearestOffice} />}
           </QueryState>
         ) : (

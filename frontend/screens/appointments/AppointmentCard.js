@@ -14,12 +14,12 @@ import { describeState } from './describeAppointment';
 /** @param {{ appointment: import('../../utils/appointments').Appointment }} props */
 export function AppointmentCard({ appointment }) {
   const localizer = useLocale();
-  const { t, localizeField, formatDateTime, formatWeekdayDateTime, formatRelativeDay } = localizer;
+  const { t, localizeField, formatWeekdayDateTime, formatRelativeDay } = localizer;
   const { type, slotStart, office, plate } = appointment;
   const { state, tone, label } = describeState(appointment, useNow(DEADLINE_CHECK_INTERVAL_MS), localizer);
   const isUpcoming = state === 'booked';
   const title = t(`appointments.types.${type}.title`);
-  const time = isUpcoming ? formatWeekdayDateTime(slotStart) : formatDateTime(slotStart);
+  const time = formatWeekdayDateTime(slotStart);
   const officeName = localizeField(office, 'name');
   const status = joinDetails(label, isUpcoming && formatRelativeDay(slotStart));
 

@@ -38,7 +38,7 @@ export function AppointmentDetailScreen({ route }) {
 
 function AppointmentContent({ appointment, nowMs }) {
   const localizer = useLocale();
-  const { t, formatDate, formatTime, formatWeekdayDate, localizeField } = localizer;
+  const { t, formatTime, formatWeekdayDate, localizeField } = localizer;
   const { referenceNo, type, slotStart, plate, office } = appointment;
   const { state, tone, label } = describeState(appointment, nowMs, localizer);
   const isUpcoming = state === 'booked';
@@ -51,7 +51,7 @@ function AppointmentContent({ appointment, nowMs }) {
             {t(`appointments.types.${type}.title`)}
           </Text>
           <Text variant="title" color="onInverse">
-            {isUpcoming ? formatWeekdayDate(slotStart) : formatDate(slotStart)}
+            {formatWeekdayDate(slotStart)}
           </Text>
           <Text variant="display" color="onInverse" isTabular>
             {formatTime(slotStart)}

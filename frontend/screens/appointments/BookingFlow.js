@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
@@ -36,21 +37,28 @@ function BlockedBooking({ appointment, query, canChange }) {
               icon="calendar-outline"
               title={t(`appointments.types.${type}.alreadyBooked`)}
               message={t(canChange ? 'appointments.booking.blocked' : 'appointments.booking.blockedUntilStart')}
-              className="pt-6"
+              className="pt-2"
             />
             <AppointmentCard appointment={appointment} />
           </>
         )}
       </QueryScrollView>
       <Footer>
-        {canChange && (
+        <View className="flex-row flex-wrap gap-2">
+          {canChange && (
+            <Button
+              label={t('appointments.changeTime')}
+              variant="secondary"
+              onPress={() => navigation.setParams({ replacesId: id, officeId, plate, kind })}
+              className="grow"
+            />
+          )}
           <Button
-            label={t('appointments.changeTime')}
-            variant="secondary"
-            onPress={() => navigation.setParams({ replacesId: id, officeId, plate, kind })}
+            label={t('appointments.booking.viewBooking')}
+            onPress={() => openAppointment(appointment)}
+            className="grow"
           />
-        )}
-        <Button label={t('appointments.booking.viewBooking')} onPress={() => openAppointment(appointment)} />
+        </View>
       </Footer>
     </>
   );

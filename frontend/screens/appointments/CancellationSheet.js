@@ -26,7 +26,7 @@ export function CancellationSheet({ appointment, replacement, onClose }) {
         title={t('appointments.replacement.title')}
         message={t('appointments.replacement.message', { time: formatWeekdayDateTime(replacement.slotStart) })}
         confirmLabel={t('appointments.replacement.view')}
-        cancelLabel={t('appointments.cancellation.keep')}
+        cancelLabel={t('common.close')}
         onConfirm={openReplacement}
         onClose={onClose}
       />

@@ -35,7 +35,12 @@ export function UpcomingAppointments({ isMember }) {
 
   return (
     <ScrollContent refreshControl={refreshControl}>
-      <QueryState query={upcomingQuery} errorTitle={t('appointments.loadError')} skeleton={<SkeletonCards count={1} />}>
+      <QueryState
+        isSection
+        query={upcomingQuery}
+        errorTitle={t('appointments.loadError')}
+        skeleton={<SkeletonCards count={1} />}
+      >
         {renderAppointments}
       </QueryState>
       <AppointmentTypeList />

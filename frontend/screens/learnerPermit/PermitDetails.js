@@ -60,7 +60,7 @@ function RemainingDays({ permit, isExpiring }) {
       <Text variant="title" isTabular>
         {t(remainingDayCount === 0 ? 'learnerPermit.lastDay' : 'learnerPermit.daysLeft', { count: remainingDayCount })}
       </Text>
-      <ProgressBar fraction={remainingDayCount / totalDayCount} color={isExpiring ? 'accent' : 'primary'} />
+      <ProgressBar fraction={remainingDayCount / totalDayCount} color={isExpiring ? 'caution' : 'primary'} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { openScreen } from '../../navigation/navigationRef';
 import { joinLabels } from '../../utils/formatters';
 import { IdentityCard } from './IdentityCard';
 
-const STATUS_TONES = { valid: 'success', suspended: 'warning', revoked: 'danger', expired: 'danger' };
+const STATUS_TONES = { valid: 'success', suspended: 'danger', revoked: 'danger', expired: 'danger' };
 
 /** The status is the server's: a licence can be valid after its printed date, or suspended before it. */
 function describeLicence(licence, { t, formatDate, localizeField }) {

@@ -1,8 +1,7 @@
-import { Banner } from '../../components/Banner';
-import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { CachedDataBanner } from '../../components/query/CachedDataBanner';
+import { RetryBanner } from '../../components/query/RetryBanner';
 import { useRefreshControl } from '../../components/query/useRefreshControl';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -23,6 +22,7 @@ import { VehicleSection } from './VehicleSection';
 
 /** Each section shows as soon as its own data is there. A restricted member has no `licenceQuery` or `vehicleQuery`. */
 export function MemberOverview({ session, licenceQuery, vehicleQuery }) {
+  const { t } = useLocale();
   const summaryQuery = useSummary();
   const profileQuery = useProfile();
   const query = combineQueries([summaryQuery, profileQuery, licenceQuery, vehicleQuery].filter(Boolean));
@@ -34,25 +34,17 @@ export function MemberOverview({ session, licenceQuery, vehicleQuery }) {
     <ScrollContent refreshControl={useRefreshControl(query.refetch)}>
       <Text color="muted">{greeting}</Text>
       {query.data && <CachedDataBanner query={query} />}
-      {!query.data && query.isError && <LoadErrorBanner query={query} />}
+      {!query.data && query.isError && (
+        <RetryBanner title={t('member.loadError')} error={query.error} onRetry={query.refetch} />
+      )}
       {licences ? <LicenceSection session={session} licences={licences} /> : <IdentityCard session={session} />}
       {summaryQuery.data && <NoticeSection notices={summaryQuery.data.notices} />}
       {query.data && <NotificationPrompt />}
+      {!query.data && !query.isError && <SkeletonCards count={1} />}
       {vehicles && <VehicleSection vehicles={vehicles} />}
-      {!query.data && !query.isError && <SkeletonCards count={2} />}
       <ServiceList hasVehicles={vehicles?.length > 0} />
       <ContactList />
     </ScrollContent>
-  );
-}
-
-/** A banner instead of a full error state, since the sections that did load stay usable. */
-function LoadErrorBanner({ query }) {
-  const { t, describeError } = useLocale();
-  return (
-    <Banner tone="danger" title={t('member.loadError')} message={describeError(query.error)}>
-      <IconButton icon="refresh" label={t('common.retry')} onPress={query.refetch} />
-    </Banner>
   );
 }
 

@@ -64,7 +64,12 @@ function GuestOverview({ session }) {
 function GuestVehicles() {
   const { t } = useLocale();
   return (
-    <QueryState query={useVehicles()} errorTitle={t('vehicles.loadError')} skeleton={<SkeletonCards count={1} />}>
+    <QueryState
+      isSection
+      query={useVehicles()}
+      errorTitle={t('vehicles.loadError')}
+      skeleton={<SkeletonCards count={1} />}
+    >
       {({ items }) => <VehicleSection vehicles={items} />}
     </QueryState>
   );

@@ -67,7 +67,7 @@ it('offers a guest member sign-in', async () => {
   const member = await insertPerson();
   await renderApp({ guest: member, path: 'member' });
 
-  await pressButton(/See your licences and vehicles/);
+  await pressButton(/See your licences/);
   await submitMemberForm(member);
 
   expect(await screen.findByRole('heading', { name: 'My vehicles' })).toBeOnTheScreen();

@@ -4,16 +4,20 @@ import { Card } from '../../components/Card';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
+import { detectInspectionMismatch } from '../../utils/appointments';
 import { joinLabels } from '../../utils/formatters';
 import { getInspectionStatus } from '../../utils/vehicles';
 import { describeInspection } from '../shared/vehicles/describeInspection';
 
-/** @param {{ vehicle: import('../../utils/vehicles').Vehicle }} props */
-export function InspectionCard({ vehicle }) {
+/** The next inspection of `vehicle`. A `booking` within its inspection period replaces the countdown. */
+export function InspectionCard({ vehicle, booking }) {
   const localizer = useLocale();
   const { t, formatLongDate } = localizer;
   const { nextInspection, inspectionDeadline } = vehicle;
-  const pill = describeInspection(vehicle, localizer);
+  const isBooked = Boolean(booking) && !detectInspectionMismatch(vehicle, booking);
+  const pill = isBooked
+    ? { tone: 'success', label: t('appointments.states.booked.label') }
+    : describeInspection(vehicle, localizer);
   const title = t('vehicles.inspection.title');
   const date = nextInspection ? formatLongDate(nextInspection) : t('vehicles.inspection.noDate');
   const advice = t(`vehicles.inspection.advice.${getInspectionStatus(vehicle)}`, {

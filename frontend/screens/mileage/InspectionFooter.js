@@ -1,19 +1,16 @@
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Footer';
-import { useActiveBooking } from '../../hooks/useAppointments';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { useIsOnline } from '../../stores/connectivity';
 import { useSession } from '../../stores/sessionStore';
-import { isSameVehicle } from '../../utils/vehicles';
 import { openAppointment, openBooking } from '../appointments/bookingNavigation';
 
-/** @param {{ vehicle: import('../../utils/vehicles').Vehicle }} props */
-export function InspectionFooter({ vehicle }) {
+/** Opens `booking`, the active inspection booking of `vehicle`, or else the booking form. */
+export function InspectionFooter({ vehicle, booking }) {
   const { t, formatWeekdayDateTime } = useLocale();
   const isOnline = useIsOnline();
   const session = useSession();
-  const { activeBooking } = useActiveBooking('inspection');
 
   const openForm = () => openBooking({ ...vehicle, type: 'inspection' });
 
@@ -23,11 +20,11 @@ export function InspectionFooter({ vehicle }) {
   }
 
   function getButtonProps() {
-    if (activeBooking && isSameVehicle(activeBooking, vehicle)) {
+    if (booking) {
       return {
-        label: t('mileage.booked', { time: formatWeekdayDateTime(activeBooking.slotStart) }),
+        label: t('mileage.booked', { time: formatWeekdayDateTime(booking.slotStart) }),
         variant: 'secondary',
-        onPress: () => openAppointment(activeBooking),
+        onPress: () => openAppointment(booking),
       };
     }
     if (!isOnline) {

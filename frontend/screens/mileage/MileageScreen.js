@@ -8,10 +8,11 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonBlock, SkeletonCards } from '../../components/Skeleton';
 import { StatusMessage } from '../../components/StatusMessage';
+import { useActiveBooking } from '../../hooks/useAppointments';
 import { useMileage, useVehicles } from '../../hooks/useVehicles';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
-import { getSelectedVehicle } from '../../utils/vehicles';
+import { getSelectedVehicle, isSameVehicle } from '../../utils/vehicles';
 import { VehiclePicker } from '../shared/vehicles/VehiclePicker';
 import { InspectionCard } from './InspectionCard';
 import { InspectionFooter } from './InspectionFooter';
@@ -42,9 +43,15 @@ export function MileageScreen({ navigation, route }) {
   );
 }
 
+function VehicleSectionHeader() {
+  const { t } = useLocale();
+  return <SectionHeader title={t('vehicles.title')} actionLabel={t('mileage.lookup.title')} onAction={openLookup} />;
+}
+
 function MileageSkeleton() {
   return (
     <>
+      <VehicleSectionHeader />
       <SkeletonCards count={1}>
         <SkeletonBlock className="h-9 w-2/5" />
       </SkeletonCards>
@@ -58,20 +65,22 @@ function MileageSkeleton() {
 function VehicleMileage({ vehicle, vehiclesQuery, onSelect }) {
   const { t } = useLocale();
   const mileageQuery = useMileage(vehicle);
+  const { activeBooking } = useActiveBooking('inspection');
+  const booking = activeBooking && isSameVehicle(activeBooking, vehicle) ? activeBooking : null;
   const refreshControl = useRefreshControl(() => Promise.all([vehiclesQuery.refetch(), mileageQuery.refetch()]));
 
   return (
     <>
       <ScrollContent refreshControl={refreshControl}>
-        <SectionHeader title={t('vehicles.title')} actionLabel={t('mileage.lookup.title')} onAction={openLookup} />
+        <VehicleSectionHeader />
         <VehiclePicker vehicles={vehiclesQuery.data.items} vehicle={vehicle} onSelect={onSelect} />
         {!mileageQuery.data && <CachedDataBanner query={vehiclesQuery} />}
-        <QueryState query={mileageQuery} errorTitle={t('mileage.loadError')} skeleton={<ReadingsSkeleton />}>
+        <QueryState isSection query={mileageQuery} errorTitle={t('mileage.loadError')} skeleton={<ReadingsSkeleton />}>
           {({ readings }) => <Readings readings={readings} anomalyAdvice={t('mileage.correctionAdvice')} />}
         </QueryState>
-        <InspectionCard vehicle={vehicle} />
+        <InspectionCard vehicle={vehicle} booking={booking} />
       </ScrollContent>
-      {Boolean(vehicle.nextInspection) && <InspectionFooter vehicle={vehicle} />}
+      {Boolean(vehicle.nextInspection) && <InspectionFooter vehicle={vehicle} booking={booking} />}
     </>
   );
 }

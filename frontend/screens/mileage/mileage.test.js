@@ -121,6 +121,20 @@ describe('the next inspection', () => {
     expect(await screen.findByRole('button', { name: 'Cancel booking' })).toBeOnTheScreen();
   });
 
+  it.each([
+    { dueInDays: 10, status: 'Booked' },
+    { dueInDays: -60, status: 'Overdue' },
+  ])('shows a booked inspection that is due in $dueInDays days as $status', async ({ dueInDays, status }) => {
+    const member = await insertPerson();
+    const { plate } = await insertVehicle(member, { nextInspection: getRelativeDate(dueInDays) });
+    await insertBooking(member, { type: 'inspection', plate });
+
+    await renderApp({ member, path: 'mileage' });
+
+    await screen.findByRole('button', { name: /^Booked: / });
+    expect(screen.getByText(status)).toBeOnTheScreen();
+  });
+
   it("does not show another vehicle's booking", async () => {
     const member = await insertOwner({ kind: 'motorcycle', nextInspection: getRelativeDate(20) });
     const { plate } = await insertVehicle(member, { nextInspection: getRelativeDate(10) });

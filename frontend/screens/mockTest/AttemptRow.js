@@ -7,11 +7,10 @@ import { formatScore, getPoints } from '../../utils/mockTest';
 import { describeVerdict } from './describeVerdict';
 
 export function AttemptRow({ attempt }) {
-  const { t, formatShortDate, formatTime } = useLocale();
+  const { t, formatShortDate } = useLocale();
   const verdict = describeVerdict(attempt, t);
-  const startTime = `${formatShortDate(attempt.startedAt)} ${formatTime(attempt.startedAt)}`;
   const title = t('mockTest.points', { points: getPoints(attempt) });
-  const details = joinDetails(t(`common.vehicleKinds.${attempt.class}`), startTime);
+  const details = joinDetails(t(`common.vehicleKinds.${attempt.class}`), formatShortDate(attempt.startedAt));
   const spokenScore = t('mockTest.history.score', { score: attempt.score, questionCount: attempt.answers.length });
   return (
     <ListRow

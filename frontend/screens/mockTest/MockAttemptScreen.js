@@ -69,7 +69,7 @@ function ActiveAttempt({ attempt, questionIndex }) {
         )}
       </AttemptQuestions>
       <Footer>
-        <View className="flex-row flex-wrap gap-3">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             label={t('mockTest.attempt.previous')}
             variant="secondary"

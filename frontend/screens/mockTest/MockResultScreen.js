@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -35,10 +36,14 @@ export function MockResultScreen({ navigation, route }) {
       }
       figure={t('mockTest.points', { points: getPoints(attempt) })}
       actions={
-        <>
-          <Button label={t('mockTest.review.title')} onPress={() => openScreen('MockReview', { attemptId })} />
-          <Button label={t('common.done')} variant="secondary" onPress={() => navigation.goBack()} />
-        </>
+        <View className="flex-row flex-wrap gap-2">
+          <Button label={t('common.done')} variant="secondary" onPress={() => navigation.goBack()} className="grow" />
+          <Button
+            label={t('mockTest.review.title')}
+            onPress={() => openScreen('MockReview', { attemptId })}
+            className="grow-[4]"
+          />
+        </View>
       }
     >
       {attempt.durationMs === TIME_LIMIT_MS && (

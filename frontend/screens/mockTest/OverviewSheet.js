@@ -43,7 +43,7 @@ export function OverviewSheet({ isVisible, isConfirming, answers, currentIndex, 
         </View>
       </ScrollView>
       <View className="gap-2 pt-3">
-        <Button label={t(`${textGroup}.submit`)} variant="accent" onPress={onSubmit} />
+        <Button label={t(`${textGroup}.submit`)} onPress={onSubmit} />
         {isConfirming && <Button label={t('mockTest.attempt.keepAnswering')} variant="secondary" onPress={onClose} />}
       </View>
     </BottomSheet>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ResultScreen } from '../../components/ResultScreen';
 import { useLocale } from '../../locales/useLocale';
@@ -24,14 +25,15 @@ export function RoundResult({ bankKey, bank, topic, score, questionCount, onCont
       message={hasRemaining ? t('mockTest.practice.remaining', { count: remainingCount }) : t(clearedKey)}
       figure={questionCount > 0 && `${score} / ${questionCount}`}
       actions={
-        <>
-          {hasRemaining && <Button label={t('mockTest.practice.continue')} onPress={onContinue} />}
+        <View className="flex-row flex-wrap gap-2">
           <Button
             label={t('common.done')}
             variant={hasRemaining ? 'secondary' : 'primary'}
             onPress={() => navigation.goBack()}
+            className="grow"
           />
-        </>
+          {hasRemaining && <Button label={t('mockTest.practice.continue')} onPress={onContinue} className="grow-[4]" />}
+        </View>
       }
     />
   );

@@ -47,7 +47,7 @@ export function TopicRow({ bankKey, topicScore }) {
       </View>
       <ProgressBar
         fraction={percentage / 100}
-        color={percentage >= PASS_POINTS ? 'success' : 'accent'}
+        color={percentage >= PASS_POINTS ? 'success' : 'caution'}
         className="h-1.5"
       />
     </Pressable>

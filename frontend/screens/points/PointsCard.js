@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
 import { joinLabels } from '../../utils/formatters';
 
-const FILL_CLASSES = { normal: 'bg-primary', warning: 'bg-accent', suspension: 'bg-danger' };
+const FILL_CLASSES = { normal: 'bg-primary', warning: 'bg-caution', suspension: 'bg-danger' };
 
 /** @param {{ licence: import('../../services/api-types').components['schemas']['LicencePoints'] }} props */
 export function PointsCard({ licence }) {
