@@ -17,7 +17,8 @@ import { MAX_ROW_ERROR_COUNT } from './errors.js';
 // - is_new: no stored row has the key
 // - owner_id_hash: the hash of a nationalId that names the owner
 
-const COPY_BATCH_SIZE = 1000;
+const COPY_BATCH_SIZE = 100;
+const QUOTED_TEXT_PATTERN = /^$|[",\r\n]/;
 
 function getOptionalColumnNames(recordType) {
   return getColumnNames(recordType).filter((name) => !recordType.fields[name]?.isRequired);
@@ -34,7 +35,8 @@ export async function createStagingTable(transaction, recordType) {
 
 /** COPY reads an unquoted empty cell as null. csv-stringify is several times slower for wide, sparse rows. */
 function formatCell(value) {
-  return value === undefined || value === null ? '' : `"${String(value).replaceAll('"', '""')}"`;
+  const shouldQuote = typeof value === 'string' && QUOTED_TEXT_PATTERN.test(value);
+  return shouldQuote ? `"${value.replaceAll('"', '""')}"` : (value ?? '');
 }
 
 /** Returns a function from a parsed row to its line of CSV. */
@@ -159,8 +161,8 @@ export async function updateChangedRows(transaction, recordType) {
 export async function insertNewRows(transaction, recordType) {
   const columnNames = getColumnNames(recordType);
   const columns = listColumns(columnNames);
-  // In owner order, the foreign key checks and the owner index's inserts visit each page once.
-  const order = columnNames.includes('ownerRef') ? sql`order by owner_ref` : sql.empty();
+  // In owner order, the foreign key checks and the owner index's inserts visit each page once. "C" sorts fastest.
+  const order = columnNames.includes('ownerRef') ? sql`order by owner_ref collate "C"` : sql.empty();
   const { rowCount } = await transaction.execute(sql`
     insert into ${recordType.table} (${columns}) select ${columns} from incoming where is_new ${order}`);
   return rowCount;

@@ -51,8 +51,8 @@ export async function insertMessages(executor, rule, now) {
   const { type, source, condition = sql`true`, ownerRef, key, params = {} } = rule;
   const { isNationalOnly = false, eventStart = null, screen = null, appointmentId = null } = rule;
   const id = sql`${`${type}-`}::text || md5(json_build_array(${sql.join([ownerRef, ...key], sql`, `)})::text)`;
-  // NOT EXISTS skips building the params of a stored message. ON CONFLICT covers a concurrent insert.
-  // ORDER BY completes that check before the first insert: a plan for an empty table would rescan every inserted row.
+  // Owner order makes the inserts faster. No index has this collation, so the sort also completes `condition` before
+  // the first insert: if that reads messages, a plan for an empty table would otherwise rescan every inserted row.
   await executor.execute(sql`
     with inserted as (
       insert into messages (id, owner_ref, type, params, event_start, screen, appointment_id)
@@ -60,8 +60,7 @@ export async function insertMessages(executor, rule, now) {
       from ${source} join people on people.user_ref = ${ownerRef}
       where (${condition}) and people.username is not null and people.password_hash is not null
         and not (${isNationalOnly} and people.is_foreign_or_entity)
-        and not exists (select from messages where messages.id = ${id})
-      order by 1
+      order by ${ownerRef} collate "C"
       on conflict (id) do nothing
       returning id, owner_ref
     )
