@@ -12,7 +12,7 @@ test('sign in', async ({ app }) => {
     .fill(app.locale === 'zh' ? '0780702' : '19890702');
   await app.pressButton('signIn.submit');
   await app.captureScreen('sign-in-invalid');
-  await app.pressButton('signIn.restriction.title');
+  await app.pressButton('signIn.restriction.link');
   await app.captureScreen('restriction-notice');
 });
 

@@ -113,6 +113,13 @@ for (const [name, type, ticketFields] of [
   });
 }
 
+test('instalment options', async ({ app }) => {
+  await openForm(app, 'instalments', { amount: 9100 });
+  await pressRow(app, 'requests.fields.instalments');
+  await app.waitForText('requests.instalments.count', { monthCount: 3 });
+  await app.captureScreen('instalment-options');
+});
+
 test('request as a guest', async ({ app }) => {
   await app.signIn('yijun', { asGuest: true });
   await app.openPath(SPEEDING_TICKET_PATH);

@@ -11,7 +11,7 @@ export function ResultScreen({ icon, tone, title, message, figure, actions, chil
   return (
     <Screen>
       <ScrollContent>
-        <StatusMessage icon={icon} tone={tone} title={title} message={message} className="pb-2 pt-12">
+        <StatusMessage icon={icon} tone={tone} title={title} message={message} className="pb-2 pt-4">
           {Boolean(figure) && <Figure value={figure} />}
         </StatusMessage>
         {children}

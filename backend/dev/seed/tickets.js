@@ -15,7 +15,7 @@ export const PARKING = {
   offence: '違規停車',
   offenceEn: 'Illegal parking',
   place: '臺北市大安區復興南路一段',
-  placeEn: 'Sec. 1, Fuxing S. Rd., Da’an District, Taipei',
+  placeEn: "Sec. 1, Fuxing S. Rd., Da'an District, Taipei",
   amount: 900,
   ...createLateFines(1000, 1100, 1200),
   article: '第 56 條第 1 項第 1 款',

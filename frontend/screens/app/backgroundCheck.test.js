@@ -155,7 +155,7 @@ describe('a ticket that was paid elsewhere', () => {
     disconnectNetwork();
     await launchApp({ device });
 
-    await pressButton('Unlock to check');
+    await pressButton('Unlock');
     await screen.findByText('Total due');
 
     expect(listReminderScreens(device)).toEqual([]);

@@ -4,7 +4,7 @@ import { openScreen } from '../../navigation/navigationRef';
 import { useIsMarkedAsPaid } from '../../stores/storePaymentStore';
 import { listBarcodes } from '../../utils/barcodes';
 
-/** Follows a fuel fee's card, and opens its barcodes or its mark. */
+/** The footer of a fuel fee's card, which opens its barcodes or its mark. */
 export function StorePaymentLink({ fuelFee }) {
   const { t } = useLocale();
   const isMarkedAsPaid = useIsMarkedAsPaid(fuelFee);
@@ -15,7 +15,7 @@ export function StorePaymentLink({ fuelFee }) {
     <TextButton
       label={t(isMarkedAsPaid ? 'storePayment.viewMark' : 'storePayment.viewBarcodes')}
       onPress={() => openScreen('StorePayment', { fuelFeeId: fuelFee.id })}
-      className="-mb-2 -mt-3 self-end"
+      className="mx-3.5 border-t border-border py-1"
     />
   );
 }

@@ -61,8 +61,12 @@ function VehicleFuelFees({ fuelFees, listId }) {
       </View>
       {fuelFees.map((fuelFee) => (
         <Fragment key={fuelFee.id}>
-          <SelectableBillCard bill={fuelFee} listId={listId} isPlateHidden />
-          <StorePaymentLink fuelFee={fuelFee} />
+          <SelectableBillCard
+            bill={fuelFee}
+            listId={listId}
+            isPlateHidden
+            footer={<StorePaymentLink fuelFee={fuelFee} />}
+          />
           <BillBanner bill={fuelFee} />
         </Fragment>
       ))}

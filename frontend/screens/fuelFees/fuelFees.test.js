@@ -99,7 +99,7 @@ describe('the e-slip', () => {
   );
 
   it.each([
-    ['', 'Enter your email address.'],
+    ['', 'Enter your email address'],
     ['driver@example', "That email address isn't valid. Please check it."],
     ['driver.@example.com', "That email address isn't valid. Please check it."],
   ])('shows an inline error for the address "%s"', async (email, expectedMessage) => {

@@ -22,8 +22,8 @@ const TILE_SCREENS = [
 // A tile that only needs a sign-in has no badge.
 const DENIAL_ICONS = { restricted: 'globe-outline', member_required: 'lock-closed-outline' };
 
-// The width of the longest word of a label at the normal text size.
-const MIN_TILE_WIDTHS = { zh: 52, en: 66 };
+// The width of the longest word of a label at the normal text size, with a gap between labels.
+const MIN_TILE_WIDTHS = { zh: 58, en: 66 };
 const MAX_COLUMN_COUNT = 5;
 const HORIZONTAL_INSETS = 50;
 

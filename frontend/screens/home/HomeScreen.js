@@ -46,7 +46,7 @@ function PersonalSummary() {
   const { t } = useLocale();
   const query = useSummary();
   return (
-    <QueryState query={query} errorTitle={t('home.summary.loadError')} skeleton={<SummarySkeleton />}>
+    <QueryState query={query} isSection errorTitle={t('home.summary.loadError')} skeleton={<SummarySkeleton />}>
       {(summary) => (
         <>
           <SummaryCard summary={summary} />

@@ -26,7 +26,7 @@ it('says what part of the total must be handled at a counter', async () => {
 
   await renderApp({ member });
 
-  expect(await screen.findByText('NT$2,700 of it must be handled at a counter')).toBeOnTheScreen();
+  expect(await screen.findByText('Pay NT$2,700 of it in person')).toBeOnTheScreen();
 });
 
 it('tells a foreign resident that fuel fees are not included, and where to check them', async () => {

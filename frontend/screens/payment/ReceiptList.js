@@ -41,7 +41,7 @@ function ReceiptHeader({ payment, icon, title }) {
   const session = useSession();
   return (
     <>
-      <StatusMessage icon={icon} tone="success" title={title} className="py-4">
+      <StatusMessage icon={icon} tone="success" title={title} className="pb-2 pt-4">
         <Figure value={formatMoney(payment.amount)} />
       </StatusMessage>
       <Card className="gap-3.5">

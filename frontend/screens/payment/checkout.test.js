@@ -94,7 +94,7 @@ it('says how much must be handled at a counter', async () => {
 
   await renderApp({ guest, path: 'checkout' });
 
-  expect(await screen.findByText('NT$2,700 must be handled at a counter')).toBeOnTheScreen();
+  expect(await screen.findByText('Pay NT$2,700 in person')).toBeOnTheScreen();
 });
 
 it('selects only the overdue fuel fee from its notice', async () => {

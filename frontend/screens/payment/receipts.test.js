@@ -50,7 +50,7 @@ describe('a ticket that is raised to 1,400 after its payment', () => {
   it('stays in the history', async () => {
     await renderApp({ guest, path: 'tickets?tab=paid' });
 
-    expect(await screen.findByRole('button', { name: /NT\$900, Still to pay NT\$500/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /NT\$900, NT\$500 left to pay/ })).toBeOnTheScreen();
   });
 
   it('opens its first receipt after the rest is paid', async () => {

@@ -22,7 +22,7 @@ it('leads from a notice on Home to how a refund will be paid', async () => {
   await pressButton(/^NT\$900 will be refunded/);
 
   expect(await screen.findByText(/returns it to the card or account you paid with/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(/NT\$900, Refund due NT\$900$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/NT\$900, NT\$900 refund due$/)).toBeOnTheScreen();
 });
 
 it('says on the ticket when a refund was paid', async () => {

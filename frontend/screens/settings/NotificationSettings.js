@@ -74,7 +74,12 @@ function MemberSwitches() {
   const query = useSummary();
   const isLive = useIsLive(query);
   return (
-    <QueryState query={query} errorTitle={t('settings.notifications.loadError')} skeleton={<SkeletonCards count={1} />}>
+    <QueryState
+      query={query}
+      isSection
+      errorTitle={t('settings.notifications.loadError')}
+      skeleton={<SkeletonCards count={1} />}
+    >
       {({ preferences }) => (
         <ListCard>
           {PREFERENCE_NAMES.map((name) => (

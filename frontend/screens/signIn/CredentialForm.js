@@ -67,7 +67,7 @@ export function CredentialForm({ initialMode, onSignIn, onClose }) {
         <Button label={t('signIn.submit')} isLoading={signIn.isPending} onPress={submitForm} />
       )}
       <TextButton
-        label={t('signIn.restriction.title')}
+        label={t('signIn.restriction.link')}
         className="-mb-2"
         onPress={() => openScreen('RestrictionNotice')}
       />

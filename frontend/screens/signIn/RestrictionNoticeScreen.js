@@ -1,4 +1,5 @@
-import { useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
@@ -25,9 +26,16 @@ const ROWS_BY_TOPIC = {
 /** The route parameter `topic: 'payment'` lists the ways to pay. */
 export function RestrictionNoticeScreen() {
   const { t } = useLocale();
+  const navigation = useNavigation();
   const { params } = useRoute();
   const session = useSession();
   const topic = params?.topic === 'payment' ? 'payment' : getDefaultTopic(session);
+
+  useLayoutEffect(() => {
+    if (topic === 'payment') {
+      navigation.setOptions({ title: t('tickets.howToPay') });
+    }
+  }, [navigation, t, topic]);
 
   return (
     <ResultScreen

@@ -11,19 +11,21 @@ export function SignInHeader({ onClose }) {
   const { t } = useLocale();
   const hasLogo = useWindowDimensions().height >= MIN_HEIGHT_FOR_LOGO;
   return (
-    <View className="flex-row items-start gap-2 pb-2">
-      <View className="flex-1 gap-1 pt-1">
-        {hasLogo && (
-          <View className="pb-4 pt-7">
-            <Logo />
-          </View>
-        )}
-        <Text role="heading" variant="headline">
-          {t('signIn.title')}
-        </Text>
-        <Text color="muted">{t('signIn.tagline')}</Text>
+    <View className="gap-1 pb-2">
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 pt-1">
+          {hasLogo && (
+            <View className="pb-4 pt-7">
+              <Logo />
+            </View>
+          )}
+          <Text role="heading" variant="headline">
+            {t('signIn.title')}
+          </Text>
+        </View>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
-      <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      <Text color="muted">{t('signIn.tagline')}</Text>
     </View>
   );
 }

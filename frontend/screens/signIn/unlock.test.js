@@ -105,7 +105,7 @@ describe('a remembered phone', () => {
   it('unlocks with one press from Home', async () => {
     await renderLockedApp('');
 
-    await pressButton('Unlock to check');
+    await pressButton('Unlock');
 
     expect(await screen.findByText('Total due')).toBeOnTheScreen();
   });

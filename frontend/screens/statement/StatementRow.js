@@ -17,7 +17,10 @@ export function StatementRow({ payment }) {
   const charges = listCharges(payment);
   const firstTitle = getChargeTitle(charges[0], localizer);
   const otherCount = charges.length - 1;
-  const title = otherCount > 0 ? t('payment.statement.severalItems', { title: firstTitle, otherCount }) : firstTitle;
+  const title =
+    otherCount > 0
+      ? t('payment.statement.severalItems', { title: firstTitle, otherCount, totalCount: charges.length })
+      : firstTitle;
   const amount = formatMoney(sumAmounts(charges));
   const date = formatDate(payment.paidAt);
   const refundStatus = getRefundStatus(sumRefunds(charges), localizer);

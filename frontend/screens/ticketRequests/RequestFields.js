@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { FieldError } from '../../components/FieldError';
 import { ASCII_KEYBOARD } from '../../components/keyboardTypes';
+import { PickerChip } from '../../components/PickerChip';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useLocale } from '../../locales/useLocale';
@@ -23,16 +24,21 @@ export function FieldLabel({ label }) {
   );
 }
 
-/** @param {{ options: { value: string | number, label: string, spokenLabel?: string }[] }} props */
-function ChipField({ control, name, label, options }) {
+export function ReasonField({ control, type }) {
   const { t } = useLocale();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name: 'reason' });
+  const label = t('requests.fields.reason');
   return (
     <View className="gap-2">
       <FieldLabel label={label} />
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
-        {options.map(({ value, ...chipProps }) => (
-          <Chip key={value} {...chipProps} isSelected={value === field.value} onPress={() => field.onChange(value)} />
+        {REASONS_BY_TYPE[type].map((reason) => (
+          <Chip
+            key={reason}
+            label={t(`requests.reasons.${reason}`)}
+            isSelected={reason === field.value}
+            onPress={() => field.onChange(reason)}
+          />
         ))}
       </View>
       {fieldState.error && <FieldError message={t(fieldState.error.message)} />}
@@ -40,32 +46,33 @@ function ChipField({ control, name, label, options }) {
   );
 }
 
-export function ReasonField({ control, type }) {
-  const { t } = useLocale();
-  const options = REASONS_BY_TYPE[type].map((value) => ({ value, label: t(`requests.reasons.${value}`) }));
-  return <ChipField control={control} name="reason" label={t('requests.fields.reason')} options={options} />;
-}
-
 export function InstalmentField({ control, balance }) {
   const { t } = useLocale();
-  const selectedCount = useWatch({ control, name: 'instalmentCount' });
-  const counts = listInstalmentCounts(balance);
-  const options = counts.map((value) => ({
-    value,
-    label: t('requests.instalments.option', { monthCount: value }),
-    spokenLabel: t('requests.instalments.count', { monthCount: value }),
+  const { field, fieldState } = useController({ control, name: 'instalmentCount' });
+  const label = t('requests.fields.instalments');
+  const options = listInstalmentCounts(balance).map((monthCount) => ({
+    value: String(monthCount),
+    title: t('requests.instalments.count', { monthCount }),
+    subtitle: describeInstalments(balance, monthCount, t),
   }));
+  const selectedOption = options.find((option) => option.value === String(field.value));
   return (
-    <>
-      <ChipField control={control} name="instalmentCount" label={t('requests.fields.instalments')} options={options} />
-      {counts.includes(selectedCount) && (
-        <Banner
-          icon="calendar-number"
-          title={describeInstalments(balance, selectedCount, t)}
-          message={t('requests.instalments.hint')}
+    <View className="gap-2">
+      <FieldLabel label={label} />
+      <View className="flex-row">
+        <PickerChip
+          title={label}
+          options={options}
+          value={selectedOption?.value}
+          isSelected={Boolean(selectedOption)}
+          onSelect={(value) => field.onChange(Number(value))}
         />
+      </View>
+      {fieldState.error && <FieldError message={t(fieldState.error.message)} />}
+      {selectedOption && (
+        <Banner icon="calendar-number" title={selectedOption.subtitle} message={t('requests.instalments.hint')} />
       )}
-    </>
+    </View>
   );
 }
 

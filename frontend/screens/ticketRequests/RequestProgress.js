@@ -33,7 +33,7 @@ export function RequestProgress({ request }) {
 
   return (
     <>
-      <StatusMessage {...STATUS_APPEARANCES[status]} title={title} className="py-2">
+      <StatusMessage {...STATUS_APPEARANCES[status]} title={title} className="pb-2 pt-4">
         <Text selectable color="muted" aria-label={t('requests.caseNo', { caseNo: spellOut(caseNo) })}>
           {t('requests.caseNo', { caseNo })}
         </Text>

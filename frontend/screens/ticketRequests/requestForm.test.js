@@ -67,8 +67,8 @@ describe('an objection', () => {
 
     await pressButton('Review and send');
 
-    expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
-    expect(screen.getByText('Write a few words for the office.')).toBeOnTheScreen();
+    expect(await screen.findByText('Choose a reason')).toBeOnTheScreen();
+    expect(screen.getByText('Write a few words for the office')).toBeOnTheScreen();
   });
 
   it('says in the review that the due date stays', async () => {
@@ -126,8 +126,9 @@ it("files a transfer, and then shows the driver's ID number masked", async () =>
 
 it('shows the monthly amount of the instalments that it files', async () => {
   await openForm(/^Ask to pay in instalments/, { amount: 1600 });
-  await pressOption('3 months');
-  expect(screen.getByText('NT$534 a month, the last NT$532')).toBeOnTheScreen();
+  await pressButton(/^Number of months/);
+  await pressOption(/^3 months/);
+  expect(await screen.findByRole('alert', { name: /^NT\$534 a month, then a final NT\$532/ })).toBeOnTheScreen();
   await pressOption('Financial hardship');
   await enterText('Your situation', 'I lost my job.');
 
@@ -256,7 +257,7 @@ describe('the draft', () => {
       'it is discarded',
       async () => {
         await pressButton('Discard');
-        await pressButton('Discard the draft');
+        await pressButton('Yes, discard it');
       },
     ],
     [

@@ -51,7 +51,7 @@ describe('an open request', () => {
     await pressButton(/^Objection sent/);
 
     await pressButton('Withdraw this request');
-    await pressButton('Withdraw');
+    await pressButton('Yes, withdraw it');
 
     expect(await screen.findByText('Withdrawn by you')).toBeOnTheScreen();
   });

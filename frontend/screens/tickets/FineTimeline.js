@@ -9,14 +9,14 @@ import { listLateFines } from '../../utils/lateFines';
 
 /** How the fine of an outstanding ticket rises after its due date. */
 export function FineTimeline({ ticket }) {
-  const { t, formatDate } = useLocale();
+  const { t, formatShortDate } = useLocale();
   const lateFines = listLateFines(ticket);
   if (!isOutstanding(ticket) || lateFines.length === 0) {
     return null;
   }
 
   const dayCount = countDaysUntil(ticket.dueDate);
-  const dueTitle = t('tickets.fines.until', { date: formatDate(ticket.dueDate) });
+  const dueTitle = t('tickets.fines.until', { date: formatShortDate(ticket.dueDate) });
   const currentFine = lateFines.findLast(({ startDate }) => countDaysUntil(startDate) <= 0);
   return (
     <Card className="gap-2.5">
@@ -36,7 +36,7 @@ export function FineTimeline({ ticket }) {
       {lateFines.map((fine) => (
         <TimelineStep
           key={fine.startDate}
-          title={t('tickets.fines.from', { date: formatDate(fine.startDate) })}
+          title={t('tickets.fines.from', { date: formatShortDate(fine.startDate) })}
           value={formatMoney(fine.amount)}
           isActive={fine === currentFine}
         />

@@ -51,18 +51,20 @@ export function TicketActions({ ticket }) {
     .filter(isOpenRequest)
     .map((request) => request.type);
   const availableTypes = REQUEST_TYPES.filter((type) => canFileRequest(ticket, type) && !openTypes.includes(type));
-  const hasOfficeRow = Boolean(ticket.officeId) || (isOutstanding(ticket) && !ticket.isPayableOnline);
-  if (availableTypes.length === 0 && !hasOfficeRow && !isPayable(ticket)) {
+  const needsVisit = isOutstanding(ticket) && !ticket.isPayableOnline;
+  const officeRow = (needsVisit || Boolean(ticket.officeId)) && <OfficeRow officeId={ticket.officeId} />;
+  if (availableTypes.length === 0 && !officeRow && !isPayable(ticket)) {
     return null;
   }
 
   return (
     <ListCard>
+      {needsVisit && officeRow}
       {availableTypes.map((type) => (
         <RequestTypeRow key={type} ticket={ticket} type={type} />
       ))}
       {isPayable(ticket) && <StoreMarkRow ticket={ticket} />}
-      {hasOfficeRow && <OfficeRow officeId={ticket.officeId} />}
+      {!needsVisit && officeRow}
     </ListCard>
   );
 }

@@ -36,6 +36,7 @@ export function TicketCheckScreen({ navigation, route }) {
           control={form.control}
           name="text"
           label={t('ticketSearch.check.label')}
+          placeholder={t('ticketSearch.check.placeholder')}
           hint={t('ticketSearch.check.hint')}
           keyboardType={ASCII_KEYBOARD}
           autoCapitalize="characters"

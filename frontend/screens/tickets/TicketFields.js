@@ -9,7 +9,7 @@ import { spellOut } from '../../utils/formatters';
 export function TicketFields({ ticket }) {
   const { t, locale, formatDate, formatDateTime, localizeField } = useLocale();
   const { ticketNo, plate, issuedAt, article, issuer, dueDate } = ticket;
-  const addRocDate = (text, date) => (locale === 'zh' ? `${text}\n${formatRocDate(date)}` : text);
+  const getRocNote = (date) => locale === 'zh' && formatRocDate(date);
 
   return (
     <Card className="gap-3.5">
@@ -19,12 +19,12 @@ export function TicketFields({ ticket }) {
           <Plate plate={plate} />
         </DetailRow>
       )}
-      <DetailRow label={t('tickets.detail.issuedAt')} value={addRocDate(formatDateTime(issuedAt), issuedAt)} />
+      <DetailRow label={t('tickets.detail.issuedAt')} value={formatDateTime(issuedAt)} note={getRocNote(issuedAt)} />
       <DetailRow label={t('tickets.detail.place')} value={localizeField(ticket, 'place')} />
       <DetailRow label={t('tickets.detail.offence')} value={localizeField(ticket, 'offence')} />
       {Boolean(article) && <DetailRow label={t('tickets.detail.article')} value={article} />}
       {Boolean(issuer) && <DetailRow label={t('tickets.detail.issuer')} value={issuer} />}
-      <DetailRow label={t('tickets.detail.dueDate')} value={addRocDate(formatDate(dueDate), dueDate)} />
+      <DetailRow label={t('tickets.detail.dueDate')} value={formatDate(dueDate)} note={getRocNote(dueDate)} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { Footer } from '../../components/Footer';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { useSession } from '../../stores/sessionStore';
+import { useIsMarkedAsPaid } from '../../stores/storePaymentStore';
 import { listBarcodes } from '../../utils/barcodes';
 import { isPayable } from '../../utils/bills';
 import { PayButton } from '../shared/bills/PayButton';
@@ -12,6 +13,7 @@ import { RestrictedPaymentFooter } from './RestrictedPaymentFooter';
 export function TicketFooter({ ticket, query }) {
   const { t } = useLocale();
   const { isForeignOrEntity } = useSession();
+  const isMarkedAsPaid = useIsMarkedAsPaid(ticket);
   const { ticketNo, paymentId } = ticket;
   const hasBarcodes = listBarcodes(ticket).length > 0;
 
@@ -32,7 +34,13 @@ export function TicketFooter({ ticket, query }) {
             />
           )}
           {isPayable(ticket) && (
-            <PayButton bills={[ticket]} query={query} labelKey="tickets.detail.pay" className="min-w-40 flex-[6]" />
+            <PayButton
+              bills={[ticket]}
+              query={query}
+              labelKey="tickets.detail.pay"
+              variant={isMarkedAsPaid ? 'secondary' : 'primary'}
+              className="min-w-40 flex-[6]"
+            />
           )}
         </View>
       </Footer>

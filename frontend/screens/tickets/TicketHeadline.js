@@ -36,7 +36,7 @@ export function TicketHeadline({ ticket }) {
             {details}
           </Text>
         )}
-        <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2">
           <Figure value={formatMoney(getDisplayAmount(ticket))} />
           <Pill {...getBillStatus(ticket, localizer)} />
         </View>

@@ -1,7 +1,8 @@
 import { Button } from '../../components/Button';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { QueryList } from '../../components/query/QueryList';
 import { StatusMessage } from '../../components/StatusMessage';
-import { TextButton } from '../../components/TextButton';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
 import { setCriteria } from '../../stores/billListStore';
@@ -106,5 +107,16 @@ function NoMatch({ searchText, onChange }) {
 
 function TicketCheckLink() {
   const { t } = useLocale();
-  return <TextButton label={t('ticketSearch.check.title')} onPress={() => openScreen('TicketCheck')} />;
+  const title = t('ticketSearch.check.title');
+  return (
+    <ListCard>
+      <ListRow
+        icon="search-outline"
+        title={title}
+        subtitle={t('ticketSearch.check.linkDetail')}
+        label={title}
+        onPress={() => openScreen('TicketCheck')}
+      />
+    </ListCard>
+  );
 }

@@ -38,6 +38,12 @@ it('dates each late fine', async () => {
   ]);
 });
 
+it('omits a future late fine that is below the amount on record', async () => {
+  await openTicket({ amount: 1050, dueDate: '2030-01-17', amountWithin30Days: 1000, amountWithin60Days: 1100 });
+
+  expect(screen.getByLabelText(/^From /)).toHaveAccessibleName('From 17 Feb 2030, NT$1,100');
+});
+
 it('charges the amount on record, not the late fine', async () => {
   await openTicket({ amount: 900, dueDate: getRelativeDate(-1), amountWithin30Days: 1000 });
 
@@ -47,7 +53,7 @@ it('charges the amount on record, not the late fine', async () => {
 it('has the ROC date in Chinese', async () => {
   await openTicket({ issuedAt: '2026-01-01T00:30:00+08:00' }, { locale: 'zh' });
 
-  expect(screen.getByLabelText(/^違規時間.*2026\/1\/1 00:30\s民國 115 年 1 月 1 日$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^違規時間.*2026\/1\/1 00:30, 民國 115 年 1 月 1 日$/)).toBeOnTheScreen();
 });
 
 it('opens the adjudication office of a counter-only ticket', async () => {

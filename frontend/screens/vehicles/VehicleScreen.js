@@ -39,7 +39,9 @@ export function VehicleScreen({ route }) {
                 icon="car-outline"
                 title={t('vehicles.notOwned.title')}
                 message={t('vehicles.notOwned.message')}
-              />
+              >
+                <Button label={t('vehicles.notOwned.action')} onPress={() => openScreen('Checkout')} />
+              </StatusMessage>
             )
           }
         </QueryScrollView>
@@ -61,7 +63,12 @@ function VehicleOverview({ vehicle }) {
     <>
       <ScrollContent refreshControl={refreshControl}>
         <VehicleHeader vehicle={vehicle} />
-        <QueryState query={query} errorTitle={t('payment.checkout.loadError')} skeleton={<SkeletonCards count={1} />}>
+        <QueryState
+          query={query}
+          isSection
+          errorTitle={t('payment.checkout.loadError')}
+          skeleton={<SkeletonCards count={1} />}
+        >
           {([ticketList]) => (
             <TransferBanner
               tickets={tickets}

@@ -46,7 +46,7 @@ describe('a car with unpaid bills', () => {
   });
 
   it('pays its own bills, not those of a motorcycle with the same plate', async () => {
-    await pressButton('Pay for this vehicle');
+    await pressButton("Pay this vehicle's bills");
 
     expect(await screen.findByRole('button', { name: 'Pay 3 · NT$8,500' })).toBeEnabled();
   });
@@ -62,7 +62,7 @@ it('says that nothing is on record as of now', async () => {
   await renderCarPage();
 
   expect(await screen.findByRole('alert')).toHaveAccessibleName(/^Nothing unpaid on record, As of .* can take weeks/);
-  expect(screen.queryByRole('button', { name: 'Pay for this vehicle' })).toBeNull();
+  expect(screen.queryByRole('button', { name: "Pay this vehicle's bills" })).toBeNull();
 });
 
 it("says that the owner's other tickets also block a transfer", async () => {
@@ -70,7 +70,7 @@ it("says that the owner's other tickets also block a transfer", async () => {
 
   await renderCarPage();
 
-  expect(await screen.findByText('Your 1 other ticket must also be paid before a transfer.')).toBeOnTheScreen();
+  expect(await screen.findByText('Your other ticket must also be paid before a transfer.')).toBeOnTheScreen();
 });
 
 it('does not say that nothing is owed when the tickets fail to load', async () => {

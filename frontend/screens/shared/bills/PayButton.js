@@ -19,7 +19,7 @@ function getDisabledLabelKey({ isOnline, isLive, billCount }) {
 }
 
 /** Starts a payment for `bills`, or says why it cannot. `query` is where the bills came from. */
-export function PayButton({ bills, query, labelKey, className }) {
+export function PayButton({ bills, query, labelKey, variant, className }) {
   const { t, describeError } = useLocale();
   const isOnline = useIsOnline();
   const isLive = useIsLive(query);
@@ -49,5 +49,13 @@ export function PayButton({ bills, query, labelKey, className }) {
     billCount: bills.length,
     amount: formatMoney(sumBalances(bills)),
   });
-  return <Button label={label} isLoading={createPayment.isPending} onPress={startPayment} className={className} />;
+  return (
+    <Button
+      label={label}
+      variant={variant}
+      isLoading={createPayment.isPending}
+      onPress={startPayment}
+      className={className}
+    />
+  );
 }

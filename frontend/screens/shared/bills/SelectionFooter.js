@@ -47,7 +47,7 @@ export function SelectionFooter({ bills, visibleBills = bills, listId, query }) 
           })}
         />
       )}
-      <View className="flex-row items-center gap-4">
+      <View className="flex-row items-center gap-3">
         {isLive && canToggleAll && (
           <Checkbox
             label={t('bills.selectAll')}

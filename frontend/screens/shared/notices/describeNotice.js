@@ -40,13 +40,13 @@ function getTextVariant({ type, severity, date, count, countOnDate, suspensionPo
  * @param {Notice} notice
  * @param {import('../../../locales/useLocale').Localizer} localizer
  */
-export function describeNotice(notice, { t, formatMonthDay, formatRelativeDay }) {
+export function describeNotice(notice, { t, formatShortDate, formatRelativeDay }) {
   const values = {
     ...notice,
     amount: notice.amount && formatMoney(notice.amount),
     appointmentType: notice.appointmentType && t(`appointments.types.${notice.appointmentType}.title`),
-    date: notice.date && formatMonthDay(notice.date),
-    deadline: notice.deadline && formatMonthDay(notice.deadline),
+    date: notice.date && formatShortDate(notice.date),
+    deadline: notice.deadline && formatShortDate(notice.deadline),
     kind: notice.kind && t(`common.vehicleKinds.${notice.kind}`),
     context: getTextVariant(notice),
     when: notice.date && formatRelativeDay(notice.date),
