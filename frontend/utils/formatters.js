@@ -18,6 +18,9 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 /** Puts each part that is present on its own line. */
 export const joinLines = (...parts) => parts.filter(Boolean).join('\n');
 
+/** Replaces spaces with no-break spaces, for a short date or distance. */
+export const preventLineBreaks = (text) => text.replaceAll(' ', '\u00A0');
+
 /** Joins the parts that are present into one screen-reader label. */
 export const joinLabels = (...parts) => parts.filter(Boolean).join(', ');
 

@@ -7,7 +7,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { RegionSheet } from './RegionSheet';
 
-const MIN_FIELD_WIDTHS = { zh: 110, en: 140 };
+const MIN_FIELD_WIDTHS = { zh: 110, en: 180 };
 
 /**
  * A city field and a district field.

@@ -77,7 +77,7 @@ describe("with another district's postcode", () => {
     await enterText(POSTCODE_LABEL, '110020');
 
     await pressButton('Save addresses');
-    await pressButton("It's right, save");
+    await pressButton('Yes, save it');
 
     await screen.findByText('Addresses saved');
     expect((await requestAsMember('/profile')).residenceAddress.postcode).toBe('110020');

@@ -2,9 +2,7 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
-import { joinDetails } from '../../utils/formatters';
-
-const preventLineBreaks = (text) => text.replaceAll(' ', '\u00A0');
+import { joinDetails, preventLineBreaks } from '../../utils/formatters';
 
 export function AnnouncementList({ announcements, nearestOffice }) {
   const { t, localizeField, formatShortDate } = useLocale();

@@ -52,6 +52,7 @@ export function BookingForm({ type, vehicle, vehicleRow, replacedAppointment }) 
   return (
     <>
       <QueryScrollView
+        isSection
         query={query}
         header={header}
         errorTitle={t('appointments.slots.loadError')}

@@ -7,7 +7,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useLocale } from '../../locales/useLocale';
-import { joinDetails, joinLabels } from '../../utils/formatters';
+import { joinDetails, joinLabels, joinLines } from '../../utils/formatters';
 import { formatDistance } from '../../utils/geography';
 
 /**
@@ -68,7 +68,8 @@ function OfficeRow({ office, onPress }) {
   const { t, localizeField, formatWeekdayDateTime } = useLocale();
   const { earliestSlot } = office;
   const name = localizeField(office, 'name');
-  const location = formatDistance(office.distanceKm, t) ?? localizeField(office, 'city');
+  const distance = formatDistance(office.distanceKm, t);
+  const city = !distance && localizeField(office, 'city');
   const availability = earliestSlot
     ? joinDetails(
         formatWeekdayDateTime(earliestSlot.slotStart),
@@ -79,13 +80,15 @@ function OfficeRow({ office, onPress }) {
   return (
     <ListRow
       title={name}
-      subtitle={availability}
+      subtitle={joinLines(city, availability)}
       trailing={
-        <Text variant="small" color="muted" isTabular className="max-w-[30%] text-right">
-          {location}
-        </Text>
+        distance && (
+          <Text variant="small" color="muted" isTabular className="max-w-[30%] text-right">
+            {distance}
+          </Text>
+        )
       }
-      label={joinLabels(name, location, availability)}
+      label={joinLabels(name, distance, city, availability)}
       onPress={onPress}
     />
   );

@@ -114,7 +114,7 @@ describe('an appointment', () => {
     const replacement = await bookSlot(guest, newSlot, { replacesId: appointment.id });
 
     await cancelBooking();
-    await screen.findByText(/^Nothing was cancelled. Your new booking on .* 14:30/);
+    await screen.findByText(/^Nothing was cancelled. Your new booking for .* 14:30/);
     await fireEvent.press(screen.getAllByRole('button', { name: 'View the new booking' }).at(-1));
 
     expect(await screen.findByText(replacement.referenceNo)).toBeOnTheScreen();

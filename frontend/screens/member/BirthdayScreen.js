@@ -38,7 +38,7 @@ export function BirthdayScreen({ navigation }) {
             <Icon name="gift-outline" size={60} color="onAccent" />
           </View>
           <Text role="heading" variant="display" color="onInverse" className="text-center">
-            {t('member.birthday.greeting', { name: getGreetingName(session.name) })}
+            {t('member.birthday.headline', { name: getGreetingName(session.name) })}
           </Text>
           <Text color="onInverseMuted" className="text-center">
             {t('member.birthday.wish')}

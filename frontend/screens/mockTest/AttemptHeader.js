@@ -9,6 +9,9 @@ import { useLocale } from '../../locales/useLocale';
 import { joinLabels } from '../../utils/formatters';
 import { TimerRing } from './TimerRing';
 
+// The header does not scroll, so a second line would take space from the question.
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 export function AttemptHeader({ attempt, questionIndex, onOpenOverview, onTimeout }) {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -29,7 +32,7 @@ export function AttemptHeader({ attempt, questionIndex, onOpenOverview, onTimeou
           onPress={onOpenOverview}
           className="min-h-11 flex-1 items-center justify-center active:opacity-70"
         >
-          <Text variant="heading" isTabular className="text-center">
+          <Text variant="heading" isTabular maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} className="text-center">
             {title}
           </Text>
           <View className="flex-row items-center gap-1">

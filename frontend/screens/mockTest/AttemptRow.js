@@ -2,15 +2,16 @@ import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { useLocale } from '../../locales/useLocale';
 import { openScreen } from '../../navigation/navigationRef';
-import { joinDetails, joinLabels } from '../../utils/formatters';
+import { joinDetails, joinLabels, preventLineBreaks } from '../../utils/formatters';
 import { formatScore, getPoints } from '../../utils/mockTest';
 import { describeVerdict } from './describeVerdict';
 
 export function AttemptRow({ attempt }) {
   const { t, formatShortDate } = useLocale();
   const verdict = describeVerdict(attempt, t);
+  const date = preventLineBreaks(formatShortDate(attempt.startedAt));
   const title = t('mockTest.points', { points: getPoints(attempt) });
-  const details = joinDetails(t(`common.vehicleKinds.${attempt.class}`), formatShortDate(attempt.startedAt));
+  const details = joinDetails(t(`common.vehicleKinds.${attempt.class}`), date);
   const spokenScore = t('mockTest.history.score', { score: attempt.score, questionCount: attempt.answers.length });
   return (
     <ListRow

@@ -104,7 +104,7 @@ describe('after a test that missed only the sign', () => {
     await pressButton('Done');
 
     const caption = await screen.findByText('Your latest test');
-    expect(caption.parent).toHaveTextContent(/97\.5 points.*You need 85\./);
+    expect(caption.parent).toHaveTextContent(/97\.5 points.*You've reached 85\./);
   });
 });
 

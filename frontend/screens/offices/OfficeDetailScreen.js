@@ -35,7 +35,7 @@ export function OfficeDetailScreen({ route }) {
             <>
               <OfficeHeadline office={office} />
               {office.kind === 'adjudication' && <Banner message={t('offices.adjudication.message')} />}
-              <OfficeQueues counters={office.counters} nowMs={nowMs} />
+              {office.counters.length > 0 && <OfficeQueues counters={office.counters} nowMs={nowMs} />}
               <SectionHeader title={t('offices.detail.visiting')} />
               <OfficeContacts office={office} />
             </>

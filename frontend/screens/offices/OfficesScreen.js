@@ -48,13 +48,11 @@ export function OfficesScreen() {
         {area ? (
           <AreaChoice areas={areas} selectedArea={area} onSelect={setChosenArea} />
         ) : (
-          <View className="flex-row items-center gap-3">
-            <Text variant="caption" color="muted" className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text variant="caption" color="muted" className="shrink py-1">
               {joinDetails(t(`offices.captions.${view}`), query.data && formatTime(query.dataUpdatedAt))}
             </Text>
-            <View className="max-w-[60%]">
-              <OriginButton origin={origin} />
-            </View>
+            <OriginButton origin={origin} />
           </View>
         )}
       </View>

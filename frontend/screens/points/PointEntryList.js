@@ -3,7 +3,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../locales/useLocale';
-import { joinDetails, joinLabels } from '../../utils/formatters';
+import { joinDetails, joinLabels, preventLineBreaks } from '../../utils/formatters';
 
 /** @param {{ licence: import('../../services/api-types').components['schemas']['LicencePoints'] }} props */
 export function PointEntryList({ licence }) {
@@ -27,7 +27,7 @@ function describeEffect({ isCounted, deductedPoints, expiresAt, lastCountedDate 
   }
   return deductedPoints
     ? t('points.deducted', { deductedPoints })
-    : t('points.expiresOn', { date: formatDate(lastCountedDate) });
+    : t('points.expiresOn', { date: preventLineBreaks(formatDate(lastCountedDate)) });
 }
 
 function PointEntryRow({ entry }) {

@@ -1,9 +1,12 @@
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Footer } from '../../components/Footer';
 import { QueryScrollView } from '../../components/query/QueryScrollView';
 import { Screen } from '../../components/Screen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { usePoints } from '../../hooks/useLicences';
 import { useLocale } from '../../locales/useLocale';
+import { openScreen } from '../../navigation/navigationRef';
 import { SCREEN_ICONS } from '../../navigation/screenIcons';
 import { PointEntryList } from './PointEntryList';
 import { PointsCard, PointsSkeleton } from './PointsCard';
@@ -13,11 +16,17 @@ const BANNER_TONES = { warning: 'warning', suspension: 'danger' };
 export function PointsScreen() {
   const { t } = useLocale();
   const query = usePoints();
+  const needsOffice = query.data?.items.some(({ sanction, level }) => sanction || level === 'suspension');
   return (
     <Screen>
       <QueryScrollView query={query} errorTitle={t('points.loadError')} skeleton={<PointsSkeleton />}>
         {({ items }) => <PointsContent licences={items} />}
       </QueryScrollView>
+      {needsOffice && (
+        <Footer>
+          <Button label={t('points.findOffice')} onPress={() => openScreen('Offices')} />
+        </Footer>
+      )}
     </Screen>
   );
 }

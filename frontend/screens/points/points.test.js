@@ -14,7 +14,7 @@ async function insertDriver(entryFields) {
 
 it.each([
   [5, REMINDER],
-  [6, /^Car licence: 6 points in a year, At 12 it is suspended/],
+  [6, /^Car licence: 6 points in a year, At 12 points it is suspended/],
   [12, /^Car licence: 12 points in a year, This means a 2-month suspension/],
 ])('shows the banner for %i points', async (points, expectedName) => {
   await renderApp({ guest: await insertDriver({ points }), path: 'points' });
@@ -50,6 +50,16 @@ it('says that a licence has no points', async () => {
   await renderApp({ guest, path: 'points' });
 
   expect(await screen.findByText('No violation points')).toBeOnTheScreen();
+});
+
+it('leads a suspended driver to the offices', async () => {
+  const guest = await insertPerson();
+  await insertLicence(guest, { status: 'suspended' });
+  await renderApp({ guest, path: 'points' });
+
+  await pressButton('Find an office');
+
+  expect(await screen.findByLabelText('Search by name or area')).toBeOnTheScreen();
 });
 
 it.each(['suspended', 'revoked'])('says that a licence is %s, instead of praising its record', async (status) => {
