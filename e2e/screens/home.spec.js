@@ -39,6 +39,7 @@ for (const login of ['fleet', 'learner', 'zhiming']) {
 test('grouped inspection notices', async ({ app, page }) => {
   const values = { count: 21 };
   await app.signIn('bigfleet');
+  await app.openPath('notices');
   await app.waitForText('notices.inspection_due.title_group', values);
   await app.captureScreen('notices-grouped');
   await page.getByText(app.t('notices.inspection_due.title_group', values)).click();

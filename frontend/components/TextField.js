@@ -34,7 +34,7 @@ export function TextField({ control, name, label, labelAction, hint, mask, ...in
   return (
     <View className="gap-2">
       <View className="-mb-3 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
-        <Text variant="small" weight="bold" aria-hidden className="shrink">
+        <Text variant="small" weight="bold" aria-hidden className="shrink py-2">
           {label}
         </Text>
         {labelAction}

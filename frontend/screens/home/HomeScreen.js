@@ -15,7 +15,9 @@ import { FunctionGrid } from './FunctionGrid';
 import { SummaryCard, SummarySkeleton } from './SummaryCard';
 import { TicketListPreloader } from './TicketListPreloader';
 
-const TOP_NOTICE_COUNT = 3;
+// Two notices leave both rows of tiles in view on a typical phone.
+const TOP_NOTICE_COUNT = 2;
+const TOP_DANGER_COUNT = 3;
 
 export function HomeScreen() {
   const session = useSession();
@@ -40,7 +42,9 @@ function GreetingHeader({ session }) {
 }
 
 /** A refund ranks last, since it needs no action, but Home is the only screen that would announce it to a guest. */
-const isHomeNotice = (notice, index) => index < TOP_NOTICE_COUNT || notice.type === 'refund_due';
+function isHomeNotice({ type, severity }, index) {
+  return type === 'refund_due' || index < (severity === 'danger' ? TOP_DANGER_COUNT : TOP_NOTICE_COUNT);
+}
 
 function PersonalSummary() {
   const { t } = useLocale();

@@ -13,7 +13,7 @@ beforeEach(async () => {
   person = await insertPerson();
 });
 
-it('shows a guest three notices, and the others behind "N more"', async () => {
+it('shows a guest three danger notices, and the others behind "N more"', async () => {
   await insertLicence(person, { status: 'suspended' });
   for (const dayOffset of [-3, 3]) {
     await insertTicket(person, { dueDate: getRelativeDate(dayOffset) });
@@ -26,6 +26,16 @@ it('shows a guest three notices, and the others behind "N more"', async () => {
   await pressButton('2 more');
 
   expect(await screen.findByText('1 fuel fee is due soon')).toBeOnTheScreen();
+});
+
+it('counts a third notice in "N more" if it is only a warning', async () => {
+  await insertTicket(person, { dueDate: getRelativeDate(-3) });
+  await insertTicket(person, { dueDate: getRelativeDate(3) });
+  await insertFuelFee(person, { dueDate: getRelativeDate(3) });
+
+  await renderApp({ guest: person });
+
+  expect(await screen.findByRole('button', { name: '1 more' })).toBeOnTheScreen();
 });
 
 it.each([

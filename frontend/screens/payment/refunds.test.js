@@ -21,7 +21,7 @@ it('leads from a notice on Home to how a refund will be paid', async () => {
 
   await pressButton(/^NT\$900 will be refunded/);
 
-  expect(await screen.findByText(/returns it to the card or account you paid with/)).toBeOnTheScreen();
+  expect(await screen.findByText(/goes back to the card or account you paid with/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/NT\$900, NT\$900 refund due$/)).toBeOnTheScreen();
 });
 

@@ -107,7 +107,7 @@ export function StatementField({ control, type }) {
       label={t(`requests.types.${type}.statement`)}
       placeholder={t(`requests.types.${type}.placeholder`)}
       labelAction={
-        <Text variant="caption" color={length > MAX_STATEMENT_LENGTH ? 'danger' : 'muted'} isTabular>
+        <Text variant="caption" color={length > MAX_STATEMENT_LENGTH ? 'danger' : 'muted'} isTabular className="py-2">
           {`${formatNumber(length)} / ${formatNumber(MAX_STATEMENT_LENGTH)}`}
         </Text>
       }

@@ -71,7 +71,7 @@ function TicketSummary({ ticket }) {
   return (
     <Card className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
       {Boolean(ticket.plate) && <Plate plate={ticket.plate} />}
-      <Text variant="small" className="min-w-20 flex-1">
+      <Text variant="small" numberOfLines={2} className="min-w-20 flex-1">
         {getBillTitle(ticket, localizer)}
       </Text>
       <Text variant="small" weight="bold" isTabular>

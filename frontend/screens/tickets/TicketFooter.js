@@ -39,7 +39,7 @@ export function TicketFooter({ ticket, query }) {
               query={query}
               labelKey="tickets.detail.pay"
               variant={isMarkedAsPaid ? 'secondary' : 'primary'}
-              className="min-w-40 flex-[6]"
+              className="shrink grow-[6]"
             />
           )}
         </View>

@@ -44,7 +44,7 @@ export function BillRow({ billType, bills, vehicle: { kind, plate } }) {
 
 export function InspectionRow({ vehicle }) {
   const localizer = useLocale();
-  const { t, formatDate, formatWeekdayDateTime } = localizer;
+  const { t, formatShortDate, formatWeekdayDateTime } = localizer;
   const { activeBooking } = useActiveBooking('inspection');
   const status = describeInspection(vehicle, localizer);
   const rowProps = { icon: SCREEN_ICONS.InspectionBooking, title: t('vehicles.rows.inspection') };
@@ -60,7 +60,7 @@ export function InspectionRow({ vehicle }) {
     <ListRow
       {...rowProps}
       tone={status.tone}
-      subtitle={joinDetails(formatDate(vehicle.nextInspection), status.label)}
+      subtitle={joinDetails(formatShortDate(vehicle.nextInspection), status.label)}
       onPress={() => openBooking({ ...vehicle, type: 'inspection' })}
     />
   );
