@@ -16,6 +16,6 @@ test('a guest pays two tickets and reopens the receipt from the history', async 
   await page.getByRole('button', { name: /^Speeding/ }).click();
   await page.getByRole('button', { name: 'View receipt' }).click();
 
-  await expect(page.getByText('NT$2,500').filter({ visible: true })).toBeVisible();
+  await expect(page.getByLabel('Total, NT$2,500')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Share receipt' })).toBeVisible();
 });
