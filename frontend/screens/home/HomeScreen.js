@@ -17,7 +17,7 @@ import { TicketListPreloader } from './TicketListPreloader';
 
 // Two notices leave both rows of tiles in view on a typical phone.
 const TOP_NOTICE_COUNT = 2;
-const TOP_DANGER_COUNT = 3;
+const PRIORITY_NOTICE_COUNT = 3;
 
 export function HomeScreen() {
   const session = useSession();
@@ -43,7 +43,8 @@ function GreetingHeader({ session }) {
 
 /** A refund ranks last, since it needs no action, but Home is the only screen that would announce it to a guest. */
 function isHomeNotice({ type, severity }, index) {
-  return type === 'refund_due' || index < (severity === 'danger' ? TOP_DANGER_COUNT : TOP_NOTICE_COUNT);
+  const hasPriority = severity === 'danger' || type.startsWith('inspection_');
+  return type === 'refund_due' || index < (hasPriority ? PRIORITY_NOTICE_COUNT : TOP_NOTICE_COUNT);
 }
 
 function PersonalSummary() {
