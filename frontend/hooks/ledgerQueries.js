@@ -11,15 +11,30 @@ export function invalidateLedgerQueries(filters) {
   }
 }
 
+function differsFromCache(queryKey, data) {
+  const cachedData = queryClient.getQueryData(queryKey);
+  return replaceEqualDeep(cachedData, data) !== cachedData;
+}
+
 /** Returns a `queryFn`. If its response differs from the cached one, the ledger queries fetched earlier are outdated. */
 export function createLedgerQueryFunction(fetchData) {
   return async ({ queryKey }) => {
     const startedAt = Date.now();
     const data = await fetchData();
-    const cachedData = queryClient.getQueryData(queryKey);
-    if (replaceEqualDeep(cachedData, data) !== cachedData) {
+    if (differsFromCache(queryKey, data)) {
       invalidateLedgerQueries({ fetchStatus: 'idle', predicate: ({ state }) => state.dataUpdatedAt <= startedAt });
     }
     return data;
+  };
+}
+
+/** Returns a payment's `queryFn`. A change also restarts the ledger requests in flight, whose responses can predate it. */
+export function createPaymentQueryFunction(fetchPayment) {
+  return async ({ queryKey }) => {
+    const payment = await fetchPayment();
+    if (differsFromCache(queryKey, payment)) {
+      invalidateLedgerQueries();
+    }
+    return payment;
   };
 }

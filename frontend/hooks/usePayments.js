@@ -7,7 +7,7 @@ import { invalidatePersonalQueries, PERSONAL_SCOPE, queryClient } from '../servi
 import { setPendingPaymentId } from '../stores/pendingPaymentStore';
 import { showToast } from '../stores/toastStore';
 import { buildPaymentRequest, getBillKey, isTicket, sumBalances } from '../utils/bills';
-import { createLedgerQueryFunction, invalidateLedgerQueries } from './ledgerQueries';
+import { createPaymentQueryFunction, invalidateLedgerQueries } from './ledgerQueries';
 import { findListedItem } from './useListedItemQuery';
 import { usePagedScreenQuery, useScreenQuery } from './useScreenQuery';
 import { useWriteMutation } from './useWriteMutation';
@@ -19,7 +19,7 @@ const PAYMENT_LIST_KEY = [PERSONAL_SCOPE, 'payments'];
 function getPaymentQuery(paymentId) {
   return {
     queryKey: [PERSONAL_SCOPE, 'payment', paymentId],
-    queryFn: createLedgerQueryFunction(() => getPayment(paymentId)),
+    queryFn: createPaymentQueryFunction(() => getPayment(paymentId)),
     staleTime: 0,
   };
 }
