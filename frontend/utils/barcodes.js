@@ -6,6 +6,6 @@ import { countDaysUntil } from './dates';
  * @param {import('./bills').Bill} bill
  * @returns {string[]}
  */
-export function listBarcodes({ dueDate, barcode1, barcode2, barcode3 }) {
-  return countDaysUntil(dueDate) < 0 ? [] : [barcode1, barcode2, barcode3].filter(Boolean);
+export function listBarcodes({ dueDate, barcode1, barcode2, barcode3 }, nowMs = Date.now()) {
+  return countDaysUntil(dueDate, nowMs) < 0 ? [] : [barcode1, barcode2, barcode3].filter(Boolean);
 }

@@ -12,11 +12,14 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { Text } from '../../components/Text';
 import { useTicket, useUnpaidBills } from '../../hooks/useBills';
 import { useFullBrightness } from '../../hooks/useFullBrightness';
+import { useNow } from '../../hooks/useNow';
 import { useLocale } from '../../locales/useLocale';
 import { isMarkedAsPaid, setPaidAtStore, useStorePaymentStore } from '../../stores/storePaymentStore';
 import { listBarcodes } from '../../utils/barcodes';
 import { formatMoney } from '../../utils/formatters';
 import { getBillTitle } from '../shared/bills/describeBill';
+
+const DATE_CHECK_INTERVAL_MS = 5000;
 
 /** The barcodes of the bill in the route parameter `ticketNo` or `fuelFeeId`. */
 export function StorePaymentScreen({ navigation, route }) {
@@ -42,11 +45,12 @@ function FuelFeePayment({ fuelFeeId, onDone }) {
 function StorePayment({ query, bill, onDone }) {
   const { t } = useLocale();
   const markTimes = useStorePaymentStore((state) => state.markTimes);
+  const nowMs = useNow(DATE_CHECK_INTERVAL_MS);
   if (bill && isMarkedAsPaid(bill, markTimes)) {
     return <MarkedBill bill={bill} onDone={onDone} />;
   }
 
-  const hasBarcodes = Boolean(bill) && listBarcodes(bill).length > 0;
+  const hasBarcodes = Boolean(bill) && listBarcodes(bill, nowMs).length > 0;
   return (
     <Screen>
       <QueryScrollView query={query} errorTitle={t('storePayment.loadError')}>

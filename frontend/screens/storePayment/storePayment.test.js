@@ -78,6 +78,7 @@ describe("a ticket's barcodes", () => {
 
     await setOnline(device, false);
 
+    await screen.findByText('These barcodes are no longer valid');
     expect(screen.queryByLabelText(/^Barcode \d/)).toBeNull();
   });
 
