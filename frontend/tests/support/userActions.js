@@ -1,8 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { SEGMENT_ROLE } from '../../components/SegmentedTabs';
 
+/** A response can replace or disable the control before `findByRole` resolves, and a press on it is then ignored. */
 async function pressControl(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const options = { name, disabled: false };
+  const control = await screen.findByRole(role, options);
+  const isPressable = screen.queryAllByRole(role, options).includes(control);
+  await (isPressable ? fireEvent.press(control) : pressControl(role, name));
 }
 
 export const pressButton = (name) => pressControl('button', name);
