@@ -5,11 +5,11 @@ import { App } from '../App';
 import { getSessionToken, useSessionStore } from '../stores/sessionStore';
 import { insertForeignResident, insertPerson, insertTicket } from '../tests/support/records';
 import {
+  advanceDeviceTime,
   killApp,
   readAsyncStorage,
   renderApp,
   restartApp,
-  setDeviceTime,
   setForeground,
   setServerFault,
 } from '../tests/support/renderApp';
@@ -28,7 +28,7 @@ async function renderTicketList() {
 
 async function returnFromBackground(elapsedMs) {
   await setForeground(false);
-  setDeviceTime(Date.now() + elapsedMs);
+  await advanceDeviceTime(elapsedMs);
   await setForeground(true);
 }
 
@@ -104,9 +104,8 @@ it('keeps the session across a restart', async () => {
 
 it('starts signed out when the stored session has expired', async () => {
   const { device } = await renderTicketList();
-  setDeviceTime(Date.now() + 31 * MINUTE_MS);
 
-  await restartApp(device);
+  await restartApp(device, { elapsedMs: 31 * MINUTE_MS });
 
   expect(await screen.findByRole('button', { name: 'Sign in to check' })).toBeOnTheScreen();
 });

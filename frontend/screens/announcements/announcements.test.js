@@ -2,10 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { api } from '../../services/api';
 import { generateRemotePosition, insertAnnouncement, insertOffice } from '../../tests/support/offices';
 import {
+  advanceDeviceTime,
   readAsyncStorage,
   renderApp,
   restartApp,
-  setDeviceTime,
   setForeground,
   setOnline,
 } from '../../tests/support/renderApp';
@@ -66,7 +66,7 @@ describe('with a position', () => {
 
     await setForeground(false);
     device.location.getPosition.mockResolvedValue(position);
-    setDeviceTime(Date.now() + 60_000);
+    await advanceDeviceTime(60_000);
     await setForeground(true);
 
     expect(await screen.findByText(announcement.titleEn)).toBeOnTheScreen();
@@ -219,10 +219,9 @@ describe('a chosen region', () => {
     await pressButton('Change area: Wuqiu Township');
     await pressButton('Use my location');
     await screen.findByText(announcement.titleEn);
-    setDeviceTime(Date.now() + 60_000);
     requestSpy.mockClear();
 
-    await restartApp(device);
+    await restartApp(device, { elapsedMs: 60_000 });
 
     await waitFor(() => expect(requestSpy).toHaveBeenCalled());
     expect(requestSpy.mock.calls).toEqual([['/announcements', { params: position }]]);

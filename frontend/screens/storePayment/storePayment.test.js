@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { BitArray, Code39Reader } from '@zxing/library';
 import { getRelativeDate, insertFuelFee, insertPerson, insertTicket } from '../../tests/support/records';
 import {
+  advanceDeviceTime,
   renderApp,
   restartApp,
-  setDeviceTime,
   setForeground,
   setOnline,
   setServerFault,
@@ -74,7 +74,7 @@ describe("a ticket's barcodes", () => {
   });
 
   it('disappear offline after the due date', async () => {
-    setDeviceTime(Date.now() + 24 * HOUR_MS);
+    await advanceDeviceTime(24 * HOUR_MS);
 
     await setOnline(device, false);
 
@@ -110,8 +110,7 @@ describe('"I have paid"', () => {
     [119, 'Pay 1 · NT$1,600'],
     [121, 'Pay 2 · NT$2,500'],
   ])('after %i hours leaves Checkout at "%s"', async (hourCount, expectedLabel) => {
-    setDeviceTime(Date.now() + hourCount * HOUR_MS);
-    await restartApp(device, { path: 'checkout' });
+    await restartApp(device, { path: 'checkout', elapsedMs: hourCount * HOUR_MS });
 
     await submitGuestForm(guest);
 

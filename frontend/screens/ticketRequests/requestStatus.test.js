@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getRelativeDate, insertPerson, insertTicket, putRecords } from '../../tests/support/records';
-import { renderApp, restartApp, setDeviceTime } from '../../tests/support/renderApp';
+import { renderApp, restartApp } from '../../tests/support/renderApp';
 import { fileObjection } from '../../tests/support/ticketRequests';
 import { pressButton } from '../../tests/support/userActions';
 
@@ -18,10 +18,7 @@ beforeEach(async () => {
 
 const decideRequest = (decision) => putRecords('request-decisions', [{ requestId: request.id, ...decision }]);
 
-async function reopenApp(path) {
-  setDeviceTime(Date.now() + 60_000);
-  await restartApp(device, { path });
-}
+const reopenApp = (path) => restartApp(device, { path, elapsedMs: 60_000 });
 
 describe('an open request', () => {
   it("shows in its ticket's row", async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getRelativeDate, insertForeignResident, insertPerson, insertTicket } from '../../tests/support/records';
-import { renderApp, restartApp, setDeviceTime, setOnline, setServerFault } from '../../tests/support/renderApp';
+import { renderApp, restartApp, setOnline, setServerFault } from '../../tests/support/renderApp';
 import { pressButton, pressCheckbox, pressSegment, pressTab } from '../../tests/support/userActions';
 import * as describeBill from '../shared/bills/describeBill';
 
@@ -130,9 +130,8 @@ describe('the cached list', () => {
 
   it('survives a restart while the server is down', async () => {
     await setServerFault({ mode: 'fail' });
-    setDeviceTime(Date.now() + 60_000);
 
-    await restartApp(device, { path: 'tickets' });
+    await restartApp(device, { path: 'tickets', elapsedMs: 60_000 });
 
     expect(await screen.findByText("We couldn't refresh this")).toBeOnTheScreen();
     expect(screen.getByText('Illegal parking')).toBeOnTheScreen();

@@ -82,8 +82,12 @@ export async function killApp() {
   await resetMemory();
 }
 
-export async function restartApp(device, launchOptions) {
+/** `elapsedMs` passes while the app is closed. */
+export async function restartApp(device, { elapsedMs, ...launchOptions } = {}) {
   await killApp();
+  if (elapsedMs) {
+    setDeviceTime(Date.now() + elapsedMs);
+  }
   await launchApp({ device, ...launchOptions });
 }
 
@@ -95,6 +99,12 @@ export async function setOnline(device, isOnline) {
 /** Makes the server 'delay', 'fail' or 'refuse' the current session's requests, until the mode is 'none'. */
 export async function setServerFault(fault) {
   await act(() => authorityClient.put('/dev/faults', { token: getSessionToken(), ...fault }));
+}
+
+/** Waits for the queries in flight first: a later response would renew the session and count as fresh data. */
+export async function advanceDeviceTime(elapsedMs) {
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  setDeviceTime(Date.now() + elapsedMs);
 }
 
 /** Fakes only `Date`, which keeps running from `date`. Timers stay real, because HTTP requests need them. */
