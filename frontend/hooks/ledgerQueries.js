@@ -22,7 +22,8 @@ export function createLedgerQueryFunction(fetchData) {
     const startedAt = Date.now();
     const data = await fetchData();
     if (differsFromCache(queryKey, data)) {
-      invalidateLedgerQueries({ fetchStatus: 'idle', predicate: ({ state }) => state.dataUpdatedAt <= startedAt });
+      const isOutdated = ({ state }) => state.data !== undefined && state.dataUpdatedAt <= startedAt;
+      invalidateLedgerQueries({ fetchStatus: 'idle', predicate: isOutdated });
     }
     return data;
   };
