@@ -1,5 +1,6 @@
 import { getMessage, listMessages, markAllMessagesRead, updateMessage } from '../services/messageService';
 import { invalidatePersonalQueries, invalidateQueries, PERSONAL_SCOPE, queryClient } from '../services/queryClient';
+import { getSummary } from '../services/summaryService';
 import { useSession } from '../stores/sessionStore';
 import { useListedItemQuery } from './useListedItemQuery';
 import { usePagedScreenQuery, useScreenQuery } from './useScreenQuery';
@@ -56,7 +57,7 @@ export function useUpdateMessage(messageId) {
 export function useMarkAllMessagesRead() {
   return useWriteMutation({
     mutationFn: markAllMessagesRead,
-    findResult: async () => (await SUMMARY_QUERY.queryFn()).unreadCount === 0,
+    findResult: async () => (await getSummary()).unreadCount === 0,
     onSuccess: () => updateInbox((message) => ({ ...message, read: true })),
   });
 }
