@@ -1,3 +1,4 @@
+import { sumBalances } from '../../utils/money.js';
 import { DAY_MS } from '../../utils/time.js';
 import { joinSentences } from './joinSentences.js';
 
@@ -9,7 +10,7 @@ export function describeBills(bills, textKey, { t, locale }) {
   if (bills.length === 0) {
     return t(`${textKey}.none`);
   }
-  const amount = bills.reduce((sum, bill) => sum + bill.balance, 0);
+  const amount = sumBalances(bills);
   const { overdue, processing, unpaid } = Object.groupBy(bills, (bill) => bill.status);
   const sentences = [
     t(`${textKey}.total`, { count: bills.length, amount }),

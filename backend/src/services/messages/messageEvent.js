@@ -2,12 +2,13 @@ import { hash } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { messages } from '../../db/schema/index.js';
 import { getTaipeiDate, TAIPEI_OFFSET } from '../../utils/time.js';
+import { buildTaipeiDate } from '../bills/billAccounts.js';
 import { deriveBillState } from '../bills/billState.js';
 import { FUEL_FEE, TICKET } from '../bills/billTypes.js';
 import { getEventStart } from './insertMessages.js';
 
 const KEY_LENGTH = 12;
-const ANNOUNCED_DATE = sql`(messages.event_start at time zone 'Asia/Taipei')::date`;
+const ANNOUNCED_DATE = buildTaipeiDate(sql`messages.event_start`);
 
 /** The announced date while a bill is owed for it, else the corrected due date of the bill that the message names. */
 function selectBillEventStart(billType) {
